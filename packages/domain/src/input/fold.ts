@@ -1,0 +1,13 @@
+// Letters that Unicode does not split into a base letter and an accent.
+const PLAIN: Record<string, string> = { œ: 'oe', æ: 'ae', ß: 'ss', ø: 'o', đ: 'd', ħ: 'h', ł: 'l', '’': "'" };
+
+/** Text as it is compared and searched: no case, accents or spare spaces. */
+export function fold(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[œæßøđħł’]/g, (letter) => PLAIN[letter] ?? letter)
+    .replace(/\s+/g, ' ')
+    .trim();
+}

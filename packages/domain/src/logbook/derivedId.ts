@@ -1,0 +1,9 @@
+import { v5 } from 'uuid';
+
+/** The id of a record made from another, so that making it twice, even on two phones, makes one. */
+export function derivedId(
+  kind: 'intervention-from-task' | 'post-from-intervention',
+  sourceId: string,
+): string {
+  return v5(kind, sourceId);
+}

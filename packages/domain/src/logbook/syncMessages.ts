@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { apiErrorSchema } from '../api';
+import { id, instant } from '../input/fields';
+
+export const MAX_OPS_PER_SYNC = 1000;
+
+export const syncRequestSchema = z.object({
+  epoch: z.string().max(100).nullish(),
+  /** The revision up to which this device holds every change. Left out, the pull starts from the beginning. */
+  cursor: z.number().int().min(0).nullish(),
+  /** False pushes without pulling; the reply then keeps the cursor. */
+  pull: z.boolean().default(true),
+  // Each op is checked on its own, so that a bad one fails alone.
+  ops: z.array(z.unknown()).max(MAX_OPS_PER_SYNC).default([]),
+});
+
+export const syncResultSchema = z.object({
+  id: z.string().nullable(),
+  /** What the `PUT` would have answered. A refusal carries the error's fields. */
+  status: z.number().int(),
+  ...apiErrorSchema.partial().shape,
+  /** The stored record, when it differs from the one sent. */
+  record: z.unknown().optional(),
+  /** The stored record's photos whose files the server lacks. */
+  missingPhotos: z.array(id).optional(),
+});
+
+export const syncReplySchema = z.object({
+  /** One for each op, in the same order. */
+  results: z.array(syncResultSchema),
+  changes: z.unknown(),
+  cursor: z.number().int(),
+  more: z.boolean(),
+  epoch: z.string(),
+  /** The request's epoch was another, or its cursor was past the server's: offer everything again. */
+  reset: z.boolean(),
+  serverTime: instant,
+});
+
+export type SyncRequest = z.input<typeof syncRequestSchema>;
+export type SyncResult = z.infer<typeof syncResultSchema>;
+export type SyncReply = z.infer<typeof syncReplySchema>;

@@ -1,0 +1,43 @@
+import type { TFunction } from 'i18next';
+import species from './data/species.json' with { type: 'json' };
+import { fold } from './input/fold';
+import type { en } from './texts/en';
+import { translations } from './texts/translations';
+
+export type SpeciesKey = keyof typeof en.species;
+
+export interface Species {
+  key: SpeciesKey;
+  hardiness: 'tender' | 'half-hardy' | 'hardy' | 'blossom' | null;
+  /** The temperature at which damage begins. */
+  criticalC: number | null;
+  /** FAO-56 mid-season coefficient. */
+  cropCoefficient: number | null;
+}
+
+export const SPECIES = species as readonly Species[];
+
+const byName = new Map<string, Species>(
+  SPECIES.flatMap((known) =>
+    [known.key, ...Object.values(translations).map(({ translation }) => translation.species[known.key])].map(
+      (name) => [fold(name), known] as const,
+    ),
+  ),
+);
+
+/** The bundled species that a key or a name in any of our languages means, plural or not. */
+export function findSpecies(text: string): Species | undefined {
+  const name = fold(text);
+  const singulars = [name.replace(/[sx]\b/g, ''), name.replace(/es$/, ''), name.replace(/ies$/, 'y')];
+  return [name, ...singulars].map((spelling) => byName.get(spelling)).find(Boolean);
+}
+
+/** What two crops of one species have in common, however each was typed. */
+export function speciesKey(text: string): string {
+  return findSpecies(text)?.key ?? fold(text);
+}
+
+export function speciesName(text: string, t: TFunction): string {
+  const known = findSpecies(text);
+  return known ? t(`species.${known.key}`) : text;
+}

@@ -1,0 +1,29 @@
+import { createInstance, type InitOptions, type TFunction } from 'i18next';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const LANGUAGES = ['en', 'fr'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const translations = { en: { translation: en } };
+
+export const translationOptions: InitOptions = {
+  resources: translations,
+  fallbackLng: 'en',
+  initAsync: false,
+  // Texts are never read as HTML, so escaping would only mangle names.
+  interpolation: { escapeValue: false },
+};
+
+const texts = createInstance();
+void texts.init(translationOptions);
+
+/** For code with no screen, such as the server's advice and error messages. */
+export function translatorFor(language: Language): TFunction {
+  return texts.getFixedT(language);
+}
