@@ -1,0 +1,124 @@
+import type { InterventionType } from '../logbook/interventionTypes';
+import type { Baseline } from '../logbook/records';
+import type { Records } from '../logbook/resources';
+import { speciesKey } from '../species';
+import type { Item } from './items';
+import { ledgerOf, type Entries } from './ledger';
+import { toEuros } from './money';
+import { daysFrom, type Clock, type Period } from './periods';
+import { sumOf } from './sums';
+
+export const BASELINE_DAYS = 30;
+
+export type CostRecords = Entries & Pick<Records, 'baselines'>;
+
+/** Euros or litres: baselines and savings work alike for both. */
+export type Measure = 'cost' | 'water';
+
+interface MeasureRules {
+  /** `null` for an item that says nothing about this measure. */
+  usedBy(item: Item): number | null;
+  field: 'costPerM2' | 'waterLPerM2';
+}
+
+export const MEASURES: Record<Measure, MeasureRules> = {
+  cost: { usedBy: ({ costCents }) => (costCents === null ? null : toEuros(costCents)), field: 'costPerM2' },
+  water: { usedBy: (item) => (item.entry.type === 'watering' ? item.quantity : null), field: 'waterLPerM2' },
+};
+
+export interface AutomaticRate {
+  perM2: number;
+  used: number;
+  areaM2: number;
+  /** The 30 days that it is measured over. It applies from their end. */
+  days: Period;
+  applies: boolean;
+  items: readonly Item[];
+}
+
+/** One measure's baseline for one species and type. */
+export interface Rate {
+  species: string;
+  type: InterventionType;
+  automatic: AutomaticRate | null;
+  manualPerM2: number | null;
+  /** What savings are counted against, or `null` while there is nothing yet. */
+  perM2: number | null;
+}
+
+export type ByPair<T> = Map<string, Partial<Record<InterventionType, T>>>;
+
+function ofSpecies<T>(pairs: ByPair<T>, species: string): Partial<Record<InterventionType, T>> {
+  let types = pairs.get(species);
+  if (!types) pairs.set(species, (types = {}));
+  return types;
+}
+
+export function listPairs<T>(pairs: ByPair<T>): T[] {
+  return [...pairs.values()].flatMap((types) => Object.values(types));
+}
+
+type Sample = Pick<Rate, 'species' | 'type'> & { days: Period; items: Item[] };
+
+function firstSamples(items: readonly Item[], measure: Measure, timeZone?: string): Sample[] {
+  const earliest = items[items.length - 1];
+  if (!earliest) return [];
+  const { usedBy } = MEASURES[measure];
+  const firstDays = daysFrom(earliest.entry.at, BASELINE_DAYS, timeZone);
+  const samples: ByPair<Sample> = new Map();
+  for (let index = items.length - 1; index >= 0; index--) {
+    const item = items[index] as Item;
+    if (!item.planting || usedBy(item) === null) continue;
+    const { species } = item.planting;
+    const { type, at } = item.entry;
+    const sample = (ofSpecies(samples, species)[type] ??= {
+      species,
+      type,
+      days: at < firstDays.to ? firstDays : daysFrom(at, BASELINE_DAYS, timeZone),
+      items: [],
+    });
+    if (at < sample.days.to) sample.items.push(item);
+  }
+  return listPairs(samples);
+}
+
+/** The stored baselines of a pair. Two offline phones can each have made one. */
+export function manualBaselines(
+  baselines: readonly Baseline[],
+  pair: Pick<Rate, 'species' | 'type'>,
+): Baseline[] {
+  return baselines
+    .filter(({ cropSpecies, type }) => type === pair.type && speciesKey(cropSpecies) === pair.species)
+    .sort(byLastEdit);
+}
+
+function byLastEdit(a: Baseline, b: Baseline): number {
+  return b.updatedAt + b.id > a.updatedAt + a.id ? 1 : -1;
+}
+
+export function baselineRates(records: CostRecords, measure: Measure, clock: Clock): ByPair<Rate> {
+  const { usedBy, field } = MEASURES[measure];
+  const now = new Date(clock.now).toISOString();
+  const rates: ByPair<Rate> = new Map();
+  for (const { species, type, days, items } of firstSamples(
+    ledgerOf(records).items,
+    measure,
+    clock.timeZone,
+  )) {
+    const used = sumOf(items, (item) => usedBy(item) ?? 0);
+    const areaM2 = sumOf(items, (item) => item.areaM2);
+    const applies = days.to <= now;
+    const automatic = { perM2: used / areaM2, used, areaM2, days, applies, items: items.reverse() };
+    const perM2 = applies ? automatic.perM2 : null;
+    ofSpecies(rates, species)[type] = { species, type, automatic, manualPerM2: null, perM2 };
+  }
+  for (const baseline of [...records.baselines].sort(byLastEdit)) {
+    const { type, [field]: perM2 } = baseline;
+    if (perM2 === null || (measure === 'water' && type !== 'watering')) continue;
+    const species = speciesKey(baseline.cropSpecies);
+    const types = ofSpecies(rates, species);
+    const { automatic = null, manualPerM2 = null } = types[type] ?? {};
+    if (manualPerM2 === null) types[type] = { species, type, automatic, manualPerM2: perM2, perM2 };
+  }
+  return rates;
+}

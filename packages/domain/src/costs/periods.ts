@@ -1,0 +1,66 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { addYears } from 'date-fns/addYears';
+import { startOfDay } from 'date-fns/startOfDay';
+import { startOfYear } from 'date-fns/startOfYear';
+import type { Item } from './items';
+
+export interface Clock {
+  now: number;
+  /** Left out on the phone, where plain dates already follow the grower's zone. */
+  timeZone?: string;
+}
+
+/** Instants: `from` is inside the period and `to` is not. */
+export interface Period {
+  from: string;
+  to: string;
+}
+
+export const ALL_TIME: Period = { from: '1900-01-01T00:00:00.000Z', to: '3000-01-01T00:00:00.000Z' };
+
+/** A date whose days, months and years are the zone's. */
+export function localDate(instant: string | number, timeZone?: string): Date {
+  const date = new Date(instant);
+  return timeZone ? new TZDate(date, timeZone) : date;
+}
+
+/** A zoned date's own `toISOString` keeps its offset, which would not compare with stored instants. */
+export function toInstant(date: Date): string {
+  return new Date(date.getTime()).toISOString();
+}
+
+/** That many local days, of which the first holds `instant`. */
+export function daysFrom(instant: string, days: number, timeZone?: string): Period {
+  const date = localDate(instant, timeZone);
+  return { from: toInstant(startOfDay(date)), to: toInstant(startOfDay(addDays(date, days))) };
+}
+
+/** The local years from the newest item's back to the oldest's. */
+export function yearsOf(items: readonly Item[], timeZone?: string): (Period & { year: number })[] {
+  const newest = items[0]?.entry.at;
+  const oldest = items[items.length - 1]?.entry.at;
+  if (!newest || !oldest) return [];
+  const years = [];
+  for (let start = startOfYear(localDate(newest, timeZone)); ; start = addYears(start, -1)) {
+    const from = toInstant(start);
+    years.push({ year: start.getFullYear(), from, to: toInstant(addYears(start, 1)) });
+    if (from <= oldest) return years;
+  }
+}
+
+function firstBefore(items: readonly Item[], instant: string): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((items[middle] as Item).entry.at < instant) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+/** The period's part of a newest-first list. */
+export function itemsIn(items: readonly Item[], { from, to }: Period): Item[] {
+  return items.slice(firstBefore(items, to), firstBefore(items, from));
+}

@@ -1,0 +1,53 @@
+import { baselineRates, listPairs, MEASURES, type CostRecords, type Measure } from './baselines';
+import type { Item } from './items';
+import { ledgerOf } from './ledger';
+import { itemsIn, type Clock, type Period } from './periods';
+
+export interface SavingLine {
+  item: Item;
+  baselinePerM2: number;
+  expected: number;
+  used: number;
+}
+
+/** In euros or in litres. */
+export interface Savings {
+  /** To two decimals. Negative is over the baseline; `null` means that the grower has no baseline yet. */
+  saved: number | null;
+  expected: number;
+  used: number;
+  lines: readonly SavingLine[];
+  withoutBaseline: readonly Item[];
+  /** When the next automatic baseline starts to apply. */
+  nextBaselineAt: string | null;
+}
+
+export function savingsOver(records: CostRecords, measure: Measure, period: Period, clock: Clock): Savings {
+  const { usedBy } = MEASURES[measure];
+  const rates = baselineRates(records, measure, clock);
+  const lines: SavingLine[] = [];
+  const withoutBaseline: Item[] = [];
+  let expected = 0;
+  let used = 0;
+  for (const item of itemsIn(ledgerOf(records).items, period)) {
+    const amount = usedBy(item);
+    if (amount === null) continue;
+    const baselinePerM2 =
+      (item.planting && rates.get(item.planting.species)?.[item.entry.type]?.perM2) ?? null;
+    if (baselinePerM2 === null) {
+      withoutBaseline.push(item);
+      continue;
+    }
+    const line = { item, baselinePerM2, expected: baselinePerM2 * item.areaM2, used: amount };
+    lines.push(line);
+    expected += line.expected;
+    used += amount;
+  }
+  const pairs = listPairs(rates);
+  const awaited = pairs.flatMap(({ perM2, automatic }) =>
+    perM2 === null && automatic ? [automatic.days.to] : [],
+  );
+  // Adding 0 turns the -0 of a rounded-away loss into 0.
+  const saved = pairs.length > awaited.length ? Math.round((expected - used) * 100) / 100 + 0 : null;
+  return { saved, expected, used, lines, withoutBaseline, nextBaselineAt: awaited.sort()[0] ?? null };
+}

@@ -1,0 +1,62 @@
+import type { CropTotals } from '../costs/ledger';
+import type { Savings } from '../costs/savings';
+import type { FiguresBySpecies } from './comparison';
+
+export const IMPACT_WEIGHTS = { water: 40, fertiliser: 40, treatments: 20 } as const;
+export type Input = keyof typeof IMPACT_WEIGHTS;
+export const INPUTS = Object.keys(IMPACT_WEIGHTS) as Input[];
+
+export interface InputRatio {
+  used: number;
+  reference: number;
+  ratio: number;
+  hasReference: boolean;
+  /** Some of the use had nothing to be measured against, and was counted as par. */
+  estimated: boolean;
+}
+
+export interface Impact extends Record<Input, InputRatio> {
+  /** `null` when no input has a reference. */
+  score: number | null;
+}
+
+interface Use {
+  used: number;
+  expected: number | null;
+}
+
+function ratioOf(uses: readonly Use[]): InputRatio {
+  const sums = { used: 0, reference: 0, hasReference: false, estimated: false };
+  for (const { used, expected } of uses) {
+    sums.used += used;
+    sums.reference += expected || used;
+    sums.hasReference ||= expected !== null;
+    sums.estimated ||= used > 0 && !expected;
+  }
+  return { ...sums, ratio: sums.used > 0 ? sums.used / sums.reference : 0 };
+}
+
+/** `crops` are those worked in the period, and `water` is the period's water savings. */
+export function impactOf(crops: readonly CropTotals[], water: Savings, medians: FiguresBySpecies): Impact {
+  const ratios = {
+    water: ratioOf([
+      ...water.lines,
+      ...water.withoutBaseline.map((item) => ({ used: item.quantity, expected: null })),
+    ]),
+    fertiliser: ratioOf(
+      crops.map(({ planting, fertiliserKg }) => {
+        const perM2 = medians.get(planting.species)?.fertiliserKgPerM2 ?? null;
+        return { used: fertiliserKg, expected: perM2 === null ? null : perM2 * planting.areaM2 };
+      }),
+    ),
+    treatments: ratioOf(
+      crops.map(({ planting, treatments }) => ({
+        used: treatments,
+        expected: medians.get(planting.species)?.treatmentsPerCrop ?? null,
+      })),
+    ),
+  };
+  if (!INPUTS.some((input) => ratios[input].hasReference)) return { ...ratios, score: null };
+  const load = INPUTS.reduce((sum, input) => sum + IMPACT_WEIGHTS[input] * ratios[input].ratio, 0);
+  return { ...ratios, score: Math.round(Math.min(100, 100 - Math.min(100, load) + 50)) };
+}

@@ -1,0 +1,110 @@
+import { describe, expect, test } from 'vitest';
+import { aBaseline, aPlot } from '../../test/builders';
+import { aFarm, APRIL, clockAt, noonOn } from '../../test/growerRecords';
+import { ALL_TIME, daysFrom } from '../costs/periods';
+import { costPerKg, pooled } from '../costs/totals';
+import { mediansOf, ownFigures, publicMedian } from './comparison';
+import { impactOf } from './impact';
+import { periodFigures } from './periodFigures';
+import { predictedYields } from './prediction';
+
+const figuresOf = (farm, period = ALL_TIME) =>
+  periodFigures(farm.records(), period, clockAt(noonOn('2026-05-10')));
+const tomatoMedians = (figures) => new Map([['tomato', { ...mediansOf([]), ...figures }]]);
+
+describe('a period', () => {
+  test('divides its litres by the distinct plots watered, with or without a crop', () => {
+    const farm = aFarm();
+    farm.add('plots', aPlot({ areaM2: 900 }));
+    farm.log([], { costEur: 3 });
+    expect(figuresOf(farm)).toMatchObject({ water: { litresPerM2: 2 }, totals: { costCents: 300 } });
+    farm.log([]);
+    expect(figuresOf(farm).water.litresPerM2).toBe(4);
+    expect(figuresOf(farm, APRIL).water.litresPerM2).toBeNull();
+  });
+
+  test('picks the crops harvested in it, and costs their whole life', () => {
+    const farm = aFarm();
+    const [early, late] = [farm.crop(), farm.crop()];
+    farm.log(early, { costEur: 20, at: noonOn('2026-02-01') });
+    farm.harvest(early, 1, { at: noonOn('2026-04-30') });
+    farm.harvest([], 9, { at: noonOn('2026-04-30') });
+    farm.harvest(early, 3, { at: APRIL.to });
+    farm.harvest(late, 1, { costEur: 99, at: APRIL.to });
+    const { harvests, harvestedCrops, costByType } = figuresOf(farm, APRIL);
+    expect(harvests.map(({ kg }) => kg)).toEqual([9, 1]);
+    expect(costPerKg(pooled(harvestedCrops))).toBe(5);
+    expect(costByType).toEqual([]);
+  });
+
+  test.each([
+    ['America/Martinique', '2026-05-01T03:45:00.000Z', '2026-04-30'],
+    ['Indian/Reunion', '2026-04-30T19:45:00.000Z', '2026-04-30'],
+    ['Europe/Paris', '2026-10-25T22:45:00.000Z', '2026-10-25'],
+  ])('keeps 23:45 in %s on its local day', (timeZone, at, day) => {
+    const farm = aFarm();
+    farm.log([], { at });
+    farm.log([], { at: new Date(Date.parse(at) + 15 * 60_000).toISOString(), quantity: 1 });
+    expect(figuresOf(farm, daysFrom(noonOn(day), 1, timeZone)).water.litres).toBe(200);
+  });
+});
+
+describe('impact', () => {
+  function impact({ litres, kg, treatments }, medians, baseline = 5) {
+    const farm = aFarm();
+    const tomato = farm.crop();
+    if (baseline) farm.add('baselines', aBaseline({ waterLPerM2: baseline }));
+    farm.log(tomato, { quantity: litres });
+    farm.log(tomato, { type: 'fertilising', quantity: kg });
+    for (let done = 0; done < treatments; done++) farm.log(tomato, { type: 'treatment' });
+    const { workedCrops, waterSaved } = figuresOf(farm);
+    return impactOf(workedCrops, waterSaved, medians);
+  }
+  const medians = tomatoMedians({ fertiliserKgPerM2: 0.05, treatmentsPerCrop: 2 });
+  const modest = { litres: 375, kg: 4, treatments: 1 };
+
+  test('weighs the three ratios', () => {
+    expect(impact(modest, medians)).toMatchObject({ score: 78, water: { ratio: 0.75, estimated: false } });
+    expect(impact({ litres: 1500, kg: 15, treatments: 6 }, medians).score).toBe(50);
+    expect(impact({ litres: 1, kg: 0, treatments: 0 }, medians).score).toBe(100);
+  });
+
+  test('counts use with no reference, or a zero one, as an estimated 1', () => {
+    expect(impact(modest, new Map())).toMatchObject({ score: 60, fertiliser: { ratio: 1, estimated: true } });
+    expect(impact(modest, tomatoMedians({ treatmentsPerCrop: 0 })).treatments.ratio).toBe(1);
+  });
+
+  test('has no score without any reference', () => {
+    expect(impact(modest, new Map(), null).score).toBeNull();
+  });
+});
+
+describe('medians', () => {
+  test('need five growers, and keep two significant digits', () => {
+    expect(publicMedian([9, 2, 3, 4.26, 5])).toBe(4.3);
+    expect(publicMedian([100, 110, 120, 1000, 2000, 3000])).toBe(560);
+    expect(publicMedian([2, 3, 4.26, 5])).toBeNull();
+  });
+
+  test('take one value per grower and count growers figure by figure', () => {
+    const growers = [2, 3, 4, 5, null].map((costEur) => {
+      const farm = aFarm();
+      farm.harvest(farm.crop({ status: 'finished' }), 100, { costEur });
+      farm.harvest(farm.crop({ status: 'finished' }), 300, { costEur });
+      farm.harvest(farm.crop(), 9000, { costEur: 1 });
+      return ownFigures(farm.records()).get('tomato');
+    });
+    expect(mediansOf(growers)).toMatchObject({ costPerKg: null, yieldKgPerM2: 2, treatmentsPerCrop: 0 });
+  });
+});
+
+test('a prediction rests on the grower’s past crops, else on the region, else is hidden', () => {
+  const farm = aFarm();
+  farm.crop({ areaM2: 50 });
+  farm.log(farm.crop({ status: 'finished' }));
+  const kg = (medians) => predictedYields(farm.records(), medians).map((prediction) => prediction.kg);
+  expect(kg(new Map())).toEqual([]);
+  expect(kg(tomatoMedians({ yieldKgPerM2: 2.5 }))).toEqual([125]);
+  for (const harvest of [200, 300, 700]) farm.harvest(farm.crop({ status: 'finished' }), harvest);
+  expect(kg(tomatoMedians({ yieldKgPerM2: 2.5 }))).toEqual([150]);
+});
