@@ -1,6 +1,12 @@
 import { z } from 'zod';
+import { id } from './input/fields';
 
 export const MAX_PAGE_SIZE = 500;
+/** Body sizes count after inflation. */
+export const MAX_BODY_BYTES = 2 ** 20;
+export const MAX_SYNC_BYTES = 16 * 2 ** 20;
+export const MAX_PHOTO_BYTES = 10 * 2 ** 20;
+export const MAX_PHOTO_PIXELS = 50_000_000;
 
 export const apiErrorSchema = z.object({
   code: z.string(),
@@ -27,3 +33,6 @@ export function pageOf<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; next: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(item), next: z.string().nullable() });
 }
+
+/** The `params` of a route that ends in, or passes through, `/:id`. */
+export const idParamsSchema = z.object({ id });

@@ -6,6 +6,7 @@ import logbook from './en/logbook.json' with { type: 'json' };
 import planner from './en/planner.json' with { type: 'json' };
 import profile from './en/profile.json' with { type: 'json' };
 import rules from './en/rules.json' with { type: 'json' };
+import server from './en/server.json' with { type: 'json' };
 import species from './en/species.json' with { type: 'json' };
 import weather from './en/weather.json' with { type: 'json' };
 
@@ -18,6 +19,7 @@ export const en = {
   ...planner,
   ...profile,
   ...rules,
+  ...server,
   ...species,
   ...weather,
 };

@@ -1,0 +1,179 @@
+CREATE TABLE "deleted_accounts" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text,
+	"level" text DEFAULT 'amateur' NOT NULL,
+	"region" text,
+	"lat" double precision,
+	"lon" double precision,
+	"share_location" boolean DEFAULT false NOT NULL,
+	"visibility" text DEFAULT 'public' NOT NULL,
+	"hourly_rate_eur" numeric(9, 2),
+	"language" text DEFAULT 'en' NOT NULL,
+	"is_moderator" boolean DEFAULT false NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "profiles_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"profile_id" uuid,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "epochs" (
+	"epoch" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "job_runs" (
+	"name" text PRIMARY KEY NOT NULL,
+	"ran_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_windows" (
+	"key" text PRIMARY KEY NOT NULL,
+	"used" integer NOT NULL,
+	"ends_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "baselines" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"crop_species" text NOT NULL,
+	"type" text NOT NULL,
+	"cost_per_m_2" double precision,
+	"water_l_per_m_2" double precision,
+	"source" text NOT NULL,
+	"set_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "crops" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"plot_id" uuid NOT NULL,
+	"species" text NOT NULL,
+	"species_key" text NOT NULL,
+	"variety" text,
+	"sown_on" date,
+	"status" text NOT NULL,
+	"expected_yield_kg" double precision,
+	"area_m_2" double precision
+);
+--> statement-breakpoint
+CREATE TABLE "interventions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"plot_id" uuid NOT NULL,
+	"crop_ids" uuid[] NOT NULL,
+	"type" text NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"quantity" double precision,
+	"unit" text,
+	"labour_min" integer NOT NULL,
+	"cost_eur" numeric(9, 2),
+	"product" text,
+	"photo_keys" uuid[] NOT NULL,
+	"notes" text
+);
+--> statement-breakpoint
+CREATE TABLE "plots" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"name" text NOT NULL,
+	"type" text NOT NULL,
+	"outline" jsonb,
+	"center_lat" double precision NOT NULL,
+	"center_lon" double precision NOT NULL,
+	"area_m_2" double precision NOT NULL,
+	"soil_notes" text
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	"plot_id" uuid,
+	"crop_id" uuid,
+	"title" text NOT NULL,
+	"type" text NOT NULL,
+	"due_on" date NOT NULL,
+	"planned_min" integer NOT NULL,
+	"status" text NOT NULL,
+	"from_recommendation" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "tombstones" (
+	"id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"revision" bigint NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"resource" text NOT NULL,
+	CONSTRAINT "tombstones_id_resource_pk" PRIMARY KEY("id","resource")
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"uploaded" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "baselines" ADD CONSTRAINT "baselines_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crops" ADD CONSTRAINT "crops_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interventions" ADD CONSTRAINT "interventions_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plots" ADD CONSTRAINT "plots_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "profiles_region_level_index" ON "profiles" USING btree ("region","level");--> statement-breakpoint
+CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "baselines_owner_id_revision_index" ON "baselines" USING btree ("owner_id","revision");--> statement-breakpoint
+CREATE INDEX "baselines_deleted_at_index" ON "baselines" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
+CREATE INDEX "crops_owner_id_revision_index" ON "crops" USING btree ("owner_id","revision");--> statement-breakpoint
+CREATE INDEX "crops_deleted_at_index" ON "crops" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
+CREATE INDEX "interventions_owner_id_revision_index" ON "interventions" USING btree ("owner_id","revision");--> statement-breakpoint
+CREATE INDEX "interventions_deleted_at_index" ON "interventions" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
+CREATE INDEX "interventions_owner_id_at_id_index" ON "interventions" USING btree ("owner_id","at","id");--> statement-breakpoint
+CREATE INDEX "plots_owner_id_revision_index" ON "plots" USING btree ("owner_id","revision");--> statement-breakpoint
+CREATE INDEX "plots_deleted_at_index" ON "plots" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
+CREATE INDEX "tasks_owner_id_revision_index" ON "tasks" USING btree ("owner_id","revision");--> statement-breakpoint
+CREATE INDEX "tasks_deleted_at_index" ON "tasks" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
+CREATE INDEX "tombstones_owner_id_revision_index" ON "tombstones" USING btree ("owner_id","revision");--> statement-breakpoint
+CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");

@@ -1,0 +1,48 @@
+import { EventEmitter } from 'node:events';
+import { explainProblemsWith } from '@farm/domain/input/problems';
+import { translatorFor } from '@farm/domain/texts/translations';
+import { z } from 'zod';
+import { requireSignIn } from './account/guard';
+import type { Database } from './database/database';
+import { readEpoch } from './database/epoch';
+import { createFastify } from './http/plumbing';
+import { serveWebApp } from './http/web';
+import { createJobs } from './jobs/jobs';
+import type { App, Services } from './services';
+import type { Settings } from './settings';
+import { SUBJECTS } from './subjects';
+
+export interface Server {
+  app: App;
+  services: Services;
+}
+
+/** The whole server, not yet listening and with its jobs not yet started. Closing it leaves the database open. */
+export async function buildServer(settings: Settings, database: Database, now = Date.now): Promise<Server> {
+  explainProblemsWith(translatorFor('en'));
+  const app = await createFastify(settings);
+  const { db, pool } = database;
+  const jobs = createJobs(database, now, app.log);
+  const services: Services = { db, pool, settings, now, jobs, events: new EventEmitter(), photoHolders: [] };
+  app.addHook('onClose', jobs.stop);
+
+  app.get(
+    '/health',
+    {
+      logLevel: 'error',
+      config: { guest: true },
+      schema: { response: { 200: z.object({ status: z.literal('ok') }) } },
+    },
+    async () => {
+      await readEpoch(db);
+      return { status: 'ok' as const };
+    },
+  );
+  app.register(async (api: App) => {
+    requireSignIn(api, services);
+    for (const subject of Object.values(SUBJECTS))
+      api.register(async (scope: App) => subject(scope, services));
+  });
+  app.register(serveWebApp);
+  return { app, services };
+}

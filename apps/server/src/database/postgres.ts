@@ -1,0 +1,44 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import { OperatorError } from '../operatorError';
+import { MIGRATIONS_FOLDER } from '../paths';
+import type { Database } from './database';
+import { ensureEpoch } from './epoch';
+
+export async function openPostgres(url: string): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
+    max: 16,
+    connectionTimeoutMillis: 10_000,
+  });
+  // Unheard, a dropped connection would end the process. Its query fails and is reported, and the pool reconnects.
+  pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
+  const db = drizzle(pool, { casing: 'snake_case' });
+
+  async function withLock(name: string, wait: boolean, work: () => Promise<void>): Promise<void> {
+    const client = await pool.connect();
+    try {
+      const take = wait ? 'pg_advisory_lock' : 'pg_try_advisory_lock';
+      const { rows } = await client.query(`select ${take}(hashtext($1)) as taken`, [name]);
+      if (rows[0].taken !== false) await work();
+    } finally {
+      const failed = await client.query('select pg_advisory_unlock_all()').then(() => false, Boolean);
+      client.release(failed);
+    }
+  }
+
+  try {
+    await pool.query('select 1');
+  } catch (cause) {
+    await pool.end();
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new OperatorError(`Cannot connect to DATABASE_URL: ${message || code}`, { cause });
+  }
+  await withLock('migrations', true, async () => {
+    await migrate(db, { migrationsFolder: MIGRATIONS_FOLDER });
+    await ensureEpoch(db);
+  });
+  return { db, pool, unlessBusy: (name, work) => withLock(name, false, work), close: () => pool.end() };
+}

@@ -1,0 +1,70 @@
+import { MAX_BODY_BYTES } from '@farm/domain/api';
+import { MINUTE_MS, SECOND_MS } from '@farm/domain/durations';
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import fastify from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import type { App } from '../services';
+import type { Settings } from '../settings';
+import { replyWithError } from './errorReplies';
+import { notFound, parseInput, tooOften } from './errors';
+import { loggerOptions } from './logging';
+
+const REQUESTS_PER_ADDRESS_A_MINUTE = 30_000;
+
+/** A Fastify with no routes yet: schemas, errors, logs, compression, headers and the overall limits. */
+export async function createFastify(settings: Settings): Promise<App> {
+  const app = fastify({
+    logger: loggerOptions(settings),
+    trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: 5 * MINUTE_MS,
+    frameworkErrors: replyWithError,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    try {
+      return { value: parseInput(schema, input) };
+    } catch (error) {
+      return { error: error as Error };
+    }
+  });
+  // Parsing a reply drops every field that its schema does not name.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (reply) =>
+        JSON.stringify(schema.parse(reply)),
+  );
+  app.setErrorHandler(replyWithError);
+  app.setNotFoundHandler((request, reply) => replyWithError(notFound(), request, reply));
+
+  // Many clients name JSON as the type of a DELETE or PUT that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parseJson(request, body, done) : done(null, undefined),
+  );
+
+  await app.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip'] });
+  await app.register(rateLimit, {
+    max: REQUESTS_PER_ADDRESS_A_MINUTE,
+    timeWindow: MINUTE_MS,
+    errorResponseBuilder: (_request, { ttl }) => tooOften(Math.ceil(ttl / SECOND_MS)),
+  });
+  await app.register(helmet, {
+    // TLS ends at the operator's proxy, which decides on HSTS.
+    strictTransportSecurity: false,
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'", 'data:', 'blob:'],
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        objectSrc: ["'none'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+  });
+  return app;
+}

@@ -1,0 +1,73 @@
+import { Cron } from 'croner';
+import { eq } from 'drizzle-orm';
+import type { FastifyBaseLogger } from 'fastify';
+import { isoAt } from '../database/columns';
+import type { Database } from '../database/database';
+import { jobRuns } from './tables';
+
+export interface Job {
+  name: string;
+  /** A cron pattern, in UTC. */
+  schedule: string;
+  /** `stopping` is aborted at shutdown, which waits for the job: a long one checks it between steps. */
+  run(stopping: AbortSignal): Promise<unknown>;
+}
+
+export interface Jobs {
+  add(job: Job): void;
+  /** Runs one job at once, due or not. */
+  run(name: string): Promise<void>;
+  /** Runs each job that no server has finished since it last fell due, so a missed or failed run is made up. */
+  runDue(): Promise<void>;
+  start(): void;
+  stop(): Promise<void>;
+}
+
+export function createJobs({ db, unlessBusy }: Database, now: () => number, log: FastifyBaseLogger): Jobs {
+  const jobs = new Map<string, Job>();
+  const stopping = new AbortController();
+  let ticker: Cron | undefined;
+  let round = Promise.resolve();
+
+  async function isDue({ name, schedule }: Job): Promise<boolean> {
+    const [last] = await db.select().from(jobRuns).where(eq(jobRuns.name, name));
+    const next = last && new Cron(schedule, { utcOffset: 0 }).nextRun(new Date(last.ranAt));
+    return !next || next.getTime() <= now();
+  }
+
+  async function run(name: string): Promise<void> {
+    const job = jobs.get(name);
+    if (!job) throw new Error(`No job is named ${name}.`);
+    const ranAt = isoAt(now());
+    await job.run(stopping.signal);
+    if (stopping.signal.aborted) return;
+    await db
+      .insert(jobRuns)
+      .values({ name, ranAt })
+      .onConflictDoUpdate({ target: jobRuns.name, set: { ranAt } });
+    log.info({ job: name }, 'job finished');
+  }
+
+  async function runDue(): Promise<void> {
+    for (const job of jobs.values()) {
+      if (stopping.signal.aborted) return;
+      await unlessBusy(`job ${job.name}`, async () => {
+        if (await isDue(job)) await run(job.name);
+      }).catch((err: unknown) => log.error({ err, job: job.name }, 'job failed'));
+    }
+  }
+
+  return {
+    add: (job) => void jobs.set(job.name, job),
+    run,
+    runDue,
+    start() {
+      ticker = new Cron('* * * * *', { protect: true }, () => (round = runDue()));
+    },
+    async stop() {
+      ticker?.stop();
+      stopping.abort();
+      await round;
+    },
+  };
+}

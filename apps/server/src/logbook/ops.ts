@@ -1,0 +1,32 @@
+import { id, instant } from '@farm/domain/input/fields';
+import { fieldProblems } from '@farm/domain/input/problems';
+import {
+  RESOURCES,
+  type LogbookRecord,
+  type RecordSchemas,
+  type Resource,
+} from '@farm/domain/logbook/resources';
+import { z } from 'zod';
+import { invalid, type ApiError } from '../http/errors';
+
+const envelopeSchema = z.object({ resource: z.enum(RESOURCES), record: z.unknown() });
+const deletionSchema = z.object({ id, updatedAt: instant, deleted: z.literal(true) });
+
+export interface Op {
+  resource: Resource;
+  id: string;
+  updatedAt: string;
+  /** Left out for a bare deletion, which keeps the stored contents. */
+  record?: LogbookRecord;
+}
+
+export function parseOp(schemas: RecordSchemas, sent: unknown): Op | ApiError {
+  const envelope = envelopeSchema.safeParse(sent);
+  if (!envelope.success) return invalid(fieldProblems(envelope.error));
+  const { resource, record } = envelope.data;
+  const whole = schemas[resource].safeParse(record);
+  if (whole.success)
+    return { resource, id: whole.data.id, updatedAt: whole.data.updatedAt, record: whole.data };
+  const bare = deletionSchema.safeParse(record).data;
+  return bare ? { resource, id: bare.id, updatedAt: bare.updatedAt } : invalid(fieldProblems(whole.error));
+}
