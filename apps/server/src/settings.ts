@@ -26,6 +26,7 @@ const environmentSchema = z.object({
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.org'),
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
   WEATHER_URL: address(/^https?$/, 'http://127.0.0.1:8080'),
+  WEATHER_MODEL: z.string().default('icon_seamless'),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/[\s,]+/))
@@ -45,6 +46,7 @@ export interface Settings {
   mail?: { url: string; from: string };
   /** Without it, the forecast is the sample. */
   weatherUrl?: string;
+  weatherModel: string;
   trustedProxies: string[];
   logLevel: (typeof LOG_LEVELS)[number];
 }
@@ -67,6 +69,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     databaseUrl: data.DATABASE_URL,
     mail: data.SMTP_URL && data.MAIL_FROM ? { url: data.SMTP_URL, from: data.MAIL_FROM } : undefined,
     weatherUrl: data.WEATHER_URL,
+    weatherModel: data.WEATHER_MODEL,
     trustedProxies: data.TRUST_PROXY,
     logLevel: data.LOG_LEVEL ?? (production ? 'info' : 'warn'),
   };
