@@ -3,7 +3,7 @@ import type { Baseline } from '../logbook/records';
 import type { Records } from '../logbook/resources';
 import { speciesKey } from '../species';
 import type { Item } from './items';
-import { ledgerOf, type Entries } from './ledger';
+import { ledgerOf, type Entries, type Ledger } from './ledger';
 import { toEuros } from './money';
 import { daysFrom, type Clock, type Period } from './periods';
 import { sumOf } from './sums';
@@ -79,7 +79,17 @@ function firstSamples(items: readonly Item[], measure: Measure, timeZone?: strin
     });
     if (at < sample.days.to) sample.items.push(item);
   }
+  for (const sample of listPairs(samples)) sample.items.reverse();
   return listPairs(samples);
+}
+
+// Finding them reads the whole logbook, and they are the same for every period.
+const samplesByLedger = new WeakMap<Ledger, Record<string, Sample[]>>();
+
+function samplesOf(ledger: Ledger, measure: Measure, timeZone?: string): Sample[] {
+  const known = samplesByLedger.get(ledger) ?? {};
+  samplesByLedger.set(ledger, known);
+  return (known[`${measure} ${timeZone}`] ??= firstSamples(ledger.items, measure, timeZone));
 }
 
 /** The stored baselines of a pair. Two offline phones can each have made one. */
@@ -100,15 +110,11 @@ export function baselineRates(records: CostRecords, measure: Measure, clock: Clo
   const { usedBy, field } = MEASURES[measure];
   const now = new Date(clock.now).toISOString();
   const rates: ByPair<Rate> = new Map();
-  for (const { species, type, days, items } of firstSamples(
-    ledgerOf(records).items,
-    measure,
-    clock.timeZone,
-  )) {
+  for (const { species, type, days, items } of samplesOf(ledgerOf(records), measure, clock.timeZone)) {
     const used = sumOf(items, (item) => usedBy(item) ?? 0);
     const areaM2 = sumOf(items, (item) => item.areaM2);
     const applies = days.to <= now;
-    const automatic = { perM2: used / areaM2, used, areaM2, days, applies, items: items.reverse() };
+    const automatic = { perM2: used / areaM2, used, areaM2, days, applies, items };
     const perM2 = applies ? automatic.perM2 : null;
     ofSpecies(rates, species)[type] = { species, type, automatic, manualPerM2: null, perM2 };
   }
