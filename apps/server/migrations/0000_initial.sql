@@ -33,6 +33,23 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "figure_versions" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"revision" bigint NOT NULL,
+	"fingerprint" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "grower_figures" (
+	"owner_id" uuid NOT NULL,
+	"species" text NOT NULL,
+	"cost_per_kg" double precision,
+	"yield_kg_per_m_2" double precision,
+	"water_l_per_m_2" double precision,
+	"fertiliser_kg_per_m_2" double precision,
+	"treatments_per_crop" double precision,
+	CONSTRAINT "grower_figures_owner_id_species_pk" PRIMARY KEY("owner_id","species")
+);
+--> statement-breakpoint
 CREATE TABLE "epochs" (
 	"epoch" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL
 );
@@ -155,6 +172,8 @@ CREATE TABLE "photos" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "figure_versions" ADD CONSTRAINT "figure_versions_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grower_figures" ADD CONSTRAINT "grower_figures_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "baselines" ADD CONSTRAINT "baselines_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crops" ADD CONSTRAINT "crops_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "interventions" ADD CONSTRAINT "interventions_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { finishedCrops, type CropTotals, type Entries } from '../costs/ledger';
-import { groupBy, median, sumOf } from '../costs/sums';
+import { groupBy, sumOf } from '../costs/sums';
 import { costPerKg, pooled } from '../costs/totals';
 
 export const MIN_GROWERS = 5;
@@ -22,8 +22,8 @@ export const FIGURE_NAMES = figuresSchema.keyof().options;
 /** By species key. */
 export type FiguresBySpecies = ReadonlyMap<string, Figures>;
 
-export const speciesMediansSchema = figuresSchema.extend({ species: z.string() });
-export type SpeciesMedians = z.infer<typeof speciesMediansSchema>;
+export const speciesFiguresSchema = figuresSchema.extend({ species: z.string() });
+export type SpeciesFigures = z.infer<typeof speciesFiguresSchema>;
 
 function perM2(crops: readonly CropTotals[], amountOf: (crop: CropTotals) => number): number | null {
   return crops.length > 0 ? sumOf(crops, amountOf) / sumOf(crops, (crop) => crop.planting.areaM2) : null;
@@ -47,15 +47,10 @@ export function ownFigures(records: Entries): FiguresBySpecies {
 }
 
 /** Hidden under five growers, and cut to two significant digits so that it is nobody's exact figure. */
-export function publicMedian(values: readonly number[]): number | null {
-  const middle = values.length >= MIN_GROWERS ? median(values) : null;
-  return middle === null ? null : Number(middle.toPrecision(2));
+export function publicMedian(median: number | null, growers: number): number | null {
+  return median === null || growers < MIN_GROWERS ? null : Number(median.toPrecision(2));
 }
 
-export function mediansOf(growers: readonly Figures[]): Figures {
-  const medians = FIGURE_NAMES.map((name) => [
-    name,
-    publicMedian(growers.map((grower) => grower[name]).filter((value) => value !== null)),
-  ]);
-  return Object.fromEntries(medians) as Figures;
+export function figuresFrom(valueOf: (name: FigureName) => number | null): Figures {
+  return Object.fromEntries(FIGURE_NAMES.map((name) => [name, valueOf(name)])) as Figures;
 }

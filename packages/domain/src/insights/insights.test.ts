@@ -3,14 +3,14 @@ import { aBaseline, aPlot } from '../../test/builders';
 import { aFarm, APRIL, clockAt, noonOn } from '../../test/growerRecords';
 import { ALL_TIME, daysFrom } from '../costs/periods';
 import { costPerKg, pooled } from '../costs/totals';
-import { mediansOf, ownFigures, publicMedian } from './comparison';
+import { figuresFrom, ownFigures } from './comparison';
 import { impactOf } from './impact';
 import { periodFigures } from './periodFigures';
 import { predictedYields } from './prediction';
 
 const figuresOf = (farm, period = ALL_TIME) =>
   periodFigures(farm.records(), period, clockAt(noonOn('2026-05-10')));
-const tomatoMedians = (figures) => new Map([['tomato', { ...mediansOf([]), ...figures }]]);
+const tomatoMedians = (figures) => new Map([['tomato', figuresFrom((name) => figures[name] ?? null)]]);
 
 describe('a period', () => {
   test('divides its litres by the distinct plots watered, with or without a crop', () => {
@@ -79,23 +79,14 @@ describe('impact', () => {
   });
 });
 
-describe('medians', () => {
-  test('need five growers, and keep two significant digits', () => {
-    expect(publicMedian([9, 2, 3, 4.26, 5])).toBe(4.3);
-    expect(publicMedian([100, 110, 120, 1000, 2000, 3000])).toBe(560);
-    expect(publicMedian([2, 3, 4.26, 5])).toBeNull();
-  });
-
-  test('take one value per grower and count growers figure by figure', () => {
-    const growers = [2, 3, 4, 5, null].map((costEur) => {
-      const farm = aFarm();
-      farm.harvest(farm.crop({ status: 'finished' }), 100, { costEur });
-      farm.harvest(farm.crop({ status: 'finished' }), 300, { costEur });
-      farm.harvest(farm.crop(), 9000, { costEur: 1 });
-      return ownFigures(farm.records()).get('tomato');
-    });
-    expect(mediansOf(growers)).toMatchObject({ costPerKg: null, yieldKgPerM2: 2, treatmentsPerCrop: 0 });
-  });
+test('a grower’s own figures pool their finished crops, and a blank cost is not a free crop', () => {
+  const farm = aFarm();
+  farm.harvest(farm.crop({ status: 'finished' }), 100);
+  farm.harvest(farm.crop(), 9000, { costEur: 1 });
+  const own = () => ownFigures(farm.records()).get('tomato');
+  expect(own()).toMatchObject({ costPerKg: null, yieldKgPerM2: 1, treatmentsPerCrop: 0 });
+  farm.harvest(farm.crop({ status: 'finished' }), 300, { costEur: 600 });
+  expect(own()).toMatchObject({ costPerKg: 2, yieldKgPerM2: 2 });
 });
 
 test('a prediction rests on the grower’s past crops, else on the region, else is hidden', () => {
