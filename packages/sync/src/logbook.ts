@@ -20,7 +20,10 @@ export type PendingChange = StoredChange & {
 };
 
 /** This phone's edit that lost to a later one. Saving it again puts it back. */
-export type ReplacedChange = StoredChange;
+export type ReplacedChange = StoredChange & {
+  /** The record was deleted for good, so the edit can only come back under a new id. */
+  purged?: boolean;
+};
 
 export interface PendingPhoto {
   key: string;
@@ -35,6 +38,8 @@ export interface SyncStatus {
   pending: ReadonlyMap<string, PendingChange>;
   replaced: readonly ReplacedChange[];
   photos: readonly PendingPhoto[];
+  /** How many queued changes storage has damaged. They are left where they are. */
+  unreadable?: number;
 }
 
 /** What screens read. Each list and map keeps its identity until its contents change. */
@@ -57,8 +62,10 @@ export interface Logbook {
   save(...edits: Edit[]): Promise<void>;
   /** Pushes and pulls, retrying what failed on the server's side. Never rejects: see `status`. */
   sync(): Promise<void>;
-  /** Sends a failed change again. */
+  /** Sends a failed change again, or a failed photo, given its key. */
   retry(id: string): Promise<void>;
+  /** Gives up a change that failed or waits for its parent; the synced version, if any, shows again. */
+  discard(id: string): Promise<void>;
   /** Accepts the other device's version of a replaced edit. */
   dismissReplaced(id: string): Promise<void>;
   /** Stops all work; the records stay in storage. */

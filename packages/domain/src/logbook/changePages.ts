@@ -13,7 +13,7 @@ const changesSchema = z.object(
   Object.fromEntries(RESOURCES.map((name) => [name, z.array(z.union([purgedSchema, RECORD_SCHEMAS[name]]))])),
 );
 
-/** Throws when the page is not one that `packChanges` made. */
-export function unpackChanges(packed: unknown): Changes {
-  return changesSchema.parse(packed) as Changes;
+/** Returns nothing when the page is not one that `packChanges` made. */
+export function unpackChanges(packed: unknown): Changes | undefined {
+  return changesSchema.safeParse(packed).data as Changes | undefined;
 }

@@ -1,0 +1,135 @@
+import { SECOND_MS } from '@farm/domain/durations';
+import { unpackChanges, type Changes } from '@farm/domain/logbook/changePages';
+import { purgedSchema } from '@farm/domain/logbook/records';
+import { RECORD_SCHEMAS, type Resource } from '@farm/domain/logbook/resources';
+import {
+  syncReplySchema,
+  type SyncReply,
+  type SyncRequest,
+  type SyncResult,
+} from '@farm/domain/logbook/syncMessages';
+import { gzipSync, strToU8 } from 'fflate';
+import { z } from 'zod';
+import { LogbookClosedError } from '../errors';
+import type { Clock, HttpRequest, LogbookOptions } from '../ports';
+import { isPurged, type Row, type RowChange } from '../store/rows';
+import type { ServerClock } from '../store/serverClock';
+import { failureOf, interpret, Interruption, type Answer } from './answers';
+
+const FIRST_TIMEOUT_MS = 20 * SECOND_MS;
+const LONGEST_TIMEOUT_MS = 160 * SECOND_MS;
+const JSON_BODY = { 'content-type': 'application/json' };
+
+export interface Acknowledgement {
+  stored: Row;
+  missingPhotos: readonly string[];
+}
+export type OpAnswer = Answer<Acknowledgement>;
+
+export interface Exchange extends Pick<SyncReply, 'cursor' | 'more' | 'epoch' | 'reset'> {
+  /** One for each op. */
+  answers: OpAnswer[];
+  changes: Changes;
+}
+
+const listSchema = z.object({ items: z.array(z.unknown()) });
+
+/** The server's version of a sent record. It can be no older than the one sent. */
+function storedVersion({ resource, record }: RowChange, body: unknown): Row | undefined {
+  const stored: Row | undefined =
+    purgedSchema.safeParse(body).data ?? RECORD_SCHEMAS[resource].safeParse(body).data;
+  if (stored?.id !== record.id) return undefined;
+  return isPurged(stored) || stored.updatedAt >= record.updatedAt ? stored : undefined;
+}
+
+function answerTo(op: RowChange, result: SyncResult | undefined): OpAnswer | undefined {
+  if (!result) return undefined;
+  if (result.status >= 400) return failureOf(result.status, result);
+  const stored = result.record === undefined ? op.record : storedVersion(op, result.record);
+  if (!stored || result.id !== op.record.id) return undefined;
+  return { kind: 'ok', value: { stored, missingPhotos: result.missingPhotos ?? [] } };
+}
+
+/** The logbook's routes. Each call resolves with an answer that was checked, or throws an `Interruption`. */
+export class Api {
+  /** Whether `POST /sync` has been answered since the logbook was opened or sign-in was asked for. */
+  hasExchanged = false;
+  private timeoutMs = FIRST_TIMEOUT_MS;
+  private closed = false;
+
+  constructor(
+    private readonly options: Pick<LogbookOptions, 'http' | 'photos'>,
+    private readonly clock: Clock,
+    private readonly serverClock: ServerClock,
+  ) {}
+
+  put(op: RowChange): Promise<OpAnswer> {
+    const path = `/${op.resource}/${op.record.id}`;
+    return this.call({ method: 'PUT', path, headers: JSON_BODY, body: JSON.stringify(op.record) }, (body) => {
+      const stored = storedVersion(op, body);
+      return stored && { stored, missingPhotos: [] };
+    });
+  }
+
+  newest(resource: Resource, limit: number): Promise<Answer<Row[]>> {
+    return this.call({ method: 'GET', path: `/${resource}?limit=${limit}`, headers: {} }, (body) =>
+      listSchema
+        .safeParse(body)
+        .data?.items.flatMap((item) => RECORD_SCHEMAS[resource].safeParse(item).data ?? []),
+    );
+  }
+
+  exchange(position: Omit<SyncRequest, 'ops'>, ops: readonly RowChange[] = []): Promise<Answer<Exchange>> {
+    const text = JSON.stringify({
+      ...position,
+      ops: ops.map(({ resource, record }) => ({ resource, record })),
+    });
+    const content =
+      ops.length === 0
+        ? { headers: JSON_BODY, body: text }
+        : { headers: { ...JSON_BODY, 'content-encoding': 'gzip' }, body: gzipSync(strToU8(text)) };
+    const sentAt = this.clock.now();
+    return this.call({ method: 'POST', path: '/sync', ...content }, (body) => {
+      const reply = syncReplySchema.safeParse(body).data;
+      if (!reply) return undefined;
+      const answers = ops.flatMap((op, at) => answerTo(op, reply.results[at]) ?? []);
+      const changes = unpackChanges(reply.changes);
+      if (!changes || answers.length !== ops.length) return undefined;
+      this.hasExchanged = true;
+      this.serverClock.learn(reply.serverTime, sentAt);
+      return { ...reply, answers, changes };
+    });
+  }
+
+  upload(key: string): Promise<Answer<string>> {
+    this.assertOpen();
+    const read = (body: unknown): string | undefined =>
+      z.object({ key: z.literal(key) }).safeParse(body).data?.key;
+    return interpret(this.options.photos.upload(key), read, () => this.serverClock.now());
+  }
+
+  close(): void {
+    this.closed = true;
+  }
+
+  private async call<Value>(
+    request: Omit<HttpRequest, 'timeoutMs'>,
+    read: (body: unknown) => Value | undefined,
+  ): Promise<Answer<Value>> {
+    this.assertOpen();
+    const startedAt = this.clock.now();
+    const call = this.options.http({ ...request, timeoutMs: this.timeoutMs });
+    const answer = await interpret(call, read, () => this.serverClock.now()).catch((error: unknown) => {
+      if (error instanceof Interruption && error.reason === 'needs_sign_in') this.hasExchanged = false;
+      throw error;
+    });
+    // After a timeout this doubles the wait; after a quick answer it returns to the first.
+    const tookMs = answer.kind === 'timed_out' ? this.timeoutMs : this.clock.now() - startedAt;
+    this.timeoutMs = Math.min(Math.max(2 * tookMs, FIRST_TIMEOUT_MS), LONGEST_TIMEOUT_MS);
+    return answer;
+  }
+
+  private assertOpen(): void {
+    if (this.closed) throw new LogbookClosedError('The logbook is closed.');
+  }
+}
