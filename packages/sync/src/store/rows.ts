@@ -41,7 +41,7 @@ export function sameContent(a: Row, b: Row): boolean {
 /** Whether the server's row should take the place of the one held. On a tie the server is right. */
 export function supersedes(incoming: Row, held: Row | undefined): boolean {
   if (!held) return true;
-  if (isPurged(held)) return false;
-  if (isPurged(incoming) || incoming.updatedAt > held.updatedAt) return true;
+  if (isPurged(incoming)) return !isPurged(held) || incoming.updatedAt > held.updatedAt;
+  if (incoming.updatedAt > held.updatedAt) return true;
   return incoming.updatedAt === held.updatedAt && !sameContent(incoming, held);
 }
