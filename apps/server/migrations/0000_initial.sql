@@ -166,7 +166,7 @@ CREATE TABLE "tombstones" (
 --> statement-breakpoint
 CREATE TABLE "photos" (
 	"key" uuid PRIMARY KEY NOT NULL,
-	"owner_id" uuid,
+	"owner_id" uuid NOT NULL,
 	"uploaded" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL
 );
@@ -180,7 +180,7 @@ ALTER TABLE "interventions" ADD CONSTRAINT "interventions_owner_id_profiles_id_f
 ALTER TABLE "plots" ADD CONSTRAINT "plots_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "profiles_region_level_index" ON "profiles" USING btree ("region","level");--> statement-breakpoint
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "baselines_owner_id_revision_index" ON "baselines" USING btree ("owner_id","revision");--> statement-breakpoint

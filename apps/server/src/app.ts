@@ -5,9 +5,12 @@ import { z } from 'zod';
 import { requireSignIn } from './account/guard';
 import type { Database } from './database/database';
 import { readEpoch } from './database/epoch';
+import { describeApi } from './http/openApi';
 import { createFastify } from './http/plumbing';
 import { serveWebApp } from './http/web';
+import { scheduleHousekeeping } from './jobs/housekeeping';
 import { createJobs } from './jobs/jobs';
+import { PhotoFiles } from './media/photoFiles';
 import type { App, Services } from './services';
 import type { Settings } from './settings';
 import { SUBJECTS } from './subjects';
@@ -23,14 +26,26 @@ export async function buildServer(settings: Settings, database: Database, now = 
   const app = await createFastify(settings);
   const { db, pool } = database;
   const jobs = createJobs(database, now, app.log);
-  const services: Services = { db, pool, settings, now, jobs, events: new EventEmitter(), photoHolders: [] };
-  app.addHook('onClose', jobs.stop);
+  const photoFiles = new PhotoFiles(settings.dataDir);
+  const services: Services = {
+    db,
+    pool,
+    settings,
+    now,
+    jobs,
+    events: new EventEmitter(),
+    photoFiles,
+    photoHolders: [],
+  };
+  scheduleHousekeeping(services);
+  app.addHook('onClose', () => jobs.stop().finally(() => photoFiles.close()));
 
+  await describeApi(app);
   app.get(
     '/health',
     {
       logLevel: 'error',
-      config: { guest: true },
+      config: { guest: true, rateLimit: false },
       schema: { response: { 200: z.object({ status: z.literal('ok') }) } },
     },
     async () => {

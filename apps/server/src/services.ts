@@ -11,6 +11,7 @@ import type { Pool } from 'pg';
 import type { Db } from './database/database';
 import type { Jobs } from './jobs/jobs';
 import type { PhotoHolder } from './media/holders';
+import type { PhotoFiles } from './media/photoFiles';
 import type { Settings } from './settings';
 
 export type App = FastifyInstance<
@@ -36,6 +37,7 @@ export interface Services {
   now: () => number;
   jobs: Jobs;
   events: EventEmitter<ServerEvents>;
+  photoFiles: PhotoFiles;
   photoHolders: PhotoHolder[];
 }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAY_MS } from './durations';
 import { id } from './input/fields';
 
 export const MAX_PAGE_SIZE = 500;
@@ -7,6 +8,8 @@ export const MAX_BODY_BYTES = 2 ** 20;
 export const MAX_SYNC_BYTES = 16 * 2 ** 20;
 export const MAX_PHOTO_BYTES = 10 * 2 ** 20;
 export const MAX_PHOTO_PIXELS = 50_000_000;
+/** How long a deletion can be undone. */
+export const KEEP_DELETED_MS = 30 * DAY_MS;
 
 export const apiErrorSchema = z.object({
   code: z.string(),

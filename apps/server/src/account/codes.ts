@@ -2,6 +2,7 @@ import { randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@farm/domain/durations';
 import { translatorFor, type Language } from '@farm/domain/texts/translations';
+import { normalizeIP } from '@fastify/rate-limit';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import { createTransport } from 'nodemailer';
@@ -55,7 +56,7 @@ export function createCodes(services: Services, log: FastifyBaseLogger): Codes {
     standIn: false,
 
     async send({ email, ip }, language) {
-      await spend(services, CODES_PER_ADDRESS, ip);
+      await spend(services, CODES_PER_ADDRESS, normalizeIP(ip));
       await spend(services, CODES_PER_EMAIL, email);
       const code = String(randomInt(1, 1_000_000)).padStart(6, '0');
       const fresh = { hash: await hashOf(code, email), tries: 0, expiresAt: isoAt(now() + CODE_MS) };
@@ -78,7 +79,7 @@ export function createCodes(services: Services, log: FastifyBaseLogger): Codes {
     },
 
     async redeem({ email, ip }, code) {
-      await spend(services, GUESSES_PER_ADDRESS, ip);
+      await spend(services, GUESSES_PER_ADDRESS, normalizeIP(ip));
       // The try is counted before the code is compared, so that guesses sent together get no more than five.
       const theirs = eq(signInCodes.email, email);
       const tried = await db

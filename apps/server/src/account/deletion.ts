@@ -1,16 +1,19 @@
 import { eq } from 'drizzle-orm';
 import type { Db } from '../database/database';
 import type { Services } from '../services';
-import { deletedAccounts, profiles, signInCodes, type Grower } from './tables';
+import { deletedAccounts, profiles } from './tables';
 
-/** Every record goes at once. Photos lose their owner, so nobody can read them, until the purge takes the files. */
-export async function deleteAccount({ db, events }: Services, { id, email }: Grower): Promise<void> {
+/** Removes the profile, and with it every record and photo of the grower's, at once. */
+export async function eraseAccount(
+  { db, photoFiles }: Pick<Services, 'db' | 'photoFiles'>,
+  id: string,
+): Promise<void> {
   await db.transaction(async (tx) => {
     await tx.delete(profiles).where(eq(profiles.id, id));
-    await tx.delete(signInCodes).where(eq(signInCodes.email, email));
     await tx.insert(deletedAccounts).values({ id }).onConflictDoNothing();
   });
-  events.emit('sessionEnded', { profileId: id });
+  // Nobody can read the files any more, and the daily purge takes whatever this leaves.
+  await photoFiles.removeAllOf(id).catch(() => {});
 }
 
 export async function wasDeleted(db: Db, profileId: string): Promise<boolean> {

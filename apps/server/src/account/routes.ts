@@ -10,7 +10,7 @@ import { languageOf } from '../http/errorReplies';
 import { accountDeleted, ApiError } from '../http/errors';
 import type { Subject } from '../services';
 import { createCodes } from './codes';
-import { deleteAccount } from './deletion';
+import { eraseAccount } from './deletion';
 import { endSession, startSession } from './sessions';
 import { profiles } from './tables';
 
@@ -60,7 +60,8 @@ export const accountRoutes: Subject = (app, services) => {
   );
 
   app.delete('/me', async ({ grower }, reply) => {
-    await deleteAccount(services, grower);
+    await eraseAccount(services, grower.id);
+    services.events.emit('sessionEnded', { profileId: grower.id });
     return reply.code(204).send();
   });
 };

@@ -14,14 +14,17 @@ export interface Session {
   grower: Grower;
 }
 
-type Store = Pick<Services, 'db' | 'now'>;
+type Store = Pick<Services, 'db' | 'now' | 'settings'>;
+
+// Marks the tokens that 000000 bought, which stop working once the server mails real codes.
+const STAND_IN_MARK = 'trial.';
 
 const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
 const notSignedIn = (): ApiError => new ApiError(401, 'not_signed_in', 'refusals.notSignedIn');
 
 /** Signs in the holder of an address that has been proved, making their profile the first time. */
 export async function startSession(
-  { db, now }: Store,
+  { db, now, settings }: Store,
   newcomer: Pick<Grower, 'email' | 'language'>,
 ): Promise<{ token: string; profile: Grower }> {
   const [profile] = await db
@@ -30,7 +33,7 @@ export async function startSession(
     .onConflictDoUpdate({ target: profiles.email, set: { email: newcomer.email } })
     .returning();
   if (!profile) throw notSignedIn();
-  const token = randomBytes(32).toString('base64url');
+  const token = (settings.mail ? '' : STAND_IN_MARK) + randomBytes(32).toString('base64url');
   await db
     .insert(sessions)
     .values({ id: hashOf(token), profileId: profile.id, expiresAt: isoAt(now() + SESSION_MS) });
@@ -38,8 +41,8 @@ export async function startSession(
 }
 
 /** Throws the 401 for anything but a live token. */
-export async function authenticate({ db, now }: Store, token: unknown): Promise<Session> {
-  if (typeof token !== 'string') throw notSignedIn();
+export async function authenticate({ db, now, settings }: Store, token: unknown): Promise<Session> {
+  if (typeof token !== 'string' || (settings.mail && token.startsWith(STAND_IN_MARK))) throw notSignedIn();
   const sessionId = hashOf(token);
   const [found] = await db
     .select({ expiresAt: sessions.expiresAt, grower: profiles })

@@ -1,12 +1,12 @@
 import { LANGUAGES, type Language } from '@farm/domain/texts/translations';
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { ApiError, conflict, tooLarge } from './errors';
+import { ApiError, conflict, tooLarge, unreadable } from './errors';
 
 // SQLSTATEs of a race with another request: a row that was just deleted or just made, or a deadlock.
 const RACE = /^(23503|23505|40P01)$/;
 // Socket errors, and the SQLSTATE classes of a server that is unreachable, full or shutting down.
-const OUTAGE = /^(E[A-Z_]+|08...|53...|57P..)$/;
+const OUTAGE = /^(ECONN.*|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|08...|53...|57P..)$/;
 // The pg driver gives these no code.
 const LOST_CONNECTION = /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
 
@@ -24,8 +24,7 @@ function toRefusal(error: Error & { statusCode?: number }, request: FastifyReque
   if (error instanceof ApiError) return error;
   const { statusCode = 500 } = error;
   if (statusCode === 413) return tooLarge(request.routeOptions.bodyLimit);
-  if (statusCode < 500)
-    return new ApiError(400, 'invalid', 'refusals.unreadable', { values: { cause: error.message } });
+  if (statusCode < 500) return unreadable(error);
 
   const cause = (error instanceof DrizzleQueryError ? error.cause : error) as NodeJS.ErrnoException;
   if (RACE.test(cause.code ?? '')) return conflict();

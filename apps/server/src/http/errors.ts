@@ -43,6 +43,10 @@ export function tooLarge(limitBytes: number): ApiError {
   return new ApiError(413, 'too_large', 'refusals.tooLarge', { values: { megabytes: limitBytes / 2 ** 20 } });
 }
 
+export function unreadable({ message }: Error): ApiError {
+  return new ApiError(400, 'invalid', 'refusals.unreadable', { values: { cause: message } });
+}
+
 export function invalid(fields: FieldProblems): ApiError {
   const [field, problem] = Object.entries(fields)[0] ?? [];
   return new ApiError(400, 'invalid', 'refusals.invalid', { fields, values: { field, problem } });

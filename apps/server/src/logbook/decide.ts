@@ -20,7 +20,9 @@ export function decide(
 ): Stored | ApiError {
   const stored = known[op.resource].get(op.id);
   if (stored === SOMEBODY_ELSES) return notFound();
-  if (stored && ('purged' in stored || stored.updatedAt >= op.updatedAt)) return stored;
+  if (stored && 'purged' in stored) return stored;
+  if (op.purged) return asPurged(op);
+  if (stored && stored.updatedAt >= op.updatedAt) return stored;
   if (Date.parse(op.updatedAt) > now + MAX_CLOCK_LEAD_MS)
     return new ApiError(409, 'clock_ahead', 'refusals.clockAhead', { serverTime: isoAt(now) });
 

@@ -10,7 +10,12 @@ import { z } from 'zod';
 import { invalid, type ApiError } from '../http/errors';
 
 const envelopeSchema = z.object({ resource: z.enum(RESOURCES), record: z.unknown() });
-const deletionSchema = z.object({ id, updatedAt: instant, deleted: z.literal(true) });
+const deletionSchema = z.object({
+  id,
+  updatedAt: instant,
+  deleted: z.literal(true),
+  purged: z.boolean().optional(),
+});
 
 export interface Op {
   resource: Resource;
@@ -18,6 +23,8 @@ export interface Op {
   updatedAt: string;
   /** Left out for a bare deletion, which keeps the stored contents. */
   record?: LogbookRecord;
+  /** A tombstone that a phone offers back to a server that has lost it. */
+  purged?: boolean;
 }
 
 export function parseOp(schemas: RecordSchemas, sent: unknown): Op | ApiError {
@@ -28,5 +35,5 @@ export function parseOp(schemas: RecordSchemas, sent: unknown): Op | ApiError {
   if (whole.success)
     return { resource, id: whole.data.id, updatedAt: whole.data.updatedAt, record: whole.data };
   const bare = deletionSchema.safeParse(record).data;
-  return bare ? { resource, id: bare.id, updatedAt: bare.updatedAt } : invalid(fieldProblems(whole.error));
+  return bare ? { resource, ...bare } : invalid(fieldProblems(whole.error));
 }

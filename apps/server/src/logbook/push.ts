@@ -7,6 +7,7 @@ import type { Services } from '../services';
 import { decide, photoKeysOf } from './decide';
 import { loadKnown, parentsOf, SOMEBODY_ELSES, type Reference, type Stored } from './known';
 import { parseOp, type Op } from './ops';
+import { purgeGrower } from './purge';
 import { storeWrites, takeRevisions, type Write } from './store';
 
 export type Outcome = ApiError | { stored: Stored; missingPhotos: string[] };
@@ -57,6 +58,8 @@ export function createPush({ db, now }: Pick<Services, 'db' | 'now'>): Push {
         return { stored, missingPhotos: photoKeysOf(stored).filter((key) => photos.missing.has(key)) };
       });
       await storeWrites(tx, grower.id, [...writes.values()], isoAt(receivedAt));
+      if (ops.some((op) => op.purged && op.resource === 'plots'))
+        await purgeGrower(tx, grower.id, receivedAt);
       return { outcomes, before, after: before + ops.length };
     });
   };

@@ -3,7 +3,7 @@ import { id } from '@farm/domain/input/fields';
 import { purgedSchema } from '@farm/domain/logbook/records';
 import { RECORD_SCHEMAS, RESOURCES, type Resource } from '@farm/domain/logbook/resources';
 import { syncReplySchema, syncRequestSchema } from '@farm/domain/logbook/syncMessages';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { newestFirst } from '../database/paging';
 import { ApiError, notFound, parseInput } from '../http/errors';
@@ -24,6 +24,7 @@ function resourceRoutes(app: App, { db }: Services, push: Push, resource: Resour
   app.put(
     `/${resource}/:id`,
     {
+      config: { documentedBody: recordSchema },
       schema: {
         params: idParamsSchema,
         body: putBodySchema,
@@ -65,6 +66,9 @@ function resourceRoutes(app: App, { db }: Services, push: Push, resource: Resour
 export const logbookRoutes: Subject = (app, services) => {
   // Records were checked on their way in, and checking thousands again would double the time of a pull.
   app.setSerializerCompiler(() => JSON.stringify);
+  services.photoHolders.push({
+    heldKeys: sql`select unnest(${interventions.photoKeys}) from ${interventions}`,
+  });
   const push = createPush(services);
   for (const resource of RESOURCES) resourceRoutes(app, services, push, resource);
 

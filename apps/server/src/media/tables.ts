@@ -6,8 +6,9 @@ export const photos = pgTable(
   'photos',
   {
     key: uuid().primaryKey(),
-    /** `null` once the account is deleted: the row stays until the purge has removed the file. */
-    ownerId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
+    ownerId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
     /** False while the key is only reserved. */
     uploaded: boolean().notNull().default(false),
     createdAt: instant().notNull(),

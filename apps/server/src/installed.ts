@@ -1,0 +1,3 @@
+import { run } from './commands/run';
+
+await run({ installed: true });
