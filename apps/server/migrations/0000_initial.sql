@@ -171,6 +171,21 @@ CREATE TABLE "photos" (
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "recommendations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"advice" json NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"dismissed" boolean NOT NULL,
+	"withdrawn_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "weather_cache" (
+	"key" text PRIMARY KEY NOT NULL,
+	"fetched_at" timestamp(3) with time zone NOT NULL,
+	"payload" json NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "figure_versions" ADD CONSTRAINT "figure_versions_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grower_figures" ADD CONSTRAINT "grower_figures_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -181,6 +196,7 @@ ALTER TABLE "plots" ADD CONSTRAINT "plots_owner_id_profiles_id_fk" FOREIGN KEY (
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "profiles_region_level_index" ON "profiles" USING btree ("region","level");--> statement-breakpoint
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "baselines_owner_id_revision_index" ON "baselines" USING btree ("owner_id","revision");--> statement-breakpoint
@@ -195,4 +211,5 @@ CREATE INDEX "plots_deleted_at_index" ON "plots" USING btree ("deleted_at") WHER
 CREATE INDEX "tasks_owner_id_revision_index" ON "tasks" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "tasks_deleted_at_index" ON "tasks" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX "tombstones_owner_id_revision_index" ON "tombstones" USING btree ("owner_id","revision");--> statement-breakpoint
-CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");
+CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "recommendations_owner_id_index" ON "recommendations" USING btree ("owner_id");

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { aPlot, aTask } from '../../test/builders';
 import { aForecast, hour, NOW } from '../../test/forecasts';
 import { aFarm } from '../../test/growerRecords';
+import { ownFigures } from '../insights/comparison';
 import { weatherFormats } from '../weather/formats';
 import { sampleForecast } from '../weather/sample';
 import { costAdvice } from './costAdvice';
@@ -238,7 +239,8 @@ describe('cost', () => {
       farm.log(crop, { type: 'fertilising', costEur, product });
       farm.harvest(crop, kg);
     }
-    return costAdvice(farm.records(), new Map([['tomato', { costPerKg: median }]]), formats);
+    const { costPerKg } = ownFigures(farm.records()).get('tomato');
+    return costAdvice([{ species: 'tomato', costPerKg, medianCostPerKg: median }], farm.records(), formats);
   }
   const twoCrops = [
     [30, 10, 'compost'],

@@ -1,22 +1,25 @@
 import type { Entries } from '../costs/ledger';
 import { rankedPractices } from '../costs/practices';
-import { ownFigures, type FiguresBySpecies } from '../insights/comparison';
 import type { WeatherFormats } from '../weather/formats';
 import { cropName } from './findings';
 import type { Advice } from './recommendation';
 
+export interface CostPerKg {
+  species: string;
+  costPerKg: number;
+  medianCostPerKg: number | null;
+}
+
 /** The median has two significant digits, so the grower who is the median must not look dearer than it. */
-export function isAboveMedian(costPerKg: number, median: number): boolean {
-  return Number(costPerKg.toPrecision(2)) > median;
+export function isAboveMedian({ costPerKg, medianCostPerKg }: CostPerKg): boolean {
+  return medianCostPerKg !== null && Number(costPerKg.toPrecision(2)) > medianCostPerKg;
 }
 
 /** For each species that costs the grower more per kg than the regional median: their own cheapest practice. */
-export function costAdvice(records: Entries, medians: FiguresBySpecies, formats: WeatherFormats): Advice[] {
+export function costAdvice(costs: readonly CostPerKg[], records: Entries, formats: WeatherFormats): Advice[] {
   const { t, euros } = formats;
   const practices = rankedPractices(records);
-  return [...ownFigures(records)].flatMap(([species, { costPerKg }]): Advice | [] => {
-    const median = medians.get(species)?.costPerKg ?? null;
-    if (costPerKg === null || median === null || !isAboveMedian(costPerKg, median)) return [];
+  return costs.filter(isAboveMedian).map(({ species, costPerKg, medianCostPerKg }) => {
     const crop = cropName(species, formats);
     const [cheapest] = practices.get(species) ?? [];
     const type = cheapest && t(`types.${cheapest.type}`).toLowerCase();
@@ -31,7 +34,7 @@ export function costAdvice(records: Entries, medians: FiguresBySpecies, formats:
       text: practice ? t('advice.cost.text', { crop, practice }) : t('advice.cost.noPractice', { crop }),
       reason: t(cheapest ? 'advice.cost.reason' : 'advice.cost.reasonNoPractice', {
         own: euros(costPerKg),
-        median: euros(median),
+        median: euros(medianCostPerKg ?? 0),
         cheapest: euros(cheapest?.costPerKg ?? 0),
       }),
       expiresAt: null,

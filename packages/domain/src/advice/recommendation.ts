@@ -1,3 +1,4 @@
+import { v5 } from 'uuid';
 import { z } from 'zod';
 import { INTERVENTION_TYPES } from '../logbook/interventionTypes';
 
@@ -41,6 +42,13 @@ export interface Advice extends Omit<Recommendation, 'id' | 'ownerId' | 'kind' |
   event: string;
 }
 
-export function byUrgency(a: Pick<Advice, 'rule' | 'event'>, b: Pick<Advice, 'rule' | 'event'>): number {
-  return RULES.indexOf(a.rule) - RULES.indexOf(b.rule) || a.event.localeCompare(b.event);
+export function byUrgency(a: Recommendation, b: Recommendation): number {
+  return (
+    RULES.indexOf(a.rule) - RULES.indexOf(b.rule) || (a.expiresAt ?? '').localeCompare(b.expiresAt ?? '')
+  );
+}
+
+/** The same for as long as the event is, which is how a dismissal outlasts changes to the forecast. */
+export function recommendationId(ownerId: string, { rule, event }: Pick<Advice, 'rule' | 'event'>): string {
+  return v5(`${rule} ${event}`, ownerId);
 }

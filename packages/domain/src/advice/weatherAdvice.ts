@@ -27,8 +27,8 @@ export interface WeatherAdvice extends Advice {
 export interface AdviceContext {
   /** By place key; a place whose forecast is unavailable has none. */
   outlooks: ReadonlyMap<string, Outlook | undefined>;
-  /** The grower's weather advice as it stood. */
-  earlier: readonly Pick<WeatherAdvice, 'causes'>[];
+  /** The grower's advice as it stood. */
+  earlier: readonly Partial<WeatherAdvice>[];
   now: number;
   formats: WeatherFormats;
 }
@@ -72,7 +72,7 @@ export function weatherAdvice(
     const place = placeOf(state);
     const causes = standingCauses(
       outlooks.get(place),
-      earlier.flatMap((advice) => advice.causes[place] ?? []),
+      earlier.flatMap((advice) => advice.causes?.[place] ?? []),
       now,
     );
     return causes

@@ -1,0 +1,26 @@
+import type { Advice } from '@farm/domain/advice/recommendation';
+import type { WeatherAdvice } from '@farm/domain/advice/weatherAdvice';
+import { boolean, index, json, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { profiles } from '../account/tables';
+import { instant } from '../database/columns';
+
+export interface StoredAdvice extends Advice, Partial<Pick<WeatherAdvice, 'causes'>> {
+  /** What cost advice was worked out from. While that holds, the grower's history is not read again. */
+  basis?: string;
+}
+
+export const recommendations = pgTable(
+  'recommendations',
+  {
+    id: uuid().primaryKey(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    advice: json().$type<StoredAdvice>().notNull(),
+    createdAt: instant().notNull(),
+    dismissed: boolean().notNull(),
+    /** Withdrawn advice stays a while, so that it is still dismissed if the forecast brings it back. */
+    withdrawnAt: instant(),
+  },
+  (table) => [index().on(table.ownerId)],
+);

@@ -1,0 +1,90 @@
+import type { Coordinates } from '@farm/domain/coordinates';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@farm/domain/durations';
+import { placeKey, type Forecast } from '@farm/domain/weather/forecast';
+import { forecastQuery, parseForecast } from '@farm/domain/weather/openMeteo';
+import { sampleForecast } from '@farm/domain/weather/sample';
+import { eq, lt } from 'drizzle-orm';
+import type { FastifyBaseLogger } from 'fastify';
+import pLimit from 'p-limit';
+import { isoAt } from '../database/columns';
+import type { Services } from '../services';
+import { weatherCache } from './tables';
+
+const FRESH_MS = 30 * MINUTE_MS;
+/** Well inside the 8 s that the phone waits, so that it still gets the last forecast when the source hangs. */
+const SOURCE_TIMEOUT_MS = 5 * SECOND_MS;
+const CALLS_AT_ONCE = 32;
+/** By then a forecast has no hour left. */
+const KEEP_MS = 7 * DAY_MS;
+
+/**
+ * A place's forecast: the last one, with its true age, when the source fails, and none when there is no last one.
+ * `beforeAsking` runs when the cache cannot answer, and may refuse by throwing.
+ */
+export type ReadForecast = (
+  place: Coordinates,
+  beforeAsking?: () => Promise<void>,
+) => Promise<Forecast | undefined>;
+
+function sourceReader({ db, now, settings }: Services, url: string, log: FastifyBaseLogger): ReadForecast {
+  const inTurn = pLimit(CALLS_AT_ONCE);
+  const underWay = new Map<string, Promise<Forecast | undefined>>();
+  const isFresh = (forecast?: Forecast): boolean =>
+    !!forecast && now() - Date.parse(forecast.fetchedAt) < FRESH_MS;
+
+  async function readCache(key: string): Promise<Forecast | undefined> {
+    const [row] = await db.select().from(weatherCache).where(eq(weatherCache.key, key));
+    return row && parseForecast(row.payload, row.fetchedAt);
+  }
+
+  async function ask(place: Coordinates): Promise<{ payload: unknown; forecast: Forecast }> {
+    const query = new URLSearchParams(forecastQuery(place, settings.weatherModel));
+    // The time spent waiting for a turn counts too.
+    const signal = AbortSignal.timeout(SOURCE_TIMEOUT_MS);
+    return inTurn(async () => {
+      const reply = await fetch(`${url.replace(/\/+$/, '')}/v1/forecast?${query}`, { signal });
+      if (!reply.ok) throw new Error(`It answered ${reply.status}: ${(await reply.text()).slice(0, 200)}`);
+      const payload: unknown = await reply.json();
+      return { payload, forecast: parseForecast(payload, isoAt(now())) };
+    });
+  }
+
+  async function renew(key: string, place: Coordinates): Promise<Forecast | undefined> {
+    // A call that ended since the caller looked has filled the cache.
+    const last = await readCache(key);
+    if (isFresh(last)) return last;
+    const answer = await ask(place).catch((err: unknown) => log.warn({ err }, 'the forecast server failed'));
+    if (!answer) return last;
+    const row = { fetchedAt: answer.forecast.fetchedAt, payload: answer.payload };
+    await db
+      .insert(weatherCache)
+      .values({ key, ...row })
+      .onConflictDoUpdate({ target: weatherCache.key, set: row });
+    return answer.forecast;
+  }
+
+  return async (place, beforeAsking) => {
+    const key = placeKey(place);
+    const cached = await readCache(key);
+    if (isFresh(cached)) return cached;
+    await beforeAsking?.();
+    const call = underWay.get(key) ?? renew(key, place).finally(() => underWay.delete(key));
+    underWay.set(key, call);
+    return call;
+  };
+}
+
+const readers = new WeakMap<Services, ReadForecast>();
+
+/** One for each server, so that the weather and the advice share their calls. */
+export function forecastReader(services: Services, log: FastifyBaseLogger): ReadForecast {
+  const url = services.settings.weatherUrl;
+  if (!url) return async (place) => sampleForecast(place, services.now());
+  const reader = readers.get(services) ?? sourceReader(services, url, log);
+  readers.set(services, reader);
+  return reader;
+}
+
+export async function forgetOldForecasts({ db, now }: Services): Promise<void> {
+  await db.delete(weatherCache).where(lt(weatherCache.fetchedAt, isoAt(now() - KEEP_MS)));
+}
