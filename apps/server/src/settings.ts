@@ -59,8 +59,10 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
   const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
   if (error) refuse(error.issues.map((issue) => `${String(issue.path[0])} ${issue.message}.`));
-  if (data.SMTP_URL && !data.MAIL_FROM) refuse(['MAIL_FROM is not set, and SMTP_URL needs it.']);
   const production = data.NODE_ENV === 'production';
+  // Production names this along with whatever else it lacks.
+  if (data.SMTP_URL && !data.MAIL_FROM && !production)
+    refuse(['MAIL_FROM is not set, and SMTP_URL needs it.']);
   return {
     production,
     host: data.HOST,

@@ -28,6 +28,8 @@ export async function serve(settings: Settings): Promise<void> {
       await signalled;
       app.log.info('stopping');
     } finally {
+      // A kept-alive connection whose request ends after this would otherwise be waited for.
+      setInterval(() => app.server.closeIdleConnections(), 50).unref();
       setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
       await app.close();
     }

@@ -1,0 +1,29 @@
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+
+/** A mail server on loopback that asks for a password and keeps what it is sent. */
+export async function startMailbox() {
+  const mails: { to: string; source: string }[] = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onAuth: ({ password }, _session, done) =>
+      password === 'p@ss' ? done(null, { user: 'farm' }) : done(new Error('Wrong password')),
+    async onData(stream, session, done) {
+      mails.push({ to: session.envelope.rcptTo[0].address, source: await text(stream) });
+      done();
+    },
+  });
+  smtp.listen(0, '127.0.0.1');
+  await once(smtp.server, 'listening');
+  const { port } = smtp.server.address() as AddressInfo;
+  const lastMailTo = (email: string) => mails.findLast(({ to }) => to === email)?.source;
+  return {
+    env: { SMTP_URL: `smtp://farm:p%40ss@127.0.0.1:${port}`, MAIL_FROM: 'Growers <growers@example.org>' },
+    lastMailTo,
+    codeFor: (email: string) => /\r\n\r\n\D*(?:=[0-9A-F]{2}\D*)*(\d{6})/.exec(lastMailTo(email) ?? '')?.[1],
+    close: () => new Promise<void>((resolve) => smtp.close(resolve)),
+  };
+}
