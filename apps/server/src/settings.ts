@@ -93,5 +93,7 @@ export function refuseUnsafeStandIns(settings: Settings, { openStandIn }: { open
         !(mail || isLoopback(host) || openStandIn) &&
           `HOST is ${host}, where anyone could sign in with 000000. Set SMTP_URL and MAIL_FROM.`,
       ];
-  if (problems.some(Boolean)) refuse(problems.filter((problem) => problem !== false));
+  const found = problems.filter((problem) => problem !== false);
+  if (found.length > 0)
+    refuse(production ? [...found, 'To look around first, run farming-community --try.'] : found);
 }
