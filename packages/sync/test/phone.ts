@@ -30,6 +30,7 @@ export class Phone {
     deliver(request);
   beforeWrite: (key: string, value?: string) => void | Promise<void> = () => {};
   freeSpace = async () => {};
+  open = openLogbook;
 
   private timers = new Set<{ dueAt: number; task: () => void }>();
   private elapsedMs = 0;
@@ -45,7 +46,7 @@ export class Phone {
   async start() {
     this.kill();
     this.life = { ended: false };
-    this.logbook = await openLogbook(this.ports(this.life));
+    this.logbook = await this.open(this.ports(this.life));
     return this;
   }
 

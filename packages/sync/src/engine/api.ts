@@ -39,7 +39,10 @@ function storedVersion({ resource, record }: RowChange, body: unknown): Row | un
   const stored: Row | undefined =
     purgedSchema.safeParse(body).data ?? RECORD_SCHEMAS[resource].safeParse(body).data;
   if (stored?.id !== record.id) return undefined;
-  return isPurged(stored) || stored.updatedAt >= record.updatedAt ? stored : undefined;
+  if (isPurged(stored) || stored.updatedAt > record.updatedAt) return stored;
+  if (stored.updatedAt < record.updatedAt) return undefined;
+  // Keeping the very object that was sent spares the screens a redraw.
+  return JSON.stringify(stored) === JSON.stringify(record) ? record : stored;
 }
 
 function answerTo(op: RowChange, result: SyncResult | undefined): OpAnswer | undefined {

@@ -1,14 +1,14 @@
 import { RESOURCES } from '@farm/domain/logbook/resources';
 import type { StoredChange } from '../logbook';
 import { isPurged, photoKeysOf, type RowChange } from '../store/rows';
-import { Interruption } from './answers';
+import { Interruption, MAX_TRIES } from './answers';
 import type { OpAnswer } from './api';
-import { BatchSize } from './batchSize';
+import { batchSizeAfter } from './batchSize';
 import type { SyncParts } from './pull';
 
 /** Gives every record back, with its own stamp, to a server that may have lost writes. */
 export class OfferAll {
-  private readonly batchSize = new BatchSize();
+  private failures = 0;
   private epoch: string | null = null;
   /** What the server has had under that epoch, so that a dropped connection does not mean starting over. */
   private offered = new WeakSet<object>();
@@ -24,13 +24,13 @@ export class OfferAll {
         .filter((record) => !this.offered.has(record))
         .map((record) => ({ resource, record })),
     );
-    const batch = left.slice(0, this.batchSize.limit);
+    const batch = left.slice(0, batchSizeAfter(this.failures));
     const answer = await api.exchange({ epoch: store.copy.progress.epoch, pull: false }, batch);
     if (answer.kind !== 'ok') {
-      this.batchSize.failed(batch.length);
+      this.failures = Math.min(this.failures + 1, MAX_TRIES);
       throw new Interruption('waiting');
     }
-    this.batchSize.passed();
+    this.failures = Math.max(this.failures - 1, 0);
     const { epoch, answers } = answer.value;
     const startsOver = this.epoch !== null && this.epoch !== epoch;
     if (startsOver) this.offered = new WeakSet();

@@ -1,27 +1,28 @@
 import { StaleCopyError } from '../store/syncedCopy';
+import { Attempts } from './attempts';
 import { OfferAll } from './offerAll';
 import { mustOfferAll, pull, type SyncParts } from './pull';
-import { Push } from './push';
+import { push } from './push';
 
 /** One run for the records: push, pull, and again until there is nothing new to do. */
 export class RecordSync {
-  private readonly push: Push;
+  private readonly attempts: Attempts;
   private readonly offerAll: OfferAll;
 
   constructor(private readonly parts: SyncParts) {
-    this.push = new Push(parts);
+    this.attempts = new Attempts(parts.store);
     this.offerAll = new OfferAll(parts);
   }
 
   hasWork(): boolean {
-    const { progress } = this.parts.store.copy;
-    return this.push.sendable().length > 0 || !progress.whole || progress.cursor === null;
+    const { whole, cursor, serverReset } = this.parts.store.copy.progress;
+    return this.attempts.sendable().length > 0 || !whole || cursor === null || serverReset;
   }
 
   async run(): Promise<'idle' | 'waiting'> {
     const { store } = this.parts;
     await store.refresh();
-    this.push.startRun();
+    this.attempts.startRun();
     try {
       while (!(await this.round()));
     } catch (error) {
@@ -29,19 +30,22 @@ export class RecordSync {
       throw error;
     }
     await store.serverClock.noteSynced();
-    return this.push.sendable().length > 0 ? 'waiting' : 'idle';
+    return this.attempts.sendable().length > 0 ? 'waiting' : 'idle';
   }
 
   /** A new save goes ahead of the rest of a long pull or offer. Resolves with whether the run is done. */
   private async round(): Promise<boolean> {
-    const hasDue = (): boolean => this.push.due().length > 0;
-    const pulledWithPush = await this.push.sendDue();
-    if (mustOfferAll(this.parts.store)) {
+    const { parts, attempts } = this;
+    const hasDue = (): boolean => attempts.due().length > 0;
+    const pulledWithPush = await push(parts, attempts);
+    if (mustOfferAll(parts.store)) {
       await this.offerAll.step();
+      // What waited for a plot or crop that the server had lost can now follow it.
+      if (!mustOfferAll(parts.store)) attempts.startRun();
       return false;
     }
-    if (!pulledWithPush && !(await pull(this.parts, hasDue))) return false;
-    await this.push.restamp();
+    if (!pulledWithPush && !(await pull(parts, hasDue))) return false;
+    await attempts.restamp();
     return !hasDue();
   }
 }

@@ -1,0 +1,117 @@
+import { expect, test } from 'vitest';
+import { startTestServer } from '../../../../apps/server/test/server';
+import { idsOf, serverForGrowers } from '../../test/growers';
+import { bodyOf } from '../../test/phone';
+import { deliverTo } from '../../test/realServer';
+
+const { server, aGrower } = await serverForGrowers();
+const cursors = (phone) =>
+  phone.requests.filter(({ path }) => path === '/sync').map((sent) => bodyOf(sent).cursor);
+
+const large = await aGrower(0);
+const tenThousand = large.entries(10_000);
+await large.grower.save('interventions', ...tenThousand);
+
+test('a new phone shows the newest entries before the first page of its pull', async () => {
+  const phone = await large.newPhone();
+  const seen = [];
+  phone.logbook.subscribe(() => phone.entries.length > 0 && seen.push(phone.logbook.view()));
+  await phone.sync();
+  expect(seen[0]).toMatchObject({
+    complete: false,
+    interventions: { length: 50, 0: { id: tenThousand.at(-1).id } },
+  });
+  expect(seen.at(-1)).toMatchObject({ complete: true, interventions: { length: 10_000 } });
+});
+
+test('a first pull that is cut deletes nothing, and goes on from there', async () => {
+  const phone = await large.newPhone();
+  phone.network = async (request, deliver) => (cursors(phone).length > 1 ? 'unreachable' : deliver(request));
+  await phone.sync();
+  expect(phone.logbook.view().complete).toBe(false);
+
+  phone.goOnline();
+  phone.requests = [];
+  await phone.start();
+  await phone.sync();
+  expect(cursors(phone)[0]).toBe(5000);
+  expect(phone.requests.flatMap((sent) => bodyOf(sent).ops)).toEqual([]);
+  expect(idsOf(phone.entries)).toEqual(idsOf(tenThousand));
+});
+
+test('with 10,000 entries, one edit is one small PUT and a pull of that edit alone', async () => {
+  const phone = await large.newPhone();
+  await phone.sync();
+  const bytes = [];
+  phone.network = async (request, deliver) => {
+    const reply = await deliver(request);
+    bytes.push([request.method, request.body.length + reply.text.length < 2000]);
+    return reply;
+  };
+  await phone.save('interventions', { ...phone.entries[7000], notes: 'Edited' });
+  await phone.settle();
+  expect(bytes).toEqual([
+    ['PUT', true],
+    ['POST', true],
+  ]);
+});
+
+test.each([
+  ['cut short', (phone, key) => phone.values.set(key, phone.values.get(key).slice(0, -9))],
+  ['gone', (phone, key) => phone.values.delete(key)],
+])('a page that is %s is fetched again, and the queue is kept', async (_name, damage) => {
+  const { grower, phone, entry, entries } = await aGrower();
+  await grower.save('interventions', ...entries(1200));
+  await phone.sync();
+  await phone.save('interventions', entry());
+  damage(
+    phone,
+    [...phone.values.keys()].findLast((key) => key.includes('/page/')),
+  );
+  await phone.start();
+  await phone.settle();
+  expect([phone.logbook.view().complete, phone.status.pending.size]).toEqual([false, 1]);
+  expect(phone.entries.length).toBeGreaterThan(900);
+  await phone.sync();
+  expect([phone.logbook.view().complete, phone.entries.length]).toEqual([true, 1201]);
+});
+
+test('a server that forgot everything, the profile too, gets records, deletions and photos back', async () => {
+  const { grower, phone, entry, entries } = await aGrower();
+  const key = crypto.randomUUID();
+  phone.photoFiles.add(key);
+  const deleted = entry({ deleted: true });
+  await phone.save('interventions', deleted, entry({ photoKeys: [key] }), ...entries(1500));
+  await phone.settle();
+
+  const restarted = await startTestServer();
+  const again = await restarted.signIn({ email: grower.email });
+  phone.deliver = deliverTo(restarted, again.token);
+  await phone.save('interventions', entry());
+  await phone.sync();
+  const { view } = phone.logbook;
+  const before = view();
+  phone.values = new Map();
+  await phone.start();
+  await phone.sync();
+  expect(before.interventions).toHaveLength(1502);
+  expect(phone.logbook.view()).toEqual(before);
+  expect(phone.logbook.find('interventions', deleted.id).deleted).toBe(true);
+  expect((await again.get(`/media/${key}`)).status).toBe(200);
+  await restarted.close();
+});
+
+test('a phone that missed the deletion of its account sends nothing to a new one with that e-mail', async () => {
+  const { grower, phone, other, plot } = await aGrower(2);
+  await grower.delete('/me');
+  await other.sync();
+  expect(other.status.activity).toBe('account_deleted');
+
+  const reborn = await server.signIn({ email: grower.email });
+  await phone.save('plots', { ...plot, name: 'Renamed' });
+  phone.deliver = deliverTo(server, reborn.token);
+  await phone.start();
+  await phone.sync();
+  expect(phone.status.activity).toBe('account_deleted');
+  expect((await reborn.get('/plots')).body.items).toEqual([]);
+});

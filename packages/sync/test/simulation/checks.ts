@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { eq } from 'drizzle-orm';
+import { photos } from '../../../../apps/server/src/media/tables';
+import type { Phone } from '../phone';
+import { descendsFrom, type Version } from './history';
+import type { World } from './world';
+
+const contentsOf = ({ history }: World, { logbook }: Phone) => ({
+  view: logbook.view(),
+  records: history.records.map(({ resource, id }) => logbook.find(resource, id)),
+});
+
+async function checkConvergence(world: World, fresh: Phone) {
+  const expected = contentsOf(world, fresh);
+  for (const [at, phone] of world.phones.entries()) {
+    assert.deepEqual(
+      [...phone.status.pending.values(), ...phone.status.photos],
+      [],
+      `phone ${at} has work left`,
+    );
+    assert.deepEqual(contentsOf(world, phone), expected, `phone ${at} differs from the server`);
+    await phone.start();
+    await phone.settle();
+    assert.deepEqual(contentsOf(world, phone), expected, `phone ${at} differs after a restart`);
+  }
+}
+
+function checkNothingLost(world: World, fresh: Phone, { resource, id }: Version) {
+  const { history } = world;
+  const versions = history.versions.filter((version) => version.id === id);
+  const record = fresh.logbook.find(resource, id);
+  const winner = history.versionOf(resource, record);
+  const mayBePurged =
+    world.hasPurged &&
+    history.versions.some(
+      (version) =>
+        version.deleted && (version.id === id || versions.some(({ plotId }) => plotId === version.id)),
+    );
+  if (!record && mayBePurged) return;
+
+  for (const version of versions.filter((version) => version.saved && version !== winner)) {
+    assert.ok(winner, `${version.label} was lost`);
+    assert.ok(
+      !descendsFrom(version, winner),
+      `${version.label} lost to ${winner.label}, which it had edited`,
+    );
+    // A version that was edited further lives on in that edit.
+    if (versions.some((later) => later.basedOn === version)) continue;
+    const isLater = world.hasWrongClocks
+      ? record.updatedAt >= version.stamp
+      : winner.madeAt >= version.madeAt;
+    assert.ok(isLater, `${version.label} lost to the earlier ${winner.label}`);
+    if (version.accepted || version.deleted || world.hasTabs) continue;
+    const isTold = version.phone.status.replaced.some((change) => change.record.id === id);
+    assert.ok(isTold, `${version.label} lost, and its phone does not say so`);
+  }
+}
+
+/** Asks the database, since a rollback here leaves the files on disk. */
+async function checkPhotos({ server }: World, fresh: Phone) {
+  const uploaded = await server.db.select().from(photos).where(eq(photos.uploaded, true));
+  for (const key of fresh.entries.flatMap(({ photoKeys }) => photoKeys))
+    assert.ok(
+      uploaded.some((photo) => photo.key === key),
+      `the server lacks photo ${key}`,
+    );
+}
+
+/** Throws unless all devices match a new one, and every saved edit stands or lost to a later one. */
+export async function check(world: World) {
+  assert.deepEqual(world.problems, []);
+  const fresh = await world.newPhone().start();
+  await fresh.sync();
+  await checkConvergence(world, fresh);
+  for (const record of world.history.records) checkNothingLost(world, fresh, record);
+  await checkPhotos(world, fresh);
+}

@@ -1,0 +1,34 @@
+import { sql } from 'drizzle-orm';
+import { startTestServer } from '../../../../apps/server/test/server';
+import { openLogbook } from '../../src';
+import { check } from './checks';
+import { World } from './world';
+
+const STEPS = 20;
+const START = '2027-03-01T06:00:00.000Z';
+const SEEDS_BETWEEN_VACUUMS = 25;
+
+/** Plays seeds, one at a time, on one in-memory server. */
+export async function startSimulator() {
+  const server = await startTestServer();
+  server.clock.set(START);
+  const grower = await server.signIn();
+  const reset = await server.snapshot();
+  let played = 0;
+
+  return {
+    /** `failure` says which promise was broken, and `trace` what led to it. */
+    async play(seed: number, open = openLogbook) {
+      await reset();
+      if (++played % SEEDS_BETWEEN_VACUUMS === 0) await server.db.execute(sql`vacuum`);
+      server.clock.set(START);
+      const world = new World(server, grower, seed, open);
+      await world.begin();
+      for (let step = 0; step < STEPS; step++) await world.step();
+      await world.calmDown();
+      const failure = await check(world).catch((error: Error) => error);
+      return { failure: failure || undefined, trace: world.trace, edits: world.history.versions.length };
+    },
+    close: server.close,
+  };
+}
