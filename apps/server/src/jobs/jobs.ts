@@ -15,6 +15,7 @@ export interface Job {
 
 export interface Jobs {
   add(job: Job): void;
+  names(): string[];
   /** Runs one job at once, due or not. */
   run(name: string): Promise<void>;
   /** Runs each job that no server has finished since it last fell due, so a missed or failed run is made up. */
@@ -59,6 +60,7 @@ export function createJobs({ db, unlessBusy }: Database, now: () => number, log:
 
   return {
     add: (job) => void jobs.set(job.name, job),
+    names: () => [...jobs.keys()],
     run,
     runDue,
     start() {
