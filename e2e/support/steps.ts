@@ -1,0 +1,34 @@
+export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+/** Screens under the current one stay in the page, so text is looked for among what shows. */
+export const shown = (page, text) =>
+  page.getByText(text, { exact: typeof text === 'string' }).filter({ visible: true });
+
+export const tap = (page, name) => button(page, name).click();
+export const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
+
+export async function openTile(page, name) {
+  await openTab(page, 'More');
+  await tap(page, name);
+}
+
+/** Picks from a long list, such as regions or species. */
+export async function pick(page, label, search, option = search) {
+  await tap(page, new RegExp(`^${label},`));
+  await field(page, 'Search').fill(search);
+  await page.getByRole('dialog').getByRole('button', { name: option }).first().click();
+}
+
+export async function enterCode(page, email) {
+  await field(page, 'E-mail').fill(email);
+  await tap(page, 'Send me a code');
+  await field(page, 'Code').fill('000000');
+  await tap(page, 'Sign in');
+}
+
+export async function signIn(page, { url, email }) {
+  await page.goto(url);
+  await enterCode(page, email);
+  await page.getByRole('tablist').first().waitFor();
+}

@@ -1,0 +1,4 @@
+import { buildWeb, install } from './steps.mjs';
+
+install();
+buildWeb();

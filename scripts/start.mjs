@@ -1,0 +1,5 @@
+import { buildWeb, install, launchServer } from './steps.mjs';
+
+install();
+buildWeb();
+launchServer();
