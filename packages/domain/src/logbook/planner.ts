@@ -1,0 +1,42 @@
+import { addWeeks, format, startOfISOWeek } from 'date-fns';
+import { sumOf } from '../costs/sums';
+import type { Intervention, Task } from './records';
+import type { Records } from './resources';
+
+export interface PlannerWeek {
+  start: Date;
+  tasks: Task[];
+  /** Open tasks of earlier weeks; only the current week has them. */
+  overdue: Task[];
+  plannedMin: number;
+  loggedMin: number;
+}
+
+/** Upkeep is measured in minutes, which count as its labour unless labour was typed too. */
+function minutesOf(entry: Intervention): number {
+  return entry.labourMin || (entry.unit === 'min' ? (entry.quantity ?? 0) : 0);
+}
+
+/** A week from Monday in the device's time zone, `offset` weeks from the current one. */
+export function plannerWeek(records: Records, now: number, offset: number): PlannerWeek {
+  const start = addWeeks(startOfISOWeek(now), offset);
+  const end = addWeeks(start, 1);
+  const [firstDay, endDay] = [format(start, 'yyyy-MM-dd'), format(end, 'yyyy-MM-dd')];
+  const [from, to] = [start.toISOString(), end.toISOString()];
+  const byDay = (tasks: Task[]): Task[] =>
+    tasks.sort((a, b) => (a.dueOn + a.title + a.id < b.dueOn + b.title + b.id ? -1 : 1));
+  const tasks = byDay(records.tasks.filter(({ dueOn }) => dueOn >= firstDay && dueOn < endDay));
+  return {
+    start,
+    tasks,
+    overdue:
+      offset === 0
+        ? byDay(records.tasks.filter(({ dueOn, status }) => status === 'open' && dueOn < firstDay))
+        : [],
+    plannedMin: sumOf(tasks, (task) => (task.status === 'skipped' ? 0 : task.plannedMin)),
+    loggedMin: sumOf(
+      records.interventions.filter(({ at }) => at >= from && at < to),
+      minutesOf,
+    ),
+  };
+}
