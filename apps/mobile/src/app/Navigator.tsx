@@ -1,0 +1,47 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createStackNavigator } from '@react-navigation/stack';
+import type { ComponentType, ReactElement } from 'react';
+import { TabBar } from '@/components/TabBar';
+import { SignInAgainScreen } from '@/screens/account/SignInScreen';
+import { MoreScreen } from '@/screens/more/MoreScreen';
+import { FEATURES } from './features';
+import type { StackParams, TabParams } from './navigation';
+
+const Stack = createStackNavigator<StackParams>();
+const Tabs = createBottomTabNavigator<TabParams>();
+
+const tabs = FEATURES.flatMap((feature) => Object.entries(feature.tabs ?? {})) as [
+  keyof TabParams,
+  ComponentType,
+][];
+const screens = FEATURES.flatMap((feature) => Object.entries(feature.screens ?? {})) as [
+  keyof StackParams,
+  ComponentType,
+][];
+const tiles = FEATURES.flatMap((feature) => feature.tiles ?? []);
+
+function TabScreens(): ReactElement {
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {tabs.map(([name, component]) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+      <Tabs.Screen name="More">{() => <MoreScreen tiles={tiles} />}</Tabs.Screen>
+    </Tabs.Navigator>
+  );
+}
+
+export function Navigator(): ReactElement {
+  return (
+    <>
+      {FEATURES.map(({ Watcher }, index) => Watcher && <Watcher key={index} />)}
+      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+        <Stack.Screen name="Tabs" component={TabScreens} />
+        <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
+        {screens.map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </>
+  );
+}

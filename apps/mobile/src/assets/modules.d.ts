@@ -1,0 +1,8 @@
+/// <reference types="nativewind/types" />
+
+declare module '*.css';
+
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}

@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import sprout from '@/assets/sprout.json';
+import type { ApiFailure } from '@/services/http';
+import { ListSkeleton } from '@/skeletons/ListSkeleton';
+import { colors } from '@/theme/theme';
+import { Button } from './Button';
+import { IconDisc, type IconName } from './Icon';
+import { Lottie } from './Lottie';
+import { Text } from './Text';
+
+const SIZE = { width: 150, height: 150 };
+
+interface Props {
+  message: string;
+  /** In place of the growing sprout. */
+  icon?: IconName;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ message, icon, children }: Props): ReactElement {
+  return (
+    <View className="items-center gap-4 px-6 py-8">
+      {icon ? (
+        <IconDisc look={{ icon, color: colors.muted, tint: colors.field }} size={72} />
+      ) : (
+        <View aria-hidden style={SIZE}>
+          <Lottie source={sprout} autoPlay loop={false} style={SIZE} webStyle={SIZE} />
+        </View>
+      )}
+      <Text color="muted" className="text-center">
+        {message}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+/** What stands in for server data that has not come: a skeleton, or the failure with a retry. */
+export function NotLoaded({ read }: { read: { failure?: ApiFailure; refetch(): unknown } }): ReactElement {
+  const { t } = useTranslation();
+  if (!read.failure) return <ListSkeleton />;
+  return (
+    <EmptyState icon="cloud-alert-outline" message={read.failure.message}>
+      <Button kind="secondary" label={t('common.retry')} onPress={read.refetch} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,98 @@
+import type { Coordinates } from '@farm/domain/coordinates';
+import * as Leaflet from 'leaflet';
+import 'leaflet/dist/leaflet.css';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { colors } from '@/theme/theme';
+import type { MapCanvasProps, MapPin } from './mapTypes';
+import { viewportAround } from './viewport';
+
+const toLatLng = ({ lat, lon }: Coordinates): Leaflet.LatLngTuple => [lat, lon];
+const fromLatLng = ({ lat, lng }: Leaflet.LatLng): Coordinates => ({ lat, lon: lng });
+
+// There are no tiles, which would come from a third party: a grid and a scale stand in.
+const GRID = ['0deg', '90deg'].map(
+  (angle) => `repeating-linear-gradient(${angle}, #DCE8DC 0 1px, transparent 1px 32px)`,
+);
+
+function markerFor({ at, label, color, onPress, onMove }: MapPin): Leaflet.Marker {
+  const dot = document.createElement('div');
+  dot.className = 'm-1.5 h-5 w-5 rounded-full border-2 border-page shadow';
+  dot.style.background = color;
+  dot.setAttribute('role', 'img');
+  dot.setAttribute('aria-label', label);
+  const icon = Leaflet.divIcon({ html: dot, className: '', iconSize: [32, 32] });
+  const marker = Leaflet.marker(toLatLng(at), { icon, title: label, draggable: Boolean(onMove) });
+  if (onPress) {
+    // Leaflet reads a string as HTML, and an element as it is.
+    const name = Object.assign(document.createElement('span'), { textContent: label });
+    marker
+      .bindTooltip(name, { permanent: true, direction: 'bottom', offset: [0, 8] })
+      .on('click', () => onPress());
+  }
+  return marker.on('dragend', () => onMove?.(fromLatLng(marker.getLatLng())));
+}
+
+export function MapCanvas({
+  label,
+  focus,
+  spanM,
+  pins,
+  shapes,
+  circle,
+  onPress,
+}: MapCanvasProps): ReactElement {
+  const element = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<Leaflet.Map>();
+  const press = useEffectEvent((at: Leaflet.LatLng) => onPress?.(fromLatLng(at.wrap())));
+  const { latitude, longitude, latitudeDelta, longitudeDelta } = viewportAround(focus, spanM);
+
+  useEffect(() => {
+    const container = element.current as HTMLDivElement;
+    const created = Leaflet.map(container, {
+      attributionControl: false,
+      doubleClickZoom: false,
+      zoomAnimation: false,
+      zoomSnap: 0.25,
+      maxZoom: 23,
+    });
+    Leaflet.control.scale({ imperial: false }).addTo(created);
+    created.on('click', (event) => press(event.latlng));
+    const resizes = new ResizeObserver(() => container.clientWidth > 0 && created.invalidateSize());
+    resizes.observe(container);
+    setMap(created);
+    return () => {
+      resizes.disconnect();
+      created.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    const corner = (side: number): Leaflet.LatLngTuple => [
+      latitude + (side * latitudeDelta) / 2,
+      longitude + (side * longitudeDelta) / 2,
+    ];
+    map?.fitBounds([corner(-1), corner(1)], { animate: false });
+  }, [map, latitude, longitude, latitudeDelta, longitudeDelta]);
+
+  useEffect(() => {
+    if (!map) return undefined;
+    const style = { color: colors.accent, weight: 2, interactive: false };
+    const drawn = Leaflet.layerGroup([
+      ...(circle
+        ? [Leaflet.circle(toLatLng(circle.centre), { ...style, radius: circle.radiusM, fillOpacity: 0.05 })]
+        : []),
+      ...(shapes ?? []).map(({ corners }) => Leaflet.polygon(corners.map(toLatLng), style)),
+      ...(pins ?? []).map(markerFor),
+    ]).addTo(map);
+    return () => void drawn.remove();
+  }, [map, pins, shapes, circle]);
+
+  return (
+    <div
+      ref={element}
+      role="application"
+      aria-label={label}
+      style={{ flex: 1, zIndex: 0, background: `${GRID.join()}, #F1F7EF` }}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { SECOND_MS } from '@farm/domain/durations';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { colors } from '@/theme/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+interface Options {
+  failed?: boolean;
+  action?: { label: string; onPress(): void };
+}
+
+export function showToast(message: string, options: Options = {}): void {
+  const seconds = options.action || options.failed ? 8 : 2.5;
+  Toast.show({ type: 'plain', text1: message, props: options, visibilityTime: seconds * SECOND_MS });
+}
+
+function ToastBody({ message, failed, action }: Options & { message: string }): ReactElement {
+  const act = (): void => {
+    Toast.hide();
+    action?.onPress();
+  };
+  return (
+    <View role="alert" className="mx-20 min-h-12 flex-row items-center gap-2 rounded-3xl bg-bar px-4">
+      <Icon
+        name={failed ? 'alert-circle' : 'check-circle'}
+        color={failed ? colors['caution-tint'] : colors['bar-active']}
+      />
+      <Text variant="label" color="page" className="shrink py-2">
+        {message}
+      </Text>
+      {action && (
+        <Touch onPress={act} className="items-center justify-center">
+          <Text variant="label" color="accent-tint" className="font-bold underline">
+            {action.label}
+          </Text>
+        </Touch>
+      )}
+    </View>
+  );
+}
+
+const config: ToastConfig = {
+  plain: ({ text1, props, isVisible }) =>
+    isVisible && text1 ? <ToastBody message={text1} {...props} /> : null,
+};
+
+/** Above the tab bar and pinned buttons, and narrow enough to leave the "+" free. */
+export function ToastHost(): ReactElement {
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + 96}
+      swipeable={false}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+import type { FormContext } from '@farm/domain/forms/formContext';
+import { useFormats } from '@/i18n/formats';
+
+export function useFormContext(): FormContext {
+  return { mark: useFormats().decimalMark, now: Date.now };
+}

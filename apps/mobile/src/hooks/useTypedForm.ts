@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import {
+  useForm,
+  useWatch,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type PathValue,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { showToast } from '@/components/toast';
+import { i18n } from '@/i18n/i18n';
+import type { ApiFailure } from '@/services/http';
+
+interface Focusable {
+  focus(): void;
+}
+
+export interface Bound<Value> {
+  value: Value;
+  onChange(value: Value): void;
+  error: string | undefined;
+}
+
+export interface TypedForm<Typed extends FieldValues, Read> extends UseFormReturn<Typed, unknown, Read> {
+  values: Typed;
+  /** The props of one field: `<TextField label="Name" {...form.field('name')} />`. */
+  field<Name extends keyof Typed & string>(name: Name): Bound<Typed[Name]>;
+  /** The same for a text input, which then takes the focus, and so scrolls into view, when it is wrong. */
+  input<Name extends keyof Typed & string>(name: Name): Bound<Typed[Name]> & { ref(input: unknown): void };
+  /** Puts the server's refusal under its fields, or in a toast. */
+  showFailure(failure: unknown): void;
+}
+
+/** A form that holds what was typed, and reads it with a schema made of the domain's rules. */
+export function useTypedForm<Typed extends FieldValues, Read>(
+  schema: z.ZodType<Read, Typed>,
+  initial: Typed,
+): TypedForm<Typed, Read> {
+  const form = useForm<Typed, unknown, Read>({
+    resolver: zodResolver(schema),
+    defaultValues: initial as DefaultValues<Typed>,
+  });
+  const values = useWatch({ control: form.control }) as Typed;
+  const { errors, isSubmitted } = form.formState;
+  const [inputs] = useState(() => new Map<string, Focusable | null>());
+
+  const field = <Name extends keyof Typed & string>(name: Name): Bound<Typed[Name]> => ({
+    value: values[name],
+    error: errors[name]?.message as string | undefined,
+    onChange: (value) => {
+      form.setValue(name as string as Path<Typed>, value as PathValue<Typed, Path<Typed>>, {
+        shouldDirty: true,
+      });
+      // One field's value can mend another's error.
+      if (isSubmitted) void form.trigger();
+    },
+  });
+
+  return {
+    ...form,
+    values,
+    field,
+    input: (name) => ({ ...field(name), ref: (input) => void inputs.set(name, input as Focusable | null) }),
+    handleSubmit: (onValid) =>
+      form.handleSubmit(onValid, (problems) => {
+        const wrongInput = [...inputs].find(([name, input]) => input && problems[name])?.[1];
+        if (wrongInput) wrongInput.focus();
+        else showToast(i18n.t('common.checkFields'), { failed: true });
+      }),
+    showFailure: (failure) => {
+      const { fields = {}, message } = failure as ApiFailure;
+      const shown = Object.entries(fields).filter(([name]) => name in values);
+      for (const [name, problem] of shown) form.setError(name as Path<Typed>, { message: problem });
+      if (shown.length === 0) showToast(message, { failed: true });
+    },
+  };
+}

@@ -1,0 +1,3 @@
+import type { Feature } from '@/app/navigation';
+
+export const mapFeature: Feature = {};

@@ -1,0 +1,76 @@
+import { openLogbook, wipeLogbook, type HttpOutcome, type HttpRequest, type Logbook } from '@farm/sync';
+import { AxiosError } from 'axios';
+import { store } from '@/store/store';
+import { accountPrefix, dropCaches } from './accountStorage';
+import { bearer, http } from './http';
+import { photoFiles } from './photos/photoFiles';
+import { storage } from './storage';
+
+type Send = (token: string | null) => Promise<HttpOutcome>;
+
+/** A queue is only ever sent with its own account's token. */
+async function asAccount(email: string, send: Send): Promise<HttpOutcome> {
+  const { account, token } = store.getState().session;
+  return account?.email === email ? send(token) : 'unreachable';
+}
+
+async function request(
+  { method, path, headers, body, timeoutMs }: HttpRequest,
+  token: string | null,
+): Promise<HttpOutcome> {
+  try {
+    const reply = await http.request<string>({
+      method,
+      url: path,
+      headers: { ...headers, ...bearer(token) },
+      data: body,
+      timeout: timeoutMs,
+      responseType: 'text',
+      // Left to itself, axios would send the whole buffer behind a view of bytes.
+      transformRequest: [],
+    });
+    return {
+      status: reply.status,
+      headers: { ...reply.headers } as Record<string, string>,
+      text: reply.data,
+    };
+  } catch (error) {
+    return (error as AxiosError).code === AxiosError.ECONNABORTED ? 'timed_out' : 'unreachable';
+  }
+}
+
+let current: { email: string; logbook: Promise<Logbook> } | undefined;
+
+/** The account's one open logbook, shared by screens and background work. */
+export function logbookOf(email: string): Promise<Logbook> {
+  if (current?.email === email) return current.logbook;
+  const logbook = closeLogbook().then(() =>
+    openLogbook({
+      storage,
+      namespace: accountPrefix(email),
+      http: (call) => asAccount(email, (token) => request(call, token)),
+      photos: {
+        has: (key) => photoFiles.has(email, key),
+        upload: (key) => asAccount(email, (token) => photoFiles.upload(email, key, token)),
+        remove: (key) => photoFiles.remove(email, key),
+      },
+      freeSpace: dropCaches,
+    }),
+  );
+  current = { email, logbook };
+  logbook.catch(() => (current = undefined));
+  return logbook;
+}
+
+export async function closeLogbook(): Promise<void> {
+  const closing = current;
+  current = undefined;
+  await closing?.logbook.then(
+    (logbook) => logbook.close(),
+    () => undefined,
+  );
+}
+
+export function eraseLogbook(email: string): Promise<void> {
+  return wipeLogbook(storage, accountPrefix(email));
+}

@@ -1,0 +1,69 @@
+import { MINUTE_MS } from '@farm/domain/durations';
+import type { HttpReply } from '@farm/sync';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { v5 } from 'uuid';
+import { SERVER_URL } from '@/config/server';
+import { accountPrefix } from '../accountStorage';
+import { bearer } from '../http';
+
+/** The photos that this device holds, by account and key. */
+export interface PhotoFiles {
+  keep(email: string, key: string, uri: string): Promise<void>;
+  has(email: string, key: string): Promise<boolean>;
+  /** An address that `Image` can show: this device's copy, or else one fetched from the server. */
+  open(email: string, key: string, token: string | null): Promise<string>;
+  /** Rejects when the server gave no answer. */
+  upload(email: string, key: string, token: string | null): Promise<HttpReply>;
+  remove(email: string, key: string): Promise<void>;
+  wipe(email: string): Promise<void>;
+}
+
+// Paths are worked out on each use, because iOS moves the documents folder when the app is updated.
+const folder = (root: Directory, email: string): Directory =>
+  new Directory(root, 'photos', v5(accountPrefix(email), v5.URL));
+const own = (email: string, key: string): File => new File(folder(Paths.document, email), `${key}.jpg`);
+const fetched = (email: string, key: string): File => new File(folder(Paths.cache, email), `${key}.jpg`);
+
+function withFolder(file: File): File {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function removeAll(entries: (File | Directory)[]): void {
+  for (const entry of entries) if (entry.exists) entry.delete();
+}
+
+export const photoFiles: PhotoFiles = {
+  keep: async (email, key, uri) => new File(uri).copy(withFolder(own(email, key))),
+  has: async (email, key) => own(email, key).exists,
+  open: async (email, key, token) => {
+    const held = [own(email, key), fetched(email, key)].find((file) => file.exists);
+    if (held) return held.uri;
+    // A download that is cut leaves part of a file on Android, so it gets its real name only when whole.
+    const partial = withFolder(fetched(email, `${key}.${Date.now()}`));
+    await File.downloadFileAsync(`${SERVER_URL}/media/${key}`, partial, {
+      headers: bearer(token),
+      idempotent: true,
+    });
+    await partial.move(fetched(email, key), { overwrite: true });
+    return fetched(email, key).uri;
+  },
+  upload: async (email, key, token) => {
+    const patience = new AbortController();
+    const timer = setTimeout(() => patience.abort(), 2 * MINUTE_MS);
+    const { status, headers, body } = await own(email, key)
+      .upload(`${SERVER_URL}/media`, {
+        uploadType: UploadType.MULTIPART,
+        fieldName: 'file',
+        mimeType: 'image/jpeg',
+        parameters: { key },
+        headers: bearer(token),
+        signal: patience.signal,
+      })
+      .finally(() => clearTimeout(timer));
+    const lowerCased = Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]);
+    return { status, headers: Object.fromEntries(lowerCased), text: body };
+  },
+  remove: async (email, key) => removeAll([own(email, key), fetched(email, key)]),
+  wipe: async (email) => removeAll([folder(Paths.document, email), folder(Paths.cache, email)]),
+};

@@ -1,0 +1,51 @@
+import { MINUTE_MS } from '@farm/domain/durations';
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+import { bearer, http } from '../http';
+import type { PhotoFiles } from './photoFiles';
+
+const blobs = createStore('photos', 'photos');
+const nameOf = (email: string, key: string): string => `${email}|${key}`;
+const read = (email: string, key: string): Promise<Blob | undefined> => get<Blob>(nameOf(email, key), blobs);
+const objectUrls = new Map<string, string>();
+
+async function download(key: string, token: string | null): Promise<Blob> {
+  const options = {
+    headers: bearer(token),
+    responseType: 'blob',
+    validateStatus: (status: number) => status === 200,
+  } as const;
+  return (await http.get<Blob>(`/media/${key}`, options)).data;
+}
+
+export const photoFiles: PhotoFiles = {
+  keep: async (email, key, uri) => set(nameOf(email, key), await (await fetch(uri)).blob(), blobs),
+  has: async (email, key) => (await read(email, key)) !== undefined,
+  open: async (email, key, token) => {
+    const url =
+      objectUrls.get(nameOf(email, key)) ??
+      URL.createObjectURL((await read(email, key)) ?? (await download(key, token)));
+    objectUrls.set(nameOf(email, key), url);
+    return url;
+  },
+  upload: async (email, key, token) => {
+    const form = new FormData();
+    form.append('key', key);
+    form.append('file', (await read(email, key)) as Blob, `${key}.jpg`);
+    const reply = await http.post('/media', form, {
+      headers: bearer(token),
+      responseType: 'text',
+      timeout: 2 * MINUTE_MS,
+    });
+    return {
+      status: reply.status,
+      headers: { ...reply.headers } as Record<string, string>,
+      text: reply.data,
+    };
+  },
+  remove: (email, key) => del(nameOf(email, key), blobs),
+  wipe: async (email) =>
+    delMany(
+      (await keys<string>(blobs)).filter((name) => name.startsWith(nameOf(email, ''))),
+      blobs,
+    ),
+};

@@ -1,0 +1,1 @@
+export { default as Shimmer, Circle, Rect } from 'react-content-loader/native';

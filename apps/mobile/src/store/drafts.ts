@@ -1,0 +1,17 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ScreenParams } from '@/app/navigation';
+
+/** A half-filled form, and the screen that opens it. */
+export interface Draft {
+  values: unknown;
+  route?: { name: keyof ScreenParams; params?: object };
+}
+export type Drafts = Record<string, Draft>;
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState: {} as Drafts,
+  reducers: { draftsSet: (_state, { payload }: PayloadAction<Drafts>) => payload },
+});
+
+export const { draftsSet } = draftsSlice.actions;

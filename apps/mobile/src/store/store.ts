@@ -1,0 +1,27 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { useSelector } from 'react-redux';
+import { api } from './api';
+import { connectionSlice } from './connection';
+import { draftsSlice } from './drafts';
+import { sessionSlice, type Account } from './session';
+
+export const store = configureStore({
+  reducer: combineSlices(sessionSlice, connectionSlice, draftsSlice, api),
+  middleware: (defaults) => defaults().concat(api.middleware),
+});
+
+export type AppState = ReturnType<typeof store.getState>;
+export const useAppSelector = useSelector.withTypes<AppState>();
+
+export function useOnline(): boolean {
+  return useAppSelector((state) => state.connection.online);
+}
+
+export function useToken(): string | null {
+  return useAppSelector((state) => state.session.token);
+}
+
+/** For screens behind sign-in. */
+export function useAccount(): Account {
+  return useAppSelector((state) => state.session.account) as Account;
+}
