@@ -40,7 +40,6 @@ export async function bundleServer() {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    keepNames: true,
     external: Object.keys(dependencies),
     banner: { js: PRELUDE },
     metafile: true,

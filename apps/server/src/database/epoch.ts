@@ -1,9 +1,12 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from './database';
+import { selector } from './statements';
 import { epochs } from './tables';
 
+const readEpochs = selector<{ epoch: string }>({ epoch: epochs.epoch })(sql`from ${epochs}`, 'read epoch');
+
 export async function readEpoch(db: Db): Promise<string> {
-  const [row] = await db.select().from(epochs);
+  const [row] = await readEpochs(db);
   if (!row) throw new Error('The database has no epoch.');
   return row.epoch;
 }

@@ -11,6 +11,7 @@ export async function openPostgres(url: string): Promise<Database> {
     connectionString: url,
     options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
     max: 16,
+    idleTimeoutMillis: 300_000,
     connectionTimeoutMillis: 10_000,
   });
   // Unheard, a dropped connection would end the process. Its query fails and is reported, and the pool reconnects.

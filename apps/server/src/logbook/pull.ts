@@ -1,43 +1,39 @@
 import type { Changes } from '@farm/domain/logbook/changePages';
-import { RESOURCES } from '@farm/domain/logbook/resources';
+import { RESOURCES, type Resource } from '@farm/domain/logbook/resources';
 import { sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Db } from '../database/database';
-import { asPurged, selectRecords } from './rows';
+import { selector } from '../database/statements';
+import { asPurged, perResource, selectRecords, selectTombstones, type Table } from './rows';
 import { TABLES, tombstones } from './tables';
 
-export const PAGE_RECORDS = 5000;
+const PAGE_RECORDS = sql.raw('5000');
 
-interface Span {
-  ownerId: string;
-  after: number;
-  upTo: number;
-}
+type Span = { ownerId: string; after: number; upTo: number };
+type Source = Resource | 'tombstones';
 
-export const noChanges = (): Changes => ({
-  plots: [],
-  crops: [],
-  interventions: [],
-  tasks: [],
-  baselines: [],
-});
+export const noChanges = (): Changes => perResource(() => []);
 
-function isWithin(table: Record<'ownerId' | 'revision', PgColumn>, { ownerId, after, upTo }: Span): SQL {
-  return sql`${table.ownerId} = ${ownerId} and ${table.revision} > ${after} and ${table.revision} <= ${upTo}`;
-}
+const inSpan = (table: Table | typeof tombstones): SQL => sql`from ${table}
+  where owner_id = ${sql.placeholder('ownerId')}
+    and revision > ${sql.placeholder('after')} and revision <= ${sql.placeholder('upTo')}
+  order by revision`;
 
-/** The revision at which a page is full. Edits leave gaps among revisions, so rows are counted. */
-async function pageEnd(db: Db, span: Span): Promise<number> {
-  if (span.upTo - span.after <= PAGE_RECORDS) return span.upTo;
-  const revisions = [...Object.values(TABLES), tombstones].map(
-    (table) =>
-      sql`(select revision from ${table} where ${isWithin(table, span)} order by 1 limit ${PAGE_RECORDS})`,
-  );
-  const { rows } = await db.execute<{ revision: string | number }>(
-    sql`${sql.join(revisions, sql` union all `)} order by 1 offset ${PAGE_RECORDS - 1} limit 1`,
-  );
-  return Number(rows[0]?.revision ?? span.upTo);
-}
+const readRecords = perResource((table, resource) => selectRecords[resource](inSpan(table)));
+const readTombstones = selectTombstones(inSpan(tombstones));
+
+const revisions = Object.entries({ ...TABLES, tombstones }).map(
+  ([source, table]) =>
+    sql`(select '${sql.raw(source)}' as source, revision ${inSpan(table)} limit ${PAGE_RECORDS})`,
+);
+
+/** The tables that the next page draws on, and where it ends. Edits leave gaps among revisions, so rows are counted. */
+const surveyPage = selector<{ sources: Source[] | null; fullAt: number | null }>({
+  sources: sql`json_agg(distinct source)`,
+  fullAt: sql`case when count(*) = ${PAGE_RECORDS} then max(revision)::float8 end`,
+})(
+  sql`from (${sql.join(revisions, sql` union all `)} order by revision limit ${PAGE_RECORDS}) as page`,
+  'survey page',
+);
 
 /**
  * One page of changes, and the revision that it reaches. It needs no snapshot: a row that is written meanwhile
@@ -45,17 +41,12 @@ async function pageEnd(db: Db, span: Span): Promise<number> {
  */
 export async function pull(db: Db, span: Span): Promise<{ changes: Changes; reached: number }> {
   const changes = noChanges();
-  if (span.after >= span.upTo) return { changes, reached: span.upTo };
-  const page = { ...span, upTo: await pageEnd(db, span) };
-  for (const resource of RESOURCES) {
-    const table = TABLES[resource];
-    const records = await selectRecords(db, resource, {
-      where: isWithin(table, page),
-      orderBy: sql`${table.revision}`,
-    });
-    Object.assign(changes, { [resource]: records });
-  }
-  for (const row of await db.select().from(tombstones).where(isWithin(tombstones, page)))
-    changes[row.resource].push(asPurged(row));
+  const [survey] = span.after < span.upTo ? await surveyPage(db, span) : [];
+  const page = { ...span, upTo: survey?.fullAt ?? span.upTo };
+  for (const resource of RESOURCES)
+    if (survey?.sources?.includes(resource))
+      Object.assign(changes, { [resource]: await readRecords[resource](db, page) });
+  if (survey?.sources?.includes('tombstones'))
+    for (const row of await readTombstones(db, page)) changes[row.resource].push(asPurged(row));
   return { changes, reached: page.upTo };
 }

@@ -1,16 +1,15 @@
 import { KEEP_DELETED_MS } from '@farm/domain/api';
-import { RESOURCES, type Resource } from '@farm/domain/logbook/resources';
+import { RESOURCES } from '@farm/domain/logbook/resources';
 import { and, eq, inArray, lte, or, sql, type SQL } from 'drizzle-orm';
 import { isoAt } from '../database/columns';
 import type { Db } from '../database/database';
 import { ApiError } from '../http/errors';
 import type { Services } from '../services';
-import { asPurged } from './rows';
+import { asPurged, type Table } from './rows';
 import { storeWrites, takeRevisions } from './store';
 import { TABLES, tombstones } from './tables';
 
-const isLongDeleted = (table: (typeof TABLES)[Resource], now: number): SQL =>
-  lte(table.deletedAt, isoAt(now - KEEP_DELETED_MS));
+const isLongDeleted = (table: Table, now: number): SQL => lte(table.deletedAt, isoAt(now - KEEP_DELETED_MS));
 
 /** Turns into tombstones the grower's records whose deletion arrived 30 days ago, and whatever lies on a purged plot. */
 export async function purgeGrower(tx: Db, ownerId: string, now: number): Promise<void> {

@@ -3,14 +3,14 @@ import { id } from '@farm/domain/input/fields';
 import { purgedSchema } from '@farm/domain/logbook/records';
 import { RECORD_SCHEMAS, RESOURCES, type Resource } from '@farm/domain/logbook/resources';
 import { syncReplySchema, syncRequestSchema } from '@farm/domain/logbook/syncMessages';
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { newestFirst } from '../database/paging';
 import { ApiError, notFound, parseInput } from '../http/errors';
 import type { App, Services, Subject } from '../services';
 import { isLive } from './liveRecords';
 import { createPush, type Outcome, type Push } from './push';
-import { selectOwned } from './rows';
+import { listedBy, selectOwned } from './rows';
 import { sync } from './sync';
 import { interventions, TABLES } from './tables';
 
@@ -20,6 +20,8 @@ const putBodySchema = z.looseObject({ id: id.optional() });
 function resourceRoutes(app: App, { db }: Services, push: Push, resource: Resource): void {
   const table = TABLES[resource];
   const recordSchema: z.ZodType = RECORD_SCHEMAS[resource];
+  const fromLive = sql`from ${table} where ${table.ownerId} = ${sql.placeholder('ownerId')} and ${isLive(table)}`;
+  const readOne = selectOwned[resource](sql`${fromLive} and ${table.id} = ${sql.placeholder('id')}`);
 
   app.put(
     `/${resource}/:id`,
@@ -44,8 +46,7 @@ function resourceRoutes(app: App, { db }: Services, push: Push, resource: Resour
     `/${resource}/:id`,
     { schema: { params: idParamsSchema, response: { 200: recordSchema } } },
     async ({ grower, params }) => {
-      const where = and(eq(table.id, params.id), eq(table.ownerId, grower.id), isLive(table));
-      const [record] = await selectOwned(db, resource, { where });
+      const [record] = await readOne(db, { id: params.id, ownerId: grower.id });
       if (!record) throw notFound();
       return record;
     },
@@ -55,9 +56,10 @@ function resourceRoutes(app: App, { db }: Services, push: Push, resource: Resour
     `/${resource}`,
     { schema: { querystring: pageQuerySchema, response: { 200: pageOf(recordSchema) } } },
     async ({ grower, query }) => {
-      const keyset = newestFirst(table === interventions ? table.at : table.createdAt, table.id, query);
-      const where = and(eq(table.ownerId, grower.id), isLive(table), keyset.where);
-      const rows = await selectOwned(db, resource, { ...keyset, where });
+      const keyset = newestFirst(listedBy(table), table.id, query);
+      const rows = await selectOwned[resource](
+        sql`${fromLive} and ${keyset.where ?? sql`true`} order by ${keyset.orderBy} limit ${keyset.limit}`,
+      )(db, { ownerId: grower.id });
       return keyset.page(rows, (row) => ['at' in row ? row.at : String(row.createdAt), row.id]);
     },
   );

@@ -1,52 +1,37 @@
 import type { Purged } from '@farm/domain/logbook/records';
-import type { RecordOf, Resource } from '@farm/domain/logbook/resources';
-import { getTableColumns, type SQL } from 'drizzle-orm';
+import { RESOURCES, type LogbookRecord, type Resource } from '@farm/domain/logbook/resources';
+import { getTableColumns } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import type { Db } from '../database/database';
-import { TABLES } from './tables';
+import { selector } from '../database/statements';
+import { TABLES, tombstones } from './tables';
 
-export type Owned<Record> = Record & { ownerId: string };
+export type Table = (typeof TABLES)[Resource];
 
-interface Selection {
-  where: SQL | undefined;
-  orderBy?: SQL;
-  limit?: number;
+export function perResource<Value>(
+  make: (table: Table, resource: Resource) => Value,
+): Record<Resource, Value> {
+  return Object.fromEntries(
+    RESOURCES.map((resource) => [resource, make(TABLES[resource], resource)]),
+  ) as Record<Resource, Value>;
 }
 
-function select(
-  db: Db,
-  resource: Resource,
-  extra: Record<string, PgColumn>,
-  { where, orderBy, limit }: Selection,
-): Promise<unknown[]> {
-  const table: PgTable = TABLES[resource];
-  const { ownerId, revision, deletedAt, speciesKey, ...fields } = getTableColumns(table);
-  const query = db
-    .select({ ...fields, ...extra })
-    .from(table)
-    .where(where)
-    .$dynamic();
-  if (orderBy) query.orderBy(orderBy);
-  return limit ? query.limit(limit) : query;
+function recordColumns(table: PgTable): Record<string, PgColumn> {
+  const { ownerId, revision, deletedAt, speciesKey, ...columns } = getTableColumns(table);
+  return columns;
 }
 
 /** Rows as the domain's records, without the server's own columns. */
-export function selectRecords<R extends Resource>(
-  db: Db,
-  resource: R,
-  selection: Selection,
-): Promise<RecordOf[R][]> {
-  return select(db, resource, {}, selection) as Promise<RecordOf[R][]>;
-}
+export const selectRecords = perResource((table) => selector<LogbookRecord>(recordColumns(table)));
 
-export function selectOwned<R extends Resource>(
-  db: Db,
-  resource: R,
-  selection: Selection,
-): Promise<Owned<RecordOf[R]>[]> {
-  return select(db, resource, { ownerId: TABLES[resource].ownerId }, selection) as Promise<
-    Owned<RecordOf[R]>[]
-  >;
+export const selectOwned = perResource((table) =>
+  selector<LogbookRecord & { ownerId: string }>({ ...recordColumns(table), ownerId: table.ownerId }),
+);
+
+export const selectTombstones = selector<typeof tombstones.$inferSelect>(getTableColumns(tombstones));
+
+/** The instant by which a resource's lists are ordered. */
+export function listedBy(table: Table): PgColumn {
+  return 'at' in table ? table.at : table.createdAt;
 }
 
 export function asPurged({ id, updatedAt }: { id: string; updatedAt: string }): Purged {
