@@ -1,10 +1,21 @@
-import { drizzle } from 'drizzle-orm/node-postgres';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { OperatorError } from '../operatorError';
 import { MIGRATIONS_FOLDER } from '../paths';
 import type { Database } from './database';
 import { ensureEpoch } from './epoch';
+
+/** Drizzle's own never returns a connection on which `begin` fails, so each outage would shrink the pool for good. */
+function transactionsOn(pool: pg.Pool): NodePgDatabase['transaction'] {
+  const wrapped = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    const db = wrapped.get(client) ?? drizzle(client, { casing: 'snake_case' });
+    wrapped.set(client, db);
+    return db.transaction(work, config).finally(() => client.release());
+  };
+}
 
 export async function openPostgres(url: string): Promise<Database> {
   const pool = new pg.Pool({
@@ -17,6 +28,7 @@ export async function openPostgres(url: string): Promise<Database> {
   // Unheard, a dropped connection would end the process. Its query fails and is reported, and the pool reconnects.
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
   const db = drizzle(pool, { casing: 'snake_case' });
+  db.transaction = transactionsOn(pool);
 
   async function withLock(name: string, wait: boolean, work: () => Promise<void>): Promise<void> {
     const client = await pool.connect();
