@@ -171,6 +171,19 @@ CREATE TABLE "photos" (
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "places" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"added_by" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"region" text NOT NULL,
+	"opening_notes" text,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "recommendations" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -196,6 +209,7 @@ ALTER TABLE "plots" ADD CONSTRAINT "plots_owner_id_profiles_id_fk" FOREIGN KEY (
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tombstones" ADD CONSTRAINT "tombstones_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "places" ADD CONSTRAINT "places_added_by_profiles_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "profiles_region_level_index" ON "profiles" USING btree ("region","level");--> statement-breakpoint
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
@@ -212,4 +226,7 @@ CREATE INDEX "tasks_owner_id_revision_index" ON "tasks" USING btree ("owner_id",
 CREATE INDEX "tasks_deleted_at_index" ON "tasks" USING btree ("deleted_at") WHERE deleted_at is not null;--> statement-breakpoint
 CREATE INDEX "tombstones_owner_id_revision_index" ON "tombstones" USING btree ("owner_id","revision");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "places_added_by_index" ON "places" USING btree ("added_by");--> statement-breakpoint
+CREATE INDEX "places_lat_lon_index" ON "places" USING btree ("lat","lon");--> statement-breakpoint
+CREATE INDEX "places_region_created_at_id_index" ON "places" USING btree ("region","created_at","id");--> statement-breakpoint
 CREATE INDEX "recommendations_owner_id_index" ON "recommendations" USING btree ("owner_id");
