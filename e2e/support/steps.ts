@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 /** Screens under the current one stay in the page, so text is looked for among what shows. */
@@ -31,4 +33,27 @@ export async function signIn(page, { url, email }) {
   await page.goto(url);
   await enterCode(page, email);
   await page.getByRole('tablist').first().waitFor();
+}
+
+export const entries = (page) => page.getByTestId('entry').filter({ visible: true });
+
+/** Fills the entry form from the Journal; `fields` are by label. */
+export async function fillEntry(page, type, fields = {}) {
+  await tap(page, 'Log intervention');
+  await choose(page, type);
+  for (const [label, text] of Object.entries(fields)) await field(page, label).fill(text);
+}
+
+export async function logEntry(page, type, fields) {
+  await fillEntry(page, type, fields);
+  await tap(page, 'Save');
+  await expect(button(page, 'Save')).toBeHidden();
+}
+
+export async function onboard(page, url, email) {
+  await page.goto(url);
+  await enterCode(page, email);
+  await field(page, 'Display name').fill('Test grower');
+  await pick(page, 'Region', 'Bretagne');
+  await tap(page, 'Continue');
 }

@@ -24,7 +24,7 @@ function ToastBody({ message, failed, action }: Options & { message: string }): 
     action?.onPress();
   };
   return (
-    <View role="alert" className="mx-20 min-h-12 flex-row items-center gap-2 rounded-3xl bg-bar px-4">
+    <View role="alert" className="mx-[68px] min-h-12 flex-row items-center gap-2 rounded-3xl bg-bar px-4">
       <Icon
         name={failed ? 'alert-circle' : 'check-circle'}
         color={failed ? colors['caution-tint'] : colors['bar-active']}
@@ -48,13 +48,12 @@ const config: ToastConfig = {
     isVisible && text1 ? <ToastBody message={text1} {...props} /> : null,
 };
 
-/** Above the tab bar and pinned buttons, and narrow enough to leave the "+" free. */
+/** Over the screen's title, between the header's buttons, where it covers nothing that can be tapped. */
 export function ToastHost(): ReactElement {
   return (
     <Toast
       config={config}
-      position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + 96}
+      topOffset={useSafeAreaInsets().top + 8}
       swipeable={false}
     />
   );

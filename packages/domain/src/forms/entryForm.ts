@@ -129,8 +129,8 @@ export function entryFormSchema(
   return z.custom<TypedEntry>().transform((typed, context) => {
     const plots = records.plots.filter((plot) => typed.plotIds.includes(plot.id));
     if (plots.length === 0) report(context, ['plotIds'], 'choosePlot');
-    const bare = plots.find((plot) => lacksCrop(plot, typed.cropIds));
-    if (bare) report(context, ['cropIds'], 'chooseCrop', { plot: bare.name });
+
+    if (plots.some((plot) => lacksCrop(plot, typed.cropIds))) report(context, ['cropIds'], 'chooseCrop');
     numberIn(context, 'quantity', splitQuantity(typed).digits, mark);
     const built = {
       ...typed,

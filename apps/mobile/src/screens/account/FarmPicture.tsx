@@ -15,7 +15,7 @@ const SEEDLINGS = [
 
 export function FarmPicture(): ReactElement {
   return (
-    <View aria-hidden className="aspect-[3/2] w-full max-w-sm self-center">
+    <View aria-hidden className="mt-8 aspect-[3/2] w-full max-w-sm self-center">
       <Svg viewBox="0 0 300 200" width="100%" height="100%">
         <Defs>
           <ClipPath id="frame">

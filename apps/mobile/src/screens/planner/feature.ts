@@ -1,3 +1,8 @@
 import type { Feature } from '@/app/navigation';
+import { PlannerScreen } from './PlannerScreen';
+import { TaskFormScreen } from './TaskFormScreen';
 
-export const plannerFeature: Feature = {};
+export const plannerFeature: Feature = {
+  screens: { Planner: PlannerScreen, TaskForm: TaskFormScreen },
+  tiles: [{ screen: 'Planner', label: 'planner.title', icon: 'calendar-check', color: '#FFD54F' }],
+};

@@ -1,0 +1,114 @@
+import { entryFormSchema, entryIdOn, unitsFor } from '@farm/domain/forms/entryForm';
+import type { InterventionType } from '@farm/domain/logbook/interventionTypes';
+import type { Intervention } from '@farm/domain/logbook/records';
+import type { Edit } from '@farm/sync';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/navigation';
+import { Button, IconButton } from '@/components/Button';
+import { InstantField } from '@/components/form/DateFields';
+import { RestoredDraftBanner } from '@/components/form/RestoredDraftBanner';
+import { NumberField, TextField } from '@/components/form/TextField';
+import { PhotoField } from '@/components/photos/PhotoField';
+import { Screen } from '@/components/Screen';
+import { SyncProblemBanner } from '@/components/SyncTag';
+import { showToast } from '@/components/toast';
+import { useDelete } from '@/hooks/useDelete';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useFormContext } from '@/hooks/useFormContext';
+import { useLogbook, useLogbookView, useSave } from '@/hooks/useLogbook';
+import { photoFiles } from '@/services/photos/photoFiles';
+import { useAccount } from '@/store/store';
+import { colors } from '@/theme/theme';
+import { AmountFields } from './AmountFields';
+import { startEntry } from './startEntry';
+import { TypeField } from './TypeField';
+import { WhereFields } from './WhereFields';
+
+export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { email } = useAccount();
+  const logbook = useLogbook();
+  const view = useLogbookView();
+  const context = useFormContext();
+  const save = useSave();
+  const remove = useDelete();
+  const [{ draftName, typed, edited, task }] = useState(() =>
+    startEntry(route.params, logbook, context.mark),
+  );
+
+  const dropUnsavedPhotos = (keys: string[]): void => {
+    const stored = form.values.plotIds.flatMap(
+      (id) => logbook.find('interventions', entryIdOn(id, form.values))?.photoKeys ?? [],
+    );
+    for (const key of keys)
+      if (![...typed.photoKeys, ...stored].includes(key)) void photoFiles.remove(email, key);
+  };
+  const form = useDraftForm({
+    name: draftName,
+    schema: entryFormSchema(context, view, edited),
+    start: () => typed,
+    isSpent: (draft) =>
+      !draft.keepsId &&
+      draft.plotIds.length > 0 &&
+      draft.plotIds.every((id) => logbook.find('interventions', entryIdOn(id, draft))),
+    onDiscard: ({ photoKeys }): void => dropUnsavedPhotos(photoKeys),
+  });
+  const leave = (): void => {
+    form.close();
+    navigation.goBack();
+  };
+
+  const submit = form.handleSubmit(async (entries) => {
+    const edits: Edit[] = entries.map((record) => ({ resource: 'interventions', record }));
+    const current = task && logbook.find('tasks', task.id);
+    if (current) edits.push({ resource: 'tasks', record: { ...current, status: 'done' } });
+    if (!(await save(...edits))) return;
+    leave();
+    showToast(t('entry.saved', { count: entries.length }));
+  });
+
+  const deleteEntry = async (record: Intervention): Promise<void> => {
+    if (await remove({ resource: 'interventions', record }, t('entry.deleted'))) leave();
+  };
+  const chooseType = (type: InterventionType): void => {
+    if (!unitsFor(type).includes(form.values.unit)) form.field('unit').onChange(unitsFor(type)[0]);
+    form.field('type').onChange(type);
+  };
+  const choosePhotos = (keys: string[]): void => {
+    dropUnsavedPhotos(form.values.photoKeys.filter((key) => !keys.includes(key)));
+    form.field('photoKeys').onChange(keys);
+  };
+
+  return (
+    <Screen
+      title={t(edited ? 'entry.edit' : 'entry.log')}
+      action={
+        edited && (
+          <IconButton
+            icon="trash-can-outline"
+            color={colors.danger}
+            label={t('entry.delete')}
+            onPress={() => deleteEntry(edited)}
+          />
+        )
+      }
+      footer={<Button label={t('common.save')} busy={form.formState.isSubmitting} onPress={submit} />}
+    >
+      <RestoredDraftBanner onDiscard={form.discardRestored} />
+      <SyncProblemBanner id={edited?.id} />
+      <TypeField value={form.values.type} onChange={chooseType} />
+      <WhereFields form={form} view={view} added={route.params} />
+      <AmountFields form={form} history={view.interventions} />
+      <InstantField label={t('entry.when')} {...form.field('at')} />
+      <NumberField
+        label={t('entry.labour')}
+        {...form.input('labourMin')}
+        inputMode="numeric"
+        suffix={t('units.min')}
+      />
+      <PhotoField {...form.field('photoKeys')} onChange={choosePhotos} />
+      <TextField label={t('entry.notes')} {...form.input('notes')} multiline />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { useLogbookPart } from '@/hooks/useLogbook';
+import { SyncBlockedBanner } from '@/screens/sync/SyncBlockedBanner';
+import { countNeedingAttention } from '@/screens/sync/syncSummary';
+import type { Draft } from '@/store/drafts';
+import { useAppSelector } from '@/store/store';
+
+function DraftBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const route = useAppSelector((state) =>
+    focused ? Object.values<Draft>(state.drafts).find((draft) => draft.route)?.route : undefined,
+  );
+  if (!route) return null;
+  return (
+    <Banner
+      tone="accent"
+      icon="history"
+      title={t('drafts.waiting')}
+      action={{ label: t('drafts.continue'), onPress: () => navigation.navigate(route as never) }}
+    />
+  );
+}
+
+/** What waits for the grower: a sign-in, a refused or replaced change, a form cut short. */
+export function JournalNotices(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useLogbookPart((logbook) => countNeedingAttention(logbook.status()));
+  return (
+    <>
+      <SyncBlockedBanner />
+      {count > 0 && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title={t('sync.attention', { count })}
+          action={{ label: t('sync.review'), onPress: () => navigation.navigate('Sync') }}
+        />
+      )}
+      <DraftBanner />
+    </>
+  );
+}

@@ -1,0 +1,117 @@
+import { taskFormSchema, typedTask } from '@farm/domain/forms/taskForm';
+import type { Task } from '@farm/domain/logbook/records';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/navigation';
+import { Button, IconButton } from '@/components/Button';
+import { DayField } from '@/components/form/DateFields';
+import { PickerField } from '@/components/form/PickerField';
+import { RestoredDraftBanner } from '@/components/form/RestoredDraftBanner';
+import { NumberField, TextField } from '@/components/form/TextField';
+import { Screen } from '@/components/Screen';
+import { SyncProblemBanner } from '@/components/SyncTag';
+import { showToast } from '@/components/toast';
+import { useDelete } from '@/hooks/useDelete';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useFormContext } from '@/hooks/useFormContext';
+import { useLogbook, useLogbookView, useSave } from '@/hooks/useLogbook';
+import { localDay } from '@/i18n/formats';
+import { byName, cropName } from '@/i18n/names';
+import { TypeField } from '@/screens/entry/TypeField';
+import { newId } from '@/services/ids';
+import { colors } from '@/theme/theme';
+
+export function TaskFormScreen({ navigation, route: { params } }: ScreenProps<'TaskForm'>): ReactElement {
+  const { t } = useTranslation();
+  const logbook = useLogbook();
+  const view = useLogbookView();
+  const save = useSave();
+  const remove = useDelete();
+  const [task] = useState(() => logbook.find('tasks', params.taskId ?? ''));
+  const form = useDraftForm({
+    name: `task:${task?.id ?? 'new'}`,
+    schema: taskFormSchema(useFormContext()),
+    start: () => typedTask(task ?? { id: newId(), dueOn: params.dueOn ?? localDay(Date.now()) }),
+    isSpent: ({ id }) => !task && Boolean(logbook.find('tasks', id)),
+  });
+  const { plotId, cropId, status } = form.values;
+  const crops = view.crops.filter(
+    (crop) => crop.plotId === plotId && (crop.status !== 'finished' || crop.id === cropId),
+  );
+  const leave = (): void => {
+    form.close();
+    navigation.goBack();
+  };
+
+  const submitAs = (next: Task['status']): (() => Promise<void>) =>
+    form.handleSubmit(async (record) => {
+      if (!(await save({ resource: 'tasks', record: { ...record, status: next } }))) return;
+      leave();
+      showToast(t('planner.saved'));
+    });
+  const deleteTask = async (record: Task): Promise<void> => {
+    if (await remove({ resource: 'tasks', record }, t('planner.deleted'))) leave();
+  };
+  const choosePlot = (id: string): void => {
+    if (id !== plotId) form.field('cropId').onChange(null);
+    form.field('plotId').onChange(id || null);
+  };
+
+  return (
+    <Screen
+      title={t(task ? 'planner.edit' : 'planner.new')}
+      action={
+        task && (
+          <IconButton
+            icon="trash-can-outline"
+            color={colors.danger}
+            label={t('planner.delete')}
+            onPress={() => deleteTask(task)}
+          />
+        )
+      }
+      footer={
+        <Button label={t('common.save')} busy={form.formState.isSubmitting} onPress={submitAs(status)} />
+      }
+    >
+      <RestoredDraftBanner onDiscard={form.discardRestored} />
+      <SyncProblemBanner id={task?.id} />
+      <TextField label={t('planner.taskTitle')} {...form.input('title')} />
+      <TypeField {...form.field('type')} />
+      <DayField label={t('planner.dueOn')} {...form.field('dueOn')} />
+      <NumberField
+        label={t('planner.plannedMin')}
+        {...form.input('plannedMin')}
+        inputMode="numeric"
+        suffix={t('units.min')}
+      />
+      <PickerField
+        label={t('entry.plot')}
+        value={plotId ?? ''}
+        onChange={choosePlot}
+        options={[
+          { value: '', label: t('planner.noPlot') },
+          ...byName(view.plots).map(({ id, name }) => ({ value: id, label: name })),
+        ]}
+      />
+      {crops.length > 0 && (
+        <PickerField
+          label={t('planner.crop')}
+          value={cropId ?? ''}
+          onChange={(id) => form.field('cropId').onChange(id || null)}
+          options={[
+            { value: '', label: t('planner.noCrop') },
+            ...crops.map((crop) => ({ value: crop.id, label: cropName(crop, t) })),
+          ]}
+        />
+      )}
+      {task && (
+        <Button
+          kind="secondary"
+          label={t(status === 'open' ? 'planner.skip' : 'planner.reopen')}
+          onPress={submitAs(status === 'open' ? 'skipped' : 'open')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import type { SyncStatus } from '@farm/sync';
+import type { TFunction } from 'i18next';
+
+export function countNeedingAttention({ pending, photos, replaced, unreadable = 0 }: SyncStatus): number {
+  return (
+    [...pending.values(), ...photos].filter(({ state }) => state === 'failed').length +
+    replaced.length +
+    unreadable
+  );
+}
+
+/** The state of syncing in one line. */
+export function syncSummary(
+  { activity, pending, photos }: SyncStatus,
+  online: boolean,
+  t: TFunction,
+): string {
+  const count = pending.size + photos.length;
+  if (count > 0) return t('sync.pending', { count });
+  return t(`sync.activities.${online ? activity : 'offline'}`);
+}

@@ -1,0 +1,100 @@
+import sharp from 'sharp';
+import { anEntry, aPlot } from '../../packages/domain/test/builders';
+import { expect, test } from '../support/fixtures';
+import { button, entries, field, fillEntry, logEntry, shown, signIn, tap } from '../support/steps';
+
+async function openWithEntry(page, grower) {
+  const plot = aPlot();
+  await grower.save('plots', plot);
+  await grower.save('interventions', anEntry({ plotId: plot.id }));
+  await signIn(page, grower);
+  await expect(entries(page)).toHaveCount(1);
+  await expect(shown(page, 'Everything is synced')).toBeVisible();
+}
+
+async function editQuantity(page, litres) {
+  await entries(page).first().click();
+  await field(page, 'Quantity').fill(litres);
+  await tap(page, 'Save');
+  await expect(entries(page).first()).toContainText(`${litres} l`);
+}
+
+async function attach(page, name, mimeType, buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'Library');
+  await (await chooser).setFiles({ name, mimeType, buffer });
+}
+
+test('field case 6: the phone whose edit lost says so, and can put it back', async ({ page, context, grower, newPhone }) => {
+  await openWithEntry(page, grower);
+  const other = await newPhone();
+  await signIn(other, grower);
+  await context.setOffline(true);
+  await editQuantity(page, '111');
+  await editQuantity(other, '222');
+  await expect(entries(other).first()).toContainText('Synced');
+
+  await context.setOffline(false);
+  await expect(entries(page).first()).toContainText('222 l');
+  await tap(page, 'Review');
+  await expect(shown(page, /^Yours: Watering · 111 l/)).toBeVisible();
+  await tap(page, 'Put mine back');
+  await expect.poll(async () => (await grower.call('GET', '/interventions')).items[0].quantity).toBe(111);
+});
+
+test('field case 8: a refused entry says why, stays editable and blocks nothing', async ({ page, grower }) => {
+  await openWithEntry(page, grower);
+  const refusal = { status: 400, json: { code: 'invalid', message: 'The product is unknown.' } };
+  await page.route('**/interventions/*', (route) => route.fulfill(refusal), { times: 1 });
+  await logEntry(page, 'Treatment', { Product: 'Mystery' });
+  await logEntry(page, 'Watering', { Quantity: '5' });
+  await expect(entries(page)).toContainText([/Synced/, /Failed/, /Synced/]);
+  await tap(page, 'Review');
+  await expect(shown(page, /The product is unknown/)).toBeVisible();
+  await tap(page, 'Edit');
+  await field(page, 'Product').fill('Nettle tea');
+  await tap(page, 'Save');
+  await expect(shown(page, 'Everything is synced')).toBeVisible();
+});
+
+test('field case 10: an ended session asks for sign-in, and nothing fails', async ({ page, grower }) => {
+  const verified = page.waitForResponse('**/auth/verify');
+  await openWithEntry(page, grower);
+  const { token } = await (await verified).json();
+  await fetch(`${grower.url}/auth/sign-out`, { method: 'POST', headers: { authorization: `Bearer ${token}` } });
+  await logEntry(page, 'Watering', { Quantity: '5' });
+  await expect(shown(page, 'Sign in again to sync')).toBeVisible();
+  await expect(entries(page).first()).toContainText('Pending');
+  await tap(page, 'Sign in');
+  await tap(page, 'Send me a code');
+  await field(page, 'Code').fill('000000');
+  await tap(page, 'Sign in');
+  await expect(entries(page).first()).toContainText('Synced');
+});
+
+test('a photo attached offline shows at once, then upright and without its location on a second device', async ({ page, context, grower, newPhone }) => {
+  await openWithEntry(page, grower);
+  await context.setOffline(true);
+  await fillEntry(page, 'Harvest', { Quantity: '2' });
+  await attach(page, 'notes.jpg', 'image/jpeg', Buffer.from('not a picture'));
+  await expect(shown(page, /That file is not a picture/)).toBeVisible();
+  await attach(page, 'huge.jpg', 'image/jpeg', Buffer.alloc(41e6));
+  await expect(shown(page, /over 40 MB/)).toBeVisible();
+  const sideways = sharp({ create: { width: 3200, height: 2000, channels: 3, background: 'tomato' } })
+    .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '48/1 6/1 0/1' } })
+    .withMetadata({ orientation: 6 });
+  await attach(page, 'crop.jpg', 'image/jpeg', await sideways.jpeg().toBuffer());
+  await expect(button(page, 'Photo 1 of 1').locator('img')).toHaveJSProperty('naturalHeight', 1600);
+  await tap(page, 'Save');
+  await context.setOffline(false);
+  await expect(shown(page, 'Everything is synced')).toBeVisible();
+
+  const other = await newPhone();
+  await signIn(other, grower);
+  await entries(other).first().click();
+  await tap(other, 'Photo 1 of 1');
+  await expect(other.getByRole('dialog').locator('img')).toHaveJSProperty('naturalWidth', 1000);
+  const [{ photoKeys }] = (await grower.call('GET', '/interventions')).items;
+  const stored = await fetch(`${grower.url}/media/${photoKeys[0]}`, { headers: { authorization: `Bearer ${grower.token}` } });
+  expect((await sharp(await stored.arrayBuffer()).metadata()).exif).toBeUndefined();
+});

@@ -1,0 +1,152 @@
+import { aCrop, anEntry, aPlot } from '../../packages/domain/test/builders';
+import { expect, test } from '../support/fixtures';
+import { button, choose, entries, field, fillEntry, logEntry, openTab, openTile, pick, shown, signIn, tap } from '../support/steps';
+
+async function openFarm(page, grower) {
+  const [north, south] = [aPlot({ areaM2: 60 }), aPlot({ name: 'South bed', areaM2: 40 })];
+  const [tomato, mache] = [aCrop({ plotId: north.id }), aCrop({ plotId: south.id, species: 'Mâche' })];
+  await grower.save('plots', north, south);
+  await grower.save('crops', tomato, mache);
+  await grower.save(
+    'interventions',
+    anEntry({ plotId: north.id, cropIds: [tomato.id], type: 'fertilising', quantity: 10, costEur: 8, product: 'Compost', at: '2026-05-02T08:00:00Z' }),
+    anEntry({ plotId: south.id, cropIds: [mache.id], costEur: 3 }),
+  );
+  await signIn(page, grower);
+  await expect(entries(page)).toHaveCount(2);
+  await expect(shown(page, 'Everything is synced')).toBeVisible();
+}
+
+test('"Log again" takes two taps, and a delete can be undone', async ({ page, grower }) => {
+  await openFarm(page, grower);
+  await button(page, 'Log again').last().click();
+  await tap(page, 'Save');
+  await expect(entries(page).first()).toContainText(/Watering · 200 l.*€3\.00.*Mâche · South bed/);
+  await expect(shown(page, 'Today')).toBeVisible();
+
+  await entries(page).first().click();
+  await tap(page, 'Delete entry');
+  await expect(entries(page)).toHaveCount(2);
+  await tap(page, 'Undo');
+  await expect(entries(page)).toHaveCount(3);
+});
+
+test('one form for two plots shares by area, at the last price', async ({ page, grower }) => {
+  await openFarm(page, grower);
+  await fillEntry(page, 'Fertilising', { Quantity: '2500' });
+  await choose(page, 'g');
+  await tap(page, 'Several');
+  await tap(page, /^South bed/);
+  await tap(page, 'Done');
+  await tap(page, 'Compost');
+  await tap(page, '€2.00 at the last price');
+  await tap(page, 'Save');
+  await expect(entries(page).filter({ hasText: /1\.5 kg.*€1\.20.*Tomato · North bed/ })).toHaveCount(1);
+  await expect(entries(page).filter({ hasText: /1 kg.*€0\.80.*Mâche · South bed/ })).toHaveCount(1);
+});
+
+test('search and filters show the cost of what they find', async ({ page, grower }) => {
+  await openFarm(page, grower);
+  await field(page, 'Search entries').fill('MACHE');
+  await expect(shown(page, '1 entry · €3.00')).toBeVisible();
+  await tap(page, 'Clear');
+  await tap(page, 'Type');
+  await tap(page, 'Fertilising');
+  await expect(shown(page, '1 entry · €8.00')).toBeVisible();
+  await expect(entries(page)).toHaveCount(1);
+});
+
+test('a plot and a crop can be added without leaving the form', async ({ page, grower }) => {
+  await signIn(page, grower);
+  await fillEntry(page, 'Sowing', { Quantity: '120' });
+  await tap(page, 'Add plot');
+  await field(page, 'Name').fill('Tunnel');
+  await field(page, 'Area').fill('7,5');
+  await tap(page, 'Save');
+  await tap(page, 'Add crop');
+  await pick(page, 'Species', 'Carrot');
+  await tap(page, 'Save');
+  await expect(page.getByRole('checkbox', { name: 'Carrot' })).toBeChecked();
+  await tap(page, 'Save');
+  await expect(entries(page)).toContainText([/Sowing · 120 seeds.*Carrot · Tunnel/]);
+});
+
+test('a half-filled form survives the app being closed', async ({ page, grower }) => {
+  await openFarm(page, grower);
+  await fillEntry(page, 'Treatment', { Product: 'Nettle tea', Quantity: '1,2,3' });
+  await tap(page, 'Save');
+  await expect(shown(page, /commas or points are misplaced/)).toBeVisible();
+  await page.reload();
+  await tap(page, 'Continue');
+  await expect(field(page, 'Product')).toHaveValue('Nettle tea');
+  await field(page, 'Quantity').fill('1,2');
+  await tap(page, 'Save');
+  await expect(entries(page).first()).toContainText('Treatment · 1.2 l');
+  await expect(button(page, 'Continue')).toBeHidden();
+});
+
+test('a full disk keeps the form open with a message', async ({ page, grower }) => {
+  await openFarm(page, grower);
+  await fillEntry(page, 'Watering', { Quantity: '50' });
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    window.freeSpace = () => (IDBObjectStore.prototype.put = put);
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+  });
+  await tap(page, 'Save');
+  await expect(shown(page, /^Not saved/)).toBeVisible();
+  await page.evaluate(() => window.freeSpace());
+  await tap(page, 'Save');
+  await expect(entries(page)).toHaveCount(3);
+});
+
+test('deleting a plot asks first, and takes its entries with it', async ({ page, grower }) => {
+  await openFarm(page, grower);
+  await openTab(page, 'Plots');
+  await tap(page, /South bed/);
+  await tap(page, 'Edit plot');
+  await tap(page, 'Delete plot');
+  await tap(page, 'Delete');
+  await openTab(page, 'Journal');
+  await expect(entries(page)).toHaveCount(1);
+  await expect.poll(async () => (await grower.call('GET', '/crops')).items.length).toBe(1);
+});
+
+test('a task is done only when its entry is saved', async ({ page, context, grower }) => {
+  await openFarm(page, grower);
+  await context.setOffline(true);
+  await openTile(page, 'Planner');
+  await tap(page, 'Add task');
+  await field(page, 'Title').fill('Hoe the paths');
+  await field(page, 'Planned time').fill('45');
+  await tap(page, 'Save');
+  const tick = page.getByRole('checkbox', { name: 'Done: Hoe the paths' });
+  await tick.click();
+  await tap(page, 'Back');
+  await expect(tick).not.toBeChecked();
+  await tick.click();
+  await field(page, 'Labour').fill('30');
+  await tap(page, 'Save');
+  await expect(tick).toBeChecked();
+  await expect(shown(page, '30 min logged')).toBeVisible();
+  await expect(shown(page, '45 min planned')).toBeVisible();
+});
+
+for (const [timezoneId, date, at] of [
+  ['America/Los_Angeles', '2026-03-08', '2026-03-09T06:45:00.000Z'],
+  ['Pacific/Auckland', '2026-04-05', '2026-04-05T11:45:00.000Z'],
+  ['Europe/Paris', '2026-10-25', '2026-10-25T22:45:00.000Z'],
+]) {
+  test(`field case 4: 23:45 on a clock-change day in ${timezoneId} stays on that day`, async ({ grower, newPhone }) => {
+    await grower.save('plots', aPlot());
+    const page = await newPhone({ timezoneId });
+    await signIn(page, grower);
+    await expect(shown(page, 'Everything is synced')).toBeVisible();
+    await logEntry(page, 'Watering', { Quantity: '10', Date: date, Time: '23:45' });
+    await expect(shown(page, new RegExp(`^Sun ${Number(date.slice(8))} `))).toBeVisible();
+    await expect(entries(page)).toContainText([/23:45.*Synced/]);
+    expect((await grower.call('GET', '/interventions')).items).toMatchObject([{ at }]);
+  });
+}

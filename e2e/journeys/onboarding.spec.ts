@@ -1,0 +1,52 @@
+import { expect, test } from '../support/fixtures';
+import { newEmail } from '../support/growers';
+import { button, choose, enterCode, field, openTab, pick, shown, tap } from '../support/steps';
+
+test('a newcomer signs in, draws a first plot and adds a crop', async ({ page, server }) => {
+  await page.goto(server.url);
+  await 
+  await enterCode(page, ` ${newEmail().toUpperCase()} `);
+  await tap(page, 'Continue');
+  await expect(shown(page, 'Choose a region from the list.')).toBeVisible();
+  await field(page, 'Display name').fill('Test grower');
+  await choose(page, 'Professional');
+  await pick(page, 'Region', 'karnten', 'Kärnten');
+  await tap(page, 'Continue');
+
+  await field(page, 'Name').fill('Long bed');
+  await openTab(page, 'Draw outline');
+  const corner = (x, y) => page.getByRole('application').click({ position: { x, y } });
+  for (const x of [80, 160, 240]) await corner(x, 120);
+  await tap(page, 'Save');
+  await expect(shown(page, /This outline encloses no area/)).toBeVisible();
+  await corner(240, 220);
+  await corner(80, 220);
+  await expect(shown(page, /^Area: [\d,.]+ m²$/)).toBeVisible();
+  await tap(page, 'Save');
+
+  await openTab(page, 'Plots');
+  await tap(page, /Long bed/);
+  await tap(page, 'Add crop');
+  await pick(page, 'Species', 'Mâche');
+  await 
+  await tap(page, 'Save');
+  await expect(button(page, /Mâche/)).toContainText('Growing');
+  await 
+});
+
+test('a wrong code and a server out of reach are explained under the field', async ({
+  page,
+  context,
+  server,
+}) => {
+  await page.goto(server.url);
+  await field(page, 'E-mail').fill(newEmail());
+  await context.setOffline(true);
+  await tap(page, 'Send me a code');
+  await expect(shown(page, /Cannot sign in/)).toBeVisible();
+  await context.setOffline(false);
+  await tap(page, 'Try again');
+  await field(page, 'Code').fill('123456');
+  await tap(page, 'Sign in');
+  await expect(shown(page, 'This code is wrong or has expired.')).toBeVisible();
+});
