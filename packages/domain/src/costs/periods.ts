@@ -1,7 +1,8 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
-import { addYears } from 'date-fns/addYears';
+import { addMonths } from 'date-fns/addMonths';
 import { startOfDay } from 'date-fns/startOfDay';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 import type { Item } from './items';
 
@@ -36,17 +37,33 @@ export function daysFrom(instant: string, days: number, timeZone?: string): Peri
   return { from: toInstant(startOfDay(date)), to: toInstant(startOfDay(addDays(date, days))) };
 }
 
-/** The local years from the newest item's back to the oldest's. */
-export function yearsOf(items: readonly Item[], timeZone?: string): (Period & { year: number })[] {
+export interface CalendarPeriod extends Period {
+  year: number;
+}
+
+function spanning(items: readonly Item[], months: 1 | 12, timeZone?: string): CalendarPeriod[] {
   const newest = items[0]?.entry.at;
   const oldest = items[items.length - 1]?.entry.at;
   if (!newest || !oldest) return [];
-  const years = [];
-  for (let start = startOfYear(localDate(newest, timeZone)); ; start = addYears(start, -1)) {
+  const startOf = months === 1 ? startOfMonth : startOfYear;
+  const periods = [];
+  let start = startOf(localDate(newest, timeZone));
+  for (let to = toInstant(startOf(addMonths(start, months))); to > oldest;) {
     const from = toInstant(start);
-    years.push({ year: start.getFullYear(), from, to: toInstant(addYears(start, 1)) });
-    if (from <= oldest) return years;
+    periods.push({ year: start.getFullYear(), from, to });
+    start = startOf(addMonths(start, -months));
+    to = from;
   }
+  return periods;
+}
+
+/** The local years from the newest item's back to the oldest's. */
+export function yearsOf(items: readonly Item[], timeZone?: string): CalendarPeriod[] {
+  return spanning(items, 12, timeZone);
+}
+
+export function monthsOf(items: readonly Item[], timeZone?: string): CalendarPeriod[] {
+  return spanning(items, 1, timeZone);
 }
 
 function firstBefore(items: readonly Item[], instant: string): number {

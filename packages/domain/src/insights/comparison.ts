@@ -29,7 +29,8 @@ function perM2(crops: readonly CropTotals[], amountOf: (crop: CropTotals) => num
   return crops.length > 0 ? sumOf(crops, amountOf) / sumOf(crops, (crop) => crop.planting.areaM2) : null;
 }
 
-function figuresOf(crops: readonly CropTotals[]): Figures {
+/** One or more crops taken together. */
+export function figuresOf(crops: readonly CropTotals[]): Figures {
   const harvested = crops.filter((crop) => crop.harvestKg > 0);
   return {
     costPerKg: costPerKg(pooled(crops.filter((crop) => crop.hasCost))),

@@ -3,6 +3,7 @@ import type { Savings } from '../costs/savings';
 import type { FiguresBySpecies } from './comparison';
 
 export const IMPACT_WEIGHTS = { water: 40, fertiliser: 40, treatments: 20 } as const;
+export const STARTING_POINTS = 150;
 export type Input = keyof typeof IMPACT_WEIGHTS;
 export const INPUTS = Object.keys(IMPACT_WEIGHTS) as Input[];
 
@@ -58,5 +59,5 @@ export function impactOf(crops: readonly CropTotals[], water: Savings, medians: 
   };
   if (!INPUTS.some((input) => ratios[input].hasReference)) return { ...ratios, score: null };
   const load = INPUTS.reduce((sum, input) => sum + IMPACT_WEIGHTS[input] * ratios[input].ratio, 0);
-  return { ...ratios, score: Math.round(Math.min(100, 100 - Math.min(100, load) + 50)) };
+  return { ...ratios, score: Math.round(Math.min(100, STARTING_POINTS - Math.min(100, load))) };
 }

@@ -4,7 +4,9 @@ import { aFarm, APRIL, clockAt, noonOn } from '../../test/growerRecords';
 import { ALL_TIME, daysFrom } from '../costs/periods';
 import { costPerKg, pooled } from '../costs/totals';
 import { figuresFrom, ownFigures } from './comparison';
+import { costOverTime } from './costOverTime';
 import { impactOf } from './impact';
+import { periodChoices, periodOf } from './periodChoice';
 import { periodFigures } from './periodFigures';
 import { predictedYields } from './prediction';
 
@@ -47,6 +49,28 @@ describe('a period', () => {
     farm.log([], { at: new Date(Date.parse(at) + 15 * 60_000).toISOString(), quantity: 1 });
     expect(figuresOf(farm, daysFrom(noonOn(day), 1, timeZone)).water.litres).toBe(200);
   });
+});
+
+test('the rolling periods end with today, and keep an entry dated tomorrow', () => {
+  const clock = clockAt('2026-03-30T22:30:00.000Z', 'Europe/Paris');
+  expect(periodOf('days30', clock)).toEqual({ from: '2026-03-01T23:00:00.000Z', to: ALL_TIME.to });
+  expect(periodOf('months12', clock).from).toBe('2025-03-31T22:00:00.000Z');
+  expect(periodOf(2025, clock)).toEqual({ from: '2024-12-31T23:00:00.000Z', to: '2025-12-31T23:00:00.000Z' });
+});
+
+test('costs are charted by month, and by year past thirteen months', () => {
+  const farm = aFarm();
+  farm.log([], { costEur: 3, at: noonOn('2026-01-31') });
+  farm.harvest([], 1, { costEur: 5, at: '2026-02-28T23:30:00.000Z' });
+  const chart = () => costOverTime(figuresOf(farm), 'Europe/Paris');
+  expect(chart().steps.map(({ cents }) => cents)).toEqual([
+    [0, 300],
+    [0, 0],
+    [500, 0],
+  ]);
+  farm.log([], { costEur: 1, at: noonOn('2024-06-01') });
+  expect(chart()).toMatchObject({ step: 'year', steps: [{ cents: [0, 100] }, {}, { cents: [500, 300] }] });
+  expect(periodChoices(farm.records(), 'UTC')).toEqual(['days30', 'months12', 2026, 2024, 'all']);
 });
 
 describe('impact', () => {

@@ -1,0 +1,79 @@
+import { periodChoices, periodOf, type PeriodChoice } from '@farm/domain/insights/periodChoice';
+import { periodFigures } from '@farm/domain/insights/periodFigures';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { IconButton } from '@/components/Button';
+import { Screen, ScreenHeader } from '@/components/Screen';
+import { UnderlineTabs } from '@/components/UnderlineTabs';
+import { useRefreshControl } from '@/components/useRefreshControl';
+import { useLogbook } from '@/hooks/useLogbook';
+import type { Insights } from './cards/insights';
+import { ChipStrip, IncompleteBanner } from './parts';
+import { TABS, type TabName } from './tabs';
+import { useMedians } from './useMedians';
+import { useShownLogbook } from './useShownLogbook';
+import { useWording } from './wording';
+
+export function InsightsScreen(): ReactElement {
+  const words = useWording();
+  const navigation = useNavigation();
+  const logbook = useLogbook();
+  const { view, clock } = useShownLogbook();
+  const medians = useMedians();
+  const refreshControl = useRefreshControl(() => logbook.sync().then(medians.refetch));
+  const [tab, setTab] = useState<TabName>('costs');
+  const [period, setPeriod] = useState<PeriodChoice>('months12');
+  const periods = useMemo(() => periodChoices(view), [view]);
+  const figures = useMemo(() => periodFigures(view, periodOf(period, clock), clock), [view, period, clock]);
+
+  const { t } = words;
+  const { Cards, hasPeriod } = TABS[tab];
+  const tabs = (Object.keys(TABS) as TabName[]).map((value) => ({
+    value,
+    label: t(`insights.tabs.${value}`),
+  }));
+  const insights: Insights = {
+    view,
+    figures,
+    medians,
+    explain: (figure) => navigation.navigate('Breakdown', { figure, period }),
+  };
+  const header = (
+    <View className="pb-2">
+      <ScreenHeader
+        title={t('tabs.Insights')}
+        action={
+          <IconButton
+            icon="tray-arrow-up"
+            label={t('export.title')}
+            onPress={() => navigation.navigate('Export')}
+          />
+        }
+      />
+      <View className="px-4">
+        <UnderlineTabs options={tabs} value={tab} onChange={setTab} />
+      </View>
+    </View>
+  );
+  return (
+    <Screen header={header} scroll={false}>
+      {/* Keyed, so that each tab opens at its top. */}
+      <ScrollView key={tab} refreshControl={refreshControl} contentContainerClassName="gap-4 px-4 pb-8 pt-2">
+        {!view.complete && <IncompleteBanner />}
+        {hasPeriod && (
+          <View className="-my-2">
+            <ChipStrip
+              label={t('insights.period')}
+              values={periods}
+              value={period}
+              nameOf={words.period}
+              onChange={setPeriod}
+            />
+          </View>
+        )}
+        <Cards {...insights} />
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import { periodOf } from '@farm/domain/insights/periodChoice';
+import { periodFigures, type PeriodFigures } from '@farm/domain/insights/periodFigures';
+import { useMemo, type ReactElement } from 'react';
+import type { ScreenProps } from '@/app/navigation';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { List } from '@/components/List';
+import { Screen } from '@/components/Screen';
+import { useAccount } from '@/store/store';
+import { IncompleteBanner } from '../parts';
+import { useMedians } from '../useMedians';
+import { useShownLogbook } from '../useShownLogbook';
+import { useSpeciesNames } from '../useSpeciesNames';
+import { useWording } from '../wording';
+import type { Breakdown, Context, Line } from './breakdown';
+import type { Figure, FigureOf } from './figure';
+import { LineRow } from './LineRow';
+import * as ofCrops from './ofCrops';
+import * as ofPeriod from './ofPeriod';
+import * as ofRegion from './ofRegion';
+import { SumCard } from './SumCard';
+
+/** `undefined` when what the figure was about has been deleted since. */
+type Explainer<Of> = (figure: Of, context: Context) => Breakdown | undefined;
+
+const EXPLAINERS: { [Kind in Figure['kind']]: Explainer<FigureOf<Kind>> } = {
+  ...ofPeriod,
+  ...ofCrops,
+  ...ofRegion,
+};
+
+export function BreakdownScreen({ navigation, route }: ScreenProps<'Breakdown'>): ReactElement {
+  const { figure, period: choice } = route.params;
+  const words = useWording();
+  const { view, clock } = useShownLogbook();
+  const medians = useMedians().bySpecies;
+  const nameOf = useSpeciesNames(view);
+  const { hourlyRateEur } = useAccount().profile;
+  const breakdown = useMemo(() => {
+    const period = periodOf(choice, clock);
+    let known: PeriodFigures | undefined;
+    const figures = (): PeriodFigures => (known ??= periodFigures(view, period, clock));
+    const periodName = words.period(choice);
+    const context = {
+      records: view,
+      clock,
+      period,
+      periodName,
+      figures,
+      medians,
+      hourlyRateEur,
+      words,
+      nameOf,
+    };
+    return (EXPLAINERS[figure.kind] as Explainer<Figure>)(figure, context);
+  }, [figure, choice, view, clock, medians, hourlyRateEur, words, nameOf]);
+  // One entry can be listed twice, as a harvest and as a cost, so lines are told apart by their place.
+  const places = useMemo(() => [...(breakdown?.lines.keys() ?? [])], [breakdown]);
+
+  const { t } = words;
+  if (!breakdown) {
+    return (
+      <Screen title={t('tabs.Insights')}>
+        <EmptyState icon="sigma" message={t('breakdown.gone')} />
+      </Screen>
+    );
+  }
+  const header = (
+    <>
+      {!view.complete && <IncompleteBanner />}
+      <SumCard {...breakdown} />
+      {figure.kind === 'saved' && (
+        <Button
+          kind="secondary"
+          icon="ruler"
+          label={t('baselines.open')}
+          onPress={() => navigation.navigate('Baselines')}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen title={breakdown.title} scroll={false}>
+      <List
+        items={places}
+        keyOf={String}
+        header={header}
+        renderItem={(place) => <LineRow line={breakdown.lines[place] as Line} />}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { IconDisc } from '@/components/Icon';
+import { Row, SectionTitle } from '@/components/Row';
+import { useLogbookPart } from '@/hooks/useLogbook';
+import { PLOT_LOOKS, TYPE_LOOKS } from '@/theme/looks';
+import { Amount } from '../parts';
+import { dotted, useWording } from '../wording';
+import type { Line } from './breakdown';
+
+/** An entry opens its form, so that a wrong figure can be mended on the spot. A crop opens its detail. */
+export function LineRow({ line }: { line: Line }): ReactElement {
+  const words = useWording();
+  const navigation = useNavigation();
+  const plots = useLogbookPart((logbook) => logbook.view().plotsById);
+  if ('heading' in line) return <SectionTitle title={line.heading} />;
+  const amount = <Amount {...line.amount()} />;
+  if ('crop' in line) {
+    const { planting } = line.crop;
+    const { sownOn } = planting.crop;
+    return (
+      <Row
+        left={<IconDisc look={PLOT_LOOKS[planting.plot.type]} size={36} />}
+        title={words.crop(planting)}
+        detail={dotted(planting.plot.name, sownOn && words.formats.date(sownOn, 'MMM yyyy'))}
+        right={amount}
+        onPress={() => navigation.navigate('CropDetail', { cropId: planting.id })}
+      />
+    );
+  }
+  const { entry, planting } = line.item;
+  return (
+    <Row
+      left={<IconDisc look={TYPE_LOOKS[entry.type]} size={36} />}
+      title={words.practice(entry)}
+      detail={dotted(
+        words.formats.day(entry.at),
+        planting && words.crop(planting),
+        plots.get(entry.plotId)?.name,
+      )}
+      right={amount}
+      onPress={() => navigation.navigate('EntryForm', { entryId: entry.id })}
+    />
+  );
+}

@@ -1,0 +1,77 @@
+import type { Item } from '@farm/domain/costs/items';
+import type { CropTotals } from '@farm/domain/costs/ledger';
+import type { Clock, Period } from '@farm/domain/costs/periods';
+import { costPerKg } from '@farm/domain/costs/totals';
+import type { FiguresBySpecies } from '@farm/domain/insights/comparison';
+import type { PeriodFigures } from '@farm/domain/insights/periodFigures';
+import type { Records } from '@farm/domain/logbook/resources';
+import type { AmountProps } from '../parts';
+import type { Wording } from '../wording';
+
+export interface Term {
+  sign?: '+' | '−' | '×' | '÷';
+  label: string;
+  value: string;
+}
+
+/** A line's amount is worded only when it scrolls into view. */
+export type Line =
+  { heading: string } | (({ item: Item } | { crop: CropTotals }) & { amount(): AmountProps });
+
+/** A figure with the sum and the entries behind it. */
+export interface Breakdown {
+  title: string;
+  /** What it covers: a period, a crop, a species. */
+  scope: string;
+  value: string;
+  terms: Term[];
+  note?: string;
+  lines: Line[];
+}
+
+export interface Context {
+  records: Records;
+  clock: Clock;
+  period: Period;
+  periodName: string;
+  figures(): PeriodFigures;
+  medians: FiguresBySpecies;
+  hourlyRateEur: number | null;
+  words: Wording;
+  nameOf(species: string): string;
+}
+
+export function section(heading: string, lines: Line[]): Line[] {
+  return lines.length > 0 ? [{ heading }, ...lines] : [];
+}
+
+export function itemLines(items: readonly Item[], write: (item: Item) => string, words: Wording): Line[] {
+  return items.map((item) => ({ item, amount: () => ({ value: write(item), note: words.share(item) }) }));
+}
+
+export function cropLines(crops: readonly CropTotals[], amountOf: (crop: CropTotals) => AmountProps): Line[] {
+  return crops.map((crop) => ({ crop, amount: () => amountOf(crop) }));
+}
+
+export function costLines(items: readonly Item[], words: Wording): Line[] {
+  const costed = items.filter((item) => item.costCents !== null);
+  return section(
+    words.t('breakdown.costs'),
+    itemLines(costed, (item) => words.cents(item.costCents), words),
+  );
+}
+
+export function harvestLines(items: readonly Item[], words: Wording): Line[] {
+  const harvests = items.filter((item) => item.entry.type === 'harvest');
+  return section(
+    words.t('breakdown.harvests'),
+    itemLines(harvests, (item) => words.kg(item.quantity), words),
+  );
+}
+
+export function perKgAmount(crop: CropTotals, words: Wording): AmountProps {
+  return {
+    value: words.perKg(costPerKg(crop)),
+    note: `${words.cents(crop.costCents)} ÷ ${words.kg(crop.harvestKg)}`,
+  };
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/Button';
+import { Donut } from '@/components/charts/Donut';
+import { EmptyState } from '@/components/EmptyState';
+import { IconDisc } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { Touch } from '@/components/Touch';
+import { TYPE_LOOKS } from '@/theme/looks';
+import { Amount, TitledCard } from '../parts';
+import { useWording } from '../wording';
+import type { Insights } from './insights';
+
+export function CostByTypeCard({ figures: { costByType, totals }, explain }: Insights): ReactElement {
+  const words = useWording();
+  const navigation = useNavigation();
+  const { t } = words;
+  const title = t('insights.costByType');
+  if (costByType.length === 0) {
+    return (
+      <TitledCard title={title}>
+        <EmptyState icon="chart-donut" message={t('insights.noCosts')}>
+          <Button
+            kind="secondary"
+            label={t('cropDetail.log')}
+            onPress={() => navigation.navigate('EntryForm')}
+          />
+        </EmptyState>
+      </TitledCard>
+    );
+  }
+  const slices = costByType.map(({ type, costCents }) => ({
+    type,
+    name: t(`types.${type}`),
+    color: TYPE_LOOKS[type].color,
+    value: costCents,
+    percent: words.percent(costCents / totals.costCents),
+  }));
+  const total = words.cents(totals.costCents);
+  const shares = slices.map(({ name, percent }) => `${name} ${percent}`).join(', ');
+  return (
+    <TitledCard title={title}>
+      <Touch
+        onPress={() => explain({ kind: 'cost' })}
+        className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-3 py-2"
+      >
+        <Donut slices={slices} label={t('insights.costChart', { total, shares })}>
+          <Text variant="caption" maxFontSizeMultiplier={1.2}>
+            {t('insights.total')}
+          </Text>
+          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+            {total}
+          </Text>
+        </Donut>
+        <View aria-hidden className="min-w-[140px] flex-1 gap-1.5">
+          {slices.map(({ name, color, percent }) => (
+            <View key={name} className="flex-row items-center gap-2">
+              <View className="h-4 w-1 rounded-full" style={{ backgroundColor: color }} />
+              <Text variant="caption" color="ink" className="flex-1">
+                {name}
+              </Text>
+              <Text variant="caption">{percent}</Text>
+            </View>
+          ))}
+        </View>
+      </Touch>
+      <View className="border-t border-hairline pt-2">
+        {slices.map(({ type, name, value }) => (
+          <Row
+            key={type}
+            left={<IconDisc look={TYPE_LOOKS[type]} size={36} />}
+            title={name}
+            right={<Amount value={words.cents(value)} />}
+            onPress={() => explain({ kind: 'cost', type })}
+          />
+        ))}
+      </View>
+    </TitledCard>
+  );
+}

@@ -1,0 +1,43 @@
+import { costPerKg } from '@farm/domain/costs/totals';
+import type { ReactElement } from 'react';
+import { Meter } from '@/components/charts/Meter';
+import { EmptyState } from '@/components/EmptyState';
+import { TYPE_LOOKS } from '@/theme/looks';
+import { FirstRows, TitledCard } from '../parts';
+import { useWording } from '../wording';
+import { BarRow } from './BarRow';
+import type { Insights } from './insights';
+
+export function HarvestCard({ figures: { harvests, totals }, explain }: Insights): ReactElement {
+  const words = useWording();
+  const { t } = words;
+  const [heaviest] = harvests;
+  if (!heaviest) {
+    return (
+      <TitledCard title={t('insights.harvestByCrop')}>
+        <EmptyState icon="basket-outline" message={t('insights.noHarvests')} />
+      </TitledCard>
+    );
+  }
+  return (
+    <TitledCard
+      title={t('insights.harvestByCrop')}
+      caption={t('insights.harvestTotal', { amount: words.kg(totals.harvestKg) })}
+    >
+      <FirstRows
+        items={harvests}
+        render={({ crop, kg }) => (
+          <BarRow
+            key={crop?.planting.id ?? 'none'}
+            title={crop ? words.crop(crop.planting) : t('insights.noCrop')}
+            detail={crop?.planting.plot.name}
+            amount={{ value: words.kg(kg), note: crop ? words.perKg(costPerKg(crop)) : undefined }}
+            onPress={() => explain({ kind: 'harvest', cropId: crop?.planting.id })}
+          >
+            <Meter value={kg} max={heaviest.kg} color={TYPE_LOOKS.harvest.color} />
+          </BarRow>
+        )}
+      />
+    </TitledCard>
+  );
+}

@@ -1,0 +1,76 @@
+import type { Measure } from '@farm/domain/costs/baselines';
+import type { Savings } from '@farm/domain/costs/savings';
+import { costPerKg, costPerKgWithLabour, pooled } from '@farm/domain/costs/totals';
+import type { ReactElement } from 'react';
+import { useAccount } from '@/store/store';
+import { TYPE_LOOKS } from '@/theme/looks';
+import { colors } from '@/theme/theme';
+import { FigureTile, Tiles, type AmountProps } from '../parts';
+import { useWording, type Wording } from '../wording';
+import type { Insights } from './insights';
+
+function savingsAmount(savings: Savings, measure: Measure, words: Wording): AmountProps {
+  const { t, formats } = words;
+  const { saved, nextBaselineAt, withoutBaseline } = savings;
+  const value = words.saved(measure, saved);
+  if (saved === null) {
+    const note = nextBaselineAt && t('insights.readyOn', { day: formats.date(nextBaselineAt, 'd MMM') });
+    return { value, note: note ?? undefined, color: 'muted' };
+  }
+  const count = withoutBaseline.length;
+  return {
+    value,
+    note: count > 0 ? t('insights.withoutBaseline', { count }) : t('insights.againstBaselines'),
+    color: saved < 0 ? 'danger' : saved > 0 ? 'accent-text' : 'ink',
+  };
+}
+
+export function HeadlineTiles({ figures, explain }: Insights): ReactElement {
+  const words = useWording();
+  const { hourlyRateEur } = useAccount().profile;
+  const { t } = words;
+  const { water, harvestedCrops } = figures;
+  const output = pooled(harvestedCrops);
+  const harvestNote = (): string => {
+    if (harvestedCrops.length === 0) return t('insights.noCropHarvested');
+    if (!hourlyRateEur) return t('insights.cropsHarvested', { count: harvestedCrops.length });
+    return t('insights.withLabour', { amount: words.perKg(costPerKgWithLabour(output, hourlyRateEur)) });
+  };
+  return (
+    <Tiles>
+      <FigureTile
+        label={t('insights.costPerKg')}
+        look={TYPE_LOOKS.harvest}
+        value={words.perKg(costPerKg(output))}
+        note={harvestNote()}
+        onPress={() => explain({ kind: 'costPerKg' })}
+      />
+      <FigureTile
+        label={t('insights.waterUsed')}
+        look={TYPE_LOOKS.watering}
+        value={words.perM2.water(water.litresPerM2)}
+        note={
+          water.litres > 0
+            ? t('insights.litresOnArea', {
+                litres: words.litres(water.litres),
+                area: words.area(water.areaM2),
+              })
+            : t('insights.noWatering')
+        }
+        onPress={() => explain({ kind: 'water' })}
+      />
+      <FigureTile
+        label={t('insights.saved.cost')}
+        look={{ icon: 'piggy-bank', color: colors['accent-text'] }}
+        {...savingsAmount(figures.moneySaved, 'cost', words)}
+        onPress={() => explain({ kind: 'saved', measure: 'cost' })}
+      />
+      <FigureTile
+        label={t('insights.saved.water')}
+        look={{ ...TYPE_LOOKS.watering, icon: 'water-check' }}
+        {...savingsAmount(figures.waterSaved, 'water', words)}
+        onPress={() => explain({ kind: 'saved', measure: 'water' })}
+      />
+    </Tiles>
+  );
+}

@@ -1,0 +1,42 @@
+import { predictedYields } from '@farm/domain/insights/prediction';
+import { useMemo, type ReactElement } from 'react';
+import { Meter } from '@/components/charts/Meter';
+import { colors } from '@/theme/theme';
+import { FirstRows, TitledCard } from '../parts';
+import { dotted, useWording } from '../wording';
+import { BarRow } from './BarRow';
+import type { Insights } from './insights';
+
+export function PredictionCard({ view, medians, explain }: Insights): ReactElement | null {
+  const words = useWording();
+  const { t } = words;
+  const predictions = useMemo(() => predictedYields(view, medians.bySpecies), [view, medians.bySpecies]);
+  if (predictions.length === 0) return null;
+  return (
+    <TitledCard title={t('insights.predictedYield')} caption={t('insights.predictionCaption')}>
+      <FirstRows
+        items={predictions}
+        render={({ crop: { planting, harvestKg }, kg }) => {
+          const expected = planting.crop.expectedYieldKg;
+          return (
+            <BarRow
+              key={planting.id}
+              title={words.crop(planting)}
+              detail={dotted(
+                planting.plot.name,
+                harvestKg > 0 && t('insights.pickedSoFar', { amount: words.kg(harvestKg) }),
+              )}
+              amount={{
+                value: words.kg(kg),
+                note: expected === null ? undefined : t('insights.youExpect', { amount: words.kg(expected) }),
+              }}
+              onPress={() => explain({ kind: 'prediction', cropId: planting.id })}
+            >
+              <Meter value={harvestKg} max={kg} color={colors.accent} />
+            </BarRow>
+          );
+        }}
+      />
+    </TitledCard>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Profile } from '@farm/domain/account/profile';
+import type { Page } from '@farm/domain/api';
+import type { FiguresBySpecies, SpeciesFigures } from '@farm/domain/insights/comparison';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
+import { useCachedRead, type CachedRead } from '@/hooks/useCachedRead';
+import { useLogbookPart } from '@/hooks/useLogbook';
+import { api } from '@/store/api';
+import { useAccount } from '@/store/store';
+
+const { useMediansQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    // The server knows the region and level; they are here so that each pair has its own cached answer.
+    medians: build.query<Page<SpeciesFigures>, Pick<Profile, 'region' | 'level'>>({
+      query: () => ({ url: '/comparison/species' }),
+    }),
+  }),
+});
+
+export interface Medians extends CachedRead<unknown> {
+  /** Empty until they have been fetched once. */
+  bySpecies: FiguresBySpecies;
+}
+
+/** The regional medians, fetched again when the screen comes to the front and when the queue has been sent. */
+export function useMedians(): Medians {
+  const { region, level } = useAccount().profile;
+  const read = useCachedRead(`medians ${region} ${level}`, useMediansQuery({ region, level }));
+  const focused = useIsFocused();
+  const allSent = useLogbookPart((logbook) => logbook.status().pending.size === 0);
+  const { data, refetch } = read;
+  useEffect(() => {
+    if (focused) refetch();
+  }, [focused, allSent, refetch]);
+  const bySpecies = useMemo(() => new Map(data?.items.map((figures) => [figures.species, figures])), [data]);
+  return { ...read, bySpecies };
+}

@@ -1,0 +1,30 @@
+import type { Clock } from '@farm/domain/costs/periods';
+import type { LogbookView } from '@farm/sync';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useLogbook } from '@/hooks/useLogbook';
+import { localDay } from '@/i18n/formats';
+
+export interface ShownLogbook {
+  view: LogbookView;
+  clock: Clock;
+}
+
+/** Follows the logbook only while the screen is in front, so that a save elsewhere never waits for its sums. */
+export function useShownLogbook(): ShownLogbook {
+  const logbook = useLogbook();
+  const [shown, setShown] = useState(() => ({ view: logbook.view(), clock: { now: Date.now() } }));
+  useFocusEffect(
+    useCallback(() => {
+      const follow = (): void => {
+        const [view, now] = [logbook.view(), Date.now()];
+        setShown((last) =>
+          last.view === view && localDay(last.clock.now) === localDay(now) ? last : { view, clock: { now } },
+        );
+      };
+      follow();
+      return logbook.subscribe(follow);
+    }, [logbook]),
+  );
+  return shown;
+}

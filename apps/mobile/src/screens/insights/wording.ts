@@ -1,0 +1,94 @@
+import type { Measure } from '@farm/domain/costs/baselines';
+import type { Item, Planting } from '@farm/domain/costs/items';
+import { toEuros } from '@farm/domain/costs/money';
+import type { FigureName } from '@farm/domain/insights/comparison';
+import type { PeriodChoice } from '@farm/domain/insights/periodChoice';
+import type { InterventionType } from '@farm/domain/logbook/interventionTypes';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormats, type Formats } from '@/i18n/formats';
+import { cropName } from '@/i18n/names';
+
+export const NO_FIGURE = '—';
+
+type Write = (value: number | null) => string;
+
+/** Figures and names as the cost screens write them. A `null` figure is a dash. */
+export interface Wording extends Record<'cents' | 'kg' | 'litres' | 'area' | 'percent' | 'perKg', Write> {
+  t: TFunction;
+  formats: Formats;
+  amount: Record<Measure, Write>;
+  perM2: Record<Measure | 'kg', Write>;
+  figure: Record<FigureName, Write>;
+  saved(measure: Measure, saved: number | null): string;
+  period(choice: PeriodChoice): string;
+  /** What an item is, when it is only a part of its entry. */
+  share(item: Item): string | undefined;
+  crop(planting: Planting): string;
+  practice(practice: { type: InterventionType; product: string | null }): string;
+}
+
+export function dotted(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+// A field's rates per m² are tiny, and would all round to 0.
+const decimalsFor = (value: number): number => (value >= 1000 ? 0 : value >= 0.1 ? 2 : 4);
+
+const orDash =
+  (write: (value: number) => string): Write =>
+  (value) =>
+    value === null ? NO_FIGURE : write(value);
+
+function createWording(t: TFunction, formats: Formats): Wording {
+  const number = (value: number): string => formats.number(value, decimalsFor(Math.abs(value)));
+  const rateInEuros = (euros: number): string =>
+    euros >= 1 || euros.toFixed(4).endsWith('00')
+      ? formats.money(euros)
+      : t('insights.units.euros', { value: formats.number(euros, 4) });
+  const perM2 = (write: (value: number) => string): Write =>
+    orDash((value) => t('insights.units.perM2', { amount: write(value) }));
+  const kg = orDash((value) => `${number(value)} ${t('units.kg')}`);
+  const litres = orDash((value) => `${number(value)} ${t('units.l')}`);
+  const perKg = orDash((euros) => t('insights.units.perKg', { amount: formats.money(euros) }));
+  const percent = orDash((part) =>
+    t('insights.units.percent', { value: formats.number(100 * part, part < 0.01 ? 1 : 0) }),
+  );
+  const amount = { cost: orDash(formats.money), water: litres };
+  return {
+    t,
+    formats,
+    kg,
+    litres,
+    perKg,
+    cents: orDash((cents) => formats.money(toEuros(cents))),
+    area: orDash((value) => formats.quantity(value, 'm2')),
+    percent,
+    amount,
+    perM2: { cost: perM2(rateInEuros), water: perM2(litres), kg: perM2(kg) },
+    figure: {
+      costPerKg: perKg,
+      yieldKgPerM2: perM2(kg),
+      waterLPerM2: perM2(litres),
+      fertiliserKgPerM2: perM2(kg),
+      treatmentsPerCrop: orDash((value) => formats.number(value, 1)),
+    },
+    saved: (measure, saved) => {
+      if (saved === null) return t('insights.needDays');
+      return saved < 0
+        ? t('insights.overBaseline', { amount: amount[measure](-saved) })
+        : amount[measure](saved);
+    },
+    period: (choice) => (typeof choice === 'number' ? String(choice) : t(`insights.periods.${choice}`)),
+    share: ({ share }) => (share < 1 ? t('insights.share', { percent: percent(share) }) : undefined),
+    crop: ({ crop }) => cropName(crop, t),
+    practice: ({ type, product }) => dotted(t(`types.${type}`), product),
+  };
+}
+
+export function useWording(): Wording {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return useMemo(() => createWording(t, formats), [t, formats]);
+}
