@@ -6,7 +6,7 @@ import {
   type FigureName,
   type FiguresBySpecies,
 } from '@farm/domain/insights/comparison';
-import { and, count, eq, gte, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gte, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { profiles, type Grower } from '../account/tables';
 import { isAmong } from '../database/columns';
@@ -55,14 +55,7 @@ export interface CostAgainstRegion {
 
 /** Each of these growers' costs per kg beside their peers' median, in a fixed number of queries. */
 export async function costsAgainstRegion(db: Db, ownerIds: readonly string[]): Promise<CostAgainstRegion[]> {
-  const asked = alias(profiles, 'asked');
-  const theirGroups = db
-    .select({ region: asked.region, level: asked.level })
-    .from(asked)
-    .where(isAmong(asked.id, ownerIds));
-  const among = sql`(${profiles.region}, ${profiles.level}) in ${theirGroups}`;
-  await refreshFigures(db, among);
-
+  await refreshFigures(db, isAmong(profiles.id, ownerIds));
   const group = { region: profiles.region, level: profiles.level, species: growerFigures.species };
   const keyOf = (row: Peers & { species: string }): string => `${row.region} ${row.level} ${row.species}`;
   const own = await db
@@ -71,11 +64,19 @@ export async function costsAgainstRegion(db: Db, ownerIds: readonly string[]): P
     .innerJoin(profiles, eq(profiles.id, growerFigures.ownerId))
     .where(and(isAmong(profiles.id, ownerIds), isNotNull(growerFigures.costPerKg)));
   if (own.length === 0) return [];
+
+  const asked = alias(profiles, 'asked');
+  const theirGroups = db
+    .select({ region: asked.region, level: asked.level })
+    .from(asked)
+    .where(isAmong(asked.id, ownerIds));
+  const among = sql`(${profiles.region}, ${profiles.level}) in ${theirGroups}`;
+  await refreshFigures(db, among);
   const spreads = await db
     .select({ ...group, cost: spreadOf('costPerKg') })
     .from(growerFigures)
     .innerJoin(profiles, eq(profiles.id, growerFigures.ownerId))
-    .where(among)
+    .where(and(among, inArray(growerFigures.species, [...new Set(own.map(({ species }) => species))])))
     .groupBy(...Object.values(group));
   const medians = new Map(spreads.map((row) => [keyOf(row), published(row.cost)]));
   return own.map(({ region, level, ...row }) => ({

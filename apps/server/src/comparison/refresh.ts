@@ -30,6 +30,30 @@ const fingerprint = sql<string>`concat_ws(' ',
   (select concat_ws(' ', count(*), max(${interventions.revision})) from ${interventions}
     where ${interventions.ownerId} = ${profiles.id} and ${onFinishedCrop}))`;
 
+const isStale = gt(profiles.revision, sql`coalesce(${figureVersions.revision}, 0)`);
+
+/**
+ * Whether anybody's figures need working out again. Most writes are about crops still growing and change
+ * none, so this one statement also marks those growers as checked, and usually nothing more is needed.
+ */
+async function hasWork(db: Db, among: SQL | undefined): Promise<boolean> {
+  const { rows } = await db.execute(sql`
+    with stale as materialized (
+      select ${profiles.id} as id, ${profiles.revision} as latest, ${figureVersions.fingerprint} as known,
+        ${figureVersions.fingerprint} is not null and ${figureVersions.fingerprint} = ${fingerprint} as unchanged
+      from ${profiles} left join ${figureVersions} on ${figureVersions.ownerId} = ${profiles.id}
+      where ${and(among, isStale)}
+    ), checked as (
+      select id, latest from stale join ${figureVersions} on ${figureVersions.ownerId} = id
+      where unchanged and ${figureVersions.fingerprint} = known and ${figureVersions.revision} < latest
+      for update of ${figureVersions} skip locked
+    ), marked as (
+      update ${figureVersions} set revision = latest from checked where ${figureVersions.ownerId} = id
+    )
+    select id from stale where not unchanged limit 1`);
+  return rows.length > 0;
+}
+
 async function readBatch(tx: Db, among: SQL | undefined): Promise<Batch> {
   const stale = await tx
     .select({
@@ -40,9 +64,8 @@ async function readBatch(tx: Db, among: SQL | undefined): Promise<Batch> {
     })
     .from(profiles)
     .leftJoin(figureVersions, eq(figureVersions.ownerId, profiles.id))
-    .where(and(among, gt(profiles.revision, sql`coalesce(${figureVersions.revision}, 0)`)))
+    .where(and(among, isStale))
     .limit(GROWERS_PER_BATCH);
-  // Most writes are about crops still growing, and leave the figures as they are.
   const changed = stale.filter((grower) => grower.fingerprint !== grower.known).map(({ ownerId }) => ownerId);
   const figures: Batch['figures'] = new Map();
   if (changed.length > 0) {
@@ -94,6 +117,7 @@ async function refreshBatch(db: Db, among: SQL | undefined): Promise<number> {
 
 /** Brings the figures of the profiles that meet `among` up to their last write. Not for use inside a transaction. */
 export async function refreshFigures(db: Db, among: SQL | undefined, stopping?: AbortSignal): Promise<void> {
+  if (!(await hasWork(db, among))) return;
   while (!stopping?.aborted && (await oneAtATime(refreshBatch, db, among)) === GROWERS_PER_BATCH)
     // The embedded database never yields by itself, and other requests are waiting.
     await setImmediate();

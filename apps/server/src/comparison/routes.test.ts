@@ -74,12 +74,14 @@ test('a median follows each kind of change as soon as it has synced', async () =
   expect(await cost()).toBe(6);
   await middle.log({ costEur: 500, cropIds: [] });
   expect(await cost()).toBe(6);
+  await middle.log({ costEur: 20 });
+  expect(await cost()).toBe(6.1);
   await leaver.delete('/me');
-  expect(await cost()).toBe(4);
+  expect(await cost()).toBe(4.2);
   await mover.put('/me', { level: 'pro' });
   expect(await cost()).toBeNull();
   await mover.put('/me', { level: 'amateur' });
-  expect(await cost()).toBe(4);
+  expect(await cost()).toBe(4.2);
   await middle.save('plots', edited(middle.plot, { deleted: true }));
   expect(await cost()).toBeNull();
 });

@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
 import { ComingSoonCard } from './cards/ComingSoonCard';
 import { ComparisonCard } from './cards/ComparisonCard';
 import { CostByTypeCard } from './cards/CostByTypeCard';
@@ -30,6 +31,9 @@ function Costs(insights: Insights): ReactElement {
           onPress={() => navigation.navigate('Baselines')}
         />
       </Card>
+      <Text variant="caption" className="text-center">
+        {t('insights.tapHint')}
+      </Text>
     </>
   );
 }

@@ -33,8 +33,13 @@ export function dotted(...parts: (string | null | undefined | false)[]): string 
   return parts.filter(Boolean).join(' · ');
 }
 
-// A field's rates per m² are tiny, and would all round to 0.
-const decimalsFor = (value: number): number => (value >= 1000 ? 0 : value >= 0.1 ? 2 : 4);
+const MAX_DECIMALS = 6;
+
+// At least two significant digits: a field's rates per m² are tiny, and would all round to 0.
+function decimalsFor(value: number): number {
+  if (value >= 1000) return 0;
+  return Math.min(MAX_DECIMALS, Math.max(2, 1 - Math.floor(Math.log10(value))));
+}
 
 const orDash =
   (write: (value: number) => string): Write =>
@@ -44,9 +49,9 @@ const orDash =
 function createWording(t: TFunction, formats: Formats): Wording {
   const number = (value: number): string => formats.number(value, decimalsFor(Math.abs(value)));
   const rateInEuros = (euros: number): string =>
-    euros >= 1 || euros.toFixed(4).endsWith('00')
+    Number(euros.toFixed(decimalsFor(euros))) === Number(euros.toFixed(2))
       ? formats.money(euros)
-      : t('insights.units.euros', { value: formats.number(euros, 4) });
+      : t('insights.units.euros', { value: number(euros) });
   const perM2 = (write: (value: number) => string): Write =>
     orDash((value) => t('insights.units.perM2', { amount: write(value) }));
   const kg = orDash((value) => `${number(value)} ${t('units.kg')}`);

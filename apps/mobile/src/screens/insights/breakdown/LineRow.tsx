@@ -1,3 +1,4 @@
+import { speciesName } from '@farm/domain/species';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { IconDisc } from '@/components/Icon';
@@ -14,7 +15,8 @@ export function LineRow({ line }: { line: Line }): ReactElement {
   const navigation = useNavigation();
   const plots = useLogbookPart((logbook) => logbook.view().plotsById);
   if ('heading' in line) return <SectionTitle title={line.heading} />;
-  const amount = <Amount {...line.amount()} />;
+  const { working, ...figure } = line.amount();
+  const amount = <Amount {...figure} />;
   if ('crop' in line) {
     const { planting } = line.crop;
     const { sownOn } = planting.crop;
@@ -29,15 +31,13 @@ export function LineRow({ line }: { line: Line }): ReactElement {
     );
   }
   const { entry, planting } = line.item;
+  const species = planting && speciesName(planting.crop.species, words.t);
+  const where = dotted(words.formats.day(entry.at), species, plots.get(entry.plotId)?.name);
   return (
     <Row
       left={<IconDisc look={TYPE_LOOKS[entry.type]} size={36} />}
       title={words.practice(entry)}
-      detail={dotted(
-        words.formats.day(entry.at),
-        planting && words.crop(planting),
-        plots.get(entry.plotId)?.name,
-      )}
+      detail={working ? `${where}\n${working}` : where}
       right={amount}
       onPress={() => navigation.navigate('EntryForm', { entryId: entry.id })}
     />

@@ -16,7 +16,8 @@ export interface Term {
 
 /** A line's amount is worded only when it scrolls into view. */
 export type Line =
-  { heading: string } | (({ item: Item } | { crop: CropTotals }) & { amount(): AmountProps });
+  | { heading: string }
+  | (({ item: Item } | { crop: CropTotals }) & { amount(): AmountProps & { working?: string } });
 
 /** A figure with the sum and the entries behind it. */
 export interface Breakdown {

@@ -79,13 +79,17 @@ export function saved({ measure }: FigureOf<'saved'>, { figures, periodName, wor
   const { t } = words;
   const savings = measure === 'cost' ? figures().moneySaved : figures().waterSaved;
   const write = words.amount[measure];
-  const counted = savings.lines.map(({ item, expected, used }): Line => ({
+  const counted = savings.lines.map(({ item, baselinePerM2, expected, used }): Line => ({
     item,
     amount: () => {
       const gain = Number((expected - used).toFixed(2));
       return {
         value: gain < 0 ? `−${write(-gain)}` : write(Math.abs(gain)),
         note: `${write(expected)} − ${write(used)}`,
+        working: t('breakdown.baselineOfItem', {
+          rate: words.perM2[measure](baselinePerM2),
+          area: words.area(item.areaM2),
+        }),
         color: gain < 0 ? 'danger' : 'accent-text',
       };
     },
