@@ -1,12 +1,16 @@
 import type { Changes } from '@farm/domain/logbook/changePages';
 import { RESOURCES, type Resource } from '@farm/domain/logbook/resources';
-import { sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { isAmong } from '../database/columns';
 import type { Db } from '../database/database';
 import { selector } from '../database/statements';
+import { photos } from '../media/tables';
+import { photoKeysOf } from './decide';
 import { asPurged, perResource, selectRecords, selectTombstones, type Table } from './rows';
 import { TABLES, tombstones } from './tables';
 
-const PAGE_RECORDS = sql.raw('5000');
+// About half a second on a weak link, and a short pause for a phone that stores it.
+const PAGE_RECORDS = sql.raw('2000');
 
 type Span = { ownerId: string; after: number; upTo: number };
 type Source = Resource | 'tombstones';
@@ -35,18 +39,37 @@ const surveyPage = selector<{ sources: Source[] | null; fullAt: number | null }>
   'survey page',
 );
 
-/**
- * One page of changes, and the revision that it reaches. It needs no snapshot: a row that is written meanwhile
- * moves past `upTo`, where the next pull finds it.
- */
-export async function pull(db: Db, span: Span): Promise<{ changes: Changes; reached: number }> {
+export interface PulledPage {
+  changes: Changes;
+  /** The revision that the page reaches. */
+  reached: number;
+  /** Where the next page will end, if yet another follows it. */
+  nextReaches?: number;
+  missingPhotos: string[];
+}
+
+/** One page of changes. It needs no snapshot: a row written meanwhile moves past `upTo`, where the next pull finds it. */
+export async function pull(db: Db, span: Span): Promise<PulledPage> {
   const changes = noChanges();
-  const [survey] = span.after < span.upTo ? await surveyPage(db, span) : [];
-  const page = { ...span, upTo: survey?.fullAt ?? span.upTo };
+  const survey = async (after: number) =>
+    after < span.upTo ? (await surveyPage(db, { ...span, after }))[0] : undefined;
+  const { sources, fullAt } = (await survey(span.after)) ?? {};
+  const page = { ...span, upTo: fullAt ?? span.upTo };
   for (const resource of RESOURCES)
-    if (survey?.sources?.includes(resource))
+    if (sources?.includes(resource))
       Object.assign(changes, { [resource]: await readRecords[resource](db, page) });
-  if (survey?.sources?.includes('tombstones'))
+  if (sources?.includes('tombstones'))
     for (const row of await readTombstones(db, page)) changes[row.resource].push(asPurged(row));
-  return { changes, reached: page.upTo };
+  return {
+    changes,
+    reached: page.upTo,
+    nextReaches: (await survey(page.upTo))?.fullAt ?? undefined,
+    missingPhotos: await notUploaded(db, changes.interventions.flatMap(photoKeysOf)),
+  };
+}
+
+async function notUploaded(db: Db, keys: string[]): Promise<string[]> {
+  if (keys.length === 0) return [];
+  const where = and(isAmong(photos.key, keys), eq(photos.uploaded, false));
+  return (await db.select({ key: photos.key }).from(photos).where(where)).map(({ key }) => key);
 }

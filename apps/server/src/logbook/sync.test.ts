@@ -50,7 +50,7 @@ test("a pull brings other devices' writes once, and not the request's own", asyn
 
 test('a long pull comes in pages', async () => {
   const plot = await grower.save('plots', aPlot());
-  const entries = entriesOn(plot, 5100);
+  const entries = entriesOn(plot, 2100);
   await grower.save('interventions', ...entries);
   const first = await sync({});
   const second = await sync({ epoch: first.epoch, cursor: first.cursor });

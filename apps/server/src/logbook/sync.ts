@@ -54,6 +54,8 @@ export async function sync(
     // The last page steps over this request's own writes, which the results have settled.
     cursor: page ? (more ? page.reached : after) : from,
     more,
+    nextCursor: page?.nextReaches,
+    missingPhotos: page?.missingPhotos,
     epoch,
     reset,
     serverTime: isoAt(now()),

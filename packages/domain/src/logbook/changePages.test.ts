@@ -45,7 +45,7 @@ test('a page that is cut short or foreign is refused whole', () => {
   const cut = overTheWire({ plots: [plot, plot] });
   cut.plots[0].columns[0].values.pop();
   const withoutIds = overTheWire({ plots: [plot] });
-  withoutIds.plots[0].columns.shift();
+  withoutIds.plots[0].ids = '';
   for (const page of [cut, withoutIds, undefined, '<html>', { plots: [plot] }])
     expect(unpackChanges(page)).toBeUndefined();
 });

@@ -8,7 +8,8 @@ type Row = Record<string, unknown>;
 
 /** Each is sent as its distance from the one before, which is small and often 0. */
 const INSTANT_FIELDS = ['at', 'createdAt', 'updatedAt'];
-const REQUIRED_FIELDS = ['id', 'updatedAt', 'deleted'];
+const REQUIRED_FIELDS = ['updatedAt', 'deleted'];
+const UUID_GROUPS = /(.{8})(.{4})(.{4})(.{4})(.{12})/g;
 
 // Only the frame is checked. The server validated each record, and doing it again is slow without a JIT.
 const list = <Item>(): z.ZodType<Item[]> => z.custom<Item[]>(Array.isArray);
@@ -19,7 +20,8 @@ const columnSchema = z.object({
   picks: list<number>().optional(),
 });
 const tableSchema = z.object({
-  count: z.number().int().min(0),
+  /** The rows' UUIDs, run together without dashes: they are nearly half of a page's bytes. */
+  ids: z.string().refine(({ length }) => length % 32 === 0),
   columns: z.array(columnSchema),
   /** In milliseconds: the first column from row to row, each other from the column before it. */
   instants: z.array(z.object({ field: z.string(), steps: list<number>() })),
@@ -52,9 +54,13 @@ function packTable(rows: Row[]): Table {
     return { field, steps };
   });
   const columns = fields
-    .filter((field) => !INSTANT_FIELDS.includes(field))
+    .filter((field) => field !== 'id' && !INSTANT_FIELDS.includes(field))
     .map((field) => packColumn(field, rows));
-  return { count: rows.length, columns, instants };
+  const ids = rows
+    .map(({ id }) => id)
+    .join('')
+    .replaceAll('-', '');
+  return { ids, columns, instants };
 }
 
 /**
@@ -70,7 +76,10 @@ export function packChanges(changes: Changes): unknown {
   return Object.fromEntries(changed.map((resource) => [resource, tablesOf(changes[resource])]));
 }
 
-function unpackTable({ count, columns, instants }: Table): Row[] {
+function unpackTable(table: Table): Row[] {
+  const { columns, instants } = table;
+  const ids = table.ids.replace(UUID_GROUPS, '$1-$2-$3-$4-$5 ').split(' ').slice(0, -1);
+  const count = ids.length;
   const fields = [...columns, ...instants].map(({ field }) => field);
   const lists = [
     ...columns.map(({ values, picks }) => picks ?? values),
@@ -83,8 +92,8 @@ function unpackTable({ count, columns, instants }: Table): Row[] {
     throw new RangeError('The table is incomplete.');
 
   // Copies of one blank row share its layout, which keeps them small and quick to read.
-  const blank = Object.fromEntries(fields.map((field) => [field, null]));
-  const rows: Row[] = Array.from({ length: count }, () => ({ ...blank }));
+  const blank = Object.fromEntries(['id', ...fields].map((field) => [field, null]));
+  const rows: Row[] = ids.map((id) => ({ ...blank, id }));
   for (const { field, values, picks } of columns)
     for (let at = 0; at < count; at++) rows[at]![field] = values[picks ? picks[at]! : at];
 

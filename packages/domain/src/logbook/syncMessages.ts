@@ -31,6 +31,10 @@ export const syncReplySchema = z.object({
   changes: z.unknown(),
   cursor: z.number().int(),
   more: z.boolean(),
+  /** Where the next page will end, so that the one after it can be asked for at the same time. */
+  nextCursor: z.number().int().optional(),
+  /** The photos named in `changes` whose files the server lacks. */
+  missingPhotos: z.array(id).optional(),
   epoch: z.string(),
   /** The request's epoch was another, or its cursor was past the server's: offer everything again. */
   reset: z.boolean(),

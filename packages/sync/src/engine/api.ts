@@ -26,7 +26,7 @@ export interface Acknowledgement {
 }
 export type OpAnswer = Answer<Acknowledgement>;
 
-export interface Exchange extends Pick<SyncReply, 'cursor' | 'more' | 'epoch' | 'reset'> {
+export interface Exchange extends Omit<SyncReply, 'results' | 'changes'> {
   /** One for each op. */
   answers: OpAnswer[];
   changes: Changes;

@@ -16,6 +16,8 @@ export interface Acknowledged<Change extends RowChange = Queued> extends Acknowl
 
 export interface Arrivals {
   pulled?: RowsByResource;
+  /** Of the pulled entries. Another device's edit can bring back a photo that the server has dropped. */
+  missingPhotos?: readonly string[];
   acknowledged?: readonly Acknowledged[];
   /** The server's time when the acknowledged changes were sent. */
   sentAt?: string;
@@ -29,10 +31,12 @@ export class Intake {
     private readonly photos: PhotoFiles,
   ) {}
 
-  async take({ pulled = {}, acknowledged = [], sentAt = '', progress }: Arrivals): Promise<void> {
-    const { copy, queue } = this.store;
+  async take(arrivals: Arrivals): Promise<void> {
+    const { pulled = {}, missingPhotos = [], acknowledged = [], sentAt = '', progress } = arrivals;
+    const { copy, queue, uploads } = this.store;
     const rows = this.rowsOf(pulled, acknowledged);
     await this.queueUploads(acknowledged.flatMap((ack) => [...ack.change.newPhotos, ...ack.missingPhotos]));
+    await this.queueUploads(missingPhotos.filter((key) => !uploads.get(key)));
     await this.noteReplaced(acknowledged, rows);
     await this.removePurgedPhotos(rows.interventions ?? []);
     await copy.commit(rows, { ...progress, delivered: this.deliveries(acknowledged, sentAt) });

@@ -1,9 +1,9 @@
-import { HOUR_MS } from '@farm/domain/durations';
+import { DAY_MS, HOUR_MS } from '@farm/domain/durations';
 import { expect, test, vi } from 'vitest';
 import { serverForGrowers } from '../../test/growers';
 import { json, never } from '../../test/phone';
 
-const { aGrower } = await serverForGrowers();
+const { server, aGrower } = await serverForGrowers();
 
 async function phoneWithPhoto(uploadOutcome?) {
   const setting = await aGrower();
@@ -30,6 +30,20 @@ test('a photo attached offline is known by its key alone, and uploads after a re
   await phone.save('interventions', { ...phone.entries[0], notes: 'Edited' });
   await phone.settle();
   expect(phone.requests.map(({ path }) => path)).not.toContain('/media');
+});
+
+test("a photo that the server dropped is uploaded again when another phone's edit brings it back", async () => {
+  const { grower, phone, isServed } = await phoneWithPhoto();
+  await phone.settle();
+  const [withPhoto] = phone.entries;
+  server.clock.advance(31 * DAY_MS);
+  await grower.save('interventions', { ...withPhoto, photoKeys: [], updatedAt: server.clock.iso() });
+  await server.services.jobs.run('purge');
+  server.clock.advance(HOUR_MS);
+  await grower.save('interventions', { ...withPhoto, updatedAt: server.clock.iso() });
+  expect(await isServed()).toBe(false);
+  await phone.sync();
+  expect(await isServed()).toBe(true);
 });
 
 test('an upload that hangs holds up no entry', async () => {

@@ -34,9 +34,28 @@ test('a first pull that is cut deletes nothing, and goes on from there', async (
   phone.requests = [];
   await phone.start();
   await phone.sync();
-  expect(cursors(phone)[0]).toBe(5000);
+  expect(cursors(phone)[0]).toBe(2000);
   expect(phone.requests.flatMap((sent) => bodyOf(sent).ops)).toEqual([]);
   expect(idsOf(phone.entries)).toEqual(idsOf(tenThousand));
+});
+
+test('a pull with two pages on their way misses nothing while another phone edits and this one saves', async () => {
+  const { grower, newPhone, entry, entries } = await aGrower(0);
+  const all = entries(7000);
+  await grower.save('interventions', ...all);
+  const phone = await newPhone();
+  const edited = [all[10], all[2500], all[4500], all[6500]];
+  phone.network = async (request, deliver) => {
+    if (cursors(phone).length === 2 && request.path === '/sync') {
+      const updatedAt = new Date(Date.now() + 1000).toISOString();
+      await grower.save('interventions', ...edited.map((row) => ({ ...row, updatedAt, notes: 'Edited' })));
+      await phone.save('interventions', entry());
+    }
+    return deliver(request);
+  };
+  await phone.sync();
+  expect([phone.entries.length, phone.status.pending.size]).toEqual([7001, 0]);
+  expect(idsOf(phone.entries.filter(({ notes }) => notes))).toEqual(idsOf(edited));
 });
 
 test('with 10,000 entries, one edit is one small PUT and a pull of that edit alone', async () => {

@@ -1,7 +1,6 @@
 import { MAX_PAGE_SIZE } from '@farm/domain/api';
 import type { Resource } from '@farm/domain/logbook/resources';
 import type { SyncRequest } from '@farm/domain/logbook/syncMessages';
-import type { Progress } from '../store/manifest';
 import type { Store } from '../store/store';
 import { Interruption, type Answer } from './answers';
 import type { Api, Exchange } from './api';
@@ -22,7 +21,7 @@ export interface SyncParts {
 }
 
 /** The value of an answer that the run cannot go on without. */
-export function required<Value>(answer: Answer<Value>): Value {
+function required<Value>(answer: Answer<Value>): Value {
   if (answer.kind !== 'ok') throw new Interruption('waiting');
   return answer.value;
 }
@@ -36,11 +35,10 @@ export function positionOf({ copy }: Store): Omit<SyncRequest, 'ops'> {
 }
 
 /** What to store from a reply that pulled. */
-export function arrivalsOf({ copy }: Store, { reset, changes, epoch, cursor, more }: Exchange): Arrivals {
-  const progress: Partial<Progress> = reset
-    ? { serverReset: true }
-    : { epoch, cursor, whole: copy.progress.whole || !more };
-  return { pulled: reset ? {} : changes, progress };
+export function arrivalsOf({ copy }: Store, reply: Exchange): Arrivals {
+  if (reply.reset) return { progress: { serverReset: true } };
+  const { changes, missingPhotos, epoch, cursor, more } = reply;
+  return { pulled: changes, missingPhotos, progress: { epoch, cursor, whole: copy.progress.whole || !more } };
 }
 
 /** Fills a new device's Journal from the list routes while the first page of the pull is on its way. */
@@ -66,15 +64,20 @@ export async function pull(parts: SyncParts, shouldYield: () => boolean): Promis
     return asked;
   };
   const looking = store.copy.isEmpty && !store.copy.progress.whole ? firstLook(parts) : undefined;
-  let next: Promise<Answer<Exchange>> | undefined = ask(positionOf(store));
+  let next = ask(positionOf(store));
+  let afterNext: { from: number; asked: typeof next } | undefined;
   await looking;
   for (;;) {
-    const reply: Exchange = required(await next);
-    const goesOn = reply.more && !reply.reset && !shouldYield();
-    // The next page travels while this one is stored.
-    next = goesOn ? ask({ epoch: reply.epoch, cursor: reply.cursor }) : undefined;
+    const reply = required(await next);
+    const { epoch, cursor, nextCursor, more, reset } = reply;
+    const goesOn = more && !reset && !shouldYield();
+    if (goesOn) {
+      // Two pages are asked for before this one is stored, so the link stays busy while either side works.
+      next = afterNext && afterNext.from <= cursor ? afterNext.asked : ask({ epoch, cursor });
+      afterNext = nextCursor ? { from: nextCursor, asked: ask({ epoch, cursor: nextCursor }) } : undefined;
+    }
     await intake.take(arrivalsOf(store, reply));
     onProgress();
-    if (!next) return !reply.more && !reply.reset;
+    if (!goesOn) return !more && !reset;
   }
 }

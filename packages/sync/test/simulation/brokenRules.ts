@@ -47,14 +47,18 @@ export const BROKEN_RULES: Record<string, Cut> = {
   'a new epoch gets every record again': [
     'engine/pull.ts',
     '{ serverReset: true }',
-    '{ epoch, cursor: null }',
+    '{ epoch: reply.epoch, cursor: null }',
   ],
   'the epoch is saved last': [
     'engine/offerAll.ts',
     'await this.followUp(',
     'await store.copy.commit({}, { epoch, cursor: null, serverReset: false }); await this.followUp(',
   ],
-  'a new epoch gets the photos again': ['engine/api.ts', 'result.missingPhotos ?? []', '[]'],
+  'a new epoch gets the photos again': [
+    'engine/api.ts',
+    'const answers =',
+    'for (const part of [reply, ...reply.results]) delete part.missingPhotos; const answers =',
+  ],
 };
 
 const pathTo = (relative: string) => fileURLToPath(new URL(relative, import.meta.url));
