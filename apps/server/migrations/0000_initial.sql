@@ -33,6 +33,37 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "challenges" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"title" text,
+	"metric" text NOT NULL,
+	"target" double precision NOT NULL,
+	"level" text NOT NULL,
+	"starts_on" date NOT NULL,
+	"ends_on" date NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"edits" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "completions" (
+	"profile_id" uuid NOT NULL,
+	"challenge_id" uuid NOT NULL,
+	"completed_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "completions_profile_id_challenge_id_pk" PRIMARY KEY("profile_id","challenge_id")
+);
+--> statement-breakpoint
+CREATE TABLE "scores" (
+	"profile_id" uuid PRIMARY KEY NOT NULL,
+	"revision" bigint NOT NULL,
+	"level" text NOT NULL,
+	"region" text,
+	"edition" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone,
+	"progress" jsonb NOT NULL,
+	"points" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"group_id" uuid NOT NULL,
@@ -262,6 +293,9 @@ CREATE TABLE "weather_cache" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "completions" ADD CONSTRAINT "completions_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "completions" ADD CONSTRAINT "completions_challenge_id_challenges_id_fk" FOREIGN KEY ("challenge_id") REFERENCES "public"."challenges"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scores" ADD CONSTRAINT "scores_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_author_id_profiles_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "figure_versions" ADD CONSTRAINT "figure_versions_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "grower_figures" ADD CONSTRAINT "grower_figures_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -287,6 +321,8 @@ ALTER TABLE "posts" ADD CONSTRAINT "posts_intervention_id_interventions_id_fk" F
 ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "profiles_region_level_index" ON "profiles" USING btree ("region","level");--> statement-breakpoint
 CREATE INDEX "sessions_profile_id_index" ON "sessions" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "challenges_ends_on_index" ON "challenges" USING btree ("ends_on");--> statement-breakpoint
+CREATE INDEX "challenges_created_at_id_index" ON "challenges" USING btree ("created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "messages_group_id_sent_at_index" ON "messages" USING btree ("group_id","sent_at");--> statement-breakpoint
 CREATE INDEX "messages_author_id_index" ON "messages" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "memberships_group_id_index" ON "memberships" USING btree ("group_id");--> statement-breakpoint

@@ -1,0 +1,67 @@
+import { LEVELS } from '@farm/domain/account/profile';
+import { CHALLENGE_LEVELS, METRICS } from '@farm/domain/challenges/challenge';
+import type { Score } from '@farm/domain/challenges/score';
+import {
+  bigint,
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { profiles } from '../account/tables';
+import { instant } from '../database/columns';
+
+export const challenges = pgTable(
+  'challenges',
+  {
+    id: uuid().primaryKey(),
+    title: text(),
+    metric: text({ enum: METRICS }).notNull(),
+    target: doublePrecision().notNull(),
+    level: text({ enum: CHALLENGE_LEVELS }).notNull(),
+    startsOn: date().notNull(),
+    endsOn: date().notNull(),
+    /** The row stays for its badges, and so that a monthly challenge is not made again. */
+    deleted: boolean().notNull().default(false),
+    /** How often moderators have saved it. */
+    edits: integer().notNull().default(0),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.endsOn), index().on(table.createdAt, table.id)],
+);
+
+/** Each is a badge, and is kept. */
+export const completions = pgTable(
+  'completions',
+  {
+    profileId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    challengeId: uuid()
+      .notNull()
+      .references(() => challenges.id),
+    completedAt: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.profileId, table.challengeId] })],
+);
+
+/** Each grower's score, with what it was worked out from. The table can be emptied: it fills up again. */
+export const scores = pgTable('scores', {
+  profileId: uuid()
+    .primaryKey()
+    .references(() => profiles.id, { onDelete: 'cascade' }),
+  revision: bigint({ mode: 'number' }).notNull(),
+  level: text({ enum: LEVELS }).notNull(),
+  region: text(),
+  /** The sum of all challenges' `edits`. */
+  edition: integer().notNull(),
+  expiresAt: instant(),
+  progress: jsonb().$type<Score['progress']>().notNull(),
+  points: jsonb().$type<Score['points']>().notNull(),
+});
