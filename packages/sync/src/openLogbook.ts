@@ -29,6 +29,7 @@ export async function openLogbook(options: LogbookOptions): Promise<Logbook> {
   const records = new RecordSync({
     store,
     api,
+    clock,
     intake: new Intake(store, options.photos),
     onProgress() {
       recordLane.noteProgress();

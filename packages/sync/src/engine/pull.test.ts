@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
+import { openLogbook } from '..';
 import { startTestServer } from '../../../../apps/server/test/server';
 import { idsOf, serverForGrowers } from '../../test/growers';
-import { bodyOf } from '../../test/phone';
+import { memoryStorage } from '../../test/memoryStorage';
+import { bodyOf, never } from '../../test/phone';
 import { deliverTo } from '../../test/realServer';
 
 const { server, aGrower } = await serverForGrowers();
@@ -39,23 +41,51 @@ test('a first pull that is cut deletes nothing, and goes on from there', async (
   expect(idsOf(phone.entries)).toEqual(idsOf(tenThousand));
 });
 
-test('a pull with two pages on their way misses nothing while another phone edits and this one saves', async () => {
-  const { grower, newPhone, entry, entries } = await aGrower(0);
+test('a pull with two pages on their way misses nothing while another phone edits', async () => {
+  const { grower, entries } = await aGrower(0);
   const all = entries(7000);
   await grower.save('interventions', ...all);
-  const phone = await newPhone();
   const edited = [all[10], all[2500], all[4500], all[6500]];
-  phone.network = async (request, deliver) => {
-    if (cursors(phone).length === 2 && request.path === '/sync') {
+  const deliver = deliverTo(server, grower.token);
+  let noteThirdPage;
+  const thirdPage = new Promise((resolve) => (noteThirdPage = resolve));
+  // The second page is read last, after edits that take rows out of the pages around it.
+  async function http(request) {
+    const cursor = request.path === '/sync' && bodyOf(request).cursor;
+    if (cursor === 2000) {
+      await thirdPage;
       const updatedAt = new Date(Date.now() + 1000).toISOString();
       await grower.save('interventions', ...edited.map((row) => ({ ...row, updatedAt, notes: 'Edited' })));
-      await phone.save('interventions', entry());
     }
+    return deliver(request).finally(() => cursor === 4000 && noteThirdPage());
+  }
+  const photos = { has: async () => false, upload: never };
+  const logbook = await openLogbook({
+    storage: memoryStorage(),
+    namespace: '',
+    http,
+    photos,
+    freeSpace: never,
+  });
+  await logbook.sync();
+  const { interventions } = logbook.view();
+  expect(idsOf(interventions)).toEqual(idsOf(all));
+  expect(idsOf(interventions.filter(({ notes }) => notes))).toEqual(idsOf(edited));
+  await logbook.close();
+});
+
+test('an entry saved during a long pull is sent before the rest of it', async () => {
+  const { grower, newPhone, entry, entries } = await aGrower(0);
+  await grower.save('interventions', ...entries(4500));
+  const phone = await newPhone();
+  phone.network = async (request, deliver) => {
+    if (request.path === '/sync' && cursors(phone).length === 1) await phone.save('interventions', entry());
     return deliver(request);
   };
   await phone.sync();
-  expect([phone.entries.length, phone.status.pending.size]).toEqual([7001, 0]);
-  expect(idsOf(phone.entries.filter(({ notes }) => notes))).toEqual(idsOf(edited));
+  const order = phone.requests.map(({ method }) => method).filter((method) => method !== 'GET');
+  expect(order.slice(0, 4)).toEqual(['POST', 'PUT', 'POST', 'POST']);
+  expect(phone.entries).toHaveLength(4501);
 });
 
 test('with 10,000 entries, one edit is one small PUT and a pull of that edit alone', async () => {

@@ -1,10 +1,11 @@
 import { MAX_PAGE_SIZE } from '@farm/domain/api';
 import type { Resource } from '@farm/domain/logbook/resources';
 import type { SyncRequest } from '@farm/domain/logbook/syncMessages';
+import type { Clock } from '../ports';
 import type { Store } from '../store/store';
-import { Interruption, type Answer } from './answers';
 import type { Api, Exchange } from './api';
 import type { Arrivals, Intake } from './intake';
+import { PageReader } from './pageReader';
 
 const FIRST_LOOK: [Resource, number][] = [
   ['plots', MAX_PAGE_SIZE],
@@ -15,15 +16,10 @@ const FIRST_LOOK: [Resource, number][] = [
 export interface SyncParts {
   store: Store;
   api: Api;
+  clock: Clock;
   intake: Intake;
   /** Call when the server has answered and the store has changed. */
   onProgress(): void;
-}
-
-/** The value of an answer that the run cannot go on without. */
-function required<Value>(answer: Answer<Value>): Value {
-  if (answer.kind !== 'ok') throw new Interruption('waiting');
-  return answer.value;
 }
 
 /** Records received under no known epoch may have been lost too. */
@@ -56,28 +52,21 @@ async function firstLook({ api, intake, onProgress }: SyncParts): Promise<void> 
 
 /** Pulls until the server has no more, or `shouldYield`. Resolves with whether the copy is up to date. */
 export async function pull(parts: SyncParts, shouldYield: () => boolean): Promise<boolean> {
-  const { store, api, intake, onProgress } = parts;
-  const ask = (position: Omit<SyncRequest, 'ops'>): Promise<Answer<Exchange>> => {
-    const asked = api.exchange(position);
-    // It is awaited later, or not at all if the work in between fails.
-    asked.catch(() => undefined);
-    return asked;
-  };
+  const { store, api, clock, intake, onProgress } = parts;
   const looking = store.copy.isEmpty && !store.copy.progress.whole ? firstLook(parts) : undefined;
-  let next = ask(positionOf(store));
-  let afterNext: { from: number; asked: typeof next } | undefined;
-  await looking;
-  for (;;) {
-    const reply = required(await next);
-    const { epoch, cursor, nextCursor, more, reset } = reply;
-    const goesOn = more && !reset && !shouldYield();
-    if (goesOn) {
-      // Two pages are asked for before this one is stored, so the link stays busy while either side works.
-      next = afterNext && afterNext.from <= cursor ? afterNext.asked : ask({ epoch, cursor });
-      afterNext = nextCursor ? { from: nextCursor, asked: ask({ epoch, cursor: nextCursor }) } : undefined;
+  const pages = new PageReader(api, clock, positionOf(store));
+  try {
+    await looking;
+    for (;;) {
+      const reply = await pages.read();
+      const isLast = !reply.more && !reply.reset;
+      const goesOn = reply.more && !reply.reset && !shouldYield();
+      if (goesOn) pages.askAfter(reply);
+      await intake.take(arrivalsOf(store, reply));
+      onProgress();
+      if (!goesOn) return isLast;
     }
-    await intake.take(arrivalsOf(store, reply));
-    onProgress();
-    if (!goesOn) return !more && !reset;
+  } finally {
+    pages.stop();
   }
 }
