@@ -1,3 +1,16 @@
 import type { Feature } from '@/app/navigation';
+import { ModerationScreen } from './ModerationScreen';
 
-export const moderationFeature: Feature = {};
+declare module '@/app/navigation' {
+  interface ScreenParams {
+    Moderation: undefined;
+    ChallengeEditor: undefined;
+  }
+}
+
+export const moderationFeature: Feature = {
+  screens: { Moderation: ModerationScreen },
+  tiles: [
+    { screen: 'Moderation', label: 'moderation.title', icon: 'shield-check', color: '#FFB86B', moderatorsOnly: true },
+  ],
+};

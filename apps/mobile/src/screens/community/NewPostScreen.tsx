@@ -1,0 +1,75 @@
+import { newPostSchema, type NewPost } from '@farm/domain/community/posts';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import type { ScreenProps } from '@/app/navigation';
+import { Button } from '@/components/Button';
+import { RestoredDraftBanner } from '@/components/form/RestoredDraftBanner';
+import { TextField } from '@/components/form/TextField';
+import { PhotoField } from '@/components/photos/PhotoField';
+import { Screen } from '@/components/Screen';
+import { showToast } from '@/components/toast';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { newId } from '@/services/ids';
+import { photoFiles } from '@/services/photos/photoFiles';
+import { postPosition } from '@/services/postPosition';
+import { usePublishPostMutation } from '@/store/communityApi';
+import { useAccount, useOnline, useToken } from '@/store/store';
+import { AudienceField } from './AudienceField';
+import { LinkedEntryField } from './LinkedEntryField';
+import { uploadPhotos } from './uploadPhotos';
+
+type TypedPost = Pick<NewPost, 'id' | 'text' | 'groupId' | 'photoKeys' | 'interventionId'>;
+
+const postFormSchema = z.custom<TypedPost>().pipe(newPostSchema as z.ZodType<NewPost, TypedPost>);
+
+export function NewPostScreen({ navigation, route }: ScreenProps<'NewPost'>): ReactElement {
+  const groupId = route.params?.groupId ?? null;
+  const { t } = useTranslation();
+  const { email, profile } = useAccount();
+  const token = useToken();
+  const online = useOnline();
+  const [publishPost] = usePublishPostMutation();
+  // Sought while the grower writes, because a fix can take seconds.
+  const [position] = useState(() => postPosition(profile));
+
+  const dropPhotos = (keys: string[]): void =>
+    keys.forEach((key) => void photoFiles.remove(email, key).catch(() => undefined));
+  const form = useDraftForm<TypedPost, NewPost>({
+    name: `post:${groupId ?? 'feed'}`,
+    schema: postFormSchema,
+    start: () => ({ id: newId(), text: '', groupId, photoKeys: [], interventionId: null }),
+    onDiscard: ({ photoKeys }) => dropPhotos(photoKeys),
+  });
+  const choosePhotos = (keys: string[]): void => {
+    dropPhotos(form.values.photoKeys.filter((key) => !keys.includes(key)));
+    form.field('photoKeys').onChange(keys);
+  };
+
+  const submit = form.handleSubmit(async (post) => {
+    const problem = await uploadPhotos(email, post.photoKeys, token);
+    if (problem) return showToast(problem, { failed: true });
+    const { error } = await publishPost({ ...post, ...(await position) });
+    if (error) return form.showFailure(error);
+    form.close();
+    dropPhotos(post.photoKeys);
+    showToast(t('feed.published'));
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={t('feed.newPost')}
+      offline={{ detail: t('feed.offlinePosting') }}
+      footer={
+        <Button label={t('feed.publish')} busy={form.formState.isSubmitting} disabled={!online} onPress={submit} />
+      }
+    >
+      <RestoredDraftBanner onDiscard={form.discardRestored} />
+      <TextField label={t('feed.text')} {...form.input('text')} multiline />
+      <AudienceField {...form.field('groupId')} />
+      <PhotoField {...form.field('photoKeys')} onChange={choosePhotos} />
+      <LinkedEntryField {...form.field('interventionId')} />
+    </Screen>
+  );
+}

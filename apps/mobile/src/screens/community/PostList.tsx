@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AppNavigation } from '@/app/navigation';
+import { Button } from '@/components/Button';
+import { PagedList } from '@/components/PagedList';
+import { useCachedPages } from '@/hooks/usePages';
+import { usePostsInfiniteQuery } from '@/store/communityApi';
+import { useOnline } from '@/store/store';
+import { PostCard } from './PostCard';
+
+interface Props {
+  /** Without one, the feed. */
+  groupId?: string;
+  canPost?: boolean;
+  empty: ReactElement;
+}
+
+export function PostList({ groupId, canPost = true, empty }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<AppNavigation>();
+  const online = useOnline();
+  const pages = useCachedPages(`posts:${groupId ?? 'feed'}`, usePostsInfiniteQuery({ groupId }));
+  return (
+    <PagedList
+      pages={pages}
+      empty={empty}
+      header={
+        canPost ? (
+          <Button
+            icon="plus"
+            label={t('feed.newPost')}
+            disabled={!online}
+            onPress={() => navigation.navigate('NewPost', { groupId })}
+            className="mb-1"
+          />
+        ) : undefined
+      }
+      renderItem={(post) => (
+        <PostCard post={post} onOpen={() => navigation.navigate('Post', { postId: post.id, known: post })} />
+      )}
+    />
+  );
+}

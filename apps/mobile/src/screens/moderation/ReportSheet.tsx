@@ -1,0 +1,46 @@
+import { newReportSchema, type NewReport } from '@farm/domain/community/reports';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { TextField } from '@/components/form/TextField';
+import { Sheet } from '@/components/Sheet';
+import { showToast } from '@/components/toast';
+import { useTypedForm } from '@/hooks/useTypedForm';
+import type { ApiFailure } from '@/services/http';
+import { useReportMutation } from '@/store/communityApi';
+
+type Props = Omit<NewReport, 'reason'> & { onClose(): void };
+
+/** Toasts and dialogs lie under a sheet on a phone, so this one shows its failure and its question itself. */
+export function ReportSheet({ onClose, ...target }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [report] = useReportMutation();
+  const form = useTypedForm(newReportSchema, { ...target, reason: '' });
+  const [leaving, setLeaving] = useState(false);
+
+  const submit = form.handleSubmit(async (filed) => {
+    const { error } = await report(filed);
+    if (error) return form.setError('reason', { message: (error as ApiFailure).message });
+    onClose();
+    showToast(t('reports.sent'));
+  });
+
+  return (
+    <Sheet
+      title={t(`reports.action.${target.targetType}`)}
+      onClose={() => (form.values.reason.trim() && !leaving ? setLeaving(true) : onClose())}
+      footer={<Button label={t('reports.send')} busy={form.formState.isSubmitting} onPress={submit} />}
+    >
+      {leaving && (
+        <Banner
+          tone="caution"
+          icon="alert-outline"
+          title={t('reports.leaveQuestion')}
+          action={{ label: t('drafts.discard'), onPress: onClose }}
+        />
+      )}
+      <TextField label={t('reports.reason')} hint={t('reports.hint')} {...form.input('reason')} multiline autoFocus />
+    </Sheet>
+  );
+}

@@ -1,0 +1,87 @@
+import type { Share } from '@farm/domain/community/posts';
+import { derivedId } from '@farm/domain/logbook/derivedId';
+import type { Logbook } from '@farm/sync';
+import { showToast } from '@/components/toast';
+import { i18n } from '@/i18n/i18n';
+import { communityApi } from '@/store/communityApi';
+import { store } from '@/store/store';
+import { keptShelf } from './accountStorage';
+import type { ApiFailure } from './http';
+import { logbookOf } from './logbook';
+import { postPosition } from './postPosition';
+
+/** By entry id. */
+type Waiting = Record<string, NonNullable<Share>>;
+
+const FINAL_REFUSALS = [400, 403, 404];
+
+const readWaiting = async (email: string): Promise<Waiting> => (await keptShelf(email).read<Waiting>('shares')) ?? {};
+
+let lastChange: Promise<unknown> = Promise.resolve();
+
+function setWaiting(email: string, entryId: string, share: Share): Promise<void> {
+  const change = lastChange.then(async () => {
+    const all = { ...(await readWaiting(email)), [entryId]: share ?? undefined };
+    await keptShelf(email).write('shares', all);
+  });
+  lastChange = change.catch(() => undefined);
+  return change;
+}
+
+/** Notes that a saved entry is to be posted once it has synced. It needs no network, and never rejects. */
+export async function shareToFeed(email: string, entryId: string, share: Share): Promise<void> {
+  if (!share) return;
+  try {
+    await setWaiting(email, entryId, share);
+    void postWaitingShares(email);
+  } catch {
+    showToast(i18n.t('share.notKept'), { failed: true });
+  }
+}
+
+/** True when the share is settled: posted, refused for good, or its entry deleted. */
+async function tryShare(email: string, logbook: Logbook, entryId: string, share: Waiting[string]): Promise<boolean> {
+  const { pending, photos } = logbook.status();
+  const entry = logbook.find('interventions', entryId);
+  if (pending.has(entryId)) return false;
+  if (!entry || entry.deleted) return logbook.view().complete;
+  if (photos.some(({ key }) => entry.photoKeys.includes(key))) return false;
+
+  const profile = store.getState().session.account?.profile;
+  const position = profile && (await postPosition(profile));
+  if (store.getState().session.account?.email !== email) return false;
+  const post = {
+    id: derivedId('post-from-intervention', entryId),
+    interventionId: entryId,
+    photoKeys: entry.photoKeys,
+    groupId: share.groupId,
+    ...position,
+  };
+  const { error } = await store.dispatch(communityApi.endpoints.publishPost.initiate(post, { track: false }));
+  if (!error) return true;
+  const { status, fields, message } = error as ApiFailure;
+  if (!FINAL_REFUSALS.includes(status)) return false;
+  showToast(i18n.t('share.refused', { message: fields?.groupId ?? message }), { failed: true });
+  return true;
+}
+
+let running = false;
+let askedAgain = false;
+
+/** Posts the shares whose entries and photos have reached the server. The rest wait for the next call. */
+export async function postWaitingShares(email: string): Promise<void> {
+  askedAgain = running;
+  const { session, connection } = store.getState();
+  if (running || session.account?.email !== email || !session.token || !connection.online) return;
+  running = true;
+  try {
+    const logbook = await logbookOf(email);
+    for (const [entryId, share] of Object.entries(await readWaiting(email)))
+      if (await tryShare(email, logbook, entryId, share)) await setWaiting(email, entryId, null);
+  } catch {
+    // Storage failed. The share is still there, and its id keeps a second try from posting twice.
+  } finally {
+    running = false;
+  }
+  if (askedAgain) await postWaitingShares(email);
+}
