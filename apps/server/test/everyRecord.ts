@@ -1,3 +1,4 @@
+import { groupIdOf } from '@farm/domain/community/groups';
 import { aBaseline, aCrop, anEntry, aPlot, aTask } from '../../../packages/domain/test/builders';
 import { aPicture, photoForm } from './pictures';
 import type { TestGrower } from './server';
@@ -19,7 +20,16 @@ export async function makeOneOfEverything(grower: TestGrower, mark: string): Pro
   const task = await grower.save('tasks', aTask({ plotId: plot.id, title: mark }));
   const baseline = await grower.save('baselines', aBaseline({ cropSpecies: mark }));
   const [advice] = (await made(grower.get('/recommendations'))).items;
+  const group = await made(grower.put(`/groups/${groupIdOf('crop', 'tomato')}/membership`));
+  const linked = { groupId: group.id, photoKeys: [key], interventionId: entry.id };
+  const post = await made(grower.post('/posts', { text: mark, ...linked }));
+  const comment = await made(grower.post(`/posts/${post.id}/comments`, { text: mark }));
+  const report = await made(grower.post('/reports', { targetType: 'post', targetId: post.id, reason: mark }));
   return {
+    groups: group.id,
+    posts: post.id,
+    comments: comment.id,
+    reports: report.id,
     media: key,
     plots: plot.id,
     crops: crop.id,

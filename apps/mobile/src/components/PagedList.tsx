@@ -16,7 +16,12 @@ interface Props<Item> {
 }
 
 /** A list from the server, which fetches its next page as the end comes near. */
-export function PagedList<Item extends { id: string }>({ pages, header, empty, renderItem }: Props<Item>): ReactElement {
+export function PagedList<Item extends { id: string }>({
+  pages,
+  header,
+  empty,
+  renderItem,
+}: Props<Item>): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
   const { items, failure, isFetching, refetch, more } = pages;
@@ -38,7 +43,11 @@ export function PagedList<Item extends { id: string }>({ pages, header, empty, r
           {header}
         </>
       }
-      footer={more && isFetching ? <ActivityIndicator color={colors.muted} aria-label={t('common.loading')} /> : null}
+      footer={
+        more && isFetching ? (
+          <ActivityIndicator color={colors.muted} aria-label={t('common.loading')} />
+        ) : null
+      }
       empty={items ? empty : <NotLoaded read={pages} />}
       onRefresh={refetch}
       onEnd={more}

@@ -15,7 +15,8 @@ type Waiting = Record<string, NonNullable<Share>>;
 
 const FINAL_REFUSALS = [400, 403, 404];
 
-const readWaiting = async (email: string): Promise<Waiting> => (await keptShelf(email).read<Waiting>('shares')) ?? {};
+const readWaiting = async (email: string): Promise<Waiting> =>
+  (await keptShelf(email).read<Waiting>('shares')) ?? {};
 
 let lastChange: Promise<unknown> = Promise.resolve();
 
@@ -40,7 +41,12 @@ export async function shareToFeed(email: string, entryId: string, share: Share):
 }
 
 /** True when the share is settled: posted, refused for good, or its entry deleted. */
-async function tryShare(email: string, logbook: Logbook, entryId: string, share: Waiting[string]): Promise<boolean> {
+async function tryShare(
+  email: string,
+  logbook: Logbook,
+  entryId: string,
+  share: Waiting[string],
+): Promise<boolean> {
   const { pending, photos } = logbook.status();
   const entry = logbook.find('interventions', entryId);
   if (pending.has(entryId)) return false;

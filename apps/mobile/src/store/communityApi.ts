@@ -24,12 +24,18 @@ const reads = tagged.injectEndpoints({
     post: build.query<Post, string>({ query: (id) => ({ url: `/posts/${id}` }), providesTags: ['comments'] }),
     comments: build.infiniteQuery<Page<Comment>, string, string>({
       infiniteQueryOptions: byCursor,
-      query: ({ queryArg, pageParam }) => ({ url: `/posts/${queryArg}/comments`, params: { cursor: pageParam } }),
+      query: ({ queryArg, pageParam }) => ({
+        url: `/posts/${queryArg}/comments`,
+        params: { cursor: pageParam },
+      }),
       providesTags: ['comments'],
     }),
     reports: build.infiniteQuery<Page<QueuedReport>, ReportStatus, string>({
       infiniteQueryOptions: byCursor,
-      query: ({ queryArg, pageParam }) => ({ url: '/reports', params: { status: queryArg, cursor: pageParam } }),
+      query: ({ queryArg, pageParam }) => ({
+        url: '/reports',
+        params: { status: queryArg, cursor: pageParam },
+      }),
       providesTags: ['reports'],
     }),
   }),

@@ -10,7 +10,8 @@ afterAll(server.close);
 const routes = routesOf(server.app);
 
 const MARK = 'for my eyes only';
-const owner = await server.signIn({ visibility: 'groups' });
+// In a region of its own, so that the strangers' posts stay out of its feed.
+const owner = await server.signIn({ visibility: 'groups', region: 'FR-OCC' });
 const { groups, places, challenges, ...ids } = await makeOneOfEverything(owner, MARK);
 
 async function ownersView() {

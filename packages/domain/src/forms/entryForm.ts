@@ -1,5 +1,6 @@
 import { v5 } from 'uuid';
 import { z } from 'zod';
+import type { Share } from '../community/posts';
 import { splitByArea } from '../costs/split';
 import { report } from '../input/problems';
 import { readNumber, writeNumber, type DecimalMark } from '../input/typedNumber';
@@ -27,7 +28,7 @@ export interface TypedEntry {
   product: string;
   photoKeys: string[];
   notes: string;
-  share: boolean;
+  share: Share;
 }
 
 const DECIMALS: Record<Unit, number> = { seeds: 0, plants: 0, min: 0, kg: 3, l: 3 };
@@ -59,7 +60,7 @@ export function typedEntry(
     costEur: writeNumber(entry.costEur, mark),
     product: entry.product ?? '',
     notes: entry.notes ?? '',
-    share: false,
+    share: null,
   };
 }
 

@@ -6,7 +6,11 @@ import { useAccount } from '@/store/store';
 import { useJoinedGroups } from './useGroups';
 
 /** One of the author's groups or, for a public author, none. */
-export function AudienceField({ value, onChange, error }: Omit<FieldProps<string | null>, 'label'>): ReactElement {
+export function AudienceField({
+  value,
+  onChange,
+  error,
+}: Omit<FieldProps<string | null>, 'label'>): ReactElement {
   const { t } = useTranslation();
   const isPublic = useAccount().profile.visibility === 'public';
   const groups = useJoinedGroups();

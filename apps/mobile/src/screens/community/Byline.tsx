@@ -53,7 +53,9 @@ export function Byline({ kind, item, onDelete }: Props): ReactElement {
         label={t(isMine ? `feed.delete.${kind}.action` : `reports.action.${kind}`)}
         onPress={isMine ? askToDelete : () => setReportedId(item.id)}
       />
-      {reportedId && <ReportSheet targetType={kind} targetId={reportedId} onClose={() => setReportedId(undefined)} />}
+      {reportedId && (
+        <ReportSheet targetType={kind} targetId={reportedId} onClose={() => setReportedId(undefined)} />
+      )}
     </View>
   );
 }

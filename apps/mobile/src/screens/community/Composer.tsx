@@ -22,7 +22,11 @@ interface Props {
 /** The field under comments and chat. What is typed stays until the server has taken it. */
 export function Composer({ name, label, maxLength, disabled, onSend }: Props): ReactElement {
   const { t } = useTranslation();
-  const form = useDraftForm({ name, schema: z.object({ text: text(1, maxLength) }), start: () => ({ text: '' }) });
+  const form = useDraftForm({
+    name,
+    schema: z.object({ text: text(1, maxLength) }),
+    start: () => ({ text: '' }),
+  });
   const unanswered = useRef<{ id: string; text: string }>(undefined);
   const canSend = !disabled && !form.formState.isSubmitting && form.values.text.trim() !== '';
 
@@ -57,7 +61,13 @@ export function Composer({ name, label, maxLength, disabled, onSend }: Props): R
           onSubmitEditing={submit}
         />
       </View>
-      <IconButton icon="send" color={colors['accent-text']} label={t('chat.send')} disabled={!canSend} onPress={submit} />
+      <IconButton
+        icon="send"
+        color={colors['accent-text']}
+        label={t('chat.send')}
+        disabled={!canSend}
+        onPress={submit}
+      />
     </View>
   );
 }

@@ -72,7 +72,11 @@ export function GroupChat({ groupId }: { groupId: string }): ReactElement {
         />
       ) : (
         <View className="flex-1 overflow-hidden px-4">
-          {messages ? <EmptyState icon="forum-outline" message={t('chat.empty')} /> : !cutOff && <ListSkeleton />}
+          {messages ? (
+            <EmptyState icon="forum-outline" message={t('chat.empty')} />
+          ) : (
+            !cutOff && <ListSkeleton />
+          )}
         </View>
       )}
       <View className="px-4 pb-3 pt-2">

@@ -28,7 +28,11 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>): ReactE
   const chatting = tab === 'chat' && group.joined;
   return (
     // The chat has its own banner, which follows its socket.
-    <Screen title={group.name} scroll={false} offline={chatting ? { show: false } : { detail: t('feed.offline') }}>
+    <Screen
+      title={group.name}
+      scroll={false}
+      offline={chatting ? { show: false } : { detail: t('feed.offline') }}
+    >
       <View className="px-4 pb-3">
         <UnderlineTabs
           value={tab}
@@ -43,7 +47,11 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>): ReactE
         )}
       </View>
       {tab === 'posts' && (
-        <PostList groupId={groupId} canPost={group.joined} empty={<EmptyState message={t('groups.noPosts')} />} />
+        <PostList
+          groupId={groupId}
+          canPost={group.joined}
+          empty={<EmptyState message={t('groups.noPosts')} />}
+        />
       )}
       {tab === 'chat' &&
         (chatting ? (

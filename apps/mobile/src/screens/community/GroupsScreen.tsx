@@ -67,7 +67,14 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactElemen
   return (
     <Screen title={t('groups.title')} scroll={false} offline={{ detail: t('groups.offline') }}>
       <View className="gap-1 px-4 pb-3">
-        <TextField bare icon="magnify" label={t('groups.search')} value={search} onChange={setSearch} autoCorrect={false} />
+        <TextField
+          bare
+          icon="magnify"
+          label={t('groups.search')}
+          value={search}
+          onChange={setSearch}
+          autoCorrect={false}
+        />
         <UnderlineTabs
           value={filter}
           onChange={setFilter}
@@ -81,7 +88,13 @@ export function GroupsScreen({ navigation }: ScreenProps<'Groups'>): ReactElemen
         renderItem={(group) => (
           <GroupRow group={group} onOpen={() => navigation.navigate('Group', { groupId: group.id })} />
         )}
-        empty={read.data ? <EmptyState icon="account-group-outline" message={nothing} /> : <NotLoaded read={read} />}
+        empty={
+          read.data ? (
+            <EmptyState icon="account-group-outline" message={nothing} />
+          ) : (
+            <NotLoaded read={read} />
+          )
+        }
         onRefresh={read.refetch}
       />
     </Screen>

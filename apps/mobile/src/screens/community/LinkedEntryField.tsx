@@ -10,7 +10,11 @@ import { entryPlace, entryTitle } from '../journal/entryWords';
 const LATEST_ENTRIES = 200;
 
 /** Offers the latest entries that the server has. */
-export function LinkedEntryField({ value, onChange, error }: Omit<FieldProps<string | null>, 'label'>): ReactElement {
+export function LinkedEntryField({
+  value,
+  onChange,
+  error,
+}: Omit<FieldProps<string | null>, 'label'>): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const view = useLogbookView();

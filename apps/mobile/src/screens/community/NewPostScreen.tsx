@@ -62,7 +62,12 @@ export function NewPostScreen({ navigation, route }: ScreenProps<'NewPost'>): Re
       title={t('feed.newPost')}
       offline={{ detail: t('feed.offlinePosting') }}
       footer={
-        <Button label={t('feed.publish')} busy={form.formState.isSubmitting} disabled={!online} onPress={submit} />
+        <Button
+          label={t('feed.publish')}
+          busy={form.formState.isSubmitting}
+          disabled={!online}
+          onPress={submit}
+        />
       }
     >
       <RestoredDraftBanner onDiscard={form.discardRestored} />

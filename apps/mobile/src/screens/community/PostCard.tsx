@@ -59,7 +59,11 @@ export function PostCard({ post, onOpen }: Props): ReactElement {
   return (
     <View testID="post" style={softShadow} className="rounded-xl border border-hairline bg-page">
       <View className="border-b border-hairline py-2 pl-4 pr-1">
-        <Byline kind="post" item={post} onDelete={() => attempt(deletePost(post.id), t('feed.postDeleted'))} />
+        <Byline
+          kind="post"
+          item={post}
+          onDelete={() => attempt(deletePost(post.id), t('feed.postDeleted'))}
+        />
       </View>
       <View className="gap-3 px-4 py-3">
         {post.hidden && (

@@ -8,7 +8,13 @@ import { AudienceField } from './AudienceField';
 import { useJoinedGroups } from './useGroups';
 
 /** A groups-only author starts on their first group, and with none cannot turn sharing on. */
-export function ShareToFeedField({ value, onChange }: { value: Share; onChange(value: Share): void }): ReactElement {
+export function ShareToFeedField({
+  value,
+  onChange,
+}: {
+  value: Share;
+  onChange(value: Share): void;
+}): ReactElement {
   const { t } = useTranslation();
   const needsGroup = useAccount().profile.visibility === 'groups';
   const [firstGroup] = useJoinedGroups() ?? [];

@@ -18,7 +18,13 @@ declare module '@/app/navigation' {
 }
 
 export const communityFeature: Feature = {
-  screens: { Feed: FeedScreen, Post: PostScreen, NewPost: NewPostScreen, Groups: GroupsScreen, Group: GroupScreen },
+  screens: {
+    Feed: FeedScreen,
+    Post: PostScreen,
+    NewPost: NewPostScreen,
+    Groups: GroupsScreen,
+    Group: GroupScreen,
+  },
   tiles: [
     { screen: 'Feed', label: 'feed.title', icon: 'newspaper-variant-outline', color: '#7FE3D0' },
     { screen: 'Groups', label: 'groups.title', icon: 'account-group', color: '#FFB3C7' },

@@ -3,7 +3,11 @@ import { i18n } from '@/i18n/i18n';
 import { photoFiles } from '@/services/photos/photoFiles';
 
 /** Sends a post's photos, and answers with why one failed. Sending one again does no harm. */
-export async function uploadPhotos(email: string, keys: string[], token: string | null): Promise<string | undefined> {
+export async function uploadPhotos(
+  email: string,
+  keys: string[],
+  token: string | null,
+): Promise<string | undefined> {
   try {
     for (const key of keys) {
       const { status, text } = await photoFiles.upload(email, key, token);

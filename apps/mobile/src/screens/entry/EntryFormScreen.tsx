@@ -18,8 +18,10 @@ import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFormContext } from '@/hooks/useFormContext';
 import { useLogbook, useLogbookView, useSave } from '@/hooks/useLogbook';
 import { photoFiles } from '@/services/photos/photoFiles';
+import { shareToFeed } from '@/services/shares';
 import { useAccount } from '@/store/store';
 import { colors } from '@/theme/theme';
+import { ShareToFeedField } from '../community/ShareToFeedField';
 import { AmountFields } from './AmountFields';
 import { startEntry } from './startEntry';
 import { TypeField } from './TypeField';
@@ -66,6 +68,7 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
     if (!(await save(...edits))) return;
     leave();
     showToast(t('entry.saved', { count: entries.length }));
+    if (entries[0]) await shareToFeed(email, entries[0].id, form.values.share);
   });
 
   const deleteEntry = async (record: Intervention): Promise<void> => {
@@ -109,6 +112,7 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
       />
       <PhotoField {...form.field('photoKeys')} onChange={choosePhotos} />
       <TextField label={t('entry.notes')} {...form.input('notes')} multiline />
+      <ShareToFeedField {...form.field('share')} />
     </Screen>
   );
 }

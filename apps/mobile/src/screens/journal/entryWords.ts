@@ -4,7 +4,11 @@ import type { LogbookView } from '@farm/sync';
 import type { TFunction } from 'i18next';
 import type { Formats } from '@/i18n/formats';
 
-export function entryTitle({ type, quantity, unit }: Intervention, t: TFunction, formats: Formats): string {
+export function entryTitle(
+  { type, quantity, unit }: Pick<Intervention, 'type' | 'quantity' | 'unit'>,
+  t: TFunction,
+  formats: Formats,
+): string {
   return [t(`types.${type}`), quantity !== null && unit && formats.quantity(quantity, unit)]
     .filter(Boolean)
     .join(' · ');

@@ -22,7 +22,11 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): Rea
   return (
     <Screen title={t('moderation.title')} scroll={false}>
       <View className="px-4 pb-1">
-        <Row icon="trophy-outline" title={t('moderation.challenges')} onPress={() => navigation.navigate('ChallengeEditor')} />
+        <Row
+          icon="trophy-outline"
+          title={t('moderation.challenges')}
+          onPress={() => navigation.navigate('ChallengeEditor')}
+        />
         <UnderlineTabs
           value={status}
           onChange={setStatus}

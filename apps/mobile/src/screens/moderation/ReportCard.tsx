@@ -32,9 +32,17 @@ export function ReportCard({ item, onOpenPost }: { item: ReportedItem; onOpenPos
       {target.text ? <Text>{target.text}</Text> : null}
       <PhotoStrip key={id} photoKeys={target.photoKeys} />
       {targetType === 'post' && (
-        <Button kind="link" label={t('moderation.openPost')} onPress={onOpenPost} className="-ml-3 self-start" />
+        <Button
+          kind="link"
+          label={t('moderation.openPost')}
+          onPress={onOpenPost}
+          className="-ml-3 self-start"
+        />
       )}
-      <SectionTitle title={t('moderation.reports', { count: reasons.length })} aside={formats.ago(createdAt)} />
+      <SectionTitle
+        title={t('moderation.reports', { count: reasons.length })}
+        aside={formats.ago(createdAt)}
+      />
       {reasons.filter(Boolean).map((reason, index) => (
         <Text key={index} color="muted" className="border-l-2 border-hairline pl-3">
           {reason}

@@ -40,7 +40,13 @@ export function ReportSheet({ onClose, ...target }: Props): ReactElement {
           action={{ label: t('drafts.discard'), onPress: onClose }}
         />
       )}
-      <TextField label={t('reports.reason')} hint={t('reports.hint')} {...form.input('reason')} multiline autoFocus />
+      <TextField
+        label={t('reports.reason')}
+        hint={t('reports.hint')}
+        {...form.input('reason')}
+        multiline
+        autoFocus
+      />
     </Sheet>
   );
 }

@@ -11,6 +11,12 @@ declare module '@/app/navigation' {
 export const moderationFeature: Feature = {
   screens: { Moderation: ModerationScreen },
   tiles: [
-    { screen: 'Moderation', label: 'moderation.title', icon: 'shield-check', color: '#FFB86B', moderatorsOnly: true },
+    {
+      screen: 'Moderation',
+      label: 'moderation.title',
+      icon: 'shield-check',
+      color: '#FFB86B',
+      moderatorsOnly: true,
+    },
   ],
 };

@@ -30,7 +30,10 @@ export function openChatLink(token: string, listener: ChatListener): ChatLink {
     reconnectionDelayMax: RETRY_MS,
   });
   let retry: ReturnType<typeof setTimeout> | undefined;
-  socket.on('connect', listener.connected).on('disconnect', listener.disconnected).on('message', listener.message);
+  socket
+    .on('connect', listener.connected)
+    .on('disconnect', listener.disconnected)
+    .on('message', listener.message);
   socket.on('connect_error', (error: Error & { data?: { status: number } }) => {
     listener.disconnected();
     // Socket.IO gives up on a refused handshake, even one refused by a passing outage of the database.

@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+import { answer, openApp, press, type } from '../../../test/openApp';
+
+const POST = {
+  id: '0c6e1f4e-52d3-4d0b-8f6a-7d1f0a2b3c4d',
+  authorId: '7a1b2c3d-4e5f-4a6b-8c7d-9e0f1a2b3c4d',
+  authorName: 'Neighbour',
+  text: 'First of the year',
+  createdAt: '2026-05-01T08:00:00.000Z',
+  groupId: null,
+  groupName: null,
+  photoKeys: [],
+  interventionId: null,
+  intervention: { type: 'harvest', day: '2026-05-01', species: ['tomato'], quantity: 5, unit: 'kg' },
+  lat: null,
+  lon: null,
+  likeCount: 0,
+  liked: false,
+  commentCount: 0,
+  hidden: false,
+};
+const pageOf = (...items) => ({ items, next: null });
+
+async function openFeed(routes) {
+  await openApp({ routes });
+  await press('More', 'tab');
+  await press('Feed');
+}
+
+test('a post shows its linked entry, and a like stays only if the server took it', async () => {
+  await openFeed({ 'GET /posts': pageOf(POST), [`PUT /posts/${POST.id}/like`]: { ...POST, liked: true, likeCount: 1 } });
+  await screen.findByText('Harvest · 5 kg');
+  await press('Like, 0 likes');
+  await press('Remove like, 1 like');
+  await screen.findByText(/^The server cannot be reached/);
+  await screen.findByRole('button', { name: 'Remove like, 1 like' });
+});
+
+test('a feed that failed to load can be tried again, and an empty one leads to the groups', async () => {
+  await openFeed({});
+  await screen.findByText(/^The server cannot be reached/);
+  answer({ 'GET /posts': pageOf() });
+  await press('Try again');
+  await screen.findByRole('button', { name: 'Find groups' });
+});
+
+test('a post that is too long or cannot be sent keeps its text, and every try has one id', async () => {
+  const sent = [];
+  const record = ({ data }) => {
+    if (sent.push(JSON.parse(data)) === 1) throw new Error('Network Error');
+    return POST;
+  };
+  await openFeed({ 'GET /posts': pageOf(), 'POST /posts': record });
+  await press('New post');
+  await type("What's new?", 'x'.repeat(2001));
+  await press('Publish');
+  await screen.findByText('Use at most 2000 characters.');
+
+  await type("What's new?", 'Short');
+  await press('Publish');
+  await screen.findByText(/^The server cannot be reached/);
+  expect(screen.getByLabelText("What's new?")).toHaveDisplayValue('Short');
+  await press('Publish');
+  await screen.findByText('Post published');
+  expect(sent).toEqual([expect.objectContaining({ id: expect.any(String), text: 'Short', lat: null }), sent[0]]);
+});
