@@ -1,10 +1,15 @@
 import { joinChat, messages, openFeed, posts, send } from '../support/community';
-import { expect, test } from '../support/fixtures';
+import { expect } from '../support/fixtures';
 import { createGrower } from '../support/growers';
-import { MODERATOR_EMAIL } from '../support/server';
+import { MODERATOR_EMAIL, test } from '../support/moderatedServer';
 import { button, field, openTile, shown, signIn, tap } from '../support/steps';
 
-test('check 10: a chat message in a crop group reaches a second device within 3 s', async ({ page, grower, server, newPhone }) => {
+test('check 10: a chat message in a crop group reaches a second device within 3 s', async ({
+  page,
+  grower,
+  server,
+  newPhone,
+}) => {
   const second = await newPhone();
   await joinChat(second, await createGrower(server.url), 'Tomato');
   await expect(shown(second, 'No messages yet. Say hello.')).toBeVisible();
@@ -17,7 +22,11 @@ test('check 10: a chat message in a crop group reaches a second device within 3 
   await expect(messages(page)).toHaveCount(2);
 });
 
-test('check 11: a post that three growers report leaves the feed for the Moderation queue', async ({ page, server, newPhone }) => {
+test('check 11: a post that three growers report leaves the feed for the Moderation queue', async ({
+  page,
+  moderatedServer: server,
+  newPhone,
+}) => {
   test.slow();
   const neighbour = () => createGrower(server.url, { region: 'FR-NOR' });
   await (await neighbour()).call('POST', '/posts', { text: 'Miracle seeds, buy now' });

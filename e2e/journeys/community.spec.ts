@@ -9,15 +9,21 @@ import { button, choose, entries, field, fillEntry, openTile, shown, signIn, tap
 const MARKUP = '<img src=x onerror="alert(1)"> <b>{{count}}</b> $t(common.save) &amp;';
 
 async function attachPhotos(page, count) {
-  const buffer = await sharp({ create: { width: 400, height: 300, channels: 3, background: 'tomato' } }).jpeg().toBuffer();
+  const buffer = await sharp({ create: { width: 400, height: 300, channels: 3, background: 'tomato' } })
+    .jpeg()
+    .toBuffer();
   const chooser = page.waitForEvent('filechooser');
   await tap(page, 'Library');
   await (await chooser).setFiles(Array(count).fill({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer }));
   await expect(button(page, `Photo ${count} of ${count}`)).toBeVisible();
 }
 
-test('a post with markup and four photos is read, liked, commented on and deleted', async ({ page, server, newPhone }) => {
-  const neighbour = () => createGrower(server.url, { region: 'FR-COR' });
+test('a post with markup and four photos is read, liked, commented on and deleted', async ({
+  page,
+  server,
+  newPhone,
+}) => {
+  const neighbour = () => createGrower(server.url, { region: 'FR-CVL' });
   await openFeed(page, await neighbour());
   await tap(page, 'New post');
   await field(page, "What's new?").fill(MARKUP);
@@ -44,9 +50,13 @@ test('a post with markup and four photos is read, liked, commented on and delete
   await expect(shown(reader, 'This post was deleted or hidden.')).toBeVisible();
 });
 
-test('the feed comes in pages, and after a restart with no server shows the last posts seen', async ({ page, server }) => {
+test('the feed comes in pages, and after a restart with no server shows the last posts seen', async ({
+  page,
+  server,
+}) => {
   const grower = await createGrower(server.url, { region: 'FR-PDL' });
-  for (let number = 1; number <= 45; number++) await grower.call('POST', '/posts', { text: `Post ${number}` });
+  for (let number = 1; number <= 45; number++)
+    await grower.call('POST', '/posts', { text: `Post ${number}` });
   await openFeed(page, grower);
   await shown(page, 'Post 45').hover();
   await expect(async () => {
@@ -62,7 +72,13 @@ test('the feed comes in pages, and after a restart with no server shows the last
   await expect(button(page, 'New post')).toBeDisabled();
 });
 
-test('chat is off while offline, and then fetches what it missed', async ({ page, context, grower, server, newPhone }) => {
+test('chat is off while offline, and then fetches what it missed', async ({
+  page,
+  context,
+  grower,
+  server,
+  newPhone,
+}) => {
   const other = await newPhone();
   await joinChat(other, await createGrower(server.url), 'Cucumber');
   await joinChat(page, grower, 'Cucumber');
@@ -81,10 +97,14 @@ test('chat is off while offline, and then fetches what it missed', async ({ page
   await expect(messages(other)).toHaveCount(3);
 });
 
-test('an entry shared offline is posted once, with its photo, across a restart and a lost reply', async ({ page, server }) => {
+test('an entry shared offline is posted once, with its photo, across a restart and a lost reply', async ({
+  page,
+  server,
+}) => {
   const grower = await createGrower(server.url, { visibility: 'groups' });
   const reader = await createGrower(server.url, { region: 'FR-OCC' });
-  for (const member of [grower, reader]) await member.call('PUT', `/groups/${groupIdOf('crop', 'potato')}/membership`);
+  for (const member of [grower, reader])
+    await member.call('PUT', `/groups/${groupIdOf('crop', 'potato')}/membership`);
   await grower.save('plots', aPlot({ name: 'Secret bed' }));
   await signIn(page, grower);
   await expect(shown(page, 'Everything is synced')).toBeVisible();

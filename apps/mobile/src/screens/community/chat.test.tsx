@@ -29,7 +29,11 @@ test('history shows, then what is said, and a sent message shows once', async ()
   await act(async () => chatServer.say(id, 'Live'));
   await type('Message', 'Mine');
   await press('Send');
-  expect(screen.getAllByText(/^(Earlier|Live|Mine)$/).map(({ props }) => props.children)).toEqual(['Mine', 'Live', 'Earlier']);
+  expect(screen.getAllByText(/^(Earlier|Live|Mine)$/).map(({ props }) => props.children)).toEqual([
+    'Mine',
+    'Live',
+    'Earlier',
+  ]);
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
 });
 

@@ -28,7 +28,10 @@ async function openFeed(routes) {
 }
 
 test('a post shows its linked entry, and a like stays only if the server took it', async () => {
-  await openFeed({ 'GET /posts': pageOf(POST), [`PUT /posts/${POST.id}/like`]: { ...POST, liked: true, likeCount: 1 } });
+  await openFeed({
+    'GET /posts': pageOf(POST),
+    [`PUT /posts/${POST.id}/like`]: { ...POST, liked: true, likeCount: 1 },
+  });
   await screen.findByText('Harvest · 5 kg');
   await press('Like, 0 likes');
   await press('Remove like, 1 like');
@@ -62,5 +65,8 @@ test('a post that is too long or cannot be sent keeps its text, and every try ha
   expect(screen.getByLabelText("What's new?")).toHaveDisplayValue('Short');
   await press('Publish');
   await screen.findByText('Post published');
-  expect(sent).toEqual([expect.objectContaining({ id: expect.any(String), text: 'Short', lat: null }), sent[0]]);
+  expect(sent).toEqual([
+    expect.objectContaining({ id: expect.any(String), text: 'Short', lat: null }),
+    sent[0],
+  ]);
 });
