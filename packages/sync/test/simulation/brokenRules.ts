@@ -51,8 +51,10 @@ export const BROKEN_RULES: Record<string, Cut> = {
   ],
   'the epoch is saved last': [
     'engine/offerAll.ts',
-    'await this.followUp(',
-    'await store.copy.commit({}, { epoch, cursor: null, serverReset: false }); await this.followUp(',
+    'const answer =',
+    `const early = await api.exchange({ pull: false });
+    if (early.kind === 'ok') await store.copy.commit({}, { epoch: early.value.epoch, cursor: null, serverReset: false });
+    const answer =`,
   ],
   'a new epoch gets the photos again': [
     'engine/api.ts',
