@@ -23,7 +23,7 @@ interface MeasureRules {
 
 export const MEASURES: Record<Measure, MeasureRules> = {
   cost: { usedBy: ({ costCents }) => (costCents === null ? null : toEuros(costCents)), field: 'costPerM2' },
-  water: { usedBy: (item) => (item.entry.type === 'watering' ? item.quantity : null), field: 'waterLPerM2' },
+  water: { usedBy: (item) => (item.type === 'watering' ? item.quantity : null), field: 'waterLPerM2' },
 };
 
 export interface AutomaticRate {
@@ -70,7 +70,8 @@ function firstSamples(items: readonly Item[], measure: Measure, timeZone?: strin
     const item = items[index] as Item;
     if (!item.planting || usedBy(item) === null) continue;
     const { species } = item.planting;
-    const { type, at } = item.entry;
+    const { type } = item;
+    const { at } = item.entry;
     const sample = (ofSpecies(samples, species)[type] ??= {
       species,
       type,

@@ -1,3 +1,4 @@
+import type { InterventionType } from '../logbook/interventionTypes';
 import type { Crop, Intervention, Plot } from '../logbook/records';
 import type { Records } from '../logbook/resources';
 import { speciesKey } from '../species';
@@ -18,6 +19,8 @@ export interface Planting {
 /** One entry's share for one crop. An entry with no crop is one item with no planting. */
 export interface Item {
   entry: Intervention;
+  /** The entry's own. Items all have one shape, which makes it quicker to read here. */
+  type: InterventionType;
   planting: Planting | null;
   /** The part of the entry that this is, from 0 to 1. */
   share: number;
@@ -51,7 +54,7 @@ export function plantingsOf({ plots, crops }: Pick<Records, 'plots' | 'crops'>):
 
 /** Splits an entry between its live crops by their areas. */
 export function itemsOf(entry: Intervention, plantings: Plantings): Item[] {
-  const { cropIds, labourMin } = entry;
+  const { type, cropIds, labourMin } = entry;
   const costCents = entry.costEur === null ? null : toCents(entry.costEur);
   const quantity = entry.quantity ?? 0;
   const sharers: Planting[] = [];
@@ -61,7 +64,9 @@ export function itemsOf(entry: Intervention, plantings: Plantings): Item[] {
   }
   const first = sharers[0] ?? null;
   if (!first || sharers.length === 1)
-    return [{ entry, planting: first, share: 1, areaM2: first?.areaM2 ?? 0, costCents, quantity, labourMin }];
+    return [
+      { entry, type, planting: first, share: 1, areaM2: first?.areaM2 ?? 0, costCents, quantity, labourMin },
+    ];
 
   const claimedM2 = sumOf(sharers, (planting) => planting.areaM2);
   const coveredM2 = Math.min(claimedM2, first.plot.areaM2);
@@ -70,6 +75,7 @@ export function itemsOf(entry: Intervention, plantings: Plantings): Item[] {
     const share = planting.areaM2 / claimedM2;
     return {
       entry,
+      type,
       planting,
       share,
       areaM2: coveredM2 * share,

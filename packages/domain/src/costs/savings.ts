@@ -32,8 +32,7 @@ export function savingsOver(records: CostRecords, measure: Measure, period: Peri
   for (const item of itemsIn(ledgerOf(records).items, period)) {
     const amount = usedBy(item);
     if (amount === null) continue;
-    const baselinePerM2 =
-      (item.planting && rates.get(item.planting.species)?.[item.entry.type]?.perM2) ?? null;
+    const baselinePerM2 = (item.planting && rates.get(item.planting.species)?.[item.type]?.perM2) ?? null;
     if (baselinePerM2 === null) {
       withoutBaseline.push(item);
       continue;

@@ -29,7 +29,7 @@ export function totalsOf(items: readonly Item[]): Totals {
       hasCost = true;
     }
     labourMin += item.labourMin;
-    const { type } = item.entry;
+    const { type } = item;
     if (type === 'watering') waterL += item.quantity;
     else if (type === 'harvest') harvestKg += item.quantity;
     else if (type === 'fertilising') fertiliserKg += item.quantity;

@@ -53,7 +53,7 @@ function waterUse(items: readonly Item[], allPlots: readonly Plot[]): WaterUse {
 export function periodFigures(records: CostRecords, period: Period, clock: Clock): PeriodFigures {
   const ledger = ledgerOf(records);
   const items = itemsIn(ledger.items, period);
-  const byType = groupBy(items, (item) => item.entry.type);
+  const byType = groupBy(items, (item) => item.type);
   const worked = new Set(items.map((item) => item.planting));
   const harvests = [...groupBy(byType.get('harvest') ?? [], (item) => item.planting)]
     .map(([planting, picked]) => ({

@@ -17,6 +17,7 @@ export function LineRow({ line }: { line: Line }): ReactElement {
   if ('heading' in line) return <SectionTitle title={line.heading} />;
   const { working, ...figure } = line.amount();
   const amount = <Amount {...figure} />;
+  const withWorking = (detail: string): string => (working ? `${detail}\n${working}` : detail);
   if ('crop' in line) {
     const { planting } = line.crop;
     const { sownOn } = planting.crop;
@@ -24,7 +25,7 @@ export function LineRow({ line }: { line: Line }): ReactElement {
       <Row
         left={<IconDisc look={PLOT_LOOKS[planting.plot.type]} size={36} />}
         title={words.crop(planting)}
-        detail={dotted(planting.plot.name, sownOn && words.formats.date(sownOn, 'MMM yyyy'))}
+        detail={withWorking(dotted(planting.plot.name, sownOn && words.formats.date(sownOn, 'MMM yyyy')))}
         right={amount}
         onPress={() => navigation.navigate('CropDetail', { cropId: planting.id })}
       />
@@ -37,7 +38,7 @@ export function LineRow({ line }: { line: Line }): ReactElement {
     <Row
       left={<IconDisc look={TYPE_LOOKS[entry.type]} size={36} />}
       title={words.practice(entry)}
-      detail={working ? `${where}\n${working}` : where}
+      detail={withWorking(where)}
       right={amount}
       onPress={() => navigation.navigate('EntryForm', { entryId: entry.id })}
     />

@@ -5,6 +5,8 @@ import { Text } from '@/components/Text';
 import { Amount } from '../parts';
 import type { Breakdown } from './breakdown';
 
+const LONG_FIGURE = 14;
+
 /** The figure, over its sum set out like a receipt. */
 export function SumCard({ scope, value, terms, note }: Breakdown): ReactElement {
   return (
@@ -13,7 +15,7 @@ export function SumCard({ scope, value, terms, note }: Breakdown): ReactElement 
         <Text variant="label" color="muted" className="text-center">
           {scope}
         </Text>
-        <Text variant="display" className="text-center">
+        <Text variant={value.length > LONG_FIGURE ? 'title' : 'display'} className="text-center">
           {value}
         </Text>
       </View>

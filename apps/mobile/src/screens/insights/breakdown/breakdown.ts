@@ -14,10 +14,13 @@ export interface Term {
   value: string;
 }
 
+export interface LineAmount extends AmountProps {
+  /** The arithmetic that gives it. */
+  working?: string;
+}
+
 /** A line's amount is worded only when it scrolls into view. */
-export type Line =
-  | { heading: string }
-  | (({ item: Item } | { crop: CropTotals }) & { amount(): AmountProps & { working?: string } });
+export type Line = { heading: string } | (({ item: Item } | { crop: CropTotals }) & { amount(): LineAmount });
 
 /** A figure with the sum and the entries behind it. */
 export interface Breakdown {
@@ -50,7 +53,7 @@ export function itemLines(items: readonly Item[], write: (item: Item) => string,
   return items.map((item) => ({ item, amount: () => ({ value: write(item), note: words.share(item) }) }));
 }
 
-export function cropLines(crops: readonly CropTotals[], amountOf: (crop: CropTotals) => AmountProps): Line[] {
+export function cropLines(crops: readonly CropTotals[], amountOf: (crop: CropTotals) => LineAmount): Line[] {
   return crops.map((crop) => ({ crop, amount: () => amountOf(crop) }));
 }
 
@@ -63,16 +66,16 @@ export function costLines(items: readonly Item[], words: Wording): Line[] {
 }
 
 export function harvestLines(items: readonly Item[], words: Wording): Line[] {
-  const harvests = items.filter((item) => item.entry.type === 'harvest');
+  const harvests = items.filter((item) => item.type === 'harvest');
   return section(
     words.t('breakdown.harvests'),
     itemLines(harvests, (item) => words.kg(item.quantity), words),
   );
 }
 
-export function perKgAmount(crop: CropTotals, words: Wording): AmountProps {
+export function perKgAmount(crop: CropTotals, words: Wording): LineAmount {
   return {
     value: words.perKg(costPerKg(crop)),
-    note: `${words.cents(crop.costCents)} ÷ ${words.kg(crop.harvestKg)}`,
+    working: `${words.cents(crop.costCents)} ÷ ${words.kg(crop.harvestKg)}`,
   };
 }

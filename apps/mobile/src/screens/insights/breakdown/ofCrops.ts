@@ -109,7 +109,7 @@ export function prediction(
       t('breakdown.finishedCrops'),
       cropLines(found.pastCrops, (past) => ({
         value: words.perM2.kg(yieldKgPerM2(past)),
-        note: `${words.kg(past.harvestKg)} ÷ ${words.area(past.planting.areaM2)}`,
+        working: `${words.kg(past.harvestKg)} ÷ ${words.area(past.planting.areaM2)}`,
       })),
     ),
   };

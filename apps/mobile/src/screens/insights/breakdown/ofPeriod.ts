@@ -18,9 +18,7 @@ import type { FigureOf } from './figure';
 export function cost({ type }: FigureOf<'cost'>, { figures, periodName, words }: Context): Breakdown {
   const { t } = words;
   const { totals, costByType } = figures();
-  const { items, costCents } = type
-    ? totalsOf(totals.items.filter((item) => item.entry.type === type))
-    : totals;
+  const { items, costCents } = type ? totalsOf(totals.items.filter((item) => item.type === type)) : totals;
   const blanks = new Set(items.filter((item) => item.costCents === null).map((item) => item.entry)).size;
   return {
     title: type ? t(`types.${type}`) : t('cropDetail.totalCost'),
@@ -85,11 +83,7 @@ export function saved({ measure }: FigureOf<'saved'>, { figures, periodName, wor
       const gain = Number((expected - used).toFixed(2));
       return {
         value: gain < 0 ? `−${write(-gain)}` : write(Math.abs(gain)),
-        note: `${write(expected)} − ${write(used)}`,
-        working: t('breakdown.baselineOfItem', {
-          rate: words.perM2[measure](baselinePerM2),
-          area: words.area(item.areaM2),
-        }),
+        working: `${words.perM2[measure](baselinePerM2)} × ${words.area(item.areaM2)} − ${write(used)}`,
         color: gain < 0 ? 'danger' : 'accent-text',
       };
     },
@@ -108,7 +102,7 @@ export function saved({ measure }: FigureOf<'saved'>, { figures, periodName, wor
           ],
     note: t('baselines.intro'),
     lines: [
-      ...section(t('breakdown.counted'), counted),
+      ...section(t('breakdown.savingLines'), counted),
       ...section(t('breakdown.notCounted'), itemLines(savings.withoutBaseline, usedBy, words)),
     ],
   };

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Donut } from '@/components/charts/Donut';
 import { EmptyState } from '@/components/EmptyState';
@@ -13,9 +13,14 @@ import { Amount, TitledCard } from '../parts';
 import { useWording } from '../wording';
 import type { Insights } from './insights';
 
+// On a narrower screen the legend has no room beside the chart, and the rows give its percentages.
+const LEGEND_FROM_WIDTH = 360;
+
 export function CostByTypeCard({ figures: { costByType, totals }, explain }: Insights): ReactElement {
   const words = useWording();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasLegend = width >= LEGEND_FROM_WIDTH * fontScale;
   const { t } = words;
   const title = t('insights.costByType');
   if (costByType.length === 0) {
@@ -44,7 +49,7 @@ export function CostByTypeCard({ figures: { costByType, totals }, explain }: Ins
     <TitledCard title={title}>
       <Touch
         onPress={() => explain({ kind: 'cost' })}
-        className="flex-row flex-wrap items-center justify-center gap-x-5 gap-y-3 py-2"
+        className="flex-row items-center justify-center gap-5 py-2"
       >
         <Donut slices={slices} label={t('insights.costChart', { total, shares })}>
           <Text variant="caption" maxFontSizeMultiplier={1.2}>
@@ -54,25 +59,27 @@ export function CostByTypeCard({ figures: { costByType, totals }, explain }: Ins
             {total}
           </Text>
         </Donut>
-        <View aria-hidden className="min-w-[140px] flex-1 gap-1.5">
-          {slices.map(({ name, color, percent }) => (
-            <View key={name} className="flex-row items-center gap-2">
-              <View className="h-4 w-1 rounded-full" style={{ backgroundColor: color }} />
-              <Text variant="caption" color="ink" className="flex-1">
-                {name}
-              </Text>
-              <Text variant="caption">{percent}</Text>
-            </View>
-          ))}
-        </View>
+        {hasLegend && (
+          <View aria-hidden className="flex-1 gap-1.5">
+            {slices.map(({ name, color, percent }) => (
+              <View key={name} className="flex-row items-center gap-2">
+                <View className="h-4 w-1 rounded-full" style={{ backgroundColor: color }} />
+                <Text variant="caption" color="ink" className="flex-1">
+                  {name}
+                </Text>
+                <Text variant="caption">{percent}</Text>
+              </View>
+            ))}
+          </View>
+        )}
       </Touch>
       <View className="border-t border-hairline pt-2">
-        {slices.map(({ type, name, value }) => (
+        {slices.map(({ type, name, value, percent }) => (
           <Row
             key={type}
             left={<IconDisc look={TYPE_LOOKS[type]} size={36} />}
             title={name}
-            right={<Amount value={words.cents(value)} />}
+            right={<Amount value={words.cents(value)} note={hasLegend ? undefined : percent} />}
             onPress={() => explain({ kind: 'cost', type })}
           />
         ))}

@@ -1,0 +1,112 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { shareAsync } from 'expo-sharing';
+import { aBaseline } from '../../../../../packages/domain/test/builders';
+import { aFarm } from '../../../../../packages/domain/test/growerRecords';
+import { openApp, press, type } from '../../../test/openApp';
+
+const mockDisk = { files: new Map(), full: false };
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-file-system', () => {
+  class Entry {
+    exists = false;
+    constructor(parent, ...names) {
+      this.uri = [parent.uri, ...names].join('/');
+    }
+    create() {}
+    write(text) {
+      if (mockDisk.full) throw new Error('No space left on device');
+      mockDisk.files.set(this.uri, text);
+    }
+  }
+  return {
+    Directory: Entry,
+    File: Entry,
+    Paths: { cache: { uri: 'file:///cache' }, document: { uri: 'file:///documents' } },
+  };
+});
+
+const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString();
+const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+
+async function openInsights(options = {}) {
+  const farm = aFarm();
+  for (const [product, costEur, kg] of [
+    ['Compost', 20, 4],
+    ['NPK', 36, 6],
+  ]) {
+    const crop = farm.crop({ status: 'finished', areaM2: 2 });
+    farm.log(crop, { type: 'fertilising', quantity: 1, product, costEur, labourMin: 60, at: daysAgo(60) });
+    farm.harvest(crop, kg, { at: daysAgo(2) });
+  }
+  farm.log(farm.crop({ areaM2: 50, expectedYieldKg: 140 }), { costEur: 3, at: daysAgo(1) });
+  farm.add('baselines', aBaseline({ costPerM2: 0.08, waterLPerM2: 8 }));
+  const logbook = await openApp({ records: farm.records(), ...options });
+  await press('Insights', 'tab');
+  return logbook;
+}
+
+test('with no signal, Insights works its figures out and admits that entries may be missing', async () => {
+  await openInsights({ profile: { hourlyRateEur: 12 } });
+  for (const text of ['Older entries may be missing', '€5.60/kg', '€8.00/kg with labour', '2 l/m²', '€1.00'])
+    await sees(text);
+  expect(screen.getByLabelText('€59.00 in all: Fertilising 95%, Watering 5%')).toBeOnTheScreen();
+
+  await press('Harvest', 'tab');
+  await sees('125 kg');
+  await sees('You expect 140 kg');
+
+  await press('Advice', 'tab');
+  await sees('Resource optimisation — coming soon');
+  expect(screen.queryByRole('button', { name: /Resource optimisation/ })).toBeNull();
+  await press(/Compost/);
+  await sees(/€20\.00 ÷ 4 kg/);
+});
+
+test('the regional medians feed the comparison and the impact score', async () => {
+  const tomato = {
+    species: 'tomato',
+    costPerKg: 4.3,
+    yieldKgPerM2: null,
+    waterLPerM2: 1,
+    fertiliserKgPerM2: 0.04,
+    treatmentsPerCrop: 2,
+  };
+  await openInsights({ routes: { 'GET /comparison/species': { items: [tomato], next: null } } });
+  await press('Compare', 'tab');
+  await sees('€4.30/kg');
+  await sees('Not enough growers yet');
+  // 150 − 40 × 200/400 − 40 × 2/2.16
+  await press(/out of 100/);
+  await sees('93');
+  await sees('Fertiliser (40 × 93%)');
+});
+
+test('editing a baseline keeps one record for its species and type', async () => {
+  const logbook = await openInsights();
+  await press(/^Baselines/);
+  await press(/Set by you/);
+  await type('Cost per m²', '0,02');
+  await press('Save');
+  await waitFor(() => expect(logbook.view().baselines).toMatchObject([{ costPerM2: 0.02, waterLPerM2: 8 }]));
+});
+
+test('an export is written to a file for the share sheet, and a full disk is reported', async () => {
+  await openInsights();
+  await press('Export as CSV');
+  await press(/^Interventions/);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
+  const [uri, { mimeType }] = shareAsync.mock.calls[0];
+  expect([uri, mimeType]).toEqual([
+    expect.stringMatching(/^file:\/\/\/cache\/export\/interventions-.*\.csv$/),
+    'text/csv',
+  ]);
+  expect(mockDisk.files.get(uri)).toMatch(
+    /^\uFEFFDate,Time,.*Fertilising,North bed,Tomato,1,kg,60,20\.00,Compost/s,
+  );
+
+  mockDisk.full = true;
+  await press(/1 row/);
+  await sees(/could not be exported/);
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+});
