@@ -45,7 +45,7 @@ export const communityApi = reads.injectEndpoints({
   endpoints: (build) => ({
     setMembership: build.mutation<Group, Pick<Group, 'id' | 'joined'>>({
       query: ({ id, joined }) => ({ method: joined ? 'PUT' : 'DELETE', url: `/groups/${id}/membership` }),
-      invalidatesTags: ['posts'],
+      invalidatesTags: ['groups', 'posts'],
       onQueryStarted: (_change, { dispatch, queryFulfilled }) =>
         queryFulfilled.then(
           ({ data }) =>

@@ -60,33 +60,49 @@ export async function readPost(db: Db, viewer: Grower, id: string): Promise<Post
   return (await readPosts(db, viewer, and(eq(posts.id, id), isVisibleTo(viewer, 'review'))))[0];
 }
 
+/** Given a query for the newest visible posts that meet a condition, a query for this source's. */
+export type Source = (newest: (condition: SQL) => SQL) => SQL;
+
+export const meeting =
+  (condition: SQL): Source =>
+  (newest) =>
+    newest(condition);
+
 /** The visible posts of any of the `sources`. Each is paged apart, because no index serves an `or` of them. */
 export async function readPage(
   db: Db,
   viewer: Grower,
-  sources: SQL[],
+  sources: Source[],
   query: PageQuery,
 ): Promise<Page<Post>> {
   const { where, orderBy, limit, page } = newestFirst(posts.createdAt, posts.id, query);
-  const newest = sources.map(
-    (source) => sql`(select ${posts.id}, ${posts.createdAt} from ${posts} join ${profiles} on ${byAuthor}
-      where ${and(source, where, isVisibleTo(viewer, 'list'))} order by ${orderBy} limit ${limit})`,
+  const newest = (condition: SQL): SQL => sql`(
+    select ${posts.id}, ${posts.createdAt} from ${posts} join ${profiles} on ${byAuthor}
+    where ${and(condition, where, isVisibleTo(viewer, 'list'))} order by ${orderBy} limit ${limit})`;
+  const found = sql.join(
+    sources.map((source) => source(newest)),
+    sql` union `,
   );
   const chosen = sql`${posts.id} = any(array(
-    select id from (${sql.join(newest, sql` union `)}) as found order by created_at desc, id desc limit ${limit}))`;
+    select id from (${found}) as found order by created_at desc, id desc limit ${limit}))`;
   return page(await readPosts(db, viewer, chosen), (post) => [post.createdAt, post.id]);
 }
 
-export function around(centre: Coordinates, radiusKm: number): SQL {
-  return sql`(${isLocated} and ${isWithin(posts, centre, radiusKm)})`;
+export function around(centre: Coordinates, radiusKm: number): Source {
+  return meeting(sql`(${isLocated} and ${isWithin(posts, centre, radiusKm)})`);
+}
+
+/** Group by group: asked for all at once, PostgreSQL reads every post to find that quiet groups have none. */
+function inGroupsOf(viewer: Grower): Source {
+  return (newest) => sql`(select latest.* from ${groupIdsOf(viewer.id)} as joined(id),
+    lateral ${newest(sql`${posts.groupId} = joined.id`)} as latest)`;
 }
 
 /** One's own posts, one's groups' and the neighbours'. Where either side has no position, the region decides. */
-export function feedSources(viewer: Grower, position: Coordinates | undefined): SQL[] {
+export function feedSources(viewer: Grower, position: Coordinates | undefined): Source[] {
   const sameRegion = sql`${profiles.region} = ${viewer.region}`;
-  return [
-    eq(posts.authorId, viewer.id),
-    sql`${posts.groupId} in ${groupIdsOf(viewer.id)}`,
-    ...(position ? [around(position, NEARBY_KM), sql`(${sameRegion} and not ${isLocated})`] : [sameRegion]),
-  ];
+  const neighbours = position
+    ? [around(position, NEARBY_KM), meeting(sql`(${sameRegion} and not ${isLocated})`)]
+    : [meeting(sameRegion)];
+  return [meeting(eq(posts.authorId, viewer.id)), inGroupsOf(viewer), ...neighbours];
 }

@@ -10,7 +10,7 @@ import { notFound } from '../http/errors';
 import type { Subject } from '../services';
 import { commentRoutes } from './commentRoutes';
 import { publish } from './publishing';
-import { around, feedSources, readPage, readPost } from './reading';
+import { around, feedSources, meeting, readPage, readPost } from './reading';
 import { likes, posts } from './tables';
 import { requireVisible, seesPost } from './visibility';
 
@@ -49,7 +49,7 @@ export const postRoutes: Subject = (app, services) => {
     },
     async ({ grower, query }) => {
       const sources = query.groupId
-        ? [eq(posts.groupId, requireGroup(query.groupId).id)]
+        ? [meeting(eq(posts.groupId, requireGroup(query.groupId).id))]
         : feedSources(grower, positionOf(query) ?? positionOf(grower));
       return readPage(db, grower, sources, query);
     },

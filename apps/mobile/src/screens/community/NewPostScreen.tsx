@@ -23,6 +23,9 @@ type TypedPost = Pick<NewPost, 'id' | 'text' | 'groupId' | 'photoKeys' | 'interv
 
 const postFormSchema = z.custom<TypedPost>().pipe(newPostSchema as z.ZodType<NewPost, TypedPost>);
 
+const contentOf = (post: TypedPost): string =>
+  JSON.stringify([post.text, post.groupId, post.photoKeys, post.interventionId]);
+
 export function NewPostScreen({ navigation, route }: ScreenProps<'NewPost'>): ReactElement {
   const groupId = route.params?.groupId ?? null;
   const { t } = useTranslation();
@@ -49,8 +52,13 @@ export function NewPostScreen({ navigation, route }: ScreenProps<'NewPost'>): Re
   const submit = form.handleSubmit(async (post) => {
     const problem = await uploadPhotos(email, post.photoKeys, token);
     if (problem) return showToast(problem, { failed: true });
-    const { error } = await publishPost({ ...post, ...(await position) });
+    const { data, error } = await publishPost({ ...post, ...(await position) });
     if (error) return form.showFailure(error);
+    if (contentOf(data) !== contentOf(post)) {
+      // An earlier try went through though its reply was lost, and the draft has changed since.
+      form.setValue('id', newId());
+      return showToast(t('feed.publishedEarlier'), { failed: true });
+    }
     form.close();
     dropPhotos(post.photoKeys);
     showToast(t('feed.published'));

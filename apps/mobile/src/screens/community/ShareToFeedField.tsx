@@ -17,7 +17,8 @@ export function ShareToFeedField({
 }): ReactElement {
   const { t } = useTranslation();
   const needsGroup = useAccount().profile.visibility === 'groups';
-  const [firstGroup] = useJoinedGroups() ?? [];
+  // Most entries are not shared, and their form should cost a weak signal nothing.
+  const [firstGroup] = useJoinedGroups({ skip: !value && !needsGroup }) ?? [];
   const groupId = needsGroup && firstGroup ? firstGroup.id : null;
   const blocked = needsGroup && !firstGroup;
   return (

@@ -51,7 +51,7 @@ test('a post that is too long or cannot be sent keeps its text, and every try ha
   const sent = [];
   const record = ({ data }) => {
     if (sent.push(JSON.parse(data)) === 1) throw new Error('Network Error');
-    return POST;
+    return { ...POST, ...sent[0] };
   };
   await openFeed({ 'GET /posts': pageOf(), 'POST /posts': record });
   await press('New post');
@@ -69,4 +69,25 @@ test('a post that is too long or cannot be sent keeps its text, and every try ha
     expect.objectContaining({ id: expect.any(String), text: 'Short', lat: null }),
     sent[0],
   ]);
+});
+
+test('a draft changed after a lost reply is not taken for published', async () => {
+  const stored = new Map();
+  const record = ({ data }) => {
+    const post = JSON.parse(data);
+    if (stored.has(post.id)) return stored.get(post.id);
+    stored.set(post.id, { ...POST, ...post });
+    if (stored.size === 1) throw new Error('Network Error');
+    return stored.get(post.id);
+  };
+  await openFeed({ 'GET /posts': pageOf(), 'POST /posts': record });
+  await press('New post');
+  for (const text of ['First', 'Mended']) {
+    await type("What's new?", text);
+    await press('Publish');
+  }
+  await screen.findByText(/^An earlier version was already published/);
+  await press('Publish');
+  await screen.findByText('Post published');
+  expect([...stored.values()].map(({ text }) => text)).toEqual(['First', 'Mended']);
 });

@@ -3,14 +3,12 @@ import type { Group } from '@farm/domain/community/groups';
 import { useCachedRead, type CachedRead } from '@/hooks/useCachedRead';
 import { useGroupsQuery } from '@/store/communityApi';
 
-/** Seconds for which a form trusts the last answer, which lists every group. */
-const FRESH_FOR_FORMS = 300;
-
-export function useGroups(refetchOnMountOrArgChange: true | number = true): CachedRead<Page<Group>> {
-  return useCachedRead('groups', useGroupsQuery(undefined, { refetchOnMountOrArgChange }));
+/** Every group. With `skip`, the server is not asked. */
+export function useGroups({ skip = false } = {}): CachedRead<Page<Group>> {
+  return useCachedRead('groups', useGroupsQuery(undefined, { skip }));
 }
 
 /** `undefined` while unknown. */
-export function useJoinedGroups(): Group[] | undefined {
-  return useGroups(FRESH_FOR_FORMS).data?.items.filter((group) => group.joined);
+export function useJoinedGroups(options?: { skip: boolean }): Group[] | undefined {
+  return useGroups(options).data?.items.filter((group) => group.joined);
 }
