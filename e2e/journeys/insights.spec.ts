@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { aBaseline } from '../../packages/domain/test/builders';
 import { aFarm } from '../../packages/domain/test/growerRecords';
 import { daysAgo, tomatoGrower, upload } from '../support/farms';
 import { expect, test } from '../support/fixtures';
@@ -125,4 +126,38 @@ test('the CSV files download offline, on the phone’s own day', async ({ page, 
   expect(entries).toContain(`2026-07-02,00:15,Watering,Céleri,Tomato,200,l,0,3.50,,"'=1+1"`);
   expect(await download('Crops')).toContain('Tomato,,Céleri,Growing,');
   expect(await download('Plots')).toContain('Céleri,Garden bed,100,48.11,-1.68,');
+});
+
+test('an orchard’s figures each open on their own entries', async ({ page, grower }) => {
+  const farm = aFarm();
+  const [old, young] = [
+    farm.crop({ species: 'apple', areaM2: 50, status: 'finished' }),
+    farm.crop({ species: 'apple', areaM2: 10 }),
+  ];
+  farm.harvest(old, 40, { costEur: 20, at: '2024-09-20T12:00:00.000Z' });
+  farm.harvest(old, 60, { costEur: 15, at: '2025-09-20T12:00:00.000Z' });
+  farm.log(young, { quantity: 30, costEur: 1, at: daysAgo(2) });
+  farm.log(young, { quantity: 20, at: daysAgo(1) });
+  farm.add('baselines', aBaseline({ cropSpecies: 'apple', waterLPerM2: 5 }));
+  await openInsightsOffline(page, grower, farm);
+  await choose(page, 'All time');
+  const expectBehind = async (figure, ...texts) => {
+    await tap(page, figure);
+    for (const text of texts) await expect(shown(page, text).first()).toBeVisible();
+    await tap(page, 'Back');
+  };
+
+  await expectBehind(/^Water used/, 'Area of 1 plot watered', '30 l');
+  await expectBehind(/^Water saved/, /5 l\/m² × 10 m² − 20 l/);
+  await expectBehind(/^Watering/, '1 entry has no cost, and is left out.');
+  await openTab(page, 'Compare');
+  await expectBehind(/^Water Against your baseline 50%/, '100 l');
+  await openTab(page, 'Harvest');
+  await expectBehind(/^Apple North bed 20 kg/, 'Your median yield', /100 kg ÷ 50 m²/);
+
+  await tap(page, /^Apple North bed 100 kg/);
+  await tap(page, /€35\.00 ÷ 100 kg/);
+  await expect(button(page, /^Cost per kg/)).toContainText('€0.35/kg');
+  await expect(button(page, /^2025/)).toContainText('€0.25/kg');
+  await expectBehind(/^2024.*€0\.50\/kg/, 'North bed · 2024');
 });
