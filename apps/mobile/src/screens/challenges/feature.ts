@@ -1,3 +1,22 @@
+import type { Challenge } from '@farm/domain/challenges/challenge';
 import type { Feature } from '@/app/navigation';
+import { ChallengeEditorScreen } from './ChallengeEditorScreen';
+import { ChallengeFormScreen } from './ChallengeFormScreen';
+import { ChallengesScreen } from './ChallengesScreen';
 
-export const challengesFeature: Feature = {};
+declare module '@/app/navigation' {
+  interface ScreenParams {
+    Challenges: undefined;
+    ChallengeEditor: undefined;
+    ChallengeForm: { challenge?: Challenge };
+  }
+}
+
+export const challengesFeature: Feature = {
+  screens: {
+    Challenges: ChallengesScreen,
+    ChallengeEditor: ChallengeEditorScreen,
+    ChallengeForm: ChallengeFormScreen,
+  },
+  tiles: [{ screen: 'Challenges', label: 'challenges.title', icon: 'trophy', color: '#FFD54F' }],
+};

@@ -1,0 +1,131 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { AppNavigation } from '@/app/navigation';
+import { Banner } from '@/components/Banner';
+import { Button, IconButton } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { IconDisc } from '@/components/Icon';
+import { List } from '@/components/List';
+import { MapCanvas } from '@/components/map/MapCanvas';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useFormats } from '@/i18n/formats';
+import { ListSkeleton } from '@/skeletons/ListSkeleton';
+import { useOnline } from '@/store/store';
+import { LAYER_COLORS, LAYERS } from './looks';
+import { useMapItems, type Area, type MapItem } from './useMapItems';
+
+function ItemCard({ item, showDistance }: { item: MapItem; showDistance: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  return (
+    <Card onPress={item.onPress} className="flex-row items-center gap-3">
+      <IconDisc look={item.look} />
+      <View className="flex-1">
+        <Text variant="heading">{item.label}</Text>
+        <Text variant="caption" numberOfLines={2}>
+          {item.detail}
+        </Text>
+      </View>
+      {showDistance && (
+        <Text variant="caption">{t('map.radius', { km: formats.number(Math.max(1, item.km), 0) })}</Text>
+      )}
+    </Card>
+  );
+}
+
+function AreaMap({ area, items }: { area: Area; items: MapItem[] }): ReactElement {
+  const { t } = useTranslation();
+  const radiusM = area.radiusKm * 1000;
+  return (
+    <View className="flex-1 gap-2 px-4">
+      <View className="flex-1 overflow-hidden rounded-xl border border-hairline">
+        <MapCanvas
+          label={t('map.label')}
+          focus={area.region ? [area, ...items.map(({ at }) => at)] : [area]}
+          spanM={radiusM * 2.1}
+          circle={area.region ? undefined : { centre: area, radiusM }}
+          pins={items}
+        />
+      </View>
+      <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4">
+        {LAYERS.map((layer) => (
+          <View key={layer} className="flex-row items-center gap-1.5">
+            <View className="h-3 w-3 rounded-full" style={{ backgroundColor: LAYER_COLORS[layer] }} />
+            <Text variant="caption">{t(`map.layers.${layer}`)}</Text>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  area: Area;
+  emptyMessage: string;
+  /** The controls that choose the area. */
+  children: ReactNode;
+}
+
+/** What an area holds, as a map or as a list. */
+export function AreaScreen({ area, emptyMessage, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<AppNavigation>();
+  const online = useOnline();
+  const { items, loading, failure, hasMore, refetch } = useMapItems(area);
+  const [listed, setListed] = useState(false);
+  const isEmpty = items.length === 0 && !loading && !failure;
+  const addPlace = (): void =>
+    navigation.navigate('PlaceForm', { near: { lat: area.lat, lon: area.lon }, region: area.region });
+
+  return (
+    <Screen
+      title={t('map.title')}
+      scroll={false}
+      offline={{ detail: t('map.cached') }}
+      action={
+        <IconButton
+          icon={listed ? 'map-outline' : 'format-list-bulleted'}
+          label={t(listed ? 'map.showMap' : 'map.showList')}
+          onPress={() => setListed(!listed)}
+        />
+      }
+      footer={<Button icon="plus" label={t('places.add')} disabled={!online} onPress={addPlace} />}
+    >
+      <View className="gap-2 px-4 pb-2">
+        {children}
+        {failure && online && (
+          <Banner
+            tone="caution"
+            icon="cloud-alert-outline"
+            title={failure.message}
+            action={{ label: t('common.retry'), onPress: refetch }}
+          />
+        )}
+        {(hasMore || (isEmpty && !listed)) && (
+          <Text variant="caption" className="text-center">
+            {hasMore ? t('map.onlyNewest') : emptyMessage}
+          </Text>
+        )}
+      </View>
+      {loading && (
+        <View className="px-4">
+          <ListSkeleton />
+        </View>
+      )}
+      {!loading && !listed && <AreaMap area={area} items={items} />}
+      {!loading && listed && (
+        <List
+          items={items}
+          keyOf={({ id }) => id}
+          renderItem={(item) => <ItemCard item={item} showDistance={!area.region} />}
+          empty={isEmpty ? <EmptyState message={emptyMessage} /> : undefined}
+          onRefresh={refetch}
+        />
+      )}
+    </Screen>
+  );
+}

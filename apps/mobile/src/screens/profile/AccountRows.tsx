@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useConfirm } from '@/components/Confirm';
+import { Row } from '@/components/Row';
+import { showToast } from '@/components/toast';
+import type { ApiFailure } from '@/services/http';
+import { forgetAccount, signOut } from '@/services/session';
+import { useDeleteAccountMutation } from '@/store/accountApi';
+import { useAccount } from '@/store/store';
+
+export function SignOutRow({ unsynced }: { unsynced: number }): ReactElement {
+  const { t } = useTranslation();
+  const { email } = useAccount();
+  const confirm = useConfirm();
+  const question =
+    unsynced > 0
+      ? {
+          title: t('profile.pending', { count: unsynced }),
+          message: t('profile.signOutPending', { count: unsynced, email }),
+          confirmLabel: t('profile.signOutAnyway'),
+        }
+      : {
+          title: t('profile.signOutTitle'),
+          message: t('profile.signOutMessage'),
+          confirmLabel: t('profile.signOut'),
+        };
+  const leave = async (): Promise<void> => {
+    if (await confirm(question)) await signOut();
+  };
+  return <Row icon="logout" title={t('profile.signOut')} detail={email} onPress={leave} />;
+}
+
+export function DeleteAccountRow(): ReactElement {
+  const { t } = useTranslation();
+  const { email } = useAccount();
+  const confirm = useConfirm();
+  const [deleteAccount, { isLoading }] = useDeleteAccountMutation();
+  const erase = async (): Promise<void> => {
+    const question = {
+      title: t('profile.deleteTitle'),
+      message: t('profile.deleteMessage'),
+      confirmLabel: t('profile.deleteConfirm'),
+    };
+    if (!(await confirm(question))) return;
+    const failure = (await deleteAccount()).error as ApiFailure | undefined;
+    // An earlier try may have gone through with its reply lost.
+    if (failure && failure.code !== 'account_deleted') return showToast(failure.message, { failed: true });
+    await forgetAccount(email);
+    showToast(t('profile.deleted'));
+  };
+  return (
+    <Row
+      danger
+      icon="trash-can-outline"
+      title={t('profile.delete')}
+      right={isLoading ? <ActivityIndicator /> : undefined}
+      onPress={erase}
+    />
+  );
+}

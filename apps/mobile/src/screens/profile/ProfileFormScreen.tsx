@@ -1,0 +1,63 @@
+import { profileFormSchema, typedProfile } from '@farm/domain/account/profileForm';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@/app/navigation';
+import { Button } from '@/components/Button';
+import { RestoredDraftBanner } from '@/components/form/RestoredDraftBanner';
+import { NumberField } from '@/components/form/TextField';
+import { Screen } from '@/components/Screen';
+import { showToast } from '@/components/toast';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { useFormContext } from '@/hooks/useFormContext';
+import { rememberProfile } from '@/services/session';
+import { useEditProfileMutation } from '@/store/accountApi';
+import { useAccount, useOnline } from '@/store/store';
+import { IdentityFields } from './ProfileFields';
+
+export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>): ReactElement {
+  const { t } = useTranslation();
+  const { profile } = useAccount();
+  const { mark } = useFormContext();
+  const online = useOnline();
+  const [editProfile] = useEditProfileMutation();
+  const form = useDraftForm({
+    name: 'profile',
+    schema: profileFormSchema(mark),
+    start: () => typedProfile(profile, mark),
+  });
+
+  const submit = form.handleSubmit((edit) =>
+    editProfile(edit)
+      .unwrap()
+      .then(async (saved) => {
+        form.close();
+        await rememberProfile(saved);
+        showToast(t('common.saved'));
+        navigation.goBack();
+      }, form.showFailure),
+  );
+
+  return (
+    <Screen
+      title={t('profile.edit')}
+      offline={{ detail: t('profile.needsConnection') }}
+      footer={
+        <Button
+          label={t('common.save')}
+          busy={form.formState.isSubmitting}
+          disabled={!online}
+          onPress={submit}
+        />
+      }
+    >
+      <RestoredDraftBanner onDiscard={form.discardRestored} />
+      <IdentityFields form={form} />
+      <NumberField
+        label={t('profile.hourlyRate')}
+        hint={t('profile.hourlyRateHint')}
+        suffix={t('profile.perHour')}
+        {...form.input('hourlyRateEur')}
+      />
+    </Screen>
+  );
+}
