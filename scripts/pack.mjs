@@ -1,6 +1,6 @@
 // npm's `prepare`: builds what the package ships. It is the only script that an install from a git URL runs.
 import { execSync } from 'node:child_process';
-import { existsSync, realpathSync } from 'node:fs';
+import { existsSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs';
 import { join } from 'node:path';
 
 const root = process.cwd();
@@ -9,7 +9,18 @@ const { npm_command: command, npm_config_local_prefix: project = root } = proces
 // npm also runs this after installing a clone's own dependencies, which needs no build.
 const isOwnInstall = !['pack', 'publish'].includes(command) && realpathSync(project) === root;
 
-if (!isOwnInstall) {
+// For a git URL, npm first runs an install in a temporary clone, and then this script once more to pack it.
+const isPreparingClone = Boolean(process.env._PACOTE_NO_PREPARE_);
+
+if (isPreparingClone) {
+  // That install inherits --global, and so puts a link to the clone where the package is about to be unpacked.
+  const modules = process.platform === 'win32' ? 'node_modules' : 'lib/node_modules';
+  const target = join(process.env.npm_config_global_prefix ?? '', modules, process.env.npm_package_name);
+  if (existsSync(target) && realpathSync(target) === root) {
+    unlinkSync(target);
+    mkdirSync(target);
+  }
+} else if (!isOwnInstall) {
   // The npm that called us hands down options such as --global and --dry-run, which are not meant for the build.
   const handedDown = /^(node_env|npm_config_(global|location|prefix|dry_run|omit|json|workspaces?))$/i;
   const env = Object.fromEntries(Object.entries(process.env).filter(([name]) => !handedDown.test(name)));

@@ -5,7 +5,7 @@ import { id } from './input/fields';
 export const MAX_PAGE_SIZE = 500;
 /** Body sizes count after inflation. */
 export const MAX_BODY_BYTES = 2 ** 20;
-export const MAX_SYNC_BYTES = 16 * 2 ** 20;
+export const MAX_SYNC_BYTES = 8 * 2 ** 20;
 export const MAX_PHOTO_BYTES = 10 * 2 ** 20;
 export const MAX_PHOTO_PIXELS = 50_000_000;
 /** How long a deletion can be undone. */

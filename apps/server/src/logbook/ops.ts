@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { id, instant } from '@farm/domain/input/fields';
 import { fieldProblems } from '@farm/domain/input/problems';
 import {
@@ -27,7 +28,7 @@ export interface Op {
   purged?: boolean;
 }
 
-export function parseOp(schemas: RecordSchemas, sent: unknown): Op | ApiError {
+function parseOp(schemas: RecordSchemas, sent: unknown): Op | ApiError {
   const envelope = envelopeSchema.safeParse(sent);
   if (!envelope.success) return invalid(fieldProblems(envelope.error));
   const { resource, record } = envelope.data;
@@ -36,4 +37,18 @@ export function parseOp(schemas: RecordSchemas, sent: unknown): Op | ApiError {
     return { resource, id: whole.data.id, updatedAt: whole.data.updatedAt, record: whole.data };
   const bare = deletionSchema.safeParse(record).data;
   return bare ? { resource, ...bare } : invalid(fieldProblems(whole.error));
+}
+
+const TURN_MS = 20;
+
+/** A batch of large outlines takes seconds to check, so other requests get their turns meanwhile. */
+export async function parseOps(schemas: RecordSchemas, sent: readonly unknown[]): Promise<(Op | ApiError)[]> {
+  const parsed: (Op | ApiError)[] = [];
+  let turnBegan = performance.now();
+  for (const op of sent) {
+    if (performance.now() - turnBegan > TURN_MS)
+      turnBegan = await setImmediate().then(() => performance.now());
+    parsed.push(parseOp(schemas, op));
+  }
+  return parsed;
 }

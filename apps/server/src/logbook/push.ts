@@ -6,7 +6,7 @@ import { reservePhotoKeys } from '../media/reservations';
 import type { Services } from '../services';
 import { decide, photoKeysOf } from './decide';
 import { loadKnown, parentsOf, SOMEBODY_ELSES, type Reference, type Stored } from './known';
-import { parseOp, type Op } from './ops';
+import { parseOps, type Op } from './ops';
 import { purgeGrower } from './purge';
 import { storeWrites, takeRevisions, type Write } from './store';
 
@@ -31,7 +31,7 @@ const referencesOf = ({ resource, id, record }: Op): Reference[] => [
 export function createPush({ db, now }: Pick<Services, 'db' | 'now'>): Push {
   const schemas = writeSchemas(now);
   return async (grower, sent) => {
-    const parsed = sent.map((op) => parseOp(schemas, op));
+    const parsed = await parseOps(schemas, sent);
     const ops = parsed.filter((op): op is Op => !(op instanceof ApiError));
     if (ops.length === 0)
       return { outcomes: parsed as ApiError[], before: grower.revision, after: grower.revision };
