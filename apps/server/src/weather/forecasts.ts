@@ -1,6 +1,6 @@
 import type { Coordinates } from '@farm/domain/coordinates';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@farm/domain/durations';
-import { placeKey, type Forecast } from '@farm/domain/weather/forecast';
+import { SECOND_MS } from '@farm/domain/durations';
+import { FRESH_MS, placeKey, USELESS_AFTER_MS, type Forecast } from '@farm/domain/weather/forecast';
 import { forecastQuery, parseForecast } from '@farm/domain/weather/openMeteo';
 import { sampleForecast } from '@farm/domain/weather/sample';
 import { eq, lt } from 'drizzle-orm';
@@ -10,12 +10,9 @@ import { isoAt } from '../database/columns';
 import type { Services } from '../services';
 import { weatherCache } from './tables';
 
-const FRESH_MS = 30 * MINUTE_MS;
 /** Well inside the 8 s that the phone waits, so that it still gets the last forecast when the source hangs. */
 const SOURCE_TIMEOUT_MS = 5 * SECOND_MS;
 const CALLS_AT_ONCE = 32;
-/** By then a forecast has no hour left. */
-const KEEP_MS = 7 * DAY_MS;
 
 /**
  * A place's forecast: the last one, with its true age, when the source fails, and none when there is no last one.
@@ -86,5 +83,5 @@ export function forecastReader(services: Services, log: FastifyBaseLogger): Read
 }
 
 export async function forgetOldForecasts({ db, now }: Services): Promise<void> {
-  await db.delete(weatherCache).where(lt(weatherCache.fetchedAt, isoAt(now() - KEEP_MS)));
+  await db.delete(weatherCache).where(lt(weatherCache.fetchedAt, isoAt(now() - USELESS_AFTER_MS)));
 }

@@ -46,23 +46,23 @@ test('a frost that lasts for days gives one notification each evening', () => {
 });
 
 test('the same forecast changes nothing, a moved frost replaces its notice, and one that has gone cancels it', () => {
-  const { notices } = plan(FROST);
-  expect(plan(FROST, notices)).toEqual({ schedule: [], cancel: [], notices });
+  const notices = plan(FROST).schedule;
+  expect(plan(FROST, notices)).toEqual({ schedule: notices, cancel: [], shown: [] });
   expect(plan({ temperature_2m: { 23: -5 } }, notices)).toMatchObject({
     schedule: [{ id: notices[0].id }],
     cancel: [],
   });
-  expect(plan({}, notices)).toEqual({ schedule: [], cancel: [notices[0].id], notices: [] });
+  expect(plan({}, notices)).toEqual({ schedule: [], cancel: [notices[0].id], shown: [] });
 });
 
 test('what was shown is not shown again, even if it leaves the forecast and returns', () => {
-  const { notices } = plan({}, plan(FROST).notices, at(18));
+  const { shown: notices } = plan({}, plan(FROST).schedule, at(18));
   expect(plan({ temperature_2m: { 30: -6 } }, notices, at(19)).schedule).toEqual([]);
 });
 
 test('unknown weather cancels nothing, but deleting the plot does', () => {
-  const { notices } = plan(FROST);
-  expect(plan({ temperature_2m: null }, notices)).toEqual({ schedule: [], cancel: [], notices });
+  const notices = plan(FROST).schedule;
+  expect(plan({ temperature_2m: null }, notices)).toEqual({ schedule: notices, cancel: [], shown: [] });
   expect(planNotifications([{ plots: place({}).plots }], notices, NOW, formats).cancel).toEqual([]);
   expect(planNotifications([], notices, NOW, formats).cancel).toEqual([notices[0].id]);
 });

@@ -23,11 +23,11 @@ export interface Notice {
 }
 
 export interface NotificationPlan {
-  /** New or changed; each replaces the scheduled one with its id. */
+  /** All that is still to be shown. Each replaces the scheduled one with its id. */
   schedule: Notice[];
   cancel: string[];
-  /** Everything scheduled or already shown: `earlier` for the next plan. */
-  notices: Notice[];
+  /** These and `schedule` are the next plan's `earlier`. */
+  shown: Notice[];
 }
 
 /** `weather` is missing for a place whose forecast the phone does not have. */
@@ -106,14 +106,10 @@ export function planNotifications(
         gapsIn(weather?.hours ?? [], MEASURE[notice.kind], now).some((gap) => overlaps(gap, notice)),
     );
   const unwanted = waiting.filter(({ id }) => !wanted.some((notice) => notice.id === id));
-  const isScheduled = ({ id, notifyAt, title, body }: Notice): boolean =>
-    waiting.some(
-      (old) => old.id === id && old.notifyAt === notifyAt && old.title === title && old.body === body,
-    );
 
   return {
-    schedule: wanted.filter((notice) => !isScheduled(notice)),
+    schedule: [...unwanted.filter(isInDoubt), ...wanted],
     cancel: unwanted.filter((notice) => !isInDoubt(notice)).map(({ id }) => id),
-    notices: [...shown, ...unwanted.filter(isInDoubt), ...wanted],
+    shown,
   };
 }

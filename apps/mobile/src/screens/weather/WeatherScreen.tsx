@@ -1,0 +1,94 @@
+import { HOUR_MS, MINUTE_MS } from '@farm/domain/durations';
+import type { Weather } from '@farm/domain/weather/forecast';
+import { stillAhead } from '@farm/domain/weather/report';
+import { ALL_CLEAR_HOURS } from '@farm/domain/weather/warnings';
+import { useFocusEffect } from '@react-navigation/native';
+import { memo, useCallback, useDeferredValue, useEffect, useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { NotLoaded } from '@/components/EmptyState';
+import { SectionTitle } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { useFormats } from '@/i18n/formats';
+import { refreshForecast } from '@/services/weather/forecasts';
+import { refreshWeather } from '@/services/weather/refresh';
+import { useAppSelector, useOnline } from '@/store/store';
+import { CurrentWeather } from './CurrentWeather';
+import { DayList } from './DayList';
+import { useNow, usePlots } from './hooks';
+import { HourChart } from './HourChart';
+import { HourStrip } from './HourStrip';
+import { PlaceBar } from './PlaceBar';
+import { PlotWarnings } from './PlotWarnings';
+import { RecommendationList } from './RecommendationList';
+import { usePlace, type Place } from './usePlace';
+import { AlertsOffer } from './WarningAlertsRow';
+import { Warnings } from './Warnings';
+
+const STALE_AFTER_MS = 2 * HOUR_MS;
+
+const Ahead = memo(function Ahead({ weather, place, now }: { weather: Weather; place: Place; now: number }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionTitle title={t('weather.nextHours', { hours: ALL_CLEAR_HOURS })} />
+      <HourStrip weather={weather} place={place} />
+      <HourChart zone={weather} hours={weather.hours.slice(0, ALL_CLEAR_HOURS)} />
+      <RecommendationList />
+      {weather.source === 'forecast' && <AlertsOffer />}
+      <View>
+        <SectionTitle title={t('weather.week')} aside={t('weather.lowToHigh')} />
+        <DayList weather={weather} now={now} />
+      </View>
+      {weather.source === 'forecast' && (
+        <Text variant="caption" className="text-center">
+          {t('weather.credit')}
+        </Text>
+      )}
+    </>
+  );
+});
+
+export function WeatherScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { ago } = useFormats();
+  const now = useNow();
+  const online = useOnline();
+  const plots = usePlots();
+  const { place, locate } = usePlace();
+  const kept = useAppSelector((state) => state.weather.forecasts[place.key]);
+  const failure = useAppSelector((state) => state.weather.failures[place.key]);
+  const weather = useMemo(() => kept && stillAhead(kept, now), [kept, now]);
+  // What lies below the fold is drawn after the warnings are on screen.
+  const isSettled = useDeferredValue(true, false);
+
+  const { lat, lon } = place;
+  const reload = useCallback(() => refreshForecast({ lat, lon }, { force: true }), [lat, lon]);
+  useFocusEffect(useCallback(() => void reload(), [reload]));
+  useEffect(() => void refreshForecast({ lat, lon }), [lat, lon, now, online]);
+
+  const ageMs = weather ? now - Date.parse(weather.fetchedAt) : 0;
+  const age = weather && ageMs >= MINUTE_MS ? t('weather.updated', { ago: ago(weather.fetchedAt) }) : t('weather.updatedJustNow');
+  const isOffline = !online || (weather !== undefined && failure !== undefined);
+
+  return (
+    <Screen
+      header={<PlaceBar place={place} onLocate={() => void locate()} />}
+      offline={{ show: isOffline, detail: weather && age }}
+      onRefresh={() => reload().then(() => refreshWeather(plots))}
+    >
+      <View className="gap-2">
+        {weather?.source === 'sample' && <Banner tone="neutral" icon="flask-outline" title={t('weather.sample')} detail={t('weather.sampleDetail')} />}
+        {weather && !isOffline && ageMs > STALE_AFTER_MS && (
+          <Banner tone="neutral" icon="clock-alert-outline" title={t('weather.stale')} detail={t('weather.staleDetail', { ago: ago(weather.fetchedAt) })} />
+        )}
+        {weather && <Warnings weather={weather} placeKey={place.key} now={now} />}
+        <PlotWarnings except={place.key} />
+      </View>
+      {weather ? <CurrentWeather weather={weather} place={place} now={now} age={age} /> : <NotLoaded read={{ failure, refetch: reload }} />}
+      {weather ? isSettled && <Ahead weather={weather} place={place} now={now} /> : <RecommendationList />}
+    </Screen>
+  );
+}
