@@ -4,9 +4,10 @@ import { api } from './api';
 import { connectionSlice } from './connection';
 import { draftsSlice } from './drafts';
 import { sessionSlice, type Account } from './session';
+import { weatherSlice } from './weather';
 
 export const store = configureStore({
-  reducer: combineSlices(sessionSlice, connectionSlice, draftsSlice, api),
+  reducer: combineSlices(sessionSlice, connectionSlice, draftsSlice, weatherSlice, api),
   middleware: (defaults) => defaults().concat(api.middleware),
 });
 

@@ -31,7 +31,7 @@ export function skyFrom(code: number | null, rainMmH: number | null, cloudCover:
   const coded = code === null ? undefined : byCode.get(code);
   if (coded) return coded;
   if (rainMmH) return rainMmH < 1 ? 'drizzle' : 'rain';
-  if (cloudCover === null) return null;
+  if (rainMmH === null || cloudCover === null) return null;
   if (cloudCover < 50) return 'clear';
   return cloudCover < 80 ? 'partly_cloudy' : 'cloudy';
 }

@@ -4,14 +4,24 @@ import { wallClock, type Zoned } from '@farm/domain/weather/localTime';
 import { FROST_BELOW_C, HEAVY_RAIN_MM_H } from '@farm/domain/weather/warnings';
 import { Fragment, useId, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
-import Svg, { Circle, Defs, Line, LinearGradient, Path, Rect, Stop, Text as SvgText, type TextProps } from 'react-native-svg';
+import Svg, {
+  Circle,
+  Defs,
+  Line,
+  LinearGradient,
+  Path,
+  Rect,
+  Stop,
+  Text as SvgText,
+  type TextProps,
+} from 'react-native-svg';
 import { Text } from '@/components/Text';
 import { colors } from '@/theme/theme';
 import { BANDS, chartLayout, type ChartLayout, type Mark } from './chartLayout';
 import { useWeatherFormats } from './hooks';
 import { WEATHER_COLORS } from './palette';
 
-const FONT = Platform.select({ web: 'system-ui, sans-serif' });
+const FONT = Platform.select({ web: '-apple-system, Roboto, Helvetica, Arial, sans-serif' });
 const LABEL_HALF_WIDTH = 14;
 const DAY_NAME_WIDTH = 30;
 
@@ -25,11 +35,23 @@ function Label(props: TextProps): ReactElement {
   return <SvgText fontFamily={FONT} fontSize={12} fill={colors.muted} {...props} />;
 }
 
-function Threshold({ layout, y, color, label }: { layout: ChartLayout; y: number; color: string; label: string }): ReactElement {
+function Threshold({
+  layout,
+  y,
+  color,
+  label,
+}: {
+  layout: ChartLayout;
+  y: number;
+  color: string;
+  label: string;
+}): ReactElement {
   return (
     <>
       <Line x1={layout.left} x2={layout.right} y1={y} y2={y} stroke={color} strokeDasharray="4 4" />
-      <Label x={layout.right + 4} y={y + 4} fill={color} fontSize={11} fontWeight="600">{label}</Label>
+      <Label x={layout.right + 4} y={y + 4} fill={color} fontSize={11} fontWeight="600">
+        {label}
+      </Label>
     </>
   );
 }
@@ -48,12 +70,22 @@ function TimeAxis({ hours, zone, layout }: Drawn): ReactElement[] {
       <Fragment key={index}>
         {hour % every === 0 && (
           <>
-            <Line x1={x} x2={x} y1={6} y2={BANDS.rain.bottom + 3} stroke={hour ? colors.field : colors.hairline} />
-            <Label x={Math.max(x, 7)} y={BANDS.hours} textAnchor="middle" fontSize={11}>{clock.slice(11, 13)}</Label>
+            <Line
+              x1={x}
+              x2={x}
+              y1={6}
+              y2={BANDS.rain.bottom + 3}
+              stroke={hour ? colors.field : colors.hairline}
+            />
+            <Label x={Math.max(x, 7)} y={BANDS.hours} textAnchor="middle" fontSize={11}>
+              {clock.slice(11, 13)}
+            </Label>
           </>
         )}
         {startsDay && room > DAY_NAME_WIDTH && (
-          <Label x={Math.max(0, x - 7)} y={BANDS.days} fill={colors.ink} fontWeight="600">{shortWeekday(clock.slice(0, 10))}</Label>
+          <Label x={Math.max(0, x - 7)} y={BANDS.days} fill={colors.ink} fontWeight="600">
+            {shortWeekday(clock.slice(0, 10))}
+          </Label>
         )}
       </Fragment>
     );
@@ -74,8 +106,22 @@ function Temperature({ layout }: Drawn): ReactElement {
   );
   const extreme = ({ x, y, value }: Mark, shift: number): ReactElement => (
     <>
-      <Circle cx={x} cy={y} r={3.5} fill={colors.page} strokeWidth={2} stroke={value < FROST_BELOW_C ? colors.cold : WEATHER_COLORS.warm} />
-      <Label x={Math.max(x, LABEL_HALF_WIDTH)} y={y + shift} textAnchor="middle" fontSize={13} fontWeight="700" fill={value < FROST_BELOW_C ? colors.cold : colors.ink}>
+      <Circle
+        cx={x}
+        cy={y}
+        r={3.5}
+        fill={colors.page}
+        strokeWidth={2}
+        stroke={value < FROST_BELOW_C ? colors.cold : WEATHER_COLORS.warm}
+      />
+      <Label
+        x={Math.max(x, LABEL_HALF_WIDTH)}
+        y={y + shift}
+        textAnchor="middle"
+        fontSize={13}
+        fontWeight="700"
+        fill={value < FROST_BELOW_C ? colors.cold : colors.ink}
+      >
         {degrees(value)}
       </Label>
     </>
@@ -89,12 +135,19 @@ function Temperature({ layout }: Drawn): ReactElement {
       {curves.map(({ line, area }) => (
         <Fragment key={line}>
           <Path d={area} fill={`url(#${id}area)`} />
-          <Path d={line} fill="none" stroke={`url(#${id}line)`} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round" />
+          <Path
+            d={line}
+            fill="none"
+            stroke={`url(#${id}line)`}
+            strokeWidth={2.5}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
         </Fragment>
       ))}
       <Threshold layout={layout} y={frostY} color={colors.cold} label={celsius(FROST_BELOW_C)} />
       {high && extreme(high, -8)}
-      {low && low !== high && extreme(low, 18)}
+      {low && low !== high && extreme(low, low.y < frostY && frostY - low.y < 22 ? -10 : 18)}
     </>
   );
 }
@@ -108,15 +161,38 @@ function Rain({ layout, hours }: Drawn): ReactElement {
     <>
       {spells(hours, ({ rainMm }) => rainMm === null).map((gap) => {
         const x = layout.x(hours.findIndex((hour) => gap.includes(hour)));
-        return <Rect key={x} x={x} y={top} width={gap.length * step} height={bottom - top} fill={colors.field} />;
+        return (
+          <Rect key={x} x={x} y={top} width={gap.length * step} height={bottom - top} fill={colors.field} />
+        );
       })}
       <Line x1={left} x2={right} y1={bottom} y2={bottom} stroke={colors.hairline} />
       {bars.map(({ x, y, value }) => (
-        <Rect key={x} x={x + 0.5} y={y} width={step - 1} height={bottom - y} rx={1.5} fill={value >= HEAVY_RAIN_MM_H ? WEATHER_COLORS.downpour : WEATHER_COLORS.rain} />
+        <Rect
+          key={x}
+          x={x + 0.5}
+          y={y}
+          width={step - 1}
+          height={bottom - y}
+          rx={1.5}
+          fill={value >= HEAVY_RAIN_MM_H ? WEATHER_COLORS.downpour : WEATHER_COLORS.rain}
+        />
       ))}
-      <Threshold layout={layout} y={heavyRainY} color={colors.caution} label={t('weather.units.rate', { value: HEAVY_RAIN_MM_H })} />
+      <Threshold
+        layout={layout}
+        y={heavyRainY}
+        color={colors.caution}
+        label={t('weather.units.rate', { value: HEAVY_RAIN_MM_H })}
+      />
       {peak && (
-        <Label x={Math.max(peak.x + step / 2, LABEL_HALF_WIDTH)} y={peak.y - 4} textAnchor="middle" fontWeight="700" fill={colors.ink}>{number(peak.value)}</Label>
+        <Label
+          x={Math.max(peak.x + step / 2, LABEL_HALF_WIDTH)}
+          y={peak.y - 4}
+          textAnchor="middle"
+          fontWeight="700"
+          fill={colors.ink}
+        >
+          {number(peak.value)}
+        </Label>
       )}
     </>
   );
@@ -127,7 +203,8 @@ export function HourChart({ hours, zone }: Props): ReactElement {
   const { t, celsius, number } = useWeatherFormats();
   const [width, setWidth] = useState(0);
   const [temperatures, rain] = [known(hours, 'tempC'), known(hours, 'rainMm')];
-  if (temperatures.length + rain.length === 0) return <Text variant="caption">{t('weather.chart.noHours')}</Text>;
+  if (temperatures.length + rain.length === 0)
+    return <Text variant="caption">{t('weather.chart.noHours')}</Text>;
 
   const drawn = { hours, zone, layout: chartLayout(hours, width) };
   const unknown = t('weather.unknown');
@@ -137,7 +214,13 @@ export function HourChart({ hours, zone }: Props): ReactElement {
     rate: rain.length ? t('weather.units.rate', { value: number(Math.max(...rain)) }) : unknown,
   });
   return (
-    <View accessible role="img" aria-label={label} style={{ height: BANDS.height }} onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}>
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={{ height: BANDS.height }}
+      onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}
+    >
       {width > 0 && (
         <Svg width={width} height={BANDS.height}>
           <TimeAxis {...drawn} />

@@ -6,6 +6,7 @@ import { PickerSheet } from '@/components/form/PickerSheet';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
+import { byName } from '@/i18n/names';
 import { PLOT_LOOKS } from '@/theme/looks';
 import { colors } from '@/theme/theme';
 import { usePlots } from './hooks';
@@ -26,7 +27,11 @@ export function PlaceBar({ place, onLocate }: { place: Place; onLocate(): void }
 
   return (
     <View className="min-h-16 flex-row items-center gap-2 px-4 py-2">
-      <Touch aria-label={t('weather.choosePlace', { name: place.name })} onPress={() => setPicking(true)} className="flex-1 flex-row items-center gap-2 rounded-full bg-field px-4">
+      <Touch
+        aria-label={t('weather.choosePlace', { name: place.name })}
+        onPress={() => setPicking(true)}
+        className="flex-1 flex-row items-center gap-2 rounded-full bg-field px-4"
+      >
         <Icon name="map-marker" size={20} />
         <Text variant="heading" numberOfLines={1} className="flex-1">
           {place.name}
@@ -39,9 +44,11 @@ export function PlaceBar({ place, onLocate }: { place: Place; onLocate(): void }
           title={t('weather.place')}
           options={[
             { value: HERE, label: t('weather.myLocation'), icon: 'crosshairs-gps' },
-            ...plots
-              .map(({ id, name, type }) => ({ value: id, label: name, icon: PLOT_LOOKS[type].icon }))
-              .sort((a, b) => a.label.localeCompare(b.label)),
+            ...byName(plots).map(({ id, name, type }) => ({
+              value: id,
+              label: name,
+              icon: PLOT_LOOKS[type].icon,
+            })),
           ]}
           selected={[place.plotId ?? null]}
           onPick={pick}

@@ -3,10 +3,16 @@ import { known, spells } from '@farm/domain/weather/hours';
 import { FROST_BELOW_C, HEAVY_RAIN_MM_H } from '@farm/domain/weather/warnings';
 
 /** From the top: the temperature panel, the rain panel, then hours and days. */
-export const BANDS = { temperature: { top: 22, bottom: 112 }, rain: { top: 146, bottom: 192 }, hours: 208, days: 224, height: 230 };
+export const BANDS = {
+  temperature: { top: 22, bottom: 112 },
+  rain: { top: 146, bottom: 192 },
+  hours: 208,
+  days: 224,
+  height: 230,
+};
 
 /** Room for the two thresholds' names. */
-const RIGHT_MARGIN = 54;
+const RIGHT_MARGIN = 58;
 const LEFT_MARGIN = 4;
 const MIN_RANGE_C = 8;
 const MIN_BAR = 2;
@@ -42,12 +48,20 @@ export function chartLayout(hours: readonly Hour[], width: number): ChartLayout 
 
   const temperatures = known(hours, 'tempC');
   const coldest = Math.min(FROST_BELOW_C, ...temperatures);
-  const temperatureY = scale(BANDS.temperature, coldest, Math.max(FROST_BELOW_C, coldest + MIN_RANGE_C, ...temperatures));
+  const temperatureY = scale(
+    BANDS.temperature,
+    coldest,
+    Math.max(FROST_BELOW_C, coldest + MIN_RANGE_C, ...temperatures),
+  );
   const rainY = scale(BANDS.rain, 0, Math.max(HEAVY_RAIN_MM_H, ...known(hours, 'rainMm')));
   const frostY = temperatureY(FROST_BELOW_C);
 
   const runs = spells(hours, ({ tempC }) => tempC !== null).map((run) =>
-    run.map((hour) => ({ x: x(hours.indexOf(hour)), y: temperatureY(hour.tempC ?? 0), value: hour.tempC ?? 0 })),
+    run.map((hour) => ({
+      x: x(hours.indexOf(hour)),
+      y: temperatureY(hour.tempC ?? 0),
+      value: hour.tempC ?? 0,
+    })),
   );
   const curves = runs.map((points) => {
     const line = `M${points.map((point) => `${point.x.toFixed(1)} ${point.y.toFixed(1)}`).join('L')}h0`;

@@ -1,3 +1,5 @@
 import type { Feature } from '@/app/navigation';
+import { WeatherScreen } from './WeatherScreen';
+import { WeatherWatcher } from './WeatherWatcher';
 
-export const weatherFeature: Feature = {};
+export const weatherFeature: Feature = { tabs: { Weather: WeatherScreen }, Watcher: WeatherWatcher };

@@ -1,10 +1,10 @@
 import { approximate, type Coordinates } from '@farm/domain/coordinates';
-import type { Plot } from '@farm/domain/logbook/records';
 import { findRegion, type Region } from '@farm/domain/regions';
 import { centreOf, placeKey } from '@farm/domain/weather/forecast';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/toast';
+import { byName } from '@/i18n/names';
 import { currentPosition } from '@/services/location';
 import { store, useAccount, useAppSelector } from '@/store/store';
 import { weatherChanged, type PlaceChoice } from '@/store/weather';
@@ -26,9 +26,6 @@ async function chooseMyLocation(ask: boolean): Promise<boolean> {
   return position !== null;
 }
 
-const firstByName = (plots: readonly Plot[]): Plot | undefined =>
-  [...plots].sort((a, b) => a.name.localeCompare(b.name))[0];
-
 /** The grower's choice, or else a plot's centre, where they are, or the centre of their region. */
 export function usePlace(): { place: Place; locate(): Promise<void> } {
   const { t } = useTranslation();
@@ -40,7 +37,7 @@ export function usePlace(): { place: Place; locate(): Promise<void> } {
   const place = useMemo((): Place => {
     const named = (name: string, at: Coordinates): Place => ({ ...approximate(at), key: placeKey(at), name });
     if (choice && 'position' in choice) return named(t('weather.myLocation'), choice.position);
-    const plot = plots.find(({ id }) => id === choice?.plotId) ?? firstByName(plots);
+    const plot = plots.find(({ id }) => id === choice?.plotId) ?? byName(plots)[0];
     if (plot) return { ...named(plot.name, centreOf(plot)), plotId: plot.id };
     if (lat !== null && lon !== null) return named(t('weather.myLocation'), { lat, lon });
     // Onboarding lets nobody through without a region.
@@ -53,7 +50,8 @@ export function usePlace(): { place: Place; locate(): Promise<void> } {
   }, [hasPlots]);
 
   async function locate(): Promise<void> {
-    if (!(await chooseMyLocation(true))) showToast(t('weather.locationDenied', { place: place.name }), { failed: true });
+    if (!(await chooseMyLocation(true)))
+      showToast(t('weather.locationDenied', { place: place.name }), { failed: true });
   }
   return { place, locate };
 }

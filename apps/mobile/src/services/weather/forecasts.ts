@@ -2,6 +2,7 @@ import { approximate, type Coordinates } from '@farm/domain/coordinates';
 import { groupBy } from '@farm/domain/costs/sums';
 import type { Plot } from '@farm/domain/logbook/records';
 import { centreOf, FRESH_MS, placeKey } from '@farm/domain/weather/forecast';
+import { byName } from '@/i18n/names';
 import { store } from '@/store/store';
 import { forecastFailed, forecastReceived } from '@/store/weather';
 import { weatherApi } from '@/store/weatherApi';
@@ -12,8 +13,7 @@ import { openWeather, SHELF_NAMES, weatherState } from './keptWeather';
 export const ASK_NOW = { subscribe: false, forceRefetch: true };
 
 export function plotsByPlace(plots: readonly Plot[]): Map<string, Plot[]> {
-  const byName = [...plots].sort((a, b) => a.name.localeCompare(b.name));
-  return groupBy(byName, (plot) => placeKey(centreOf(plot)));
+  return groupBy(byName(plots), (plot) => placeKey(centreOf(plot)));
 }
 
 /** Unless forced, asks only when the server could have a newer forecast than the one that it last sent. */
@@ -25,7 +25,9 @@ export async function refreshForecast(place: Coordinates, { force = false } = {}
   const age = Date.now() - Date.parse(forecasts[key]?.fetchedAt ?? '');
   if (!force && scope.fetched.has(key) && !failures[key] && age < FRESH_MS) return;
 
-  const { data: weather, error } = await store.dispatch(weatherApi.endpoints.weather.initiate(approximate(place), ASK_NOW));
+  const { data: weather, error } = await store.dispatch(
+    weatherApi.endpoints.weather.initiate(approximate(place), ASK_NOW),
+  );
   if (!scope.isOpen()) return;
   if (error) store.dispatch(forecastFailed({ key, failure: error as ApiFailure }));
   if (error || !weather) return;

@@ -13,7 +13,6 @@ export const SHELF_NAMES = {
   notices: 'warning-notices',
 };
 
-
 async function readForecasts(email: string): Promise<Record<string, Weather>> {
   const cache = cacheShelf(email);
   const forecasts: Record<string, Weather> = {};
@@ -52,10 +51,12 @@ let open: { scope: WeatherScope; ready: Promise<void> } | undefined;
 export async function openWeather(): Promise<WeatherScope | undefined> {
   const email = store.getState().session.account?.email;
   if (!email) return undefined;
-  if (open?.scope.email !== email) {
+  if (!open || open.scope.email !== email) {
     closeWeather();
     const scope: WeatherScope = { email, isOpen: () => open?.scope === scope, fetched: new Set() };
-    const ready = readKept(email).then((kept) => void (scope.isOpen() && store.dispatch(weatherChanged(kept))));
+    const ready = readKept(email).then(
+      (kept) => void (scope.isOpen() && store.dispatch(weatherChanged(kept))),
+    );
     open = { scope, ready };
   }
   const { scope, ready } = open;
