@@ -6,8 +6,11 @@ import { draftsSlice } from './drafts';
 import { sessionSlice, type Account } from './session';
 import { weatherSlice } from './weather';
 
+// Written inline, its state would be inferred as `any`.
+const reducer = combineSlices(sessionSlice, connectionSlice, draftsSlice, weatherSlice, api);
+
 export const store = configureStore({
-  reducer: combineSlices(sessionSlice, connectionSlice, draftsSlice, weatherSlice, api),
+  reducer,
   middleware: (defaults) => defaults().concat(api.middleware),
 });
 
