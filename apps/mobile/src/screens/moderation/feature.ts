@@ -4,7 +4,6 @@ import { ModerationScreen } from './ModerationScreen';
 declare module '@/app/navigation' {
   interface ScreenParams {
     Moderation: undefined;
-    ChallengeEditor: undefined;
   }
 }
 
