@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
+import { RecommendationList } from '../weather/RecommendationList';
 import { ComingSoonCard } from './cards/ComingSoonCard';
 import { ComparisonCard } from './cards/ComparisonCard';
 import { CostByTypeCard } from './cards/CostByTypeCard';
@@ -59,6 +60,7 @@ function Compare(insights: Insights): ReactElement {
 function Advice(insights: Insights): ReactElement {
   return (
     <>
+      <RecommendationList />
       <PracticesCard {...insights} />
       <ComingSoonCard />
     </>
