@@ -44,7 +44,7 @@ function ProgressCard({ progress }: { progress: Progress }): ReactElement {
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="caption">
           {t('challenges.progress', {
-            value: amountOf(value, metric, formats),
+            value: amountOf(Math.min(value, target), metric, formats),
             target: amountOf(target, metric, formats),
           })}
         </Text>

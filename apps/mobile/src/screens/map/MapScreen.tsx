@@ -1,3 +1,4 @@
+import { approximate } from '@farm/domain/coordinates';
 import { RADII_KM, type RadiusKm } from '@farm/domain/places/place';
 import { findRegion } from '@farm/domain/regions';
 import { useState, type ReactElement } from 'react';
@@ -9,6 +10,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { RegionField } from '@/components/form/RegionField';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/components/toast';
+import { useLogbookPart } from '@/hooks/useLogbook';
 import { ListSkeleton } from '@/skeletons/ListSkeleton';
 import { useAccount } from '@/store/store';
 import { AreaScreen } from './AreaScreen';
@@ -18,6 +20,7 @@ export function MapScreen(): ReactElement {
   const { t } = useTranslation();
   const home = findRegion(useAccount().profile.region);
   const { position, region, chooseRegion, locate } = useWhereabouts();
+  const plot = useLogbookPart((logbook) => logbook.view().plots[0]);
   const [radiusKm, setRadiusKm] = useState<RadiusKm>(20);
 
   if (position === undefined)
@@ -70,9 +73,11 @@ export function MapScreen(): ReactElement {
       </Screen>
     );
 
+  // A region is wider than any radius, so in the grower's own, "nearby" means near their plot.
+  const centre = approximate(region === home && plot ? { lat: plot.centerLat, lon: plot.centerLon } : region);
   return (
     <AreaScreen
-      area={{ lat: region.lat, lon: region.lon, radiusKm: Math.max(...RADII_KM), region: region.code }}
+      area={{ ...centre, radiusKm: Math.max(...RADII_KM), region: region.code }}
       emptyMessage={t('map.emptyRegion', { region: region.name })}
     >
       <View className="flex-row items-end gap-2">

@@ -28,7 +28,7 @@ export function SignOutRow({ unsynced }: { unsynced: number }): ReactElement {
   const leave = async (): Promise<void> => {
     if (await confirm(question)) await signOut();
   };
-  return <Row icon="logout" title={t('profile.signOut')} detail={email} onPress={leave} />;
+  return <Row icon="logout" title={t('profile.signOut')} detail={email} onPress={() => void leave()} />;
 }
 
 export function DeleteAccountRow(): ReactElement {
@@ -55,7 +55,7 @@ export function DeleteAccountRow(): ReactElement {
       icon="trash-can-outline"
       title={t('profile.delete')}
       right={isLoading ? <ActivityIndicator /> : undefined}
-      onPress={erase}
+      onPress={() => void erase()}
     />
   );
 }

@@ -13,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toast';
 import { useSyncStatus } from '@/hooks/useLogbook';
+import { WarningAlertsRow } from '@/screens/weather/WarningAlertsRow';
 import type { ApiFailure } from '@/services/http';
 import { rememberProfile } from '@/services/session';
 import { useEditProfileMutation } from '@/store/accountApi';
@@ -108,6 +109,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
       </Section>
       <Section title={t('profile.preferences')}>
         <LanguageRow value={profile.language} onChange={(language) => change({ language })} />
+        <WarningAlertsRow />
       </Section>
       <Section title={t('profile.data')}>
         <Row
