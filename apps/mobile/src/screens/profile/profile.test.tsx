@@ -1,0 +1,48 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { store } from '@/store/store';
+import { aPlot } from '../../../../../packages/domain/test/builders';
+import { answer, EMAIL, openApp, press, PROFILE, type } from '../../../test/openApp';
+
+async function openProfile(options?) {
+  await openApp(options);
+  await press('More', 'tab');
+  await press('Profile');
+}
+
+const storedKeys = async () =>
+  (await AsyncStorage.getAllKeys()).filter((key) => decodeURIComponent(key).includes(EMAIL));
+
+test('an hourly rate typed with a comma is saved with the name', async () => {
+  await openProfile({ routes: { 'PUT /me': ({ data }) => ({ ...PROFILE, ...JSON.parse(data) }) } });
+  await press('Edit profile');
+  await type('Display name', 'A');
+  await type('Hourly rate', '12,50');
+  await press('Save');
+  expect(screen.getByText('Use at least 2 characters.')).toBeOnTheScreen();
+  await type('Display name', 'Long Acre');
+  await press('Save');
+  await screen.findByText('Long Acre');
+  expect(store.getState().session.account.profile.hourlyRateEur).toBe(12.5);
+});
+
+test('a setting that the server did not take goes back, and says so', async () => {
+  await openProfile();
+  await press('Groups only', 'radio');
+  await screen.findByText(/^The server cannot be reached/);
+  expect(screen.getByRole('radio', { name: 'Public' })).toBeChecked();
+});
+
+test('the device is wiped only once the server has deleted the account', async () => {
+  await openProfile({ records: { plots: [aPlot()] } });
+  await press('Delete account');
+  await press('Delete everything');
+  await screen.findByText(/^The server cannot be reached/);
+  expect(await storedKeys()).not.toEqual([]);
+
+  answer({ 'DELETE /me': {} });
+  await press('Delete account');
+  await press('Delete everything');
+  await screen.findByLabelText('E-mail');
+  await waitFor(async () => expect(await storedKeys()).toEqual([]));
+});
