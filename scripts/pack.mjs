@@ -1,6 +1,6 @@
 // npm's `prepare`: builds what the package ships. It is the only script that an install from a git URL runs.
 import { execSync } from 'node:child_process';
-import { existsSync, mkdirSync, realpathSync, unlinkSync } from 'node:fs';
+import { existsSync, readdirSync, realpathSync, renameSync, unlinkSync } from 'node:fs';
 import { join } from 'node:path';
 
 const root = process.cwd();
@@ -13,12 +13,15 @@ const isOwnInstall = !['pack', 'publish'].includes(command) && realpathSync(proj
 const isPreparingClone = Boolean(process.env._PACOTE_NO_PREPARE_);
 
 if (isPreparingClone) {
-  // That install inherits --global, and so puts a link to the clone where the package is about to be unpacked.
-  const modules = process.platform === 'win32' ? 'node_modules' : 'lib/node_modules';
-  const target = join(process.env.npm_config_global_prefix ?? '', modules, process.env.npm_package_name);
+  // That install inherits --global: it sets aside the folder where the package and its dependencies are being
+  // unpacked, and links the clone there, which npm then deletes. So the folder is put back.
+  const { npm_config_global_prefix: prefix = '', npm_package_name: name } = process.env;
+  const modules = join(prefix, process.platform === 'win32' ? '' : 'lib', 'node_modules');
+  const target = join(modules, name);
   if (existsSync(target) && realpathSync(target) === root) {
+    const setAside = readdirSync(modules).find((entry) => entry.startsWith(`.${name}-`));
     unlinkSync(target);
-    mkdirSync(target);
+    renameSync(join(modules, setAside), target);
   }
 } else if (!isOwnInstall) {
   // The npm that called us hands down options such as --global and --dry-run, which are not meant for the build.
