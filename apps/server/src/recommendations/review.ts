@@ -6,10 +6,11 @@ import type { Coordinates } from '@farm/domain/coordinates';
 import { groupBy } from '@farm/domain/costs/sums';
 import { centreOf, placeKey } from '@farm/domain/weather/forecast';
 import { weatherFormats } from '@farm/domain/weather/formats';
-import { and, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { profiles, type Grower } from '../account/tables';
 import { costsAgainstRegion } from '../comparison/medians';
+import { figureVersions } from '../comparison/tables';
 import { insertMany } from '../database/bulk';
 import { isAmong, isoAt } from '../database/columns';
 import type { Db } from '../database/database';
@@ -53,7 +54,9 @@ async function currentCostAdvice(
 ): Promise<StoredAdvice[]> {
   if (dear.length === 0) return [];
   const medians = dear.map(({ species, medianCostPerKg }) => `${species} ${medianCostPerKg}`).sort();
-  const basis = [grower.revision, grower.language, ...medians].join();
+  // The fingerprint moves with the finished crops, and not with each entry on a growing one.
+  const [version] = await db.select().from(figureVersions).where(eq(figureVersions.ownerId, grower.id));
+  const basis = [version?.fingerprint ?? grower.revision, grower.language, ...medians].join();
   const standing = earlier.filter((advice) => advice.basis === basis);
   if (standing.length === dear.length) return standing;
   const records = await readFinishedCrops(
