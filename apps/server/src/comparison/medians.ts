@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@farm/domain/durations';
 import {
   FIGURE_NAMES,
   figuresFrom,
@@ -6,8 +7,7 @@ import {
   type FigureName,
   type FiguresBySpecies,
 } from '@farm/domain/insights/comparison';
-import { and, count, eq, gte, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/pg-core';
+import { and, count, eq, gte, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 import { profiles, type Grower } from '../account/tables';
 import { isAmong } from '../database/columns';
 import type { Db } from '../database/database';
@@ -53,34 +53,54 @@ export interface CostAgainstRegion {
   medianCostPerKg: number | null;
 }
 
+/** Medians of cost per kg, by species. */
+type CostMedians = Map<string, number | null>;
+
+// Among this many growers somebody has always just written, and one entry hardly moves a median.
+const CROWD = 50;
+const crowdMedians = new WeakMap<Db, Map<string, { medians: CostMedians; until: number }>>();
+
+const GROUPING = { region: profiles.region, level: profiles.level, species: growerFigures.species };
+const keyOf = ({ region, level }: Peers): string => `${region} ${level}`;
+
+/** Up to date, except that a crowded group's may be a minute old. */
+async function costMedians(db: Db, groups: Peers[]): Promise<Map<string, CostMedians>> {
+  const kept = crowdMedians.get(db) ?? new Map();
+  crowdMedians.set(db, kept);
+  const byGroup = new Map<string, CostMedians>();
+  const unknown: (SQL | undefined)[] = [];
+  for (const [key, { region, level }] of new Map(groups.map((group) => [keyOf(group), group]))) {
+    const isKept = kept.get(key)?.until > performance.now();
+    byGroup.set(key, isKept ? kept.get(key).medians : new Map());
+    if (!isKept && region !== null) unknown.push(and(eq(profiles.region, region), eq(profiles.level, level)));
+  }
+  if (unknown.length === 0) return byGroup;
+
+  await refreshFigures(db, or(...unknown));
+  const spreads = await db
+    .select({ ...GROUPING, cost: spreadOf('costPerKg') })
+    .from(growerFigures)
+    .innerJoin(profiles, eq(profiles.id, growerFigures.ownerId))
+    .where(or(...unknown))
+    .groupBy(...Object.values(GROUPING));
+  for (const row of spreads) {
+    const medians = byGroup.get(keyOf(row))?.set(row.species, published(row.cost));
+    if (row.cost.growers >= CROWD) kept.set(keyOf(row), { medians, until: performance.now() + MINUTE_MS });
+  }
+  return byGroup;
+}
+
 /** Each of these growers' costs per kg beside their peers' median, in a fixed number of queries. */
 export async function costsAgainstRegion(db: Db, ownerIds: readonly string[]): Promise<CostAgainstRegion[]> {
   await refreshFigures(db, isAmong(profiles.id, ownerIds));
-  const group = { region: profiles.region, level: profiles.level, species: growerFigures.species };
-  const keyOf = (row: Peers & { species: string }): string => `${row.region} ${row.level} ${row.species}`;
   const own = await db
-    .select({ ...group, ownerId: profiles.id, costPerKg: sql<number>`${growerFigures.costPerKg}` })
+    .select({ ...GROUPING, ownerId: profiles.id, costPerKg: sql<number>`${growerFigures.costPerKg}` })
     .from(growerFigures)
     .innerJoin(profiles, eq(profiles.id, growerFigures.ownerId))
     .where(and(isAmong(profiles.id, ownerIds), isNotNull(growerFigures.costPerKg)));
-  if (own.length === 0) return [];
-
-  const asked = alias(profiles, 'asked');
-  const theirGroups = db
-    .select({ region: asked.region, level: asked.level })
-    .from(asked)
-    .where(isAmong(asked.id, ownerIds));
-  const among = sql`(${profiles.region}, ${profiles.level}) in ${theirGroups}`;
-  await refreshFigures(db, among);
-  const spreads = await db
-    .select({ ...group, cost: spreadOf('costPerKg') })
-    .from(growerFigures)
-    .innerJoin(profiles, eq(profiles.id, growerFigures.ownerId))
-    .where(and(among, inArray(growerFigures.species, [...new Set(own.map(({ species }) => species))])))
-    .groupBy(...Object.values(group));
-  const medians = new Map(spreads.map((row) => [keyOf(row), published(row.cost)]));
+  const medians = await costMedians(db, own);
   return own.map(({ region, level, ...row }) => ({
     ...row,
-    medianCostPerKg: medians.get(keyOf({ region, level, species: row.species })) ?? null,
+    medianCostPerKg: medians.get(keyOf({ region, level }))?.get(row.species) ?? null,
   }));
 }
