@@ -4,7 +4,6 @@ import { button, choose, enterCode, field, openTab, pick, shown, tap } from '../
 
 test('a newcomer signs in, draws a first plot and adds a crop', async ({ page, server }) => {
   await page.goto(server.url);
-  await 
   await enterCode(page, ` ${newEmail().toUpperCase()} `);
   await tap(page, 'Continue');
   await expect(shown(page, 'Choose a region from the list.')).toBeVisible();
@@ -28,10 +27,8 @@ test('a newcomer signs in, draws a first plot and adds a crop', async ({ page, s
   await tap(page, /Long bed/);
   await tap(page, 'Add crop');
   await pick(page, 'Species', 'Mâche');
-  await 
   await tap(page, 'Save');
   await expect(button(page, /Mâche/)).toContainText('Growing');
-  await 
 });
 
 test('a wrong code and a server out of reach are explained under the field', async ({

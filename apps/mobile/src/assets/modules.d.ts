@@ -2,7 +2,3 @@
 
 declare module '*.css';
 
-declare module '*.wasm' {
-  const url: string;
-  export default url;
-}

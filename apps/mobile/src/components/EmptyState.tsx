@@ -1,16 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import sprout from '@/assets/sprout.json';
 import type { ApiFailure } from '@/services/http';
 import { ListSkeleton } from '@/skeletons/ListSkeleton';
 import { colors } from '@/theme/theme';
 import { Button } from './Button';
 import { IconDisc, type IconName } from './Icon';
-import { Lottie } from './Lottie';
+import { Sprout } from './Sprout';
 import { Text } from './Text';
 
-const SIZE = { width: 150, height: 150 };
 
 interface Props {
   message: string;
@@ -26,8 +24,8 @@ export function EmptyState({ message, icon, children }: Props): ReactElement {
       {icon ? (
         <IconDisc look={{ icon, color: colors.muted, tint: colors.field }} size={72} />
       ) : (
-        <View aria-hidden style={SIZE}>
-          <Lottie source={sprout} autoPlay loop={false} style={SIZE} webStyle={SIZE} />
+        <View aria-hidden>
+          <Sprout size={150} />
         </View>
       )}
       <Text color="muted" className="text-center">

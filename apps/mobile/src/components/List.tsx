@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { use, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { RecyclingList } from './RecyclingList';
 import { useRefreshControl } from './useRefreshControl';
 
 const WINDOW = 40;
@@ -40,7 +40,7 @@ export function List<Item>({
     else onEnd?.();
   };
   return (
-    <FlashList
+    <RecyclingList
       data={data}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => <View className="px-4 pb-2">{renderItem(item, index)}</View>}

@@ -13,6 +13,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useLogbook, useLogbookPart, useLogbookView } from '@/hooks/useLogbook';
 import { useFormats } from '@/i18n/formats';
+import { PlotWarnings } from '@/screens/weather/PlotWarnings';
 import { ListSkeleton } from '@/skeletons/ListSkeleton';
 import { EntryCard } from './EntryCard';
 import { HomeHeader } from './HomeHeader';
@@ -58,7 +59,8 @@ export function JournalScreen(): ReactElement {
 
   const header = (
     <>
-      <JournalNotices />
+      <PlotWarnings />
+<JournalNotices />
       {view.interventions.length > 0 && <JournalFilters filter={typedFilter} onChange={setFilter} />}
       {found && (
         <View className="-my-2 flex-row items-center justify-between">

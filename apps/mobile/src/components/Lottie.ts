@@ -1,1 +1,0 @@
-export { default as Lottie } from 'lottie-react-native';
