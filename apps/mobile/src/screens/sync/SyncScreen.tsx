@@ -18,10 +18,11 @@ import { syncSummary } from './syncSummary';
 
 type Item = ReplacedChange | PendingChange | PendingPhoto;
 
-const keyOf = (item: Item): string => ('key' in item ? item.key : `${'state' in item}-${item.record.id}`);
+const keyOf = (item: Item): string =>
+  !('record' in item) ? item.key : `${'state' in item}-${item.record.id}`;
 
 function renderItem(item: Item): ReactElement {
-  if ('key' in item) return <PhotoCard photo={item} />;
+  if (!('record' in item)) return <PhotoCard photo={item} />;
   return 'state' in item ? <PendingCard change={item} /> : <ReplacedCard change={item} />;
 }
 
