@@ -11,11 +11,12 @@ export function countNeedingAttention({ pending, photos, replaced, unreadable = 
 
 /** The state of syncing in one line. */
 export function syncSummary(
-  { activity, pending, photos }: SyncStatus,
+  { activity, pending, photos, lastSyncedAt }: SyncStatus,
   online: boolean,
   t: TFunction,
 ): string {
   const count = pending.size + photos.length;
   if (count > 0) return t('sync.pending', { count });
-  return t(`sync.activities.${online ? activity : 'offline'}`);
+  const state = activity === 'idle' && lastSyncedAt === null ? 'syncing' : activity;
+return t(`sync.activities.${online ? state : 'offline'}`);
 }
