@@ -47,6 +47,7 @@ test('with no answer, the kept forecast shows its age, a dismissal waits, and a 
 }) => {
   await openWeather(page, grower, forecasts.plotWith(FROST));
   await expect(page.getByTestId('recommendation')).toHaveCount(1);
+  await expect(page.getByTestId('warning-frost')).toBeVisible();
   async function reopenAfter(hours) {
     await page.clock.setSystemTime(Date.now() + hours * 3_600_000);
     await page.reload();
