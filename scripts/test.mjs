@@ -3,7 +3,7 @@ import { buildWeb, install, MOBILE, run } from './steps.mjs';
 
 install();
 installBrowser();
+buildWeb();
 run('vitest', ['run']);
 run('jest', [], { cwd: MOBILE });
-buildWeb();
 run('playwright', ['test']);
