@@ -11,6 +11,8 @@ if (!lan) {
 const address = process.env.EXPO_PUBLIC_API_URL ?? `http://${lan.address}:${process.env.PORT ?? 3000}`;
 
 install();
-console.log(`Anyone on this network can sign in at ${address} with the code 000000. Data is in ./data-phone.`);
+console.log(
+  `Anyone on this network can sign in at ${address} with the code 000000. Data is in ./data-phone.`,
+);
 launchServer(['--open-stand-in'], { HOST: '0.0.0.0', DATA_DIR: './data-phone' });
 launch('expo', ['start'], { cwd: MOBILE, env: { ...EXPO_ENV, EXPO_PUBLIC_API_URL: address } });

@@ -20,8 +20,22 @@ const READ_AT = [0, 6.5, 13, 23.9];
 
 // A recording files an hour's rain under the end of that hour.
 const CHECKS = [
-  { kind: 'frost', flag: 'frost', variable: 'temperature_2m', lag: 0, qualifies: (c) => c < 0, worst: Math.min },
-  { kind: 'heavy_rain', flag: 'heavyRain', variable: 'precipitation', lag: 1, qualifies: (mm) => mm >= 10, worst: Math.max },
+  {
+    kind: 'frost',
+    flag: 'frost',
+    variable: 'temperature_2m',
+    lag: 0,
+    qualifies: (c) => c < 0,
+    worst: Math.min,
+  },
+  {
+    kind: 'heavy_rain',
+    flag: 'heavyRain',
+    variable: 'precipitation',
+    lag: 1,
+    qualifies: (mm) => mm >= 10,
+    worst: Math.max,
+  },
 ];
 
 /** Answers how many hours ahead qualify. */
@@ -40,7 +54,10 @@ function check(weather, recording, readAt: number, { kind, flag, variable, lag, 
       const [from, to] = [hourOf(startsAt), hourOf(endsAt)];
       const hours = range(from, to);
       assert(to > readAt, `${kind} from ${startsAt} is over`);
-      assert(hours.every(isBad) && !isBad(from - 1) && !isBad(to), `${kind} from ${startsAt} is not one whole spell`);
+      assert(
+        hours.every(isBad) && !isBad(from - 1) && !isBad(to),
+        `${kind} from ${startsAt} is not one whole spell`,
+      );
       assert.equal(peak, worst(...hours.map(valueAt)), `the peak of ${kind} from ${startsAt}`);
       return hours.filter((hour) => hour >= ahead[0]);
     });
@@ -51,7 +68,9 @@ function check(weather, recording, readAt: number, { kind, flag, variable, lag, 
 }
 
 // Each recorded place is served at a latitude of its own.
-const places = read('index.json').files.flatMap(({ file }) => [read(file)].flat().map((recording) => ({ file, recording })));
+const places = read('index.json').files.flatMap(({ file }) =>
+  [read(file)].flat().map((recording) => ({ file, recording })),
+);
 const source = await serveForecasts((latitude: number) => places[latitude].recording);
 const server = await startTestServer({ env: { WEATHER_URL: source.url, LOG_LEVEL: 'warn' } });
 try {
@@ -66,7 +85,9 @@ try {
       const weather = await reply.json();
       counts.push(CHECKS.map((each) => check(weather, recording, readAt, each)));
     }
-    console.log(`ok ${file}: ${counts[0][0]} hours of frost and ${counts[0][1]} of heavy rain in its first week`);
+    console.log(
+      `ok ${file}: ${counts[0][0]} hours of frost and ${counts[0][1]} of heavy rain in its first week`,
+    );
   }
 } finally {
   source.close();

@@ -1,7 +1,18 @@
 import { aCrop, anEntry, aPlot } from '../../packages/domain/test/builders';
 import { expect, test } from '../support/fixtures';
 import { newEmail } from '../support/growers';
-import { button, entries, field, fillEntry, logEntry, onboard, openTab, shown, signIn, tap } from '../support/steps';
+import {
+  button,
+  entries,
+  field,
+  fillEntry,
+  logEntry,
+  onboard,
+  openTab,
+  shown,
+  signIn,
+  tap,
+} from '../support/steps';
 
 test('check 1: a new account sees the empty Journal and a "+" button', async ({ page, server }) => {
   await onboard(page, server.url, newEmail());
@@ -22,7 +33,12 @@ test('check 2: 200 l on 100 m² tops the Journal and shows as 2 l/m²', async ({
   await expect(shown(page, '2 l/m²').first()).toBeVisible();
 });
 
-test('check 3: a harvest logged offline is pending, then syncs', async ({ page, context, grower, newPhone }) => {
+test('check 3: a harvest logged offline is pending, then syncs', async ({
+  page,
+  context,
+  grower,
+  newPhone,
+}) => {
   const plot = aPlot();
   await grower.save('plots', plot);
   await grower.save('crops', aCrop({ plotId: plot.id }));

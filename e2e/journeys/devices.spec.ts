@@ -25,7 +25,12 @@ async function attach(page, name, mimeType, buffer) {
   await (await chooser).setFiles({ name, mimeType, buffer });
 }
 
-test('field case 6: the phone whose edit lost says so, and can put it back', async ({ page, context, grower, newPhone }) => {
+test('field case 6: the phone whose edit lost says so, and can put it back', async ({
+  page,
+  context,
+  grower,
+  newPhone,
+}) => {
   await openWithEntry(page, grower);
   const other = await newPhone();
   await signIn(other, grower);
@@ -42,7 +47,10 @@ test('field case 6: the phone whose edit lost says so, and can put it back', asy
   await expect.poll(async () => (await grower.call('GET', '/interventions')).items[0].quantity).toBe(111);
 });
 
-test('field case 8: a refused entry says why, stays editable and blocks nothing', async ({ page, grower }) => {
+test('field case 8: a refused entry says why, stays editable and blocks nothing', async ({
+  page,
+  grower,
+}) => {
   await openWithEntry(page, grower);
   const refusal = { status: 400, json: { code: 'invalid', message: 'The product is unknown.' } };
   await page.route('**/interventions/*', (route) => route.fulfill(refusal), { times: 1 });
@@ -61,7 +69,10 @@ test('field case 10: an ended session asks for sign-in, and nothing fails', asyn
   const verified = page.waitForResponse('**/auth/verify');
   await openWithEntry(page, grower);
   const { token } = await (await verified).json();
-  await fetch(`${grower.url}/auth/sign-out`, { method: 'POST', headers: { authorization: `Bearer ${token}` } });
+  await fetch(`${grower.url}/auth/sign-out`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}` },
+  });
   await logEntry(page, 'Watering', { Quantity: '5' });
   await expect(shown(page, 'Sign in again to sync')).toBeVisible();
   await expect(entries(page).first()).toContainText('Pending');
@@ -72,7 +83,12 @@ test('field case 10: an ended session asks for sign-in, and nothing fails', asyn
   await expect(entries(page).first()).toContainText('Synced');
 });
 
-test('a photo attached offline shows at once, then upright and without its location on a second device', async ({ page, context, grower, newPhone }) => {
+test('a photo attached offline shows at once, then upright and without its location on a second device', async ({
+  page,
+  context,
+  grower,
+  newPhone,
+}) => {
   await openWithEntry(page, grower);
   await context.setOffline(true);
   await fillEntry(page, 'Harvest', { Quantity: '2' });
@@ -95,6 +111,8 @@ test('a photo attached offline shows at once, then upright and without its locat
   await tap(other, 'Photo 1 of 1');
   await expect(other.getByRole('dialog').locator('img')).toHaveJSProperty('naturalWidth', 1000);
   const [{ photoKeys }] = (await grower.call('GET', '/interventions')).items;
-  const stored = await fetch(`${grower.url}/media/${photoKeys[0]}`, { headers: { authorization: `Bearer ${grower.token}` } });
+  const stored = await fetch(`${grower.url}/media/${photoKeys[0]}`, {
+    headers: { authorization: `Bearer ${grower.token}` },
+  });
   expect((await sharp(await stored.arrayBuffer()).metadata()).exif).toBeUndefined();
 });

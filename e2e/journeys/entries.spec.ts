@@ -1,6 +1,19 @@
 import { aCrop, anEntry, aPlot } from '../../packages/domain/test/builders';
 import { expect, test } from '../support/fixtures';
-import { button, choose, entries, field, fillEntry, logEntry, openTab, openTile, pick, shown, signIn, tap } from '../support/steps';
+import {
+  button,
+  choose,
+  entries,
+  field,
+  fillEntry,
+  logEntry,
+  openTab,
+  openTile,
+  pick,
+  shown,
+  signIn,
+  tap,
+} from '../support/steps';
 
 async function openFarm(page, grower) {
   const [north, south] = [aPlot({ areaM2: 60 }), aPlot({ name: 'South bed', areaM2: 40 })];
@@ -9,7 +22,15 @@ async function openFarm(page, grower) {
   await grower.save('crops', tomato, mache);
   await grower.save(
     'interventions',
-    anEntry({ plotId: north.id, cropIds: [tomato.id], type: 'fertilising', quantity: 10, costEur: 8, product: 'Compost', at: '2026-05-02T08:00:00Z' }),
+    anEntry({
+      plotId: north.id,
+      cropIds: [tomato.id],
+      type: 'fertilising',
+      quantity: 10,
+      costEur: 8,
+      product: 'Compost',
+      at: '2026-05-02T08:00:00Z',
+    }),
     anEntry({ plotId: south.id, cropIds: [mache.id], costEur: 3 }),
   );
   await signIn(page, grower);
@@ -139,7 +160,10 @@ for (const [timezoneId, date, at] of [
   ['Pacific/Auckland', '2026-04-05', '2026-04-05T11:45:00.000Z'],
   ['Europe/Paris', '2026-10-25', '2026-10-25T22:45:00.000Z'],
 ]) {
-  test(`field case 4: 23:45 on a clock-change day in ${timezoneId} stays on that day`, async ({ grower, newPhone }) => {
+  test(`field case 4: 23:45 on a clock-change day in ${timezoneId} stays on that day`, async ({
+    grower,
+    newPhone,
+  }) => {
     await grower.save('plots', aPlot());
     const page = await newPhone({ timezoneId });
     await signIn(page, grower);

@@ -33,7 +33,7 @@ export async function signIn(page, { url, email }) {
   await page.goto(url);
   await enterCode(page, email);
   await page.getByRole('tablist').first().waitFor();
-await expect(shown(page, 'Syncing…')).toBeHidden();
+  await expect(shown(page, 'Syncing…')).toBeHidden();
 }
 
 export const entries = (page) => page.getByTestId('entry').filter({ visible: true });

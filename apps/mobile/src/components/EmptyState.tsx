@@ -9,7 +9,6 @@ import { IconDisc, type IconName } from './Icon';
 import { Sprout } from './Sprout';
 import { Text } from './Text';
 
-
 interface Props {
   message: string;
   /** In place of the growing sprout. */

@@ -50,11 +50,5 @@ const config: ToastConfig = {
 
 /** Over the screen's title, between the header's buttons, where it covers nothing that can be tapped. */
 export function ToastHost(): ReactElement {
-  return (
-    <Toast
-      config={config}
-      topOffset={useSafeAreaInsets().top + 8}
-      swipeable={false}
-    />
-  );
+  return <Toast config={config} topOffset={useSafeAreaInsets().top + 8} swipeable={false} />;
 }

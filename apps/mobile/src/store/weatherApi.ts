@@ -10,7 +10,11 @@ import { api } from './api';
 const SLOW_AFTER_MS = 8 * SECOND_MS;
 
 /** A reply of another shape is not from our server, and must not replace a good copy. */
-const catchSchemaFailure = (): ApiFailure => ({ status: 0, code: 'unreachable', message: i18n.t('common.unreachable') });
+const catchSchemaFailure = (): ApiFailure => ({
+  status: 0,
+  code: 'unreachable',
+  message: i18n.t('common.unreachable'),
+});
 
 /** Screens read the `weather` slice, which keeps these answers for when there is no network. */
 export const weatherApi = api.injectEndpoints({

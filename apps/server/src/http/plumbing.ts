@@ -59,7 +59,7 @@ export async function createFastify(settings: Settings): Promise<App> {
       useDefaults: false,
       directives: {
         defaultSrc: ["'self'", 'data:', 'blob:'],
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        scriptSrc: ["'self'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         objectSrc: ["'none'"],
         frameAncestors: ["'none'"],

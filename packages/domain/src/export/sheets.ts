@@ -7,7 +7,7 @@ import { MINUTE_MS } from '../durations';
 import { INTERVENTION_TYPES, UNITS } from '../logbook/interventionTypes';
 import type { Intervention, Plot } from '../logbook/records';
 import { speciesName } from '../species';
-import type { en } from '../texts/en';
+import type en from '../texts/en.json';
 import type { Language } from '../texts/translations';
 import { writeCsv, type Cell } from './csv';
 

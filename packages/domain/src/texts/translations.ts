@@ -1,5 +1,5 @@
 import { createInstance, type InitOptions, type TFunction } from 'i18next';
-import { en } from './en';
+import en from './en.json' with { type: 'json' };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

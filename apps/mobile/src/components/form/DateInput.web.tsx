@@ -22,7 +22,8 @@ export function DateInput({ label, mode, value, onChange, error }: DateInputProp
         value={typing ?? (value ? format(value, PATTERNS[mode]) : '')}
         onChange={(event) => type(event.target.value)}
         onBlur={() => setTyping(undefined)}
-        style={{ fontFamily: "-apple-system, Segoe UI, Roboto, sans-serif" }} className="h-12 w-full min-w-0 bg-transparent text-base text-ink outline-none"
+        style={{ fontFamily: '-apple-system, Segoe UI, Roboto, sans-serif' }}
+        className="h-12 w-full min-w-0 bg-transparent text-base text-ink outline-none"
       />
     </View>
   );

@@ -60,7 +60,7 @@ export function JournalScreen(): ReactElement {
   const header = (
     <>
       <PlotWarnings />
-<JournalNotices />
+      <JournalNotices />
       {view.interventions.length > 0 && <JournalFilters filter={typedFilter} onChange={setFilter} />}
       {found && (
         <View className="-my-2 flex-row items-center justify-between">

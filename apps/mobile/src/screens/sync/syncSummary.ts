@@ -18,5 +18,5 @@ export function syncSummary(
   const count = pending.size + photos.length;
   if (count > 0) return t('sync.pending', { count });
   const state = activity === 'idle' && lastSyncedAt === null ? 'syncing' : activity;
-return t(`sync.activities.${online ? state : 'offline'}`);
+  return t(`sync.activities.${online ? state : 'offline'}`);
 }

@@ -29,9 +29,13 @@ function Measure({ name, unit, value, icon, color }: MeasureProps): ReactElement
       <Card className="grow items-center !px-1 !py-2.5">
         <Icon name={icon} size={26} color={color} />
         <Text variant="heading" className="text-center" maxFontSizeMultiplier={1.3}>
-          {value === null ? '—' : t(`weather.units.${unit}`, { value: number(name === 'rain' ? value : Math.round(value)) })}
+          {value === null
+            ? '—'
+            : t(`weather.units.${unit}`, { value: number(name === 'rain' ? value : Math.round(value)) })}
         </Text>
-        <Text variant="caption" maxFontSizeMultiplier={1.3}>{t(`weather.${name}`)}</Text>
+        <Text variant="caption" maxFontSizeMultiplier={1.3}>
+          {t(`weather.${name}`)}
+        </Text>
       </Card>
     </View>
   );
@@ -58,7 +62,12 @@ export function CurrentWeather({ weather, place, now, age }: Props): ReactElemen
       <View className="items-center">
         <View className="flex-row items-center gap-3">
           <SkyIcon sky={sky} size={108} isNight={!isDaylight(place, now)} />
-          <Text variant="display" style={TEMPERATURE} color={tempC === null ? 'muted' : 'ink'} allowFontScaling={false}>
+          <Text
+            variant="display"
+            style={TEMPERATURE}
+            color={tempC === null ? 'muted' : 'ink'}
+            allowFontScaling={false}
+          >
             {tempC === null ? '—°' : degrees(tempC)}
           </Text>
         </View>
@@ -71,7 +80,13 @@ export function CurrentWeather({ weather, place, now, age }: Props): ReactElemen
       </View>
       <View className="flex-row gap-3">
         <Measure name="wind" unit="wind" value={windKmH} icon="weather-windy" color={colors.accent} />
-        <Measure name="humidity" unit="percent" value={humidity} icon="water-percent" color={WEATHER_COLORS.snow} />
+        <Measure
+          name="humidity"
+          unit="percent"
+          value={humidity}
+          icon="water-percent"
+          color={WEATHER_COLORS.snow}
+        />
         <Measure name="rain" unit="rate" value={rainMmH} icon="umbrella" color={WEATHER_COLORS.rain} />
       </View>
     </View>

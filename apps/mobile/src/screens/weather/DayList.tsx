@@ -29,7 +29,13 @@ function RangeBar({ day: { minC, maxC }, week }: { day: Day; week: Range }): Rea
           colors={[temperatureColor(minC), temperatureColor((minC + maxC) / 2), temperatureColor(maxC)]}
           start={{ x: 0, y: 0 }}
           end={{ x: 1, y: 0 }}
-          style={{ left: percent(minC - week.minC), width: percent(maxC - minC), minWidth: 6, height: 6, borderRadius: 3 }}
+          style={{
+            left: percent(minC - week.minC),
+            width: percent(maxC - minC),
+            minWidth: 6,
+            height: 6,
+            borderRadius: 3,
+          }}
         />
       )}
     </View>
@@ -59,18 +65,38 @@ function DayRow({ day, name, week, isOpen, onPress }: RowProps): ReactElement {
     rain: orUnknown(rainMm, millimetres),
   });
   return (
-    <Touch aria-label={label} aria-expanded={isOpen} onPress={onPress} className="min-h-14 flex-row items-center gap-2">
+    <Touch
+      aria-label={label}
+      aria-expanded={isOpen}
+      onPress={onPress}
+      className="min-h-14 flex-row items-center gap-2"
+    >
       <View className="min-w-[76px]">
-        <Text variant="heading" maxFontSizeMultiplier={1.4}>{name}</Text>
+        <Text variant="heading" maxFontSizeMultiplier={1.4}>
+          {name}
+        </Text>
         {rainMm ? (
-          <Text variant="caption" color={isHeavy ? 'caution' : 'muted'} className={isHeavy ? 'font-bold' : ''} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="caption"
+            color={isHeavy ? 'caution' : 'muted'}
+            className={isHeavy ? 'font-bold' : ''}
+            maxFontSizeMultiplier={1.4}
+          >
             {millimetres(rainMm)}
           </Text>
         ) : null}
-        {partial && !rainMm && <Text variant="caption" maxFontSizeMultiplier={1.4}>{t('weather.incomplete')}</Text>}
+        {partial && !rainMm && (
+          <Text variant="caption" maxFontSizeMultiplier={1.4}>
+            {t('weather.incomplete')}
+          </Text>
+        )}
       </View>
       <SkyIcon sky={sky} size={34} />
-      <Text color={isFrosty ? 'cold' : 'muted'} className={`min-w-11 text-right ${isFrosty ? 'font-bold' : ''}`} maxFontSizeMultiplier={1.4}>
+      <Text
+        color={isFrosty ? 'cold' : 'muted'}
+        className={`min-w-11 text-right ${isFrosty ? 'font-bold' : ''}`}
+        maxFontSizeMultiplier={1.4}
+      >
         {minC === null ? '—' : degrees(minC)}
       </Text>
       <RangeBar day={day} week={week} />
@@ -94,13 +120,23 @@ export function DayList({ weather, now }: { weather: Weather; now: number }): Re
     <View>
       {days.map((day) => {
         const isOpen = day.date === openDate;
-        const name = day.date === today ? t('common.today') : `${shortWeekday(day.date)} ${Number(day.date.slice(8))}`;
+        const name =
+          day.date === today ? t('common.today') : `${shortWeekday(day.date)} ${Number(day.date.slice(8))}`;
         return (
           <View key={day.date} className="border-b border-field">
-            <DayRow day={day} name={name} week={week} isOpen={isOpen} onPress={() => setOpenDate(isOpen ? undefined : day.date)} />
+            <DayRow
+              day={day}
+              name={name}
+              week={week}
+              isOpen={isOpen}
+              onPress={() => setOpenDate(isOpen ? undefined : day.date)}
+            />
             {isOpen && (
               <View className="gap-2 pb-3">
-                <HourChart zone={weather} hours={weather.hours.filter(({ at }) => localDay(weather, at) === day.date)} />
+                <HourChart
+                  zone={weather}
+                  hours={weather.hours.filter(({ at }) => localDay(weather, at) === day.date)}
+                />
                 {day.partial && <Text variant="caption">{t('weather.partialDay')}</Text>}
               </View>
             )}

@@ -20,11 +20,19 @@ export function HourStrip({ weather, place }: { weather: Weather; place: Coordin
   const { t, clock, degrees, celsius, millimetres } = useWeatherFormats();
   const { tempC: currentC, sky: currentSky } = weather.current;
   // The first tile agrees with the large figure above it.
-  const hours = weather.hours.slice(0, HOURS).map((hour, index) => (index ? hour : { ...hour, tempC: currentC, sky: currentSky }));
+  const hours = weather.hours
+    .slice(0, HOURS)
+    .map((hour, index) => (index ? hour : { ...hour, tempC: currentC, sky: currentSky }));
   const isWet = hours.some(({ rainMm }) => rainMm);
   const unknown = t('weather.unknown');
   return (
-    <ScrollView horizontal tabIndex={0} showsHorizontalScrollIndicator={false} className="-mx-4 grow-0" contentContainerClassName="gap-2 px-4">
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4 grow-0"
+      contentContainerClassName="gap-2 px-4"
+    >
       {hours.map((hour, index) => {
         const { at, sky, tempC, rainMm } = hour;
         const time = index === 0 ? t('weather.now') : clock(weather, at);
@@ -35,13 +43,23 @@ export function HourStrip({ weather, place }: { weather: Weather; place: Coordin
           rain: rainMm === null ? unknown : millimetres(rainMm),
         });
         return (
-          <View key={at} accessible role="img" aria-label={label} className={`min-w-[58px] items-center gap-0.5 rounded-2xl px-1.5 py-2 ${groundOf(hour)}`}>
+          <View
+            key={at}
+            accessible
+            role="img"
+            aria-label={label}
+            className={`min-w-[58px] items-center gap-0.5 rounded-2xl px-1.5 py-2 ${groundOf(hour)}`}
+          >
             <Text variant="caption">{time}</Text>
             <SkyIcon sky={sky} size={32} isNight={!isDaylight(place, Date.parse(at) + HOUR_MS / 2)} />
             <Text variant="heading" color={QUALIFIES.frost(hour) ? 'cold' : 'ink'}>
               {tempC === null ? '—' : degrees(tempC)}
             </Text>
-            {isWet && <Text variant="caption" className="!text-xs">{rainMm ? millimetres(rainMm) : ' '}</Text>}
+            {isWet && (
+              <Text variant="caption" className="!text-xs">
+                {rainMm ? millimetres(rainMm) : ' '}
+              </Text>
+            )}
           </View>
         );
       })}

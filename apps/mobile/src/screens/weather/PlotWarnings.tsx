@@ -42,7 +42,12 @@ export function PlotWarnings({ except, className = '' }: Props): ReactElement | 
           alert.later.length > 0 && formats.t('weather.laterCount', { count: alert.later.length }),
         ];
         return (
-          <Touch key={alert.kind} onPress={() => open(alert.plots[0]?.id)} className="flex-row items-center gap-3 rounded-xl py-1 pl-3 pr-1" style={{ backgroundColor: colors[ground] }}>
+          <Touch
+            key={alert.kind}
+            onPress={() => open(alert.plots[0]?.id)}
+            className="flex-row items-center gap-3 rounded-xl py-1 pl-3 pr-1"
+            style={{ backgroundColor: colors[ground] }}
+          >
             <Icon name={icon} color={colors[text]} />
             <View className="flex-1">
               <Text variant="label" color={text} className="font-semibold">

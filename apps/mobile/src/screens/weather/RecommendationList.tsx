@@ -55,7 +55,12 @@ function RecommendationCard({ item }: { item: Recommendation }): ReactElement {
       <View className="flex-row flex-wrap justify-end">
         <Button kind="link" label={t('advice.dismiss')} onPress={() => void dismissAdvice(item.id)} />
         {isPlanned ? (
-          <Button kind="link" icon="check" label={t('advice.planned')} onPress={() => navigation.navigate('Planner')} />
+          <Button
+            kind="link"
+            icon="check"
+            label={t('advice.planned')}
+            onPress={() => navigation.navigate('Planner')}
+          />
         ) : (
           <Button kind="secondary" label={t('advice.makeTask')} onPress={() => void plan()} />
         )}
@@ -87,7 +92,9 @@ export function RecommendationList(): ReactElement {
         <RecommendationCard key={item.id} item={item} />
       ))}
       {isLoading && <ListSkeleton rows={1} />}
-      {!isLoading && items.length === 0 && <Text variant="caption">{t(advice ? 'advice.none' : 'advice.notLoaded')}</Text>}
+      {!isLoading && items.length === 0 && (
+        <Text variant="caption">{t(advice ? 'advice.none' : 'advice.notLoaded')}</Text>
+      )}
     </View>
   );
 }

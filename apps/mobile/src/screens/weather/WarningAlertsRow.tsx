@@ -11,7 +11,8 @@ import { usePlots } from './hooks';
 async function turnAlerts(wanted: boolean): Promise<void> {
   try {
     const isOn = await setAlerts(wanted);
-    if (wanted) showToast(i18n.t(isOn ? 'warningAlerts.turnedOn' : 'warningAlerts.refused'), { failed: !isOn });
+    if (wanted)
+      showToast(i18n.t(isOn ? 'warningAlerts.turnedOn' : 'warningAlerts.refused'), { failed: !isOn });
   } catch {
     showToast(i18n.t('common.saveFailed'), { failed: true });
   }
@@ -21,7 +22,15 @@ async function turnAlerts(wanted: boolean): Promise<void> {
 export function WarningAlertsRow(): ReactElement {
   const { t } = useTranslation();
   const isOn = useAppSelector((state) => state.weather.alertsOn === true);
-  return <SwitchRow icon="bell-outline" title={t('warningAlerts.title')} detail={t('warningAlerts.detail')} value={isOn} onChange={(wanted) => void turnAlerts(wanted)} />;
+  return (
+    <SwitchRow
+      icon="bell-outline"
+      title={t('warningAlerts.title')}
+      detail={t('warningAlerts.detail')}
+      value={isOn}
+      onChange={(wanted) => void turnAlerts(wanted)}
+    />
+  );
 }
 
 /** Shown on Weather until the grower has answered once. */
@@ -30,6 +39,12 @@ export function AlertsOffer(): ReactElement | null {
   const isUndecided = useAppSelector((state) => state.weather.alertsOn === null);
   if (usePlots().length === 0 || !isUndecided) return null;
   return (
-    <Banner tone="accent" icon="bell-outline" title={t('warningAlerts.offer')} detail={t('warningAlerts.offerDetail')} action={{ label: t('warningAlerts.turnOn'), onPress: () => void turnAlerts(true) }} />
+    <Banner
+      tone="accent"
+      icon="bell-outline"
+      title={t('warningAlerts.offer')}
+      detail={t('warningAlerts.offerDetail')}
+      action={{ label: t('warningAlerts.turnOn'), onPress: () => void turnAlerts(true) }}
+    />
   );
 }

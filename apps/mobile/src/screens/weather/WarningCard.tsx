@@ -16,13 +16,23 @@ export function WarningCard({ alert, now }: { alert: Alert; now: number }): Reac
   const { text, ground } = TONES[tone];
   const isRisk = alert.kind === 'frost_risk';
   const later = alert.later.map((spell) => {
-    const peak = spell.kind === 'heavy_rain' ? t('weather.units.rate', { value: number(spell.peak) }) : degrees(spell.peak);
+    const peak =
+      spell.kind === 'heavy_rain'
+        ? t('weather.units.rate', { value: number(spell.peak) })
+        : degrees(spell.peak);
     return `${shortWeekday(localDay(spell, spell.startsAt))}\u00a0${peak}`;
   });
-  const look = isRisk ? { icon, color: colors.cold, tint: colors.page } : { icon, color: colors.page, tint: colors[text] };
+  const look = isRisk
+    ? { icon, color: colors.cold, tint: colors.page }
+    : { icon, color: colors.page, tint: colors[text] };
 
   return (
-    <View role="alert" testID={`warning-${alert.kind}`} className="flex-row gap-3 rounded-xl p-3" style={{ backgroundColor: colors[ground] }}>
+    <View
+      role="alert"
+      testID={`warning-${alert.kind}`}
+      className="flex-row gap-3 rounded-xl p-3"
+      style={{ backgroundColor: colors[ground] }}
+    >
       <IconDisc look={look} size={40} />
       <View className="flex-1">
         <Text variant="heading" color={isRisk ? 'ink' : text}>
@@ -36,7 +46,9 @@ export function WarningCard({ alert, now }: { alert: Alert; now: number }): Reac
           })}
         </Text>
         {alert.plots.length > 0 && <Text variant="caption">{list(alert.plots.map(({ name }) => name))}</Text>}
-        {later.length > 0 && <Text variant="caption">{t('weather.laterSpells', { spells: list(later) })}</Text>}
+        {later.length > 0 && (
+          <Text variant="caption">{t('weather.laterSpells', { spells: list(later) })}</Text>
+        )}
       </View>
     </View>
   );

@@ -9,7 +9,15 @@ import { usePlots } from './hooks';
 import { WarningCard } from './WarningCard';
 
 /** A place's warnings. With none it says so, but only of hours that are all known. */
-export function Warnings({ weather, placeKey, now }: { weather: Weather; placeKey: string; now: number }): ReactElement {
+export function Warnings({
+  weather,
+  placeKey,
+  now,
+}: {
+  weather: Weather;
+  placeKey: string;
+  now: number;
+}): ReactElement {
   const { t } = useTranslation();
   const plots = plotsByPlace(usePlots()).get(placeKey) ?? [];
   const alerts = alertsFor([{ plots, weather }]);
@@ -21,9 +29,16 @@ export function Warnings({ weather, placeKey, now }: { weather: Weather; placeKe
         <WarningCard key={alert.kind} alert={alert} now={now} />
       ))}
       {firstUnknown && (
-        <Banner tone="neutral" icon="help-circle-outline" title={t(`weather.unsure.${unknown.length > 1 ? 'both' : firstUnknown}`)} detail={t('weather.unsure.detail', { hours })} />
+        <Banner
+          tone="neutral"
+          icon="help-circle-outline"
+          title={t(`weather.unsure.${unknown.length > 1 ? 'both' : firstUnknown}`)}
+          detail={t('weather.unsure.detail', { hours })}
+        />
       )}
-      {alerts.length === 0 && !firstUnknown && <Banner tone="accent" icon="check-circle-outline" title={t('weather.allClear', { hours })} />}
+      {alerts.length === 0 && !firstUnknown && (
+        <Banner tone="accent" icon="check-circle-outline" title={t('weather.allClear', { hours })} />
+      )}
     </>
   );
 }

@@ -29,7 +29,15 @@ import { Warnings } from './Warnings';
 
 const STALE_AFTER_MS = 2 * HOUR_MS;
 
-const Ahead = memo(function Ahead({ weather, place, now }: { weather: Weather; place: Place; now: number }): ReactElement {
+const Ahead = memo(function Ahead({
+  weather,
+  place,
+  now,
+}: {
+  weather: Weather;
+  place: Place;
+  now: number;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -70,7 +78,10 @@ export function WeatherScreen(): ReactElement {
   useEffect(() => void refreshForecast({ lat, lon }), [lat, lon, now, online]);
 
   const ageMs = weather ? now - Date.parse(weather.fetchedAt) : 0;
-  const age = weather && ageMs >= MINUTE_MS ? t('weather.updated', { ago: ago(weather.fetchedAt) }) : t('weather.updatedJustNow');
+  const age =
+    weather && ageMs >= MINUTE_MS
+      ? t('weather.updated', { ago: ago(weather.fetchedAt) })
+      : t('weather.updatedJustNow');
   const isOffline = !online || (weather !== undefined && failure !== undefined);
 
   return (
@@ -80,14 +91,30 @@ export function WeatherScreen(): ReactElement {
       onRefresh={() => reload().then(() => refreshWeather(plots))}
     >
       <View className="gap-2">
-        {weather?.source === 'sample' && <Banner tone="neutral" icon="flask-outline" title={t('weather.sample')} detail={t('weather.sampleDetail')} />}
+        {weather?.source === 'sample' && (
+          <Banner
+            tone="neutral"
+            icon="flask-outline"
+            title={t('weather.sample')}
+            detail={t('weather.sampleDetail')}
+          />
+        )}
         {weather && !isOffline && ageMs > STALE_AFTER_MS && (
-          <Banner tone="neutral" icon="clock-alert-outline" title={t('weather.stale')} detail={t('weather.staleDetail', { ago: ago(weather.fetchedAt) })} />
+          <Banner
+            tone="neutral"
+            icon="clock-alert-outline"
+            title={t('weather.stale')}
+            detail={t('weather.staleDetail', { ago: ago(weather.fetchedAt) })}
+          />
         )}
         {weather && <Warnings weather={weather} placeKey={place.key} now={now} />}
         <PlotWarnings except={place.key} />
       </View>
-      {weather ? <CurrentWeather weather={weather} place={place} now={now} age={age} /> : <NotLoaded read={{ failure, refetch: reload }} />}
+      {weather ? (
+        <CurrentWeather weather={weather} place={place} now={now} age={age} />
+      ) : (
+        <NotLoaded read={{ failure, refetch: reload }} />
+      )}
       {weather ? isSettled && <Ahead weather={weather} place={place} now={now} /> : <RecommendationList />}
     </Screen>
   );

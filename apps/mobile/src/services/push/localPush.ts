@@ -38,8 +38,14 @@ export const pushService: PushService = {
   async schedule({ id, title, body, notifyAt }) {
     const date = Date.parse(notifyAt);
     const trigger =
-      date > Date.now() ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId } : { channelId };
-    await Notifications.scheduleNotificationAsync({ identifier: id, content: { title, body, sound: true }, trigger });
+      date > Date.now()
+        ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId }
+        : { channelId };
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, sound: true },
+      trigger,
+    });
   },
 
   cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),

@@ -36,8 +36,16 @@ export function scheduleAlerts(plots: readonly Plot[]): Promise<void> {
     if (!(await pushService.isAllowed())) return void store.dispatch(weatherChanged({ alertsOn: false }));
     const earlier = await readNotices(scope.email);
     if (!scope.isOpen()) return;
-    const places = [...plotsByPlace(plots)].map(([key, here]) => ({ plots: here, weather: weatherState().forecasts[key] }));
-    const { schedule, cancel, shown } = planNotifications(places, earlier, Date.now(), weatherFormats(currentLanguage()));
+    const places = [...plotsByPlace(plots)].map(([key, here]) => ({
+      plots: here,
+      weather: weatherState().forecasts[key],
+    }));
+    const { schedule, cancel, shown } = planNotifications(
+      places,
+      earlier,
+      Date.now(),
+      weatherFormats(currentLanguage()),
+    );
     await Promise.all([...cancel.map(pushService.cancel), ...schedule.map(pushService.schedule)]);
     await keptShelf(scope.email).write(SHELF_NAMES.notices, [...shown, ...schedule]);
     await setBackgroundRefresh(true);
