@@ -17,10 +17,13 @@ export interface Species {
 
 export const SPECIES = species as readonly Species[];
 
-const byName = new Map<string, Species>(
+/** "Choux-fleurs" and "chou fleur" have one stem. */
+const stem = (name: string): string => name.replace(/[sx]\b/g, '').replace(/-/g, ' ');
+
+const byStem = new Map<string, Species>(
   SPECIES.flatMap((known) =>
     [known.key, ...Object.values(translations).map(({ translation }) => translation.species[known.key])].map(
-      (name) => [fold(name), known] as const,
+      (name) => [stem(fold(name)), known] as const,
     ),
   ),
 );
@@ -28,8 +31,8 @@ const byName = new Map<string, Species>(
 /** The bundled species that a key or a name in any of our languages means, plural or not. */
 export function findSpecies(text: string): Species | undefined {
   const name = fold(text);
-  const singulars = [name.replace(/[sx]\b/g, ''), name.replace(/es$/, ''), name.replace(/ies$/, 'y')];
-  return [name, ...singulars].map((spelling) => byName.get(spelling)).find(Boolean);
+  const singulars = [name, name.replace(/es$/, ''), name.replace(/ies$/, 'y')];
+  return singulars.map((singular) => byStem.get(stem(singular))).find(Boolean);
 }
 
 /** What two crops of one species have in common, however each was typed. */

@@ -1,5 +1,6 @@
 import { createInstance, type InitOptions, type TFunction } from 'i18next';
 import en from './en.json' with { type: 'json' };
+import fr from './fr.json' with { type: 'json' };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -10,7 +11,10 @@ declare module 'i18next' {
 export const LANGUAGES = ['en', 'fr'] as const;
 export type Language = (typeof LANGUAGES)[number];
 
-export const translations = { en: { translation: en } };
+export const translations: Record<Language, { translation: typeof en }> = {
+  en: { translation: en },
+  fr: { translation: fr },
+};
 
 export const translationOptions: InitOptions = {
   resources: translations,

@@ -1,6 +1,6 @@
 import type { ProfileEdit } from '@farm/domain/account/profile';
 import { findRegion } from '@farm/domain/regions';
-import { LANGUAGES, translations, type Language } from '@farm/domain/texts/translations';
+import { LANGUAGES, type Language } from '@farm/domain/texts/translations';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -54,7 +54,7 @@ function LanguageRow({
       {open && (
         <PickerSheet
           title={t('profile.language')}
-          options={LANGUAGES.filter((language) => language in translations).map((language) => ({
+          options={LANGUAGES.map((language) => ({
             value: language,
             label: t(`profile.languages.${language}`),
           }))}
