@@ -1,0 +1,5 @@
+import { buildWeb, install, launch } from './steps.mjs';
+
+install();
+buildWeb();
+launch('tsx', ['demo/main.ts']);
