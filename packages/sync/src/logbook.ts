@@ -7,7 +7,9 @@ export type SyncState = 'local' | 'synced' | 'failed';
 export type Edit = {
   [R in Resource]: {
     resource: R;
-    record: Omit<RecordOf[R], 'updatedAt' | 'deleted'> & { deleted?: boolean };
+    record: Omit<RecordOf[R], 'updatedAt' | 'deleted' | 'lineage'> & { deleted?: boolean };
+    /** The version that the form was filled from, which a pull may since have replaced. By default the one held. */
+    basedOn?: Pick<RecordOf[R], 'lineage'>;
   };
 }[Resource];
 

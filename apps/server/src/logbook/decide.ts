@@ -1,11 +1,9 @@
-import { MINUTE_MS } from '@farm/domain/durations';
+import { MAX_CLOCK_LEAD_MS } from '@farm/domain/logbook/syncMessages';
 import { isoAt } from '../database/columns';
 import { ApiError, notFound } from '../http/errors';
 import { parentsOf, SOMEBODY_ELSES, type Known, type Stored } from './known';
 import type { Op } from './ops';
 import { asPurged } from './rows';
-
-const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
 
 export function photoKeysOf(record: Stored | undefined): string[] {
   return record && 'photoKeys' in record ? record.photoKeys : [];

@@ -36,6 +36,7 @@ const synced = () => ({
   ...pulled(),
   createdAt: instant().notNull(),
   deleted: boolean().notNull().default(false),
+  lineage: text(),
   /** When the server received the delete, by its own clock. */
   deletedAt: instant(),
 });

@@ -18,7 +18,7 @@ export function taskFrom(
   item: Recommendation,
   { plots, crops }: Pick<Records, 'plots' | 'crops'>,
   today: string,
-): Omit<Task, 'updatedAt' | 'deleted'> {
+): Omit<Task, 'updatedAt' | 'deleted' | 'lineage'> {
   const [plot, ...otherPlots] = plots.filter(({ id }) => item.plotIds.includes(id));
   const plotId = plot && otherPlots.length === 0 ? plot.id : null;
   const { title, type, dueOn } = item.task;

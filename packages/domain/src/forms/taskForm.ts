@@ -3,7 +3,10 @@ import { taskSchema, type Task } from '../logbook/records';
 import { numberIn, type FormContext } from './formContext';
 import { readAs } from './readAs';
 
-export type TypedTask = Omit<Task, 'plannedMin' | 'dueOn' | 'createdAt' | 'updatedAt' | 'deleted'> & {
+export type TypedTask = Omit<
+  Task,
+  'plannedMin' | 'dueOn' | 'createdAt' | 'updatedAt' | 'deleted' | 'lineage'
+> & {
   plannedMin: string;
   dueOn: string | null;
 };

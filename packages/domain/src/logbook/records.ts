@@ -21,6 +21,8 @@ export const CROP_STATUSES = ['planned', 'growing', 'harvesting', 'finished'] as
 export const TASK_STATUSES = ['open', 'done', 'skipped'] as const;
 
 export const MAX_PHOTOS = 4;
+export const MAX_LINEAGE_EDITS = 12;
+const LINEAGE = new RegExp(String.raw`^[\w.]{1,16}( [\w.]{1,16}){0,${MAX_LINEAGE_EDITS - 1}}$`);
 const MAX_CROPS_PER_ENTRY = 200;
 const MAX_QUANTITY = 100_000_000;
 const MAX_MINUTES = 100_000;
@@ -30,6 +32,8 @@ const synced = {
   createdAt: instant.optional(),
   updatedAt: instant,
   deleted: z.boolean().default(false),
+  /** The edits behind this version, by which a phone tells that its own was overwritten unseen. */
+  lineage: optional(z.string().regex(LINEAGE)),
 };
 const areaM2 = z.number().positive().max(MAX_AREA_M2);
 const quantity = z.number().min(0).max(MAX_QUANTITY);

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { apiErrorSchema } from '../api';
+import { MINUTE_MS } from '../durations';
 import { id, instant } from '../input/fields';
 
 export const MAX_OPS_PER_SYNC = 1000;
+/** The server refuses a stamp further ahead of its own clock. */
+export const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
 
 export const syncRequestSchema = z.object({
   epoch: z.string().max(100).nullish(),

@@ -83,7 +83,9 @@ export class Attempts {
     const { store } = this;
     for (const change of this.aheadOfClock.splice(0)) {
       const acknowledged = store.copy.get(change.resource, change.record.id);
-      const updatedAt = store.serverClock.stampAfter(acknowledged?.updatedAt);
+      // An earlier version that the server could take may yet come back: late, or from another phone after a restore.
+      const acceptable = change.earlierStamps?.filter((stamp) => !store.serverClock.isTooFarAhead(stamp));
+      const updatedAt = store.serverClock.stampAfter(acknowledged?.updatedAt, ...(acceptable ?? []));
       await store.inTurn(() =>
         store.queue.rewrite({ ...change, record: { ...change.record, updatedAt } } as Queued),
       );

@@ -1,14 +1,21 @@
 import { RESOURCES } from '@farm/domain/logbook/resources';
 import type { ReplacedChange } from '../logbook';
 import type { PhotoFiles } from '../ports';
+import { buildsOn, isWrittenBy } from '../store/lineage';
 import type { Progress } from '../store/manifest';
 import type { Queued } from '../store/queue';
-import { isPurged, perResource, photoKeysOf, sameContent, type Row, type RowChange } from '../store/rows';
+import {
+  isPurged,
+  perResource,
+  photoKeysOf,
+  sameContent,
+  supersedes,
+  type Row,
+  type RowChange,
+} from '../store/rows';
 import type { Store } from '../store/store';
 import type { RowsByResource } from '../store/syncedCopy';
 import type { Acknowledgement } from './api';
-
-const REMEMBERED_DELIVERIES = 200;
 
 export interface Acknowledged<Change extends RowChange = Queued> extends Acknowledgement {
   change: Change;
@@ -19,8 +26,6 @@ export interface Arrivals {
   /** Of the pulled entries. Another device's edit can bring back a photo that the server has dropped. */
   missingPhotos?: readonly string[];
   acknowledged?: readonly Acknowledged[];
-  /** The server's time when the acknowledged changes were sent. */
-  sentAt?: string;
   progress?: Partial<Progress>;
 }
 
@@ -32,14 +37,14 @@ export class Intake {
   ) {}
 
   async take(arrivals: Arrivals): Promise<void> {
-    const { pulled = {}, missingPhotos = [], acknowledged = [], sentAt = '', progress } = arrivals;
+    const { pulled = {}, missingPhotos = [], acknowledged = [], progress } = arrivals;
     const { copy, queue, uploads } = this.store;
     const rows = this.rowsOf(pulled, acknowledged);
     await this.queueUploads(acknowledged.flatMap((ack) => [...ack.change.newPhotos, ...ack.missingPhotos]));
     await this.queueUploads(missingPhotos.filter((key) => !uploads.get(key)));
     await this.noteReplaced(acknowledged, rows);
     await this.removePurgedPhotos(rows.interventions ?? []);
-    await copy.commit(rows, { ...progress, delivered: this.deliveries(acknowledged, sentAt) });
+    await copy.commit(rows, progress);
     await this.store.inTurn(() => queue.remove(acknowledged.map(({ change }) => change)));
   }
 
@@ -60,46 +65,33 @@ export class Intake {
     return perResource((resource) => [...byId[resource].values()]);
   }
 
-  private deliveries(acknowledged: readonly Acknowledged[], sentAt: string): Progress['delivered'] {
-    const { copy } = this.store;
-    // Nobody else can have edited a record that the server sees for the first time.
-    const edits = acknowledged
-      .filter(
-        ({ change, stored }) => copy.get(change.resource, stored.id) && sameContent(change.record, stored),
-      )
-      .map(({ stored }) => ({ id: stored.id, stamp: stored.updatedAt, sentAt }));
-    const ids = new Set(edits.map(({ id }) => id));
-    return [...copy.progress.delivered.filter(({ id }) => !ids.has(id)), ...edits].slice(
-      -REMEMBERED_DELIVERIES,
-    );
-  }
-
   private async noteReplaced(acknowledged: readonly Acknowledged[], rows: RowsByResource): Promise<void> {
     const { queue, replaced } = this.store;
     const lost = acknowledged
       .filter(({ change }) => queue.isCurrent(change))
       .map(({ change: { resource, record }, stored }) => ({ mine: { resource, record }, theirs: stored }));
     for (const { mine, theirs } of [...this.overtaken(rows), ...lost]) {
-      if (sameContent(mine.record, theirs)) continue;
+      if (sameContent(mine.record, theirs) || buildsOn(theirs, mine.record)) continue;
       const notice = { ...mine, purged: isPurged(theirs) } as ReplacedChange;
       await this.store.inTurn(() => replaced.put(theirs.id, notice));
     }
   }
 
-  /** Synced edits beaten by one that was made before they were sent, and so without having seen them. */
+  /** This device's synced edits that give way to one made without having seen them. */
   private overtaken(rows: RowsByResource): { mine: RowChange; theirs: Row }[] {
-    const { copy, queue } = this.store;
-    const delivered = new Map(copy.progress.delivered.map((delivery) => [delivery.id, delivery]));
-    if (delivered.size === 0) return [];
-    return RESOURCES.flatMap((resource) =>
-      (rows[resource] ?? []).flatMap((theirs) => {
-        const delivery = delivered.get(theirs.id);
-        const record = delivery && copy.get(resource, theirs.id);
-        if (!record || record.updatedAt !== delivery.stamp || queue.get(theirs.id)) return [];
-        const unseen = theirs.updatedAt > delivery.stamp && theirs.updatedAt < delivery.sentAt;
-        return unseen ? [{ mine: { resource, record }, theirs }] : [];
-      }),
-    );
+    const { copy, queue, device } = this.store;
+    const found: { mine: RowChange; theirs: Row }[] = [];
+    for (const resource of RESOURCES)
+      for (const theirs of rows[resource] ?? []) {
+        const record = copy.get(resource, theirs.id);
+        if (!record || !supersedes(theirs, record)) continue;
+        // An edit still to be sent carries the synced one on, and its own answer tells whether it stands.
+        const pending = queue.get(theirs.id);
+        if (pending && pending.problem?.code !== 'refused') continue;
+        if (isWrittenBy(record, device) && buildsOn(theirs, record) === false)
+          found.push({ mine: { resource, record }, theirs });
+      }
+    return found;
   }
 
   private async removePurgedPhotos(entries: readonly Row[]): Promise<void> {

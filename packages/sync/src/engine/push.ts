@@ -53,7 +53,6 @@ export async function push(parts: SyncParts, attempts: Attempts): Promise<boolea
       .splice(0, attempts.requestSize(due))
       .filter((change) => store.queue.isCurrent(change));
     if (changes.length === 0) continue;
-    const sentAt = store.serverClock.stampAfter();
     const sent = await (changes.length > 1
       ? sendBatch(parts, attempts, changes)
       : sendOne(parts, changes[0]!));
@@ -68,7 +67,7 @@ export async function push(parts: SyncParts, attempts: Attempts): Promise<boolea
     if (kind === 'timed_out' || errorsInARow === MAX_SERVER_ERRORS_IN_A_ROW)
       throw new Interruption('waiting');
 
-    await intake.take({ ...sent.arrivals, acknowledged, sentAt });
+    await intake.take({ ...sent.arrivals, acknowledged });
     for (const { change } of acknowledged) attempts.noteAcknowledged(change);
     onProgress();
     isUpToDate = sent.isUpToDate ?? false;

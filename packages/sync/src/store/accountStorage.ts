@@ -3,6 +3,8 @@ import type { KeyValueStorage, LogbookOptions } from '../ports';
 
 const FORMAT = 1;
 const FORMAT_KEY = 'format';
+const DEVICE_KEY = 'device';
+const DEVICE_NAME = /^\w{6}$/;
 
 // Encoding keeps one account's prefix from being the start of another's.
 const prefixOf = (namespace: string): string => `logbook/${encodeURIComponent(namespace)}/`;
@@ -39,6 +41,15 @@ export class AccountStorage {
     if (Number(found) > FORMAT) throw new NewerStoreError(`The store has format ${found}, not ${FORMAT}.`);
     // A full disk must not keep the logbook shut; no mark reads as the first format.
     if (found === null) await this.write(FORMAT_KEY, String(FORMAT)).catch(() => undefined);
+  }
+
+  /** What this device is called in lineages. On a full disk the name lasts until the app closes. */
+  async deviceName(): Promise<string> {
+    const found = await this.read(DEVICE_KEY);
+    if (found && DEVICE_NAME.test(found)) return found;
+    const name = freshName().slice(0, 6);
+    await this.write(DEVICE_KEY, name).catch(() => undefined);
+    return name;
   }
 
   async keys(): Promise<string[]> {

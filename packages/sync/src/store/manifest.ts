@@ -13,8 +13,6 @@ const manifestSchema = z.object({
   /** Whether a pull has reached the end, so that no older entry is still to come. */
   whole: z.boolean(),
   latestStamp: z.string().nullable(),
-  /** This device's last edits, each with the server's time when it was sent. */
-  delivered: z.array(z.object({ id: z.string(), stamp: z.string(), sentAt: z.string() })),
   pages: z.record(z.enum(RESOURCES), z.array(z.tuple([z.string(), z.number()]))),
 });
 
@@ -31,7 +29,6 @@ export function readManifest(text: string | null): Manifest {
       cursor: null,
       whole: false,
       latestStamp: null,
-      delivered: [],
       pages: perResource(() => []),
     }
   );

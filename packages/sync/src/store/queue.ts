@@ -5,6 +5,7 @@ import { freshName, parseJson, type AccountStorage } from './accountStorage';
 import type { OnRows } from './syncedCopy';
 
 const QUEUE_PREFIX = 'queue/';
+const MAX_EARLIER_STAMPS = 50;
 
 /** One version of one record. It never changes: an edit or an answer makes another. */
 export type Queued = PendingChange & {
@@ -12,6 +13,8 @@ export type Queued = PendingChange & {
   place: number;
   /** The photos that this device added and has yet to upload. */
   newPhotos: readonly string[];
+  /** Of the pending versions that this one replaced. The server may have stored one whose reply was lost. */
+  earlierStamps?: readonly string[];
 };
 
 // Records were validated when they were saved, so only what the queue relies on is checked.
@@ -70,7 +73,9 @@ export class Queue {
     const previous = this.get(change.record.id);
     const key = QUEUE_PREFIX + freshName();
     const place = previous?.place ?? this.nextPlace;
-    await this.write({ ...change, key, place, newPhotos, state: 'local', problem: null });
+    const earlierStamps =
+      previous && [...(previous.earlierStamps ?? []), previous.record.updatedAt].slice(-MAX_EARLIER_STAMPS);
+    await this.write({ ...change, key, place, newPhotos, earlierStamps, state: 'local', problem: null });
     if (!previous) return;
     this.staleKeys.push(previous.key);
     // The edit is saved either way.

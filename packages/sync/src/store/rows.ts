@@ -34,6 +34,7 @@ export function sameContent(a: Row, b: Row): boolean {
       value === other[field] ||
       field === 'updatedAt' ||
       field === 'createdAt' ||
+      field === 'lineage' ||
       (typeof value === 'object' && JSON.stringify(value) === JSON.stringify(other[field])),
   );
 }

@@ -1,9 +1,10 @@
 import type { LogbookRecord, RecordSchemas } from '@farm/domain/logbook/resources';
 import type { Edit, StoredChange } from '../logbook';
+import { lineageAfter } from './lineage';
 import { isPurged, photoKeysOf, sameContent } from './rows';
 import type { Store } from './store';
 
-function stamped(store: Store, schemas: RecordSchemas, { resource, record }: Edit): StoredChange {
+function stamped(store: Store, schemas: RecordSchemas, { resource, record, basedOn }: Edit): StoredChange {
   const { copy, serverClock } = store;
   const held = store.current(resource, record.id);
   const updatedAt = serverClock.stampAfter(
@@ -13,7 +14,8 @@ function stamped(store: Store, schemas: RecordSchemas, { resource, record }: Edi
     held || copy.isLoaded ? null : copy.progress.latestStamp,
   );
   const createdAt = (held && !isPurged(held) ? held.createdAt : undefined) ?? record.createdAt ?? updatedAt;
-  const valid: LogbookRecord = schemas[resource].parse({ ...record, createdAt, updatedAt });
+  const lineage = lineageAfter(basedOn ?? held, store.device);
+  const valid: LogbookRecord = schemas[resource].parse({ ...record, createdAt, updatedAt, lineage });
   return { resource, record: valid } as StoredChange;
 }
 

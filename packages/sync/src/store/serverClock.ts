@@ -1,3 +1,4 @@
+import { MAX_CLOCK_LEAD_MS } from '@farm/domain/logbook/syncMessages';
 import { z } from 'zod';
 import type { Clock } from '../ports';
 import { parseJson, type AccountStorage } from './accountStorage';
@@ -30,6 +31,10 @@ export class ServerClock {
   stampAfter(...stamps: (string | null | undefined)[]): string {
     const floors = stamps.map((stamp) => (stamp ? Date.parse(stamp) + 1 : 0));
     return new Date(Math.max(this.now(), ...floors)).toISOString();
+  }
+
+  isTooFarAhead(stamp: string): boolean {
+    return Date.parse(stamp) > this.now() + MAX_CLOCK_LEAD_MS;
   }
 
   /** Takes the smallest offset that explains a reply just received, so a slow link never skews a right clock. */

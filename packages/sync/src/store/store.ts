@@ -21,6 +21,8 @@ export class Store {
   readonly replaced: Folder<ReplacedChange>;
   readonly uploads: Folder<Upload>;
   readonly serverClock: ServerClock;
+  /** This device's name in the lineages of its edits. */
+  device = '';
   private readonly storage: AccountStorage;
   private lastTurn: Promise<unknown> = Promise.resolve();
   private keysAtOpen: readonly string[] = [];
@@ -48,7 +50,7 @@ export class Store {
   async open(): Promise<void> {
     await this.storage.checkFormat();
     this.keysAtOpen = await this.readSmallValues();
-    await Promise.all([this.copy.open(), this.serverClock.open()]);
+    [this.device] = await Promise.all([this.storage.deviceName(), this.copy.open(), this.serverClock.open()]);
   }
 
   /** Reads the older entries a few pages at a time, letting the screen draw in between. */

@@ -15,6 +15,8 @@ export const BROKEN_RULES: Record<string, Cut> = {
   'a stamp comes after the previous one': ['store/serverClock.ts', 'Date.parse(stamp) + 1', '0'],
   'a stamp ahead of the server is made again': ['engine/attempts.ts', 'this.aheadOfClock.push(change);', ''],
   'a lost edit is told': ['engine/intake.ts', '...this.overtaken(rows), ...lost', ''],
+  'a synced edit that is overtaken is told': ['engine/intake.ts', '...this.overtaken(rows), ', ''],
+  'an edit that was built on is not told': ['store/lineage.ts', 'edits.includes(edit)', 'false'],
   'only the version sent is acknowledged': [
     'engine/intake.ts',
     'acknowledged.map(({ change }) => change)',

@@ -50,9 +50,23 @@ function checkNothingLost(world: World, fresh: Phone, { resource, id }: Version)
       ? record.updatedAt >= version.stamp
       : winner.madeAt >= version.madeAt;
     assert.ok(isLater, `${version.label} lost to the earlier ${winner.label}`);
-    if (version.accepted || version.deleted || world.hasTabs) continue;
+    // A phone cannot offer back a synced edit that it can no longer read.
+    const isForgotten = version.accepted && world.damaged.has(version.phone);
+    if (isForgotten || version.deleted || world.hasTabs) continue;
     const isTold = version.phone.status.replaced.some((change) => change.record.id === id);
     assert.ok(isTold, `${version.label} lost, and its phone does not say so`);
+  }
+}
+
+function checkNoFalseNotice({ history }: World, { status }: Phone) {
+  for (const { resource, record } of status.replaced.filter(({ purged }) => !purged)) {
+    const mine = history.versionOf(resource, record);
+    const isRival = (other: Version) =>
+      other.id === mine.id && other !== mine && other.accepted && !descendsFrom(other, mine);
+    assert.ok(
+      history.versions.some((other) => isRival(other) && other.stamp >= record.updatedAt),
+      `${mine.label} is listed as replaced, but every later edit was made from it`,
+    );
   }
 }
 
@@ -73,5 +87,6 @@ export async function check(world: World) {
   await fresh.sync();
   await checkConvergence(world, fresh);
   for (const record of world.history.records) checkNothingLost(world, fresh, record);
+  for (const phone of world.phones) checkNoFalseNotice(world, phone);
   await checkPhotos(world, fresh);
 }

@@ -40,6 +40,7 @@ function newRecord(world: World, phone: Phone, wanted: string) {
 function save(world: World, phone: Phone, { resource, record }) {
   const { history } = world;
   const { logbook } = phone;
+  const basedOn = logbook.find(resource, record.id);
   const version: Version = {
     label: `edit ${history.versions.length}`,
     resource,
@@ -47,14 +48,14 @@ function save(world: World, phone: Phone, { resource, record }) {
     phone,
     plotId: record.plotId,
     deleted: Boolean(record.deleted),
-    basedOn: history.versionOf(resource, logbook.find(resource, record.id)),
+    basedOn: history.versionOf(resource, basedOn),
     madeAt: world.server.clock.now(),
     saved: false,
     accepted: false,
   };
   history.versions.push(version);
   world.log(phone, `saves ${version.label} of ${resource} ${record.id}${record.deleted ? ', deleted' : ''}`);
-  logbook.save({ resource, record: { ...record, [LABEL_FIELDS[resource]]: version.label } }).then(
+  logbook.save({ resource, record: { ...record, [LABEL_FIELDS[resource]]: version.label }, basedOn }).then(
     () => {
       version.saved = true;
       const shown = logbook.find(resource, record.id);

@@ -26,6 +26,7 @@ export class World {
   readonly history = new History();
   readonly phones: Phone[];
   readonly offline = new Set<Phone>();
+  readonly damaged = new Set<Phone>();
   readonly problems: string[] = [];
   readonly trace: string[] = [];
   readonly startedAt: number;
@@ -175,6 +176,7 @@ export class World {
     );
     if (!key) return;
     this.log(phone, `finds ${key} damaged`);
+    this.damaged.add(phone);
     phone.values.set(key, phone.values.get(key).slice(0, 20));
     for (const sharing of this.phones) if (sharing.values === phone.values) sharing.kill();
   }
