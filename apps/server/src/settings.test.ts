@@ -26,6 +26,7 @@ test.each([
   { SMTP_URL: 'mail.example.org' },
   { DATABASE_URL: 'mysql://x' },
   { TRUST_PROXY: 'true' },
+  { PHOTO_LIMIT_MB: '20GB' },
 ])('%o is refused by name', (env) => {
   expect(() => readSettings(env)).toThrow(`${Object.keys(env)[0]} must`);
 });

@@ -27,6 +27,11 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
   WEATHER_URL: address(/^https?$/, 'http://127.0.0.1:8080'),
   WEATHER_MODEL: z.string().default('icon_seamless'),
+  PHOTO_LIMIT_MB: z
+    .string()
+    .regex(/^[1-9]\d{0,8}$/, 'must be a whole number of megabytes, such as 20000')
+    .transform(Number)
+    .default(20_000),
   TRUST_PROXY: z
     .string()
     .transform((list) => list.split(/[\s,]+/))
@@ -47,6 +52,8 @@ export interface Settings {
   /** Without it, the forecast is the sample. */
   weatherUrl?: string;
   weatherModel: string;
+  /** For each grower. */
+  photoLimitMb: number;
   trustedProxies: string[];
   logLevel: (typeof LOG_LEVELS)[number];
 }
@@ -72,13 +79,14 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     mail: data.SMTP_URL && data.MAIL_FROM ? { url: data.SMTP_URL, from: data.MAIL_FROM } : undefined,
     weatherUrl: data.WEATHER_URL,
     weatherModel: data.WEATHER_MODEL,
+    photoLimitMb: data.PHOTO_LIMIT_MB,
     trustedProxies: data.TRUST_PROXY,
     logLevel: data.LOG_LEVEL ?? (production ? 'info' : 'warn'),
   };
 }
 
-const isLoopback = (host: string): boolean =>
-  host === 'localhost' || host === '::1' || (isIP(host) === 4 && host.startsWith('127.'));
+export const isLoopback = (host: string): boolean =>
+  ['localhost', '::1', '[::1]'].includes(host) || (isIP(host) === 4 && host.startsWith('127.'));
 
 /** Production has no stand-ins, and elsewhere the sign-in that takes 000000 stays on this machine unless asked. */
 export function refuseUnsafeStandIns(settings: Settings, { openStandIn }: { openStandIn: boolean }): void {

@@ -3,11 +3,14 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-/** A mail server on loopback that asks for a password and keeps what it is sent. */
-export async function startMailbox() {
+/**
+ * A mail server on loopback that asks for a password and keeps what it is sent. With `tls` it takes the password
+ * only once encrypted: from the start if `secure`, or else after STARTTLS.
+ */
+export async function startMailbox(tls?: { secure: boolean; key: Buffer; cert: Buffer }) {
   const mails: { to: string; source: string }[] = [];
   const smtp = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
+    ...(tls ?? { disabledCommands: ['STARTTLS'] }),
     disableReverseLookup: true,
     onAuth: ({ password }, _session, done) =>
       password === 'p@ss' ? done(null, { user: 'farm' }) : done(new Error('Wrong password')),
@@ -16,12 +19,18 @@ export async function startMailbox() {
       done();
     },
   });
+  // A client that distrusts the certificate hangs up.
+  smtp.on('error', () => {});
   smtp.listen(0, '127.0.0.1');
   await once(smtp.server, 'listening');
   const { port } = smtp.server.address() as AddressInfo;
   const lastMailTo = (email: string) => mails.findLast(({ to }) => to === email)?.source;
+  const [scheme, query] = tls?.secure ? ['smtps', ''] : ['smtp', tls ? '?requireTLS=true' : ''];
   return {
-    env: { SMTP_URL: `smtp://farm:p%40ss@127.0.0.1:${port}`, MAIL_FROM: 'Growers <growers@example.org>' },
+    env: {
+      SMTP_URL: `${scheme}://farm:p%40ss@127.0.0.1:${port}${query}`,
+      MAIL_FROM: 'Growers <growers@example.org>',
+    },
     lastMailTo,
     codeFor: (email: string) => /\r\n\r\n\D*(?:=[0-9A-F]{2}\D*)*(\d{6})/.exec(lastMailTo(email) ?? '')?.[1],
     close: () => new Promise<void>((resolve) => smtp.close(resolve)),

@@ -33,6 +33,19 @@ test('a mailed code signs in once, however it is typed, and 000000 does not', as
   expect(replies.map(({ status }) => status).sort()).toEqual([200, 401]);
 });
 
+test("the mail is in the device's language, and so is the new profile", async () => {
+  const [email, headers] = [anEmail(), { 'accept-language': 'fr-FR' }];
+  await ask(email, server, headers);
+  expect(mailbox.lastMailTo(email)).toMatch(/Subject: .*code.de.connexion.*Votre code/s);
+  const { body } = await server.guest.call(
+    'POST',
+    '/auth/verify',
+    { email, code: mailbox.codeFor(email) },
+    headers,
+  );
+  expect(body.profile.language).toBe('fr');
+});
+
 test('neither codes nor tokens are stored as they are', async () => {
   const email = anEmail();
   const code = await mailedCode(email);

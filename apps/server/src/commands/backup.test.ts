@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { anEntry, aPlot } from '../../../../packages/domain/test/builders';
@@ -35,13 +35,18 @@ test('a restore brings back records and photos, and phones send what the backup 
   server = await site.serve();
   const after = await logWithPhoto();
   await callAt(server.url, leaver, 'DELETE', '/me');
+  const joiner = await standInToken(server.url, 'cy@example.org');
+  await callAt(server.url, joiner, 'POST', '/media', photoForm(jpeg));
+  const { id } = (await call('GET', '/me')).body;
   const { epoch } = (await call('POST', '/sync', {})).body;
   await server.stop();
 
-  await rm(join(site.env.DATA_DIR, 'photos'), { recursive: true });
+  const photos = join(site.env.DATA_DIR, 'photos');
+  await rm(join(photos, id), { recursive: true });
   expect(await site.command('restore', site.folder, '--replace')).toMatchObject({ code: 1 });
   expect((await site.command('restore', backup)).output).toContain('Add --replace');
   expect(await site.command('restore', backup, '--replace')).toMatchObject({ code: 0 });
+  expect(await readdir(photos)).toEqual([id]);
 
   server = await site.serve();
   expect((await call('GET', '/me')).body.isModerator).toBe(true);

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { cp, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
+import { id as idSchema } from '@farm/domain/input/fields';
 import { eq } from 'drizzle-orm';
 import { eraseAccount } from '../account/deletion';
 import { deletedAccounts, profiles } from '../account/tables';
@@ -49,7 +50,14 @@ export async function backUp(settings: Settings, folder: string): Promise<string
 async function markLostPhotos(db: Db, files: PhotoFiles): Promise<void> {
   const uploaded = await db.select().from(photos).where(eq(photos.uploaded, true));
   const lost = uploaded.filter((photo) => !existsSync(files.pathOf(photo))).map(({ key }) => key);
-  await db.update(photos).set({ uploaded: false }).where(isAmong(photos.key, lost));
+  await db.update(photos).set({ uploaded: false, bytes: null }).where(isAmong(photos.key, lost));
+}
+
+/** A grower who joined after the backup gets a new profile, so nobody could reach or delete these photos again. */
+async function removeOwnerlessPhotos(db: Db, files: PhotoFiles): Promise<void> {
+  const known = new Set((await db.select({ id: profiles.id }).from(profiles)).map(({ id }) => id));
+  for (const folder of await files.owners())
+    if (idSchema.safeParse(folder).success && !known.has(folder)) await files.removeAllOf(folder);
 }
 
 export async function restore(
@@ -79,6 +87,7 @@ export async function restore(
   await copyPhotos(folder, dataDir);
   await withDatabase(settings, async (db) => {
     for (const { id } of deletedSince) await eraseAccount({ db, photoFiles }, id);
+    await removeOwnerlessPhotos(db, photoFiles);
     await markLostPhotos(db, photoFiles);
   });
   return `Restored ${folder}. Phones will send back what it lacks.`;

@@ -12,7 +12,8 @@ const USAGE = `Usage:
   farming-community restore <folder> [--replace]  put a backup back
 
 Settings are environment variables:
-  HOST PORT DATA_DIR DATABASE_URL SMTP_URL MAIL_FROM WEATHER_URL WEATHER_MODEL TRUST_PROXY LOG_LEVEL`;
+  HOST PORT DATA_DIR DATABASE_URL SMTP_URL MAIL_FROM WEATHER_URL WEATHER_MODEL
+  PHOTO_LIMIT_MB TRUST_PROXY LOG_LEVEL`;
 
 const flag = { type: 'boolean', default: false } as const;
 const options = {

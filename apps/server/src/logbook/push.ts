@@ -2,6 +2,7 @@ import { writeSchemas } from '@farm/domain/logbook/resources';
 import type { Grower } from '../account/tables';
 import { isoAt } from '../database/columns';
 import { ApiError } from '../http/errors';
+import { logbookRoom } from '../limits/logbookRoom';
 import { reservePhotoKeys } from '../media/reservations';
 import type { Services } from '../services';
 import { decide, photoKeysOf } from './decide';
@@ -43,6 +44,9 @@ export function createPush({ db, now }: Pick<Services, 'db' | 'now'>): Push {
       const storedEntries = [...known.interventions.values()].filter((entry) => entry !== SOMEBODY_ELSES);
       const photoKeys = [...ops.map((op) => op.record), ...storedEntries].flatMap(photoKeysOf);
       const photos = await reservePhotoKeys(tx, grower.id, photoKeys, isoAt(receivedAt));
+      const isNew = ({ resource, id }: Op): boolean => !known[resource].has(id);
+      const adding = ops.filter(isNew).map(({ resource }) => resource);
+      const takeRoom = await logbookRoom(tx, grower.id, { adding, revision: before + ops.length });
 
       const writes = new Map<string, Write>();
       let revision = before;
@@ -51,6 +55,8 @@ export function createPush({ db, now }: Pick<Services, 'db' | 'now'>): Push {
         const stored = decide(op, known, photos.foreign, receivedAt);
         if (stored instanceof ApiError) return stored;
         const { resource, id } = op;
+        const full = isNew(op) && takeRoom(resource);
+        if (full) return full;
         if (stored !== known[resource].get(id)) {
           known[resource].set(id, stored);
           writes.set(resource + id, { resource, record: stored, revision: ++revision });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { IN_MEMORY } from '../settings';
@@ -11,6 +11,11 @@ export interface PhotoName {
 }
 
 export const photoFolderIn = (dataDir: string): string => join(dataDir, 'photos');
+
+function ifAbsent(error: NodeJS.ErrnoException): undefined {
+  if (error.code !== 'ENOENT') throw error;
+  return undefined;
+}
 
 /** One folder per grower, so that an account's photos go together, whatever the database remembers of them. */
 export class PhotoFiles {
@@ -27,10 +32,11 @@ export class PhotoFiles {
   }
 
   async read(photo: PhotoName): Promise<Buffer | undefined> {
-    return readFile(this.pathOf(photo)).catch((error: NodeJS.ErrnoException) => {
-      if (error.code !== 'ENOENT') throw error;
-      return undefined;
-    });
+    return readFile(this.pathOf(photo)).catch(ifAbsent);
+  }
+
+  async bytesOf(photo: PhotoName): Promise<number | undefined> {
+    return (await stat(this.pathOf(photo)).catch(ifAbsent))?.size;
   }
 
   /** The file gets its name only when it is whole and on the disk. */

@@ -10,6 +10,7 @@ import { notFound } from '../http/errors';
 import { spend, type RateLimit } from '../limits/rateLimits';
 import type { Subject } from '../services';
 import type { PhotoName } from './photoFiles';
+import { measurePhotos, requirePhotoRoom } from './room';
 import { reencode } from './reencode';
 import { reservePhotoKeys } from './reservations';
 import { photos } from './tables';
@@ -21,6 +22,11 @@ const keySchema = z.object({ key: id });
 export const mediaRoutes: Subject = async (app, services) => {
   const { db, now, photoFiles, photoHolders } = services;
   await app.register(multipart);
+  services.jobs.add({
+    name: 'measure photos',
+    schedule: '50 2 * * *',
+    run: (stopping) => measurePhotos(services, stopping),
+  });
 
   async function isVisible(photo: PhotoName, viewer: Grower): Promise<boolean> {
     if (photo.ownerId === viewer.id) return true;
@@ -40,13 +46,14 @@ export const mediaRoutes: Subject = async (app, services) => {
       const ownerId = request.grower.id;
       await spend(services, UPLOADS, ownerId);
       const { key = randomUUID(), file } = await readUpload(request);
-      const jpeg = await reencode(file);
       const { foreign, missing } = await reservePhotoKeys(db, ownerId, [key], isoAt(now()));
       if (foreign.size > 0) throw notFound();
       // A key's picture never changes, so one that others have seen in a post cannot be swapped.
-      if (missing.size > 0 || !(await photoFiles.read({ ownerId, key }))) {
+      if (missing.size > 0 || !(await photoFiles.bytesOf({ ownerId, key }))) {
+        await requirePhotoRoom(services, ownerId);
+        const jpeg = await reencode(file);
         await photoFiles.write({ ownerId, key }, jpeg);
-        await db.update(photos).set({ uploaded: true }).where(eq(photos.key, key));
+        await db.update(photos).set({ uploaded: true, bytes: jpeg.length }).where(eq(photos.key, key));
       }
       return { key };
     },
