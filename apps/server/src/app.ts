@@ -1,6 +1,4 @@
 import { EventEmitter } from 'node:events';
-import { explainProblemsWith } from '@farm/domain/input/problems';
-import { translatorFor } from '@farm/domain/texts/translations';
 import { z } from 'zod';
 import { requireSignIn } from './account/guard';
 import type { Database } from './database/database';
@@ -22,7 +20,6 @@ export interface Server {
 
 /** The whole server, not yet listening and with its jobs not yet started. Closing it leaves the database open. */
 export async function buildServer(settings: Settings, database: Database, now = Date.now): Promise<Server> {
-  explainProblemsWith(translatorFor('en'));
   const app = await createFastify(settings);
   const { db, pool } = database;
   const jobs = createJobs(database, now, app.log);

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { groupIdOf } from '@farm/domain/community/groups';
+import { sql } from 'drizzle-orm';
 import { io } from 'socket.io-client';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { startTestServer } from '../../test/server';
-import { MESSAGES } from './sockets';
+import { MAX_SOCKETS_PER_GROWER, MESSAGES } from './sockets';
 import { messages } from './tables';
 
 // On PostgreSQL, readers connect to a second server, so that everything here crosses the adapter.
@@ -117,6 +118,28 @@ test('a message sent twice is stored once, and bad ones are refused by field', a
   writer.socket.emit('message', null, 'no acknowledgement');
   expect((await writer.socket.emitWithAck('join')).error.status).toBe(400);
   expect(textsOf((await writer.get(history)).body.items)).toEqual(['Once']);
+});
+
+test("a grower's sockets stop at the limit", async () => {
+  const { token } = await member();
+  for (let open = 1; open < MAX_SOCKETS_PER_GROWER; open++) await connect(token).join();
+  const { socket } = connect(token);
+  expect((await new Promise((resolve) => socket.on('connect_error', resolve))).data.status).toBe(429);
+});
+
+test.runIf(second)('servers that lost PostgreSQL for a while make their sockets start afresh', async () => {
+  const before = [await member(), await member(readersUrl)];
+  const dropped = before.map(({ socket }) => new Promise((resolve) => socket.on('disconnect', resolve)));
+  await server.db.execute(sql`select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and query like 'LISTEN %'`);
+  // After this reason, and not after a server's own disconnect, a client reconnects by itself.
+  expect(await Promise.all(dropped)).toEqual(['transport close', 'transport close']);
+
+  const [writer, reader] = [await member(), await member(readersUrl)];
+  await writer.say('Back');
+  await expect.poll(() => reader.heard).toHaveLength(1);
+  const { pool } = server.database;
+  await expect.poll(() => pool.totalCount - pool.idleCount).toBe(2);
 });
 
 test('a flood is cut at the limit', async () => {

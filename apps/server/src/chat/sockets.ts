@@ -1,21 +1,23 @@
 import { joinSchema, newMessageSchema, type Ack } from '@farm/domain/community/chat';
 import { MINUTE_MS } from '@farm/domain/durations';
 import type { Language } from '@farm/domain/texts/translations';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import pLimit from 'p-limit';
 import { Server, type Socket } from 'socket.io';
 import { authenticate } from '../account/sessions';
 import type { Grower } from '../account/tables';
 import { requireMember } from '../groups/membership';
-import { ApiError, parseInput, tooOften } from '../http/errors';
+import { acceptedLanguage, refusalOf } from '../http/errorReplies';
+import { parseInput, tooOften } from '../http/errors';
 import { spend, type RateLimit } from '../limits/rateLimits';
 import type { App, Services } from '../services';
 import { storeMessage } from './messages';
+import { relayThrough } from './relay';
 
 export const MESSAGES: RateLimit = { name: 'messages', max: 60, windowMs: MINUTE_MS };
 const JOINS: RateLimit = { name: 'chat joins', max: 120, windowMs: MINUTE_MS };
 const MAX_PACKET_BYTES = 64 * 1024;
 const MAX_WAITING_EVENTS = 100;
+export const MAX_SOCKETS_PER_GROWER = 50;
 
 const groupRoom = (id: string): string => `group ${id}`;
 const profileRoom = (id: string): string => `profile ${id}`;
@@ -24,11 +26,10 @@ const sessionRoom = (id: string): string => `session ${id}`;
 export function serveChat(app: App, services: Services): void {
   const { db, pool, events } = services;
   const io = new Server(app.server, { serveClient: false, maxHttpBufferSize: MAX_PACKET_BYTES });
-  if (pool) io.adapter(createAdapter(pool, { errorHandler: (error) => app.log.error(error) }));
+  if (pool) relayThrough(pool, io, app.log);
 
-  function refusalOf(error: unknown, language: Language): Extract<Ack<never>, { error: unknown }> {
-    if (!(error instanceof ApiError)) app.log.error(error);
-    const refusal = error instanceof ApiError ? error : new ApiError(500, 'internal', 'refusals.internal');
+  function refuse(error: unknown, language: Language): Extract<Ack<never>, { error: unknown }> {
+    const refusal = refusalOf(error, app.log);
     return { error: { ...refusal.bodyIn(language), status: refusal.status } };
   }
 
@@ -54,14 +55,19 @@ export function serveChat(app: App, services: Services): void {
     return message;
   }
 
+  async function admit(socket: Socket): Promise<void> {
+    socket.data.language = acceptedLanguage(socket.handshake.headers);
+    const { grower, sessionId } = await authenticate(services, socket.handshake.auth.token);
+    socket.data = { language: grower.language, rooms: [profileRoom(grower.id), sessionRoom(sessionId)] };
+    const open = io.sockets.adapter.rooms.get(profileRoom(grower.id))?.size ?? 0;
+    if (open >= MAX_SOCKETS_PER_GROWER) throw tooOften(60);
+  }
+
   io.use((socket, next) => {
-    authenticate(services, socket.handshake.auth.token).then(
-      ({ grower, sessionId }) => {
-        socket.data = { language: grower.language, rooms: [profileRoom(grower.id), sessionRoom(sessionId)] };
-        next();
-      },
+    admit(socket).then(
+      () => next(),
       (error: unknown) => {
-        const refusal = refusalOf(error, 'en').error;
+        const refusal = refuse(error, socket.data.language).error;
         next(Object.assign(new Error(refusal.message), { data: refusal }));
       },
     );
@@ -78,11 +84,12 @@ export function serveChat(app: App, services: Services): void {
             ? Promise.reject(tooOften(1))
             : inTurn(async () => {
                 const { grower } = await authenticate(services, socket.handshake.auth.token);
+                socket.data.language = grower.language;
                 return socket.connected ? handle(socket, grower, given[0]) : {};
               })
         ).then(
           (data) => ({ data }),
-          (error: unknown) => refusalOf(error, socket.data.language),
+          (error: unknown) => refuse(error, socket.data.language),
         );
         const acknowledge = given.at(-1);
         if (typeof acknowledge === 'function') acknowledge(answer);

@@ -1,13 +1,13 @@
 import type { ApiErrorBody } from '@farm/domain/api';
 import { fieldProblems, type FieldProblems } from '@farm/domain/input/problems';
 import { translatorFor, type Language } from '@farm/domain/texts/translations';
-import type { ParseKeys } from 'i18next';
+import type { ParseKeys, TFunction } from 'i18next';
 import type { z } from 'zod';
 
 interface Details {
   /** For the text's placeholders. */
   values?: Record<string, unknown>;
-  fields?: FieldProblems;
+  fields?: (t: TFunction) => FieldProblems;
   serverTime?: string;
   retryAfterSeconds?: number;
 }
@@ -24,8 +24,11 @@ export class ApiError extends Error {
   }
 
   bodyIn(language: Language): ApiErrorBody {
-    const { values, fields, serverTime } = this.details;
-    const message = String(translatorFor(language)(this.text, { replace: values } as never));
+    const t = translatorFor(language);
+    const { values, serverTime } = this.details;
+    const fields = this.details.fields?.(t);
+    const [field, problem] = Object.entries(fields ?? {})[0] ?? [];
+    const message = String(t(this.text, { replace: { field, problem, ...values } } as never));
     return { code: this.code, message, fields, serverTime };
   }
 }
@@ -43,18 +46,22 @@ export function tooLarge(limitBytes: number): ApiError {
   return new ApiError(413, 'too_large', 'refusals.tooLarge', { values: { megabytes: limitBytes / 2 ** 20 } });
 }
 
-export function unreadable({ message }: Error): ApiError {
-  return new ApiError(400, 'invalid', 'refusals.unreadable', { values: { cause: message } });
+export function invalid(fields: Details['fields']): ApiError {
+  return new ApiError(400, 'invalid', 'refusals.invalid', { fields });
 }
 
-export function invalid(fields: FieldProblems): ApiError {
-  const [field, problem] = Object.entries(fields)[0] ?? [];
-  return new ApiError(400, 'invalid', 'refusals.invalid', { fields, values: { field, problem } });
+/** The parsed input, or the contract's 400 with a message for each field. */
+export function checkInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> | ApiError {
+  const result = schema.safeParse(input, { reportInput: true });
+  return result.success ? result.data : invalid((t) => fieldProblems(result.error, t));
 }
 
-/** Throws the contract's 400, with a message for each field. */
+/** Like `checkInput`, but throws the 400. */
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
-  const result = schema.safeParse(input);
-  if (!result.success) throw invalid(fieldProblems(result.error));
-  return result.data;
+  const checked = checkInput(schema, input);
+  if (checked instanceof ApiError) throw checked;
+  return checked;
 }

@@ -9,7 +9,7 @@ import type { z } from 'zod';
 import type { App } from '../services';
 import type { Settings } from '../settings';
 import { replyWithError } from './errorReplies';
-import { notFound, parseInput, tooOften } from './errors';
+import { ApiError, checkInput, notFound, tooOften } from './errors';
 import { loggerOptions } from './logging';
 
 const REQUESTS_PER_ADDRESS_A_MINUTE = 30_000;
@@ -22,14 +22,13 @@ export async function createFastify(settings: Settings): Promise<App> {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 5 * MINUTE_MS,
     frameworkErrors: replyWithError,
+    // That 503 is outside our contract. A request on a connection still open is answered, and then it is closed.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    try {
-      return { value: parseInput(schema, input) };
-    } catch (error) {
-      return { error: error as Error };
-    }
+    const checked = checkInput(schema, input);
+    return checked instanceof ApiError ? { error: checked } : { value: checked };
   });
   // Parsing a reply drops every field that its schema does not name.
   app.setSerializerCompiler<z.ZodType>(

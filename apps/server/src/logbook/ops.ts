@@ -1,6 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
 import { id, instant } from '@farm/domain/input/fields';
-import { fieldProblems } from '@farm/domain/input/problems';
 import {
   RESOURCES,
   type LogbookRecord,
@@ -8,7 +7,7 @@ import {
   type Resource,
 } from '@farm/domain/logbook/resources';
 import { z } from 'zod';
-import { invalid, type ApiError } from '../http/errors';
+import { ApiError, checkInput } from '../http/errors';
 
 const envelopeSchema = z.object({ resource: z.enum(RESOURCES), record: z.unknown() });
 const deletionSchema = z.object({
@@ -29,14 +28,14 @@ export interface Op {
 }
 
 function parseOp(schemas: RecordSchemas, sent: unknown): Op | ApiError {
-  const envelope = envelopeSchema.safeParse(sent);
-  if (!envelope.success) return invalid(fieldProblems(envelope.error));
-  const { resource, record } = envelope.data;
-  const whole = schemas[resource].safeParse(record);
-  if (whole.success)
-    return { resource, id: whole.data.id, updatedAt: whole.data.updatedAt, record: whole.data };
+  const envelope = checkInput(envelopeSchema, sent);
+  if (envelope instanceof ApiError) return envelope;
+  const { resource, record } = envelope;
+  const whole = checkInput(schemas[resource], record);
+  if (!(whole instanceof ApiError))
+    return { resource, id: whole.id, updatedAt: whole.updatedAt, record: whole };
   const bare = deletionSchema.safeParse(record).data;
-  return bare ? { resource, ...bare } : invalid(fieldProblems(whole.error));
+  return bare ? { resource, ...bare } : whole;
 }
 
 const TURN_MS = 20;

@@ -1,6 +1,5 @@
 import type { NewPost } from '@farm/domain/community/posts';
 import { HOUR_MS } from '@farm/domain/durations';
-import { translatorFor } from '@farm/domain/texts/translations';
 import { and, eq } from 'drizzle-orm';
 import type { Grower } from '../account/tables';
 import { isoAt } from '../database/columns';
@@ -23,8 +22,7 @@ export async function publish(services: Services, author: Grower, post: NewPost)
   await spend(services, POSTS, author.id);
 
   if (groupId) await requireMember(db, author.id, groupId);
-  else if (author.visibility === 'groups')
-    throw invalid({ groupId: translatorFor(author.language)('feed.needsGroup') });
+  else if (author.visibility === 'groups') throw invalid((t) => ({ groupId: t('feed.needsGroup') }));
   if (interventionId) {
     const own = and(eq(interventions.id, interventionId), eq(interventions.ownerId, author.id));
     if ((await db.$count(interventions, and(own, isLive(interventions)))) === 0) throw notFound();

@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@farm/domain/api';
 import { linkedDay } from '@farm/domain/community/linkedDay';
 import { NEARBY_KM, type Post } from '@farm/domain/community/posts';
-import type { Coordinates } from '@farm/domain/coordinates';
+import { approximate, type Coordinates } from '@farm/domain/coordinates';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { profiles, type Grower } from '../account/tables';
 import type { Db } from '../database/database';
@@ -89,7 +89,7 @@ export async function readPage(
 }
 
 export function around(centre: Coordinates, radiusKm: number): Source {
-  return meeting(sql`(${isLocated} and ${isWithin(posts, centre, radiusKm)})`);
+  return meeting(sql`(${isLocated} and ${isWithin(posts, approximate(centre), radiusKm)})`);
 }
 
 /** Group by group: asked for all at once, PostgreSQL reads every post to find that quiet groups have none. */

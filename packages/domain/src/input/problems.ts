@@ -15,7 +15,9 @@ export function report(context: z.RefinementCtx, path: string[], key: Problem, v
   context.addIssue({ code: 'custom', path, ...problem(key, values) });
 }
 
-function classify(issue: z.core.$ZodRawIssue): { key: Problem; values?: object } {
+type Issue = z.core.$ZodRawIssue | z.core.$ZodIssue;
+
+function classify(issue: Issue): { key: Problem; values?: object } {
   if (issue.code === 'custom') return { key: issue.params?.key ?? 'invalid', values: issue.params?.values };
   if (issue.input === undefined || issue.input === null || issue.input === '') return { key: 'required' };
   switch (issue.code) {
@@ -41,19 +43,23 @@ function classify(issue: z.core.$ZodRawIssue): { key: Problem; values?: object }
   }
 }
 
-/** Makes every schema word its errors for people. Each program calls it once. */
-export function explainProblemsWith(t: TFunction): void {
-  z.config({
-    customError: (issue) => {
-      const { key, values } = classify(issue);
-      return String(t(`problems.${key}`, { replace: values } as never));
-    },
-  });
+function explain(issue: Issue, t: TFunction): string {
+  const { key, values } = classify(issue);
+  return String(t(`problems.${key}`, { replace: values } as never));
 }
 
-/** The first message for each field, as the API's `fields` and the forms show them. */
-export function fieldProblems(error: z.ZodError): FieldProblems {
+/** Makes every schema word its errors for people, in a program that has one reader. */
+export function explainProblemsWith(t: TFunction): void {
+  z.config({ customError: (issue) => explain(issue, t) });
+}
+
+/**
+ * The first message for each field. A server has readers of several languages, so it parses with
+ * `reportInput` and passes the reader's `t`.
+ */
+export function fieldProblems(error: z.ZodError, t?: TFunction): FieldProblems {
   const fields: FieldProblems = {};
-  for (const issue of error.issues) fields[String(issue.path[0] ?? 'body')] ??= issue.message;
+  for (const issue of error.issues)
+    fields[String(issue.path[0] ?? 'body')] ??= t ? explain(issue, t) : issue.message;
   return fields;
 }
