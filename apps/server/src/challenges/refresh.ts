@@ -14,7 +14,8 @@ import { addMonthlyChallenges, edition, monthsAround, readScoredChallenges, time
 import { readScoredRecords } from './scoredRecords';
 import { completions, scores } from './tables';
 
-const GROWERS_PER_BATCH = 50;
+/** Few, since a request may have to wait for the batch under way. */
+const GROWERS_PER_BATCH = 20;
 
 type Scored = typeof scores.$inferSelect & Score;
 
@@ -49,13 +50,17 @@ async function scoreBatch(tx: Db, where: SQL | undefined, now: number): Promise<
   const done = await tx.select().from(completions).where(isAmong(completions.profileId, ids));
   const doneBy = groupBy(done, ({ profileId }) => profileId);
   const contests: Record<string, Contest> = {};
-  return growers.map((grower) => {
+  const scored: Scored[] = [];
+  for (const grower of growers) {
     const timeZone = timeZoneOf(grower);
     const contest = (contests[timeZone] ??= contestOf(challenges, months, { now, timeZone }));
     const records = logbooks.get(grower.profileId) as Records;
     const completed = doneBy.get(grower.profileId) ?? [];
-    return { ...grower, ...scoreOf({ level: grower.level, records, completed }, contest) };
-  });
+    scored.push({ ...grower, ...scoreOf({ level: grower.level, records, completed }, contest) });
+    // Other requests are waiting.
+    await setImmediate();
+  }
+  return scored;
 }
 
 async function storeBatch(tx: Db, batch: Scored[]): Promise<void> {
@@ -103,8 +108,6 @@ export function createScorer({ db, now }: Pick<Services, 'db' | 'now'>): Scorer 
         });
         if (batch.length > 0) await db.transaction((tx) => storeBatch(tx, batch));
       });
-      // The embedded database never yields by itself, and other requests are waiting.
-      await setImmediate();
     }
   }
 

@@ -169,6 +169,8 @@ describe('the editor', () => {
     const url = `/challenges/${randomUUID()}`;
     expect((await grower.put(url, terms)).status).toBe(403);
     await moderator.put(url, { ...terms, title: 'Spring <b>start</b>' });
+    // The save itself waits only briefly for everyone's scores.
+    await server.services.jobs.run('scores');
     expect(await moderator.items('/leaderboard')).toMatchObject([{ points: 13 }]);
     await moderator.delete(url);
     expect(await grower.items('/progress')).toHaveLength(4);

@@ -7,7 +7,6 @@ import {
   leaderboardSchema,
   progressSchema,
 } from '@farm/domain/challenges/challenge';
-import { SECOND_MS } from '@farm/domain/durations';
 import { eq, sql } from 'drizzle-orm';
 import { profiles } from '../account/tables';
 import { isoAt } from '../database/columns';
@@ -20,7 +19,7 @@ import { createScorer } from './refresh';
 import { challenges } from './tables';
 
 /** A moderator's save waits this long for everyone to be scored again. The job does whoever is left. */
-const RESCORING_MS = 2 * SECOND_MS;
+const RESCORING_MS = 100;
 
 export const challengeRoutes: Subject = (app, services) => {
   const { db, now, jobs } = services;

@@ -5,8 +5,11 @@ import { speciesKey } from '@farm/domain/species';
 import type { Subject } from '../services';
 import { regionalMedians } from './medians';
 import { refreshFigures } from './refresh';
+import { renewSpeciesKeys } from './speciesKeys';
 
 export const comparisonRoutes: Subject = (app, { db, jobs }) => {
+  app.addHook('onReady', () => renewSpeciesKeys(db));
+
   app.get(
     '/comparison',
     { schema: { querystring: cropSchema.pick({ species: true }), response: { 200: figuresSchema } } },
@@ -29,7 +32,7 @@ export const comparisonRoutes: Subject = (app, { db, jobs }) => {
   // A request catches up by itself; this keeps what it has to catch up on small.
   jobs.add({
     name: 'comparison',
-    schedule: '*/5 * * * *',
+    schedule: '* * * * *',
     run: (stopping) => refreshFigures(db, undefined, stopping),
   });
 };

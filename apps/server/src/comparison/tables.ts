@@ -1,5 +1,7 @@
-import { bigint, doublePrecision, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import type { Cheapest } from '@farm/domain/advice/costAdvice';
+import { bigint, doublePrecision, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { profiles } from '../account/tables';
+import type { Fingerprints } from './fingerprints';
 
 /** How fresh each grower's rows in `growerFigures` are. Both tables can be emptied: they fill up again. */
 export const figureVersions = pgTable('figure_versions', {
@@ -8,8 +10,7 @@ export const figureVersions = pgTable('figure_versions', {
     .references(() => profiles.id, { onDelete: 'cascade' }),
   /** The grower's revision when the figures were last checked. */
   revision: bigint({ mode: 'number' }).notNull(),
-  /** Changes only with the records that the figures come from. */
-  fingerprint: text().notNull(),
+  fingerprint: jsonb().$type<Fingerprints>().notNull(),
 });
 
 /** What each grower contributes to a species' medians. */
@@ -25,6 +26,8 @@ export const growerFigures = pgTable(
     waterLPerM2: doublePrecision(),
     fertiliserKgPerM2: doublePrecision(),
     treatmentsPerCrop: doublePrecision(),
+    /** For the cost advice, which then reads no entries. */
+    cheapest: jsonb().$type<Cheapest>(),
   },
   (table) => [primaryKey({ columns: [table.ownerId, table.species] })],
 );

@@ -21,11 +21,12 @@ async function asFirstReleased(): Promise<PGlite> {
   return client;
 }
 
-test('the photos of the first release come through every migration', async () => {
+test('a database of the first release comes through every migration', async () => {
   const client = await asFirstReleased();
   await client.exec(`
     insert into profiles (email, created_at) values ('ana@example.org', now());
-    insert into photos (key, owner_id, uploaded, created_at) select id, id, true, now() from profiles`);
+    insert into photos (key, owner_id, uploaded, created_at) select id, id, true, now() from profiles;
+    insert into figure_versions select id, 3, '1 2 1 3' from profiles`);
   const { db, close } = await openPglite(client);
   expect(await db.select().from(photos).finally(close)).toMatchObject([{ uploaded: true, bytes: null }]);
 }, 60_000);

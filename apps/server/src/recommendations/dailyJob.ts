@@ -4,17 +4,16 @@ import { profiles } from '../account/tables';
 import { isoAt } from '../database/columns';
 import type { Job } from '../jobs/jobs';
 import type { Services } from '../services';
-import type { ReadForecast } from '../weather/forecasts';
 import { review, type Round } from './review';
 import { recommendations } from './tables';
 
-const GROWERS_AT_ONCE = 250;
+const GROWERS_AT_ONCE = 100;
 /** Leaves most of the calls to the source for growers who are waiting. */
 const PLACES_AT_ONCE = 8;
 /** Longer than a forecast reaches. */
 const KEEP_WITHDRAWN_MS = 10 * DAY_MS;
 
-export function dailyAdvice({ db, now }: Services, readForecast: ReadForecast): Job {
+export function dailyAdvice({ db, now }: Services, readers: Pick<Round, 'readForecast' | 'readCosts'>): Job {
   return {
     name: 'recommendations',
     schedule: '0 4 * * *',
@@ -23,13 +22,13 @@ export function dailyAdvice({ db, now }: Services, readForecast: ReadForecast): 
         db,
         now: now(),
         outlooks: new Map(),
-        readForecast,
+        ...readers,
         placesAtOnce: PLACES_AT_ONCE,
       };
       let after: string | undefined;
       do {
         const growers = await db
-          .select({ id: profiles.id, language: profiles.language, revision: profiles.revision })
+          .select({ id: profiles.id, language: profiles.language })
           .from(profiles)
           .where(after ? gt(profiles.id, after) : undefined)
           .orderBy(profiles.id)

@@ -1,4 +1,5 @@
-import { costAdvice, isAboveMedian, type CostPerKg } from '@farm/domain/advice/costAdvice';
+import { setImmediate } from 'node:timers/promises';
+import { costAdvice } from '@farm/domain/advice/costAdvice';
 import { outlookOf, type Outlook } from '@farm/domain/advice/outlook';
 import { recommendationId } from '@farm/domain/advice/recommendation';
 import { weatherAdvice } from '@farm/domain/advice/weatherAdvice';
@@ -6,20 +7,27 @@ import type { Coordinates } from '@farm/domain/coordinates';
 import { groupBy } from '@farm/domain/costs/sums';
 import { centreOf, placeKey } from '@farm/domain/weather/forecast';
 import { weatherFormats } from '@farm/domain/weather/formats';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { profiles, type Grower } from '../account/tables';
-import { costsAgainstRegion } from '../comparison/medians';
-import { figureVersions } from '../comparison/tables';
+import type { ReadCosts } from '../comparison/costs';
 import { insertMany } from '../database/bulk';
 import { isAmong, isoAt } from '../database/columns';
 import type { Db } from '../database/database';
+import { selector } from '../database/statements';
 import type { ReadForecast } from '../weather/forecasts';
-import { readCurrentRecords, readFinishedCrops } from './inputs';
-import { recommendations, type StoredAdvice } from './tables';
+import { readCurrentRecords } from './inputs';
+import { recommendations } from './tables';
 
-export type Reviewed = Pick<Grower, 'id' | 'language' | 'revision'>;
+export type Reviewed = Pick<Grower, 'id' | 'language'>;
 type Row = typeof recommendations.$inferSelect;
+
+export const selectRecommendations = selector<Row>(getTableColumns(recommendations));
+
+const readStanding = selectRecommendations(
+  sql`from ${recommendations} where owner_id = any(${sql.placeholder('ids')}::uuid[]) and withdrawn_at is null`,
+  'standing advice',
+);
 
 /** One pass over any number of growers, at one instant, which reads each place's forecast once. */
 export interface Round {
@@ -27,6 +35,7 @@ export interface Round {
   now: number;
   outlooks: Map<string, Outlook | undefined>;
   readForecast: ReadForecast;
+  readCosts: ReadCosts;
   placesAtOnce: number;
 }
 
@@ -44,27 +53,6 @@ async function readOutlooks(
       outlooks.set(key, forecast && outlookOf(forecast, now));
     }),
   );
-}
-
-async function currentCostAdvice(
-  db: Db,
-  grower: Reviewed,
-  dear: CostPerKg[],
-  earlier: StoredAdvice[],
-): Promise<StoredAdvice[]> {
-  if (dear.length === 0) return [];
-  const medians = dear.map(({ species, medianCostPerKg }) => `${species} ${medianCostPerKg}`).sort();
-  // The fingerprint moves with the finished crops, and not with each entry on a growing one.
-  const [version] = await db.select().from(figureVersions).where(eq(figureVersions.ownerId, grower.id));
-  const basis = [version?.fingerprint ?? grower.revision, grower.language, ...medians].join();
-  const standing = earlier.filter((advice) => advice.basis === basis);
-  if (standing.length === dear.length) return standing;
-  const records = await readFinishedCrops(
-    db,
-    grower.id,
-    dear.map(({ species }) => species),
-  );
-  return costAdvice(dear, records, weatherFormats(grower.language)).map((advice) => ({ ...advice, basis }));
 }
 
 /** Writes only what changed, and leaves dismissals alone. */
@@ -96,26 +84,30 @@ async function store(
 export async function review(round: Round, growers: readonly Reviewed[]): Promise<void> {
   const { db, now, outlooks } = round;
   const ids = growers.map(({ id }) => id);
-  const recordsByOwner = await readCurrentRecords(db, ids, now);
-  await readOutlooks(
-    round,
-    [...recordsByOwner.values()].flatMap(({ plots }) => plots.map(centreOf)),
-  );
-  const dear = groupBy((await costsAgainstRegion(db, ids)).filter(isAboveMedian), ({ ownerId }) => ownerId);
-  const rows = await db
-    .select()
-    .from(recommendations)
-    .where(and(isAmong(recommendations.ownerId, ids), isNull(recommendations.withdrawnAt)));
+  const [recordsByOwner, costs, rows] = await Promise.all([
+    readCurrentRecords(db, ids, now).then(async (byOwner) => {
+      await readOutlooks(
+        round,
+        [...byOwner.values()].flatMap(({ plots }) => plots.map(centreOf)),
+      );
+      return byOwner;
+    }),
+    round.readCosts(ids),
+    readStanding(db, { ids }),
+  ]);
+  const costsByOwner = groupBy(costs, ({ ownerId }) => ownerId);
   const rowsByOwner = groupBy(rows, ({ ownerId }) => ownerId);
 
   const current = [];
-  for (const grower of growers) {
+  for (const [nth, grower] of growers.entries()) {
+    // Requests are waiting while the daily job runs.
+    if (nth > 0) await setImmediate();
     const records = recordsByOwner.get(grower.id);
     const earlier = rowsByOwner.get(grower.id)?.map(({ advice }) => advice) ?? [];
     const formats = weatherFormats(grower.language);
     const all = [
       ...(records ? weatherAdvice(records, { outlooks, earlier, now, formats }) : []),
-      ...(await currentCostAdvice(db, grower, dear.get(grower.id) ?? [], earlier)),
+      ...costAdvice(costsByOwner.get(grower.id) ?? [], formats),
     ];
     current.push(
       ...all.map((advice) => ({ id: recommendationId(grower.id, advice), ownerId: grower.id, advice })),

@@ -1,18 +1,20 @@
 import { KIND_OF_RULE, recommendationSchema } from '@farm/domain/advice/recommendation';
 import { idParamsSchema, pageOf, pageQuerySchema } from '@farm/domain/api';
-import { and, eq, isNull, not } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { costReader } from '../comparison/costs';
 import { newestFirst } from '../database/paging';
 import { notFound } from '../http/errors';
 import type { Subject } from '../services';
 import { forecastReader } from '../weather/forecasts';
 import { dailyAdvice } from './dailyJob';
-import { review } from './review';
+import { review, selectRecommendations } from './review';
 import { recommendations } from './tables';
 
 export const recommendationRoutes: Subject = (app, services) => {
   const { db, now } = services;
   const readForecast = forecastReader(services, app.log);
-  services.jobs.add(dailyAdvice(services, readForecast));
+  const readCosts = costReader(db, now);
+  services.jobs.add(dailyAdvice(services, { readForecast, readCosts }));
 
   app.get(
     '/recommendations',
@@ -20,14 +22,20 @@ export const recommendationRoutes: Subject = (app, services) => {
     async ({ grower, query }) => {
       const keyset = newestFirst(recommendations.createdAt, recommendations.id, query);
       // Reviewing on each read is what keeps the advice in step with the forecast and the logbook.
-      await review({ db, now: now(), outlooks: new Map(), readForecast, placesAtOnce: Infinity }, [grower]);
-      const isShown = and(isNull(recommendations.withdrawnAt), not(recommendations.dismissed));
-      const rows = await db
-        .select()
-        .from(recommendations)
-        .where(and(eq(recommendations.ownerId, grower.id), isShown, keyset.where))
-        .orderBy(keyset.orderBy)
-        .limit(keyset.limit);
+      await review(
+        {
+          db,
+          now: now(),
+          outlooks: new Map(),
+          readForecast: (place) => readForecast(place, grower.id),
+          readCosts,
+          placesAtOnce: Infinity,
+        },
+        [grower],
+      );
+      const rows = await selectRecommendations(sql`from ${recommendations}
+        where owner_id = ${grower.id} and withdrawn_at is null and not dismissed and ${keyset.where ?? sql`true`}
+        order by ${keyset.orderBy} limit ${keyset.limit}`)(db);
       const items = rows.map(({ advice, ...row }) => ({
         ...advice,
         ...row,

@@ -4,10 +4,7 @@ import { boolean, index, json, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { profiles } from '../account/tables';
 import { instant } from '../database/columns';
 
-export interface StoredAdvice extends Advice, Partial<Pick<WeatherAdvice, 'causes'>> {
-  /** What cost advice was worked out from. While that holds, the grower's history is not read again. */
-  basis?: string;
-}
+export type StoredAdvice = Advice & Partial<Pick<WeatherAdvice, 'causes'>>;
 
 export const recommendations = pgTable(
   'recommendations',

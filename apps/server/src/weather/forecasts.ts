@@ -1,36 +1,43 @@
 import type { Coordinates } from '@farm/domain/coordinates';
-import { SECOND_MS } from '@farm/domain/durations';
+import { HOUR_MS, SECOND_MS } from '@farm/domain/durations';
 import { FRESH_MS, placeKey, USELESS_AFTER_MS, type Forecast } from '@farm/domain/weather/forecast';
 import { forecastQuery, parseForecast } from '@farm/domain/weather/openMeteo';
 import { sampleForecast } from '@farm/domain/weather/sample';
-import { eq, lt } from 'drizzle-orm';
+import { getTableColumns, lt, sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import pLimit from 'p-limit';
 import { isoAt } from '../database/columns';
+import { selector } from '../database/statements';
+import { spend, type RateLimit } from '../limits/rateLimits';
 import type { Services } from '../services';
 import { weatherCache } from './tables';
 
 /** Well inside the 8 s that the phone waits, so that it still gets the last forecast when the source hangs. */
 const SOURCE_TIMEOUT_MS = 5 * SECOND_MS;
 const CALLS_AT_ONCE = 32;
+/** Each place asked for is stored, so a grower may not sweep the map. */
+export const UNCACHED_FORECASTS: RateLimit = { name: 'forecasts', max: 3000, windowMs: HOUR_MS };
+
+const readCached = selector<typeof weatherCache.$inferSelect>(getTableColumns(weatherCache))(
+  sql`from ${weatherCache} where key = ${sql.placeholder('key')}`,
+  'cached forecast',
+);
 
 /**
  * A place's forecast: the last one, with its true age, when the source fails, and none when there is no last one.
- * `beforeAsking` runs when the cache cannot answer, and may refuse by throwing.
+ * What the cache cannot answer counts against the rate of the grower who asks.
  */
-export type ReadForecast = (
-  place: Coordinates,
-  beforeAsking?: () => Promise<void>,
-) => Promise<Forecast | undefined>;
+export type ReadForecast = (place: Coordinates, growerId?: string) => Promise<Forecast | undefined>;
 
-function sourceReader({ db, now, settings }: Services, url: string, log: FastifyBaseLogger): ReadForecast {
+function sourceReader(services: Services, url: string, log: FastifyBaseLogger): ReadForecast {
+  const { db, now, settings } = services;
   const inTurn = pLimit(CALLS_AT_ONCE);
   const underWay = new Map<string, Promise<Forecast | undefined>>();
   const isFresh = (forecast?: Forecast): boolean =>
     !!forecast && now() - Date.parse(forecast.fetchedAt) < FRESH_MS;
 
   async function readCache(key: string): Promise<Forecast | undefined> {
-    const [row] = await db.select().from(weatherCache).where(eq(weatherCache.key, key));
+    const [row] = await readCached(db, { key });
     return row && parseForecast(row.payload, row.fetchedAt);
   }
 
@@ -60,11 +67,11 @@ function sourceReader({ db, now, settings }: Services, url: string, log: Fastify
     return answer.forecast;
   }
 
-  return async (place, beforeAsking) => {
+  return async (place, growerId) => {
     const key = placeKey(place);
     const cached = await readCache(key);
     if (isFresh(cached)) return cached;
-    await beforeAsking?.();
+    if (growerId) await spend(services, UNCACHED_FORECASTS, growerId);
     const call = underWay.get(key) ?? renew(key, place).finally(() => underWay.delete(key));
     underWay.set(key, call);
     return call;

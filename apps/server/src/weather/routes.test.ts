@@ -1,9 +1,12 @@
 import { setTimeout } from 'node:timers/promises';
 import { DAY_MS, MINUTE_MS } from '@farm/domain/durations';
 import { afterAll, beforeEach, expect, test } from 'vitest';
+import { aPlot } from '../../../../packages/domain/test/builders';
 import { aReply, hour, NOW } from '../../../../packages/domain/test/forecasts';
 import { startForecastServer } from '../../test/forecastServer';
 import { startTestServer } from '../../test/server';
+import { spend } from '../limits/rateLimits';
+import { UNCACHED_FORECASTS } from './forecasts';
 import { weatherCache } from './tables';
 
 const frosty = () => aReply({ temperature_2m: { 29: -2 } });
@@ -88,6 +91,16 @@ test.each([
   const [known, elsewhere] = await Promise.all([grower.get(HERE), grower.get('/weather?lat=43&lon=5')]);
   expect(known.body).toMatchObject({ source: 'forecast', fetchedAt, frost: true });
   expect(elsewhere).toMatchObject({ status: 503, body: { code: 'weather_unavailable' } });
+});
+
+test("a grower's uncached places are limited, for advice too", async () => {
+  const sweeper = await server.signIn();
+  await sweeper.save('plots', aPlot());
+  for (let n = 0; n < UNCACHED_FORECASTS.max; n++)
+    await spend(server.services, UNCACHED_FORECASTS, sweeper.id);
+  for (const path of [HERE, '/recommendations']) expect((await sweeper.get(path)).status).toBe(429);
+  await grower.get(HERE);
+  expect((await sweeper.get(HERE)).status).toBe(200);
 });
 
 test('nulls give unknown flags', async () => {

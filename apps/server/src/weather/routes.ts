@@ -1,16 +1,11 @@
 import { approximate } from '@farm/domain/coordinates';
-import { HOUR_MS } from '@farm/domain/durations';
 import { latitude, longitude } from '@farm/domain/input/fields';
 import { weatherSchema } from '@farm/domain/weather/forecast';
 import { weatherAt } from '@farm/domain/weather/report';
 import { z } from 'zod';
 import { ApiError } from '../http/errors';
-import { spend } from '../limits/rateLimits';
 import type { Subject } from '../services';
 import { forecastReader, forgetOldForecasts } from './forecasts';
-
-/** Each place asked for is stored, so a grower may not sweep the map. */
-const UNCACHED_FORECASTS = { name: 'forecasts', max: 3000, windowMs: HOUR_MS };
 
 // Coercion alone would read a blank as 0.
 const degrees = z.string().trim().min(1).transform(Number);
@@ -28,9 +23,7 @@ export const weatherRoutes: Subject = (app, services) => {
     '/weather',
     { schema: { querystring: placeSchema, response: { 200: weatherSchema } } },
     async (request) => {
-      const forecast = await readForecast(approximate(request.query), () =>
-        spend(services, UNCACHED_FORECASTS, request.grower.id),
-      );
+      const forecast = await readForecast(approximate(request.query), request.grower.id);
       if (!forecast) throw new ApiError(503, 'weather_unavailable', 'weather.sourceDown');
       return weatherAt(forecast, services.now());
     },

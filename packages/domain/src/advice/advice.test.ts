@@ -5,7 +5,7 @@ import { aFarm } from '../../test/growerRecords';
 import { ownFigures } from '../insights/comparison';
 import { weatherFormats } from '../weather/formats';
 import { sampleForecast } from '../weather/sample';
-import { costAdvice } from './costAdvice';
+import { cheapestPractices, costAdvice } from './costAdvice';
 import { criticalC } from './frostDamage';
 import { outlookOf } from './outlook';
 import { weatherAdvice } from './weatherAdvice';
@@ -240,7 +240,8 @@ describe('cost', () => {
       farm.harvest(crop, kg);
     }
     const { costPerKg } = ownFigures(farm.records()).get('tomato');
-    return costAdvice([{ species: 'tomato', costPerKg, medianCostPerKg: median }], farm.records(), formats);
+    const cheapest = cheapestPractices(farm.records()).get('tomato') ?? null;
+    return costAdvice([{ species: 'tomato', costPerKg, medianCostPerKg: median, cheapest }], formats);
   }
   const twoCrops = [
     [30, 10, 'compost'],

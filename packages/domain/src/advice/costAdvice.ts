@@ -1,27 +1,40 @@
 import type { Entries } from '../costs/ledger';
-import { rankedPractices } from '../costs/practices';
+import { rankedPractices, type Practice } from '../costs/practices';
 import type { WeatherFormats } from '../weather/formats';
 import { cropName } from './findings';
 import type { Advice } from './recommendation';
+
+export type Cheapest = Pick<Practice, 'type' | 'product' | 'costPerKg'>;
 
 export interface CostPerKg {
   species: string;
   costPerKg: number;
   medianCostPerKg: number | null;
+  cheapest: Cheapest | null;
+}
+
+/** By species key, for those with enough finished crops to tell. */
+export function cheapestPractices(records: Entries): Map<string, Cheapest> {
+  const cheapest = new Map<string, Cheapest>();
+  for (const [species, [first]] of rankedPractices(records))
+    if (first)
+      cheapest.set(species, { type: first.type, product: first.product, costPerKg: first.costPerKg });
+  return cheapest;
 }
 
 /** The median has two significant digits, so the grower who is the median must not look dearer than it. */
-export function isAboveMedian({ costPerKg, medianCostPerKg }: CostPerKg): boolean {
+export function isAboveMedian({
+  costPerKg,
+  medianCostPerKg,
+}: Pick<CostPerKg, 'costPerKg' | 'medianCostPerKg'>): boolean {
   return medianCostPerKg !== null && Number(costPerKg.toPrecision(2)) > medianCostPerKg;
 }
 
 /** For each species that costs the grower more per kg than the regional median: their own cheapest practice. */
-export function costAdvice(costs: readonly CostPerKg[], records: Entries, formats: WeatherFormats): Advice[] {
+export function costAdvice(costs: readonly CostPerKg[], formats: WeatherFormats): Advice[] {
   const { t, euros } = formats;
-  const practices = rankedPractices(records);
-  return costs.filter(isAboveMedian).map(({ species, costPerKg, medianCostPerKg }) => {
+  return costs.filter(isAboveMedian).map(({ species, costPerKg, medianCostPerKg, cheapest }) => {
     const crop = cropName(species, formats);
-    const [cheapest] = practices.get(species) ?? [];
     const type = cheapest && t(`types.${cheapest.type}`).toLowerCase();
     const practice = cheapest?.product
       ? t('advice.cost.practice', { type, product: cheapest.product })
