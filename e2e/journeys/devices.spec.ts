@@ -47,6 +47,27 @@ test('field case 6: the phone whose edit lost says so, and can put it back', asy
   await expect.poll(async () => (await grower.call('GET', '/interventions')).items[0].quantity).toBe(111);
 });
 
+test('field case 6: an edit that had synced is told when an offline phone overtakes it', async ({
+  page,
+  grower,
+  newPhone,
+}) => {
+  await openWithEntry(page, grower);
+  const other = await newPhone();
+  await signIn(other, grower);
+  await other.context().setOffline(true);
+  await editQuantity(page, '111');
+  await expect(entries(page).first()).toContainText('Synced');
+  await editQuantity(other, '222');
+  await other.context().setOffline(false);
+  await expect(entries(other).first()).toContainText('Synced');
+
+  await page.reload();
+  await tap(page, 'Review');
+  await expect(shown(page, /^Yours: Watering · 111 l/)).toBeVisible();
+  await expect(button(other, 'Review')).toBeHidden();
+});
+
 test('field case 8: a refused entry says why, stays editable and blocks nothing', async ({
   page,
   grower,

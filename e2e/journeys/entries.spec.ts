@@ -66,6 +66,61 @@ test('one form for two plots shares by area, at the last price', async ({ page, 
   await expect(entries(page).filter({ hasText: /1 kg.*€0\.80.*Mâche · South bed/ })).toHaveCount(1);
 });
 
+test('a form for two plots is shared as one post, which gives the whole quantity', async ({
+  page,
+  grower,
+}) => {
+  await openFarm(page, grower);
+  await fillEntry(page, 'Watering', { Quantity: '500' });
+  await tap(page, 'Several');
+  await tap(page, /^South bed/);
+  await tap(page, 'Done');
+  await page.getByRole('switch', { name: 'Share to feed' }).click();
+  await tap(page, 'Save');
+  await expect
+    .poll(async () =>
+      (await grower.call('GET', '/posts')).items.filter(({ authorId }) => authorId === grower.profile.id),
+    )
+    .toMatchObject([
+      { text: expect.stringMatching(/^500 l in all, on 2 plots/), intervention: { type: 'watering' } },
+    ]);
+});
+
+test('field case 16: with 10,000 entries the Journal mounts one window, and an edit is one small request', async ({
+  page,
+  grower,
+}) => {
+  const plot = aPlot();
+  await grower.save('plots', plot);
+  const at = (hours) => new Date(1.7e12 + hours * 3.6e6).toISOString();
+  await grower.save(
+    'interventions',
+    ...Array.from({ length: 10_000 }, (_, hours) => anEntry({ plotId: plot.id, at: at(hours) })),
+  );
+  await signIn(page, grower);
+  await expect(shown(page, 'Everything is synced')).toBeVisible();
+  const mounted = page.getByTestId('entry');
+  expect(await mounted.count()).toBeLessThanOrEqual(40);
+
+  const sent = [];
+  page.on('request', (request) => /\/(sync|interventions)/.test(request.url()) && sent.push(request));
+  await entries(page).first().click();
+  await field(page, 'Quantity').fill('111');
+  await tap(page, 'Save');
+  await expect(entries(page).first()).toContainText(/111 l.*Synced/);
+  await expect(shown(page, 'Everything is synced')).toBeVisible();
+  expect(sent.filter((request) => request.method() === 'PUT')).toHaveLength(1);
+  for (const request of sent)
+    expect(request.postData().length + (await (await request.response()).text()).length).toBeLessThan(2000);
+
+  await entries(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(shown(page, 'Wed 25 Dec 2024')).toBeAttached({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+  expect(await mounted.count()).toBeLessThanOrEqual(60);
+});
+
 test('search and filters show the cost of what they find', async ({ page, grower }) => {
   await openFarm(page, grower);
   await field(page, 'Search entries').fill('MACHE');

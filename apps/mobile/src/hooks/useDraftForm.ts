@@ -22,6 +22,8 @@ interface Options<Typed extends FieldValues, Read> {
 export interface DraftForm<Typed extends FieldValues, Read> extends TypedForm<Typed, Read> {
   /** Set while the form shows a draft from an earlier run of the app. */
   discardRestored?(): void;
+  /** Fills in defaults that became known after the form opened. They do not count as typed. */
+  suggest(fields: Partial<Typed>): void;
   /** After a save or a delete: drops the draft, so that the screen can be left without a question. */
   close(): void;
 }
@@ -39,7 +41,7 @@ export function useDraftForm<Typed extends FieldValues, Read>({
   const confirm = useConfirm();
   const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
-  const [blank] = useState(start);
+  const [blank, setBlank] = useState(start);
   const [restored, setRestored] = useState(() => {
     const kept = store.getState().drafts[name]?.values as Typed | undefined;
     return kept && !isSpent?.(kept) ? { ...blank, ...kept } : undefined;
@@ -89,6 +91,10 @@ export function useDraftForm<Typed extends FieldValues, Read>({
         form.reset(blank);
         setRestored(undefined);
       }),
+    suggest: (fields) => {
+      setBlank({ ...blank, ...fields });
+      for (const [field, value] of Object.entries(fields)) form.field(field).onChange(value);
+    },
     close: drop,
   };
 }

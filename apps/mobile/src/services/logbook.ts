@@ -58,7 +58,9 @@ export function logbookOf(email: string): Promise<Logbook> {
     }),
   );
   current = { email, logbook };
-  logbook.catch(() => (current = undefined));
+  logbook.catch(() => {
+    if (current?.logbook === logbook) current = undefined;
+  });
   return logbook;
 }
 

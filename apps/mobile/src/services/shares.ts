@@ -1,7 +1,10 @@
 import type { Share } from '@farm/domain/community/posts';
+import { sumOf } from '@farm/domain/costs/sums';
 import { derivedId } from '@farm/domain/logbook/derivedId';
+import type { Intervention } from '@farm/domain/logbook/records';
 import type { Logbook } from '@farm/sync';
 import { showToast } from '@/components/toast';
+import { currentFormats } from '@/i18n/formats';
 import { i18n } from '@/i18n/i18n';
 import { communityApi } from '@/store/communityApi';
 import { store } from '@/store/store';
@@ -10,8 +13,9 @@ import type { ApiFailure } from './http';
 import { logbookOf } from './logbook';
 import { postPosition } from './postPosition';
 
+type WaitingShare = NonNullable<Share> & { text?: string };
 /** By entry id. */
-type Waiting = Record<string, NonNullable<Share>>;
+type Waiting = Record<string, WaitingShare>;
 
 const FINAL_REFUSALS = [400, 403, 404];
 
@@ -20,20 +24,35 @@ const readWaiting = async (email: string): Promise<Waiting> =>
 
 let lastChange: Promise<unknown> = Promise.resolve();
 
-function setWaiting(email: string, entryId: string, share: Share): Promise<void> {
+function setWaiting(email: string, entryId: string, share: WaitingShare | undefined): Promise<void> {
   const change = lastChange.then(async () => {
-    const all = { ...(await readWaiting(email)), [entryId]: share ?? undefined };
+    const all = { ...(await readWaiting(email)), [entryId]: share };
     await keptShelf(email).write('shares', all);
   });
   lastChange = change.catch(() => undefined);
   return change;
 }
 
-/** Notes that a saved entry is to be posted once it has synced. It needs no network, and never rejects. */
-export async function shareToFeed(email: string, entryId: string, share: Share): Promise<void> {
-  if (!share) return;
+/** One form makes one post. It links one entry, so with several plots its text gives the whole quantity. */
+function textFor(entries: readonly Intervention[]): string | undefined {
+  const unit = entries[0]?.unit;
+  const whole = sumOf(entries, (entry) => entry.quantity ?? 0);
+  if (entries.length < 2 || !unit || whole === 0) return undefined;
+  return i18n.t('share.ofSeveral', {
+    quantity: currentFormats().quantity(whole, unit),
+    plots: entries.length,
+  });
+}
+
+/** Notes that a form's saved entries are to be posted once synced. It needs no network, and never rejects. */
+export async function shareToFeed(
+  email: string,
+  entries: readonly Intervention[],
+  share: Share,
+): Promise<void> {
+  if (!share || !entries[0]) return;
   try {
-    await setWaiting(email, entryId, share);
+    await setWaiting(email, entries[0].id, { ...share, text: textFor(entries) });
     void postWaitingShares(email);
   } catch {
     showToast(i18n.t('share.notKept'), { failed: true });
@@ -45,7 +64,7 @@ async function tryShare(
   email: string,
   logbook: Logbook,
   entryId: string,
-  share: Waiting[string],
+  share: WaitingShare,
 ): Promise<boolean> {
   const { pending, photos } = logbook.status();
   const entry = logbook.find('interventions', entryId);
@@ -60,7 +79,7 @@ async function tryShare(
     id: derivedId('post-from-intervention', entryId),
     interventionId: entryId,
     photoKeys: entry.photoKeys,
-    groupId: share.groupId,
+    ...share,
     ...position,
   };
   const { error } = await store.dispatch(communityApi.endpoints.publishPost.initiate(post, { track: false }));
@@ -83,7 +102,7 @@ export async function postWaitingShares(email: string): Promise<void> {
   try {
     const logbook = await logbookOf(email);
     for (const [entryId, share] of Object.entries(await readWaiting(email)))
-      if (await tryShare(email, logbook, entryId, share)) await setWaiting(email, entryId, null);
+      if (await tryShare(email, logbook, entryId, share)) await setWaiting(email, entryId, undefined);
   } catch {
     // Storage failed. The share is still there, and its id keeps a second try from posting twice.
   } finally {

@@ -58,7 +58,8 @@ export function cropFormSchema(
   return z.custom<TypedCrop>().transform((typed, context) => {
     const plot = records.plots.find(({ id }) => id === typed.plotId);
     if (!plot) report(context, ['plotId'], 'required');
-    const shared = plot && typed.shareEqually ? roomOn(plot, records.crops, typed.id) : undefined;
+    const shares = typed.shareEqually && typed.status !== 'finished';
+    const shared = plot && shares ? roomOn(plot, records.crops, typed.id) : undefined;
     const areaM2 = shared?.equalShareM2 ?? numberIn(context, 'areaM2', typed.areaM2, mark);
     if (plot && areaM2 && areaM2 > plot.areaM2)
       report(context, ['areaM2'], 'largerThanPlot', { areaM2: plot.areaM2 });

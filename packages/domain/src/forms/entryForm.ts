@@ -17,6 +17,8 @@ export interface TypedEntry {
   id: string;
   /** True when `id` is the entry's own. Otherwise each plot's entry takes an id made from it. */
   keepsId: boolean;
+  /** Of the version that the form was filled from, which a pull may replace while it is open. */
+  lineage: Intervention['lineage'];
   type: InterventionType;
   at: string;
   plotIds: string[];
@@ -49,6 +51,7 @@ export function typedEntry(
   return {
     id,
     keepsId,
+    lineage: (keepsId && entry.lineage) || null,
     type,
     at,
     cropIds,

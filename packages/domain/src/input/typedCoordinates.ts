@@ -9,8 +9,10 @@ export function readCoordinates(typed: string): Coordinates | undefined {
   const [, lat, northOrSouth, lon, eastOrWest] = PAIR.exec(text) ?? [];
   // With commas alone, "48,11" and "48,11,1" do not say where the latitude ends.
   if (!lat || !lon || /^[\d,]+$/.test(text)) return undefined;
-  const degrees = (digits: string, side = ''): number =>
-    Number(digits.replace(',', '.')) * (/[SWO]/i.test(side) ? -1 : 1);
+  const degrees = (digits: string, side = ''): number => {
+    const value = Number(digits.replace(',', '.'));
+    return /[SWO]/i.test(side) ? -Math.abs(value) : value;
+  };
   return { lat: degrees(lat, northOrSouth), lon: degrees(lon, eastOrWest) };
 }
 

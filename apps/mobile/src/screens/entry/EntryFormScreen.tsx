@@ -2,7 +2,7 @@ import { entryFormSchema, entryIdOn, unitsFor } from '@farm/domain/forms/entryFo
 import type { InterventionType } from '@farm/domain/logbook/interventionTypes';
 import type { Intervention } from '@farm/domain/logbook/records';
 import type { Edit } from '@farm/sync';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation';
 import { Button, IconButton } from '@/components/Button';
@@ -56,19 +56,32 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
       draft.plotIds.every((id) => logbook.find('interventions', entryIdOn(id, draft))),
     onDiscard: ({ photoKeys }): void => dropUnsavedPhotos(photoKeys),
   });
+  // On a new phone the form can open before the plots have arrived.
+  const suggestPlot = useEffectEvent(() => {
+    if (form.values.plotIds.length > 0) return;
+    const { plotIds, cropIds } = startEntry(route.params, logbook, context.mark).typed;
+    form.suggest({ plotIds, cropIds });
+  });
+  const hasPlots = view.plots.length > 0;
+  useEffect(() => void (hasPlots && suggestPlot()), [hasPlots]);
+
   const leave = (): void => {
     form.close();
     navigation.goBack();
   };
 
   const submit = form.handleSubmit(async (entries) => {
-    const edits: Edit[] = entries.map((record) => ({ resource: 'interventions', record }));
+    const edits: Edit[] = entries.map((record) => ({
+      resource: 'interventions',
+      record,
+      basedOn: form.values.keepsId ? record : undefined,
+    }));
     const current = task && logbook.find('tasks', task.id);
     if (current) edits.push({ resource: 'tasks', record: { ...current, status: 'done' } });
     if (!(await save(...edits))) return;
     leave();
     showToast(t('entry.saved', { count: entries.length }));
-    if (entries[0]) await shareToFeed(email, entries[0].id, form.values.share);
+    await shareToFeed(email, entries, form.values.share);
   });
 
   const deleteEntry = async (record: Intervention): Promise<void> => {

@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { aCrop, aPlot } from '../../../../../packages/domain/test/builders';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { aCrop, anEntry, aPlot } from '../../../../../packages/domain/test/builders';
 import { openApp, press, type } from '../../../test/openApp';
 
 test('a harvest typed in grams is saved with no signal, and shows as pending', async () => {
@@ -20,4 +20,30 @@ test('a harvest typed in grams is saved with no signal, and shows as pending', a
   expect(logbook.view().interventions).toMatchObject([
     { quantity: 0.75, costEur: 1234.5, cropIds: [crop.id] },
   ]);
+});
+
+test('a form opened before the plots have arrived takes the last-used one, and Back asks nothing', async () => {
+  const logbook = await openApp();
+  await press('Log intervention');
+  await screen.findByRole('button', { name: 'Add plot' });
+  const [used, other] = [aPlot({ name: 'South bed' }), aPlot()];
+  await act(() =>
+    logbook.save(
+      { resource: 'plots', record: used },
+      { resource: 'plots', record: other },
+      { resource: 'crops', record: aCrop({ plotId: used.id }) },
+      { resource: 'interventions', record: anEntry({ plotId: used.id }) },
+    ),
+  );
+  expect(await screen.findByRole('button', { name: 'Plot, South bed' })).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Tomato' })).toBeChecked();
+  await press('Back');
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
+});
+
+test('field case 16: of 2,000 entries the Journal mounts one window of rows', async () => {
+  const plot = aPlot();
+  const interventions = Array.from({ length: 2000 }, () => anEntry({ plotId: plot.id }));
+  await openApp({ records: { plots: [plot], interventions } });
+  expect((await screen.findAllByTestId('entry')).length).toBeLessThanOrEqual(40);
 });

@@ -54,6 +54,7 @@ export function startEntry(
     ) ?? undefined;
   const entry = {
     ...fresh,
+    lineage: edited?.lineage,
     type: task?.type ?? last?.type ?? 'sowing',
     plotId,
     cropIds: crop ? [crop.id] : obviousCropIds(crops, plotId),

@@ -5,6 +5,7 @@ import { v5 } from 'uuid';
 import { SERVER_URL } from '@/config/server';
 import { accountPrefix } from '../accountStorage';
 import { bearer } from '../http';
+import { newId } from '../ids';
 
 /** The photos that this device holds, by account and key. */
 export interface PhotoFiles {
@@ -40,11 +41,13 @@ export const photoFiles: PhotoFiles = {
     const held = [own(email, key), fetched(email, key)].find((file) => file.exists);
     if (held) return held.uri;
     // A download that is cut leaves part of a file on Android, so it gets its real name only when whole.
-    const partial = withFolder(fetched(email, `${key}.${Date.now()}`));
-    await File.downloadFileAsync(`${SERVER_URL}/media/${key}`, partial, {
-      headers: bearer(token),
-      idempotent: true,
-    });
+    const partial = withFolder(fetched(email, newId()));
+    await File.downloadFileAsync(`${SERVER_URL}/media/${key}`, partial, { headers: bearer(token) }).catch(
+      (error: unknown) => {
+        removeAll([partial]);
+        throw error;
+      },
+    );
     await partial.move(fetched(email, key), { overwrite: true });
     return fetched(email, key).uri;
   },

@@ -1,0 +1,116 @@
+// These run expo-file-system's own JavaScript over the in-memory native half that it ships for Jest.
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { aPlot } from '../../../../../packages/domain/test/builders';
+import { answer, EMAIL, openApp, press, type } from '../../../test/openApp';
+import { photoFiles } from './photoFiles';
+
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///library/photo.heic' }] }),
+}));
+jest.mock('expo-image-manipulator', () => {
+  const saveAsync = async () => {
+    const { File, Paths } = jest.requireActual('expo-file-system');
+    const shrunk = new File(Paths.cache, 'shrunk.jpg');
+    shrunk.write('JPEG bytes');
+    return shrunk;
+  };
+  const renderAsync = async () => ({ width: 800, height: 600, saveAsync });
+  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => ({ renderAsync }) } };
+});
+
+const KEY = '0c6e1f4e-52d3-4d0b-8f6a-7d1f0a2b3c4d';
+
+function clearCache() {
+  for (const entry of Paths.cache.list()) entry.delete();
+}
+
+function moveDocuments() {
+  const moved = new Directory('file:///mock/after-update/');
+  moved.create({ intermediates: true });
+  Paths.document.moveSync(moved);
+  const [documents] = moved.list();
+  jest.spyOn(Paths, 'document', 'get').mockReturnValue(documents);
+  return documents.uri;
+}
+
+const agreeableServer = (entryId, plotId) => ({
+  [`PUT /plots/${plotId}`]: ({ data }) => data,
+  [`PUT /interventions/${entryId}`]: ({ data }) => data,
+  'POST /sync': JSON.stringify({
+    results: [],
+    changes: {},
+    cursor: 1,
+    more: false,
+    epoch: 'one',
+    reset: false,
+    serverTime: new Date().toISOString(),
+  }),
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  Paths.document.create({ idempotent: true, intermediates: true });
+  clearCache();
+});
+
+test('field case 11: a photo attached offline shows and uploads after the cache goes and the documents move', async () => {
+  const plot = aPlot();
+  const logbook = await openApp({ records: { plots: [plot] } });
+  await press('Log intervention');
+  await type('Quantity', '12');
+  await press('Library');
+  await screen.findByRole('button', { name: 'Photo 1 of 1' });
+  await press('Save');
+  await screen.findByText('Pending');
+
+  clearCache();
+  const documents = moveDocuments();
+  await press(/^Sowing · 12/);
+  const shown = async () =>
+    (await screen.findAllByLabelText('Photo 1 of 1')).find(({ props }) => props.source);
+  await waitFor(async () => expect(await shown()).toBeDefined());
+  const { uri } = (await shown()).props.source;
+  expect([uri.startsWith(documents), new File(uri).textSync()]).toEqual([true, 'JPEG bytes']);
+
+  const [{ id, photoKeys }] = logbook.view().interventions;
+  const upload = jest
+    .spyOn(File.prototype, 'upload')
+    .mockResolvedValue({ status: 201, headers: {}, body: JSON.stringify({ key: photoKeys[0] }) });
+  answer(agreeableServer(id, plot.id));
+  await act(() => logbook.sync());
+  await waitFor(() => expect(logbook.status().photos).toEqual([]));
+  expect(upload.mock.contexts.map((file) => file.uri)).toEqual([uri]);
+  expect(upload.mock.calls).toMatchObject([
+    [
+      expect.stringMatching(/\/media$/),
+      {
+        uploadType: UploadType.MULTIPART,
+        fieldName: 'file',
+        parameters: { key: photoKeys[0] },
+        headers: { authorization: 'Bearer token' },
+      },
+    ],
+  ]);
+});
+
+test("another device's photo is fetched once, for its account alone, and is never offered for upload", async () => {
+  const [first, second] = await Promise.all([1, 2].map(() => photoFiles.open(EMAIL, KEY, 'token')));
+  expect([second, new File(first).parentDirectory.list().length]).toEqual([first, 1]);
+  jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('Offline'));
+  expect(await photoFiles.open(EMAIL, KEY, 'token')).toBe(first);
+  await expect(photoFiles.open('other@example.org', KEY, 'token')).rejects.toThrow('Offline');
+  expect(await photoFiles.has(EMAIL, KEY)).toBe(false);
+  await photoFiles.wipe(EMAIL);
+  expect(new File(first).exists).toBe(false);
+});
+
+test('a download that is cut leaves no file behind', async () => {
+  let partial;
+  jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, file) => {
+    (partial = file).write('Half a JP');
+    throw new Error('Cut');
+  });
+  await expect(photoFiles.open(EMAIL, KEY, 'token')).rejects.toThrow('Cut');
+  expect(partial.parentDirectory.list()).toEqual([]);
+});

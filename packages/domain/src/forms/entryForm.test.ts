@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { aPlot } from '../../test/builders';
+import { context, NOW, submit } from '../../test/forms';
+import { aFarm } from '../../test/growerRecords';
+import { cropTotals } from '../costs/ledger';
+import { costPerKg } from '../costs/totals';
+import { DAY_MS } from '../durations';
+import { entryFormSchema, typedEntry } from './entryForm';
+
+const blank = () =>
+  typedEntry({ id: randomUUID(), type: 'harvest', at: new Date(NOW).toISOString() }, false, '.');
+
+const read = (farm, fields, edited?) =>
+  submit(entryFormSchema(context, farm.records(), edited), {
+    ...blank(),
+    plotIds: [farm.plot.id],
+    quantity: '1',
+    ...fields,
+  });
+
+test.each([
+  ['harvest', '750', 'g', 0.75, 'kg'],
+  ['harvest', '750 G', 'kg', 0.75, 'kg'],
+  ['harvest', '1,25kg', 'g', 1.25, 'kg'],
+  ['watering', '500 ml', 'l', 0.5, 'l'],
+  ['upkeep', '45 min', 'min', 45, 'min'],
+  ['sowing', '', 'plants', null, 'plants'],
+])('%s typed as "%s" with %s chosen is %s %s', (type, typed, chosen, quantity, unit) => {
+  expect(read(aFarm(), { type, quantity: typed, unit: chosen })).toMatchObject([{ quantity, unit }]);
+});
+
+test('field case 3: harvests typed as 750 g and 1.25 kg, for €10, cost €5.00 a kg', () => {
+  const farm = aFarm();
+  const crop = farm.crop();
+  for (const fields of [{ quantity: '750', unit: 'g', costEur: '10 €' }, { quantity: '1.25' }])
+    farm.add('interventions', read(farm, { ...fields, cropIds: [crop.id] })[0]);
+  const totals = cropTotals(farm.records(), crop.id);
+  expect([totals.harvestKg, costPerKg(totals)]).toEqual([2, 5]);
+});
+
+test('a blank cost is not a cost of 0', () => {
+  expect([' ', '0'].map((costEur) => read(aFarm(), { costEur })[0].costEur)).toEqual([null, 0]);
+});
+
+test.each([
+  [{ quantity: '' }, { quantity: 'A harvest needs its weight in kg.' }],
+  [{ quantity: '2 l' }, { quantity: 'Enter a number, such as 7.5 or 7,5.' }],
+  [{ quantity: '-4' }, { quantity: 'Enter a number without a minus sign.' }],
+  [{ costEur: '3.456' }, { costEur: 'Use at most two decimals.' }],
+  [{ labourMin: '1,5' }, { labourMin: 'Enter a whole number.' }],
+  [{ at: new Date(NOW + 2 * DAY_MS).toISOString() }, { at: expect.stringMatching(/1 day in the future/) }],
+  [{ plotIds: ['a deleted plot'] }, { plotIds: expect.stringMatching(/plot/) }],
+])('%j is refused under its own field', (fields, problems) => {
+  expect(read(aFarm(), fields)).toEqual(problems);
+});
+
+test('a crop is needed once the plot has an unfinished one, but not by an entry from before it', () => {
+  const farm = aFarm();
+  farm.crop({ status: 'finished' });
+  const [earlier] = read(farm, {});
+  expect(earlier.cropIds).toEqual([]);
+  farm.crop();
+  expect(read(farm, {})).toEqual({ cropIds: expect.stringMatching(/crop/) });
+  expect(read(farm, typedEntry(earlier, true, '.'), earlier)).toEqual([earlier]);
+});
+
+test('several plots share quantity, cost and labour by area, and a second save has the same ids', () => {
+  const farm = aFarm({ areaM2: 20 });
+  const small = farm.add('plots', aPlot({ areaM2: 10 }));
+  const [first, second] = [farm.crop(), farm.crop({ plotId: small.id })];
+  const typed = {
+    id: randomUUID(),
+    plotIds: [farm.plot.id, small.id],
+    cropIds: [first.id, second.id],
+    costEur: '10',
+    labourMin: '50',
+  };
+  const entries = read(farm, typed);
+  expect(entries).toMatchObject([
+    { plotId: farm.plot.id, cropIds: [first.id], quantity: 0.667, costEur: 6.67, labourMin: 33 },
+    { plotId: small.id, cropIds: [second.id], quantity: 0.333, costEur: 3.33, labourMin: 17 },
+  ]);
+  expect(entries[0].id).not.toBe(entries[1].id);
+  expect(read(farm, typed)).toEqual(entries);
+  expect(read(farm, { ...typed, cropIds: [first.id] })).toHaveProperty('cropIds');
+});
+
+test.each(['.', ',', null])('an entry opened and saved with the decimal mark %s is unchanged', (mark) => {
+  const farm = aFarm();
+  const entry = farm.harvest(farm.crop(), 1.234, { costEur: 1234.5, labourMin: 20, lineage: 'k3f9x1' });
+  expect(
+    submit(entryFormSchema({ ...context, mark }, farm.records(), entry), typedEntry(entry, true, mark)),
+  ).toEqual([{ ...entry, updatedAt: expect.any(String) }]);
+});
