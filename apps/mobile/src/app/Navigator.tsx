@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import type { ComponentType, ReactElement } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { TabBar } from '@/components/TabBar';
 import { SignInAgainScreen } from '@/screens/account/SignInScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
@@ -20,9 +22,18 @@ const screens = FEATURES.flatMap((feature) => Object.entries(feature.screens ?? 
 ][];
 const tiles = FEATURES.flatMap((feature) => feature.tiles ?? []);
 
+/** On the web a covered tab stays in the page, where the Tab key would still reach it. */
+function TabScene({ children }: { children: ReactNode }): ReactElement {
+  return <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>;
+}
+
 function TabScreens(): ReactElement {
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {tabs.map(([name, component]) => (
         <Tabs.Screen key={name} name={name} component={component} />
       ))}

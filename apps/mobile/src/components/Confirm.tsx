@@ -1,6 +1,6 @@
 import { createContext, use, useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -23,10 +23,11 @@ export function useConfirm(): Confirm {
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState<Question & { resolve(answer: boolean): void }>();
-  const confirm = useCallback<Confirm>(
-    (question) => new Promise((resolve) => setOpen({ ...question, resolve })),
-    [],
-  );
+  const confirm = useCallback<Confirm>((question) => {
+    // Paper's dialog does not make room for the keyboard.
+    Keyboard.dismiss();
+    return new Promise((resolve) => setOpen({ ...question, resolve }));
+  }, []);
   const answer = (agreed: boolean): void => {
     setOpen(undefined);
     open?.resolve(agreed);

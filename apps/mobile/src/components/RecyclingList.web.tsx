@@ -6,5 +6,5 @@ export function RecyclingList<Item>({
   maintainVisibleContentPosition,
   ...list
 }: FlatListProps<Item>): ReactElement {
-  return <FlatList {...list} windowSize={3} />;
+  return <FlatList {...list} tabIndex={0} windowSize={3} />;
 }

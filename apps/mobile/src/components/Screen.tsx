@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnline } from '@/store/store';
 import { OfflineBanner } from './Banner';
 import { IconButton } from './Button';
@@ -59,10 +59,16 @@ export function Screen({
   const navigation = use(NavigationContext);
   const navigator = navigation?.getState()?.type;
   const online = useOnline();
+  const { bottom } = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const goBack = onBack ?? (navigator === 'stack' ? navigation?.goBack : undefined);
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    // The keyboard covers the home bar, so the room kept for that is given back.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={navigator === 'tab' ? 0 : -bottom}
+      style={{ flex: 1 }}
+    >
       <SafeAreaView edges={navigator === 'tab' ? ['top', 'left', 'right'] : undefined} style={{ flex: 1 }}>
         <View className="w-full max-w-2xl flex-1 self-center bg-page">
           {header ?? (title ? <ScreenHeader title={title} onBack={goBack} action={action} /> : null)}

@@ -1,3 +1,4 @@
+import { NavigationContext } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -23,7 +24,10 @@ export function Sheet({ onClose, ...screen }: Props): ReactElement {
     >
       <SafeAreaProvider>
         <View className="flex-1 bg-page">
-          <Screen {...screen} onBack={onClose} offline={{ show: false }} />
+          {/* It covers the tab bar too, so it must not be laid out as a tab. */}
+          <NavigationContext value={undefined}>
+            <Screen {...screen} onBack={onClose} offline={{ show: false }} />
+          </NavigationContext>
         </View>
       </SafeAreaProvider>
     </Modal>

@@ -24,7 +24,11 @@ function ToastBody({ message, failed, action }: Options & { message: string }): 
     action?.onPress();
   };
   return (
-    <View role="alert" className="mx-[68px] min-h-12 flex-row items-center gap-2 rounded-3xl bg-bar px-4">
+    <View
+      role="alert"
+      style={{ pointerEvents: action ? 'auto' : 'none' }}
+      className={`min-h-12 flex-row items-center gap-2 rounded-3xl bg-bar px-4 ${failed ? 'mx-4' : 'mx-[68px]'}`}
+    >
       <Icon
         name={failed ? 'alert-circle' : 'check-circle'}
         color={failed ? colors['caution-tint'] : colors['bar-active']}
@@ -48,7 +52,7 @@ const config: ToastConfig = {
     isVisible && text1 ? <ToastBody message={text1} {...props} /> : null,
 };
 
-/** Over the screen's title, between the header's buttons, where it covers nothing that can be tapped. */
+/** Over the screen's title. Taps go through a toast that has no action. */
 export function ToastHost(): ReactElement {
   return <Toast config={config} topOffset={useSafeAreaInsets().top + 8} swipeable={false} />;
 }

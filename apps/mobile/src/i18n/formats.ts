@@ -55,7 +55,8 @@ function createFormats(language: Language): Formats {
     decimalMark: shownMark === device.decimalSeparator ? shownMark : null,
     number,
     money: (euros) => money.format(euros),
-    quantity: (value, unit) => `${number(value, unit === 'm2' ? 1 : 3)} ${t(`units.${unit}`)}`,
+    quantity: (value, unit) =>
+      t('units.quantity', { value: number(value, unit === 'm2' ? 1 : 3), unit: t(`units.${unit}`) }),
     date,
     day: (when) => {
       const day = toDate(when);

@@ -6,6 +6,7 @@ import { LANGUAGES, translationOptions, type Language } from '@farm/domain/texts
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { announceLanguage } from './announceLanguage';
 
 function deviceLanguage(): Language {
   const wanted = getLocales().map((locale) => LANGUAGES.find((language) => language === locale.languageCode));
@@ -13,6 +14,7 @@ function deviceLanguage(): Language {
 }
 
 export const i18n = createInstance();
+i18n.on('languageChanged', announceLanguage);
 void i18n.use(initReactI18next).init({ ...translationOptions, lng: deviceLanguage() });
 explainProblemsWith(i18n.t);
 

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { useConfirm } from '@/components/Confirm';
 import { Choice } from '@/components/form/Choice';
 import { DayField } from '@/components/form/DateFields';
+import { OnlineSaveButton } from '@/components/form/OnlineSaveButton';
 import { RestoredDraftBanner } from '@/components/form/RestoredDraftBanner';
 import { NumberField, TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/Screen';
@@ -57,14 +58,7 @@ export function ChallengeFormScreen({ navigation, route }: ScreenProps<'Challeng
   return (
     <Screen
       title={t(challenge ? 'challengeEditor.edit' : 'challengeEditor.add')}
-      footer={
-        <Button
-          label={t('common.save')}
-          busy={form.formState.isSubmitting}
-          disabled={!online}
-          onPress={submit}
-        />
-      }
+      footer={<OnlineSaveButton busy={form.formState.isSubmitting} onPress={submit} />}
     >
       <RestoredDraftBanner onDiscard={form.discardRestored} />
       <Choice

@@ -29,17 +29,14 @@ export function CropFigures({ totals }: { totals: CropTotals }): ReactElement {
         t('insights.withLabour', { amount: perKg(costPerKgWithLabour(totals, hourlyRateEur)) });
   return (
     <>
-      <Card
-        onPress={explain}
-        className="flex-row flex-wrap items-center justify-between gap-x-3 !border-accent !bg-accent-tint"
-      >
-        <View className="shrink">
+      <Card onPress={explain} className="!border-accent !bg-accent-tint">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="heading">{t('insights.costPerKg')}</Text>
-          {note ? <Text variant="caption">{note}</Text> : null}
+          <Text variant="display" color="accent-text">
+            {perKg(costPerKg(totals))}
+          </Text>
         </View>
-        <Text variant="display" color="accent-text">
-          {perKg(costPerKg(totals))}
-        </Text>
+        {note ? <Text variant="caption">{note}</Text> : null}
       </Card>
       <Tiles>
         <FigureTile

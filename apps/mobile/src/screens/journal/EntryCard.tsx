@@ -39,7 +39,7 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: Interventio
             </Text>
             {entry.costEur !== null && <Text variant="heading">{formats.money(entry.costEur)}</Text>}
           </View>
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={2}>
             {place}
           </Text>
           {remarks ? (

@@ -26,10 +26,10 @@ export function HomeHeader(): ReactElement {
           />
         </View>
         <View className="flex-1">
-          <Text variant="title" numberOfLines={1}>
+          <Text variant="title" numberOfLines={2}>
             {t('journal.greeting', { name })}
           </Text>
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={2}>
             {summary}
           </Text>
         </View>

@@ -4,7 +4,7 @@ import type { LogbookView } from '@farm/sync';
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Chip } from '@/components/Chip';
 import type { Option } from '@/components/form/Choice';
 import { PickerSheet } from '@/components/form/PickerSheet';
@@ -76,7 +76,13 @@ export function JournalFilters({
         maxLength={100}
         returnKeyType="search"
       />
-      <View className="flex-row flex-wrap gap-x-2">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="-mx-4 grow-0"
+        contentContainerClassName="gap-2 px-4"
+      >
         {FACETS.map((facet) => (
           <Chip
             key={facet}
@@ -86,7 +92,7 @@ export function JournalFilters({
             onPress={() => setPicking(facet)}
           />
         ))}
-      </View>
+      </ScrollView>
       {picking && (
         <PickerSheet
           title={t(`journal.filters.${picking}`)}

@@ -26,7 +26,7 @@ function ItemCard({ item, showDistance }: { item: MapItem; showDistance: boolean
       <IconDisc look={item.look} />
       <View className="flex-1">
         <Text variant="heading">{item.label}</Text>
-        <Text variant="caption" numberOfLines={2}>
+        <Text variant="caption" numberOfLines={2} testID="excerpt">
           {item.detail}
         </Text>
       </View>

@@ -8,7 +8,7 @@ import { Button } from '@/components/Button';
 import { NotLoaded } from '@/components/EmptyState';
 import { IconDisc } from '@/components/Icon';
 import { MapCanvas } from '@/components/map/MapCanvas';
-import { Row, SectionTitle } from '@/components/Row';
+import { SectionTitle } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { ReportSheet } from '@/screens/moderation/ReportSheet';
@@ -45,15 +45,8 @@ export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>): ReactE
       <View className="h-52 overflow-hidden rounded-xl border border-hairline">
         <MapCanvas label={t('places.mapLabel')} focus={[place]} spanM={1000} pins={[pin]} />
       </View>
-      <Row
-        icon="crosshairs-gps"
-        title={t('places.position')}
-        right={
-          <Text selectable color="muted">
-            {writeCoordinates(place)}
-          </Text>
-        }
-      />
+      <SectionTitle title={t('places.position')} />
+      <Text selectable>{writeCoordinates(place)}</Text>
       {place.openingNotes && (
         <>
           <SectionTitle title={t('places.openingNotes')} />

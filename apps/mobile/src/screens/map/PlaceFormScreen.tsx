@@ -6,10 +6,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation';
-import { Button, IconButton } from '@/components/Button';
+import { IconButton } from '@/components/Button';
 import { Choice } from '@/components/form/Choice';
 import { Labelled } from '@/components/form/Labelled';
 import { RegionField } from '@/components/form/RegionField';
+import { OnlineSaveButton } from '@/components/form/OnlineSaveButton';
 import { RestoredDraftBanner } from '@/components/form/RestoredDraftBanner';
 import { TextField } from '@/components/form/TextField';
 import { MapCanvas } from '@/components/map/MapCanvas';
@@ -19,14 +20,13 @@ import { showToast } from '@/components/toast';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { currentPosition } from '@/services/location';
 import { useAddPlaceMutation } from '@/store/placesApi';
-import { useAccount, useOnline } from '@/store/store';
+import { useAccount } from '@/store/store';
 import { LAYER_COLORS, PLACE_LOOKS } from './looks';
 
 export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>): ReactElement {
   const { t } = useTranslation();
   const { profile } = useAccount();
   const { near, region = profile.region ?? '' } = route.params;
-  const online = useOnline();
   const [addPlace] = useAddPlaceMutation();
   const form = useDraftForm({
     name: 'place',
@@ -62,14 +62,7 @@ export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>)
     <Screen
       title={t('places.add')}
       offline={{ detail: t('places.needsConnection') }}
-      footer={
-        <Button
-          label={t('common.save')}
-          busy={form.formState.isSubmitting}
-          disabled={!online}
-          onPress={submit}
-        />
-      }
+      footer={<OnlineSaveButton busy={form.formState.isSubmitting} onPress={submit} />}
     >
       <RestoredDraftBanner onDiscard={form.discardRestored} />
       <TextField label={t('places.name')} {...form.input('name')} />

@@ -63,6 +63,8 @@ export function CropFormScreen({ navigation, route }: ScreenProps<'CropForm'>): 
     navigation.popToTop();
   };
 
+  // A finished crop takes no room on its plot.
+  const isFinished = form.values.status === 'finished';
   const area = (areaM2: number): string => formats.quantity(areaM2, 'm2');
   return (
     <Screen
@@ -80,7 +82,7 @@ export function CropFormScreen({ navigation, route }: ScreenProps<'CropForm'>): 
         options={CROP_STATUSES.map((value) => ({ value, label: t(`cropStatuses.${value}`) }))}
       />
       <DayField label={t('crops.sownOn')} {...form.field('sownOn')} clearable />
-      {room?.freeM2 === 0 && (
+      {room?.freeM2 === 0 && !isFinished && (
         <SwitchRow
           title={t('crops.shareEqually')}
           detail={t('crops.shareEquallyHint', {
@@ -90,12 +92,16 @@ export function CropFormScreen({ navigation, route }: ScreenProps<'CropForm'>): 
           {...form.field('shareEqually')}
         />
       )}
-      {!form.values.shareEqually && (
+      {(isFinished || !form.values.shareEqually) && (
         <NumberField
           label={t('plots.area')}
           {...form.input('areaM2')}
           suffix={t('units.m2')}
-          hint={plot && room && t('crops.areaHint', { free: area(room.freeM2), whole: area(plot.areaM2) })}
+          hint={
+            plot && room && !isFinished
+              ? t('crops.areaHint', { free: area(room.freeM2), whole: area(plot.areaM2) })
+              : undefined
+          }
         />
       )}
       <NumberField

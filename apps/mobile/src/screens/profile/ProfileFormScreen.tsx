@@ -2,7 +2,7 @@ import { profileFormSchema, typedProfile } from '@farm/domain/account/profileFor
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation';
-import { Button } from '@/components/Button';
+import { OnlineSaveButton } from '@/components/form/OnlineSaveButton';
 import { RestoredDraftBanner } from '@/components/form/RestoredDraftBanner';
 import { NumberField } from '@/components/form/TextField';
 import { Screen } from '@/components/Screen';
@@ -11,14 +11,13 @@ import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFormContext } from '@/hooks/useFormContext';
 import { rememberProfile } from '@/services/session';
 import { useEditProfileMutation } from '@/store/accountApi';
-import { useAccount, useOnline } from '@/store/store';
+import { useAccount } from '@/store/store';
 import { IdentityFields } from './ProfileFields';
 
 export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>): ReactElement {
   const { t } = useTranslation();
   const { profile } = useAccount();
   const { mark } = useFormContext();
-  const online = useOnline();
   const [editProfile] = useEditProfileMutation();
   const form = useDraftForm({
     name: 'profile',
@@ -41,14 +40,7 @@ export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>): R
     <Screen
       title={t('profile.edit')}
       offline={{ detail: t('profile.needsConnection') }}
-      footer={
-        <Button
-          label={t('common.save')}
-          busy={form.formState.isSubmitting}
-          disabled={!online}
-          onPress={submit}
-        />
-      }
+      footer={<OnlineSaveButton busy={form.formState.isSubmitting} onPress={submit} />}
     >
       <RestoredDraftBanner onDiscard={form.discardRestored} />
       <IdentityFields form={form} />

@@ -53,7 +53,7 @@ export function PlotWarnings({ except, className = '' }: Props): ReactElement | 
               <Text variant="label" color={text} className="font-semibold">
                 {headline(alert, now, formats)}
               </Text>
-              <Text variant="caption" color="ink" numberOfLines={1}>
+              <Text variant="caption" color="ink" numberOfLines={2} testID="excerpt">
                 {details.filter(Boolean).join(' · ')}
               </Text>
             </View>

@@ -2,7 +2,7 @@ import { byUrgency, type Recommendation, type Rule } from '@farm/domain/advice/r
 import { taskFrom, taskIdOf } from '@farm/domain/advice/taskFrom';
 import { toInstant } from '@farm/domain/weather/localTime';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -20,6 +20,9 @@ import { useAppSelector } from '@/store/store';
 import { TYPE_LOOKS, type Look } from '@/theme/looks';
 import { colors } from '@/theme/theme';
 import { useNow, usePlots } from './hooks';
+
+// A farm can have one for each of its species, which would bury what follows the list.
+const FIRST_COST_ADVICE = 2;
 
 const RULE_LOOKS: Record<Rule, Look> = {
   cover_crops: { icon: 'snowflake', color: colors.cold, tint: colors['cold-tint'] },
@@ -78,6 +81,7 @@ export function RecommendationList(): ReactElement {
   const plots = usePlots();
   const now = toInstant(useNow());
   const logbook = useLogbook();
+  const [unfolded, setUnfolded] = useState(false);
   useFocusEffect(useCallback(() => void refreshWeather(logbook.view().plots), [logbook]));
 
   const items = (advice ?? [])
@@ -85,12 +89,18 @@ export function RecommendationList(): ReactElement {
     .filter(({ plotIds }) => plotIds.length === 0 || plots.some(({ id }) => plotIds.includes(id)))
     .sort(byUrgency);
   const isLoading = advice === null && !adviceFailed;
+  const folded = unfolded ? [] : items.filter(({ rule }) => rule === 'cost').slice(FIRST_COST_ADVICE);
   return (
     <View className="gap-3">
       <SectionTitle title={t('advice.title')} />
-      {items.map((item) => (
-        <RecommendationCard key={item.id} item={item} />
-      ))}
+      {items.map((item) => !folded.includes(item) && <RecommendationCard key={item.id} item={item} />)}
+      {folded.length > 0 && (
+        <Button
+          kind="link"
+          label={t('advice.showMore', { count: folded.length })}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
       {isLoading && <ListSkeleton rows={1} />}
       {!isLoading && items.length === 0 && (
         <Text variant="caption">{t(advice ? 'advice.none' : 'advice.notLoaded')}</Text>

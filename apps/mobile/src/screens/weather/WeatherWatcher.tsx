@@ -38,7 +38,8 @@ export function WeatherWatcher(): null {
 
   useEffect(() => {
     // When a tap starts the app, the navigator mounts just after this.
-    const openWeather = (): void => void setTimeout(() => navigation.navigate('Tabs', { screen: 'Weather' }));
+    const openWeather = (): void =>
+      void setTimeout(() => navigation.navigate('Tabs', { screen: 'Weather' }, { pop: true }));
     return pushService.onNotification(openWeather);
   }, [navigation]);
   return null;
