@@ -10,13 +10,13 @@ import { DemoSite, type DemoGrower } from './site';
 export const DEMO_EMAIL = 'demo@example.org';
 const REGION = 'FR-BRE';
 // Enough for the regional medians, which need five growers.
-const APPETITES = [1, 0.7, 1.2, 0.8, 1.5, 0.9, 0.75];
+const APPETITES = [1, 0.7, 1.2, 0.85, 1.5, 1.1, 0.95];
 const OPS_PER_REQUEST = 1000;
 
 async function addGrower(site: DemoSite, number: number, appetite: number, now: number): Promise<DemoGrower> {
   const farm = {
-    lat: 48.16 + 0.012 * number * Math.cos(number * 2),
-    lon: -2.8 + 0.02 * number * Math.sin(number * 2),
+    lat: 48.16 + 0.02 * number * Math.cos(number * 2),
+    lon: -2.8 + 0.03 * number * Math.sin(number * 2),
     appetite,
   };
   const grower = await site.signIn(number ? `neighbour${number}@example.org` : DEMO_EMAIL, farm);

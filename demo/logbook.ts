@@ -4,7 +4,7 @@ import type { InterventionType } from '@farm/domain/logbook/interventionTypes';
 import type { Resource } from '@farm/domain/logbook/resources';
 import { CROP_PLAN, PLOTS, type Planting } from './cropPlan';
 
-const METRES_PER_DEGREE = 111_320;
+const METRES_PER_DEGREE = 111_195;
 const PAST_YEARS = 2;
 const WEEK = 7;
 
@@ -114,7 +114,9 @@ export function demoLogbook(farm: Farm, now: number): Op[] {
       const status = over ? 'finished' : picking ? 'harvesting' : 'growing';
       const plotId = plotIds.get(planting.plot);
       const cropId = add('crops', { plotId, species, variety, areaM2, sownOn, status });
-      for (const { day, ...work } of workOn(planting, farm.appetite * (1 + age / 10))) {
+      const appetite = farm.appetite * wobble(index * farm.appetite) * (1 + age / 10);
+      const feed = age === PAST_YEARS ? 'NPK granules' : planting.feed;
+      for (const { day, ...work } of workOn({ ...planting, feed }, appetite)) {
         if (timeOf(day) < now)
           add('interventions', { ...work, plotId, cropIds: [cropId], at: iso(timeOf(day)) });
       }
