@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import species from './data/species.json' with { type: 'json' };
-import { fold } from './input/fold';
+import { fold, foldName } from './input/fold';
 import type en from './texts/en.json';
 import { translations } from './texts/translations';
 
@@ -17,20 +17,20 @@ export interface Species {
 
 export const SPECIES = species as readonly Species[];
 
-/** "Choux-fleurs" and "chou fleur" have one stem. */
-const stem = (name: string): string => name.replace(/[sx]\b/g, '').replace(/-/g, ' ');
+/** Each word loses its plural ending, as in "choux de Bruxelles". */
+const stem = (name: string): string => name.replace(/[sx]\b/g, '');
 
 const byStem = new Map<string, Species>(
   SPECIES.flatMap((known) =>
     [known.key, ...Object.values(translations).map(({ translation }) => translation.species[known.key])].map(
-      (name) => [stem(fold(name)), known] as const,
+      (name) => [stem(foldName(name)), known] as const,
     ),
   ),
 );
 
 /** The bundled species that a key or a name in any of our languages means, plural or not. */
 export function findSpecies(text: string): Species | undefined {
-  const name = fold(text);
+  const name = foldName(text);
   const singulars = [name, name.replace(/es$/, ''), name.replace(/ies$/, 'y')];
   return singulars.map((singular) => byStem.get(stem(singular))).find(Boolean);
 }

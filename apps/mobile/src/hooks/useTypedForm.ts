@@ -66,9 +66,9 @@ export function useTypedForm<Typed extends FieldValues, Read>(
     input: (name) => ({ ...field(name), ref: (input) => void inputs.set(name, input as Focusable | null) }),
     handleSubmit: (onValid) =>
       form.handleSubmit(onValid, (problems) => {
-        const wrongInput = [...inputs].find(([name, input]) => input && problems[name])?.[1];
-        if (wrongInput) wrongInput.focus();
-        else showToast(i18n.t('common.checkFields'), { failed: true });
+        [...inputs].find(([name, input]) => input && problems[name])?.[1]?.focus();
+        // On a small screen the field's own message can be out of view.
+        showToast(i18n.t('common.checkFields'), { failed: true });
       }),
     showFailure: (failure) => {
       const { fields = {}, message } = failure as ApiFailure;

@@ -11,3 +11,8 @@ export function fold(text: string): string {
     .replace(/\s+/g, ' ')
     .trim();
 }
+
+/** The same for names, whose hyphens people leave out: "Côte-d'Or", "chou-fleur". */
+export function foldName(name: string): string {
+  return fold(name.replace(/-/g, ' '));
+}

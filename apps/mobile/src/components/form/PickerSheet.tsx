@@ -1,4 +1,4 @@
-import { fold } from '@farm/domain/input/fold';
+import { foldName } from '@farm/domain/input/fold';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,10 +36,10 @@ export function PickerSheet<Value extends string>({
 }: Props<Value>): ReactElement {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
-  const plain = (text: string): string => fold(text.replace(/-/g, ' '));
-  const wanted = plain(search);
-  const found = options.filter(({ label, detail = '' }) => plain(`${label} ${detail}`).includes(wanted));
-  if (freeText && wanted && !found.some(({ label }) => plain(label) === wanted))
+
+  const wanted = foldName(search);
+  const found = options.filter(({ label, detail = '' }) => foldName(`${label} ${detail}`).includes(wanted));
+  if (freeText && wanted && !found.some(({ label }) => foldName(label) === wanted))
     found.push(freeText(search.trim()));
   return (
     <Sheet {...sheet} scroll={false}>

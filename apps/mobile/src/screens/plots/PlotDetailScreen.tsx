@@ -20,6 +20,8 @@ import { cropName } from '@/i18n/names';
 import { CROP_STATUS_TONES, PLOT_LOOKS } from '@/theme/looks';
 import { PlotsMap } from './PlotsMap';
 
+const startOf = (crop: Crop): string => crop.sownOn ?? crop.createdAt ?? crop.updatedAt;
+
 function CropCard({ crop, plot, onPress }: { crop: Crop; plot: Plot; onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
@@ -52,7 +54,11 @@ export function PlotDetailScreen({ navigation, route }: ScreenProps<'PlotDetail'
     () =>
       allCrops
         .filter((crop) => crop.plotId === plotId)
-        .sort((a, b) => Number(a.status === 'finished') - Number(b.status === 'finished')),
+        .sort(
+          (a, b) =>
+            Number(a.status === 'finished') - Number(b.status === 'finished') ||
+            startOf(b).localeCompare(startOf(a)),
+        ),
     [allCrops, plotId],
   );
   if (!plot)
