@@ -17,6 +17,8 @@ export interface Species {
 
 export const SPECIES = species as readonly Species[];
 
+const byKey = new Map<string, Species>(SPECIES.map((known) => [known.key, known]));
+
 /** Each word loses its plural ending, as in "choux de Bruxelles". */
 const stem = (name: string): string => name.replace(/[sx]\b/g, '');
 
@@ -30,6 +32,8 @@ const byStem = new Map<string, Species>(
 
 /** The bundled species that a key or a name in any of our languages means, plural or not. */
 export function findSpecies(text: string): Species | undefined {
+  // Nearly every crop holds a key, and lists ask for each of their rows.
+  if (byKey.has(text)) return byKey.get(text);
   const name = foldName(text);
   const singulars = [name, name.replace(/es$/, ''), name.replace(/ies$/, 'y')];
   return singulars.map((singular) => byStem.get(stem(singular))).find(Boolean);
