@@ -21,8 +21,9 @@ export const PROFILE = {
   createdAt: '2026-01-01T00:00:00.000Z',
 };
 
-/** Answers routes such as `'GET /weather'`; with any other, the phone has no signal. */
-export function answer(routes = {}) {
+/** Answers routes such as `'GET /weather'`; with any other, the phone has no signal, and has not noticed. */
+export function answer(answers = {}) {
+  const routes = { 'GET /health': { status: 'ok' }, ...answers };
   http.defaults.adapter = async (config) => {
     const route = routes[`${config.method.toUpperCase()} ${config.url.split('?')[0]}`];
     if (route === undefined) throw new Error('Network Error');

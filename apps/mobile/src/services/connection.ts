@@ -1,38 +1,64 @@
-import { SECOND_MS } from '@farm/domain/durations';
+import { MINUTE_MS, SECOND_MS } from '@farm/domain/durations';
 import NetInfo from '@react-native-community/netinfo';
-import { setupListeners } from '@reduxjs/toolkit/query';
 import { AppState } from 'react-native';
-import { SERVER_URL } from '@/config/server';
+import { api } from '@/store/api';
 import { connectionChanged } from '@/store/connection';
 import { store } from '@/store/store';
+import { callServer } from './http';
 
-/** Online means that our own server answers: NetInfo would otherwise ask a third party. */
+const RETRY_MS = 2 * SECOND_MS;
+const { onOnline, onOffline, onFocus, onFocusLost } = api.internalActions;
+
+let watching = false;
+let asking: AbortController | undefined;
+let next: ReturnType<typeof setTimeout> | undefined;
+
+function stopAsking(): void {
+  clearTimeout(next);
+  asking?.abort();
+  asking = undefined;
+}
+
+async function askServer(): Promise<void> {
+  stopAsking();
+  const { signal } = (asking = new AbortController());
+  const online = 'data' in (await callServer({ url: '/health', signal }, null));
+  if (signal.aborted) return;
+  asking = undefined;
+  next = setTimeout(askServer, online ? MINUTE_MS : RETRY_MS);
+  if (online === store.getState().connection.online) return;
+  store.dispatch(connectionChanged(online));
+  store.dispatch(online ? onOnline() : onOffline());
+}
+
+/**
+ * Online means that our own server answers, and NetInfo only says when to ask. Its own verdict is Android's opinion of
+ * the internet, whatever it is configured with, and that is wrong on a farm's closed network.
+ */
 export function watchConnection(): () => void {
-  NetInfo.configure({
-    reachabilityUrl: `${SERVER_URL}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async (reply) =>
-      reply.ok && Boolean(reply.headers.get('content-type')?.includes('json')),
-    reachabilityShortTimeout: 2 * SECOND_MS,
-    useNativeReachability: false,
+  watching = true;
+  // Its probe would ask a third party.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  let network = '';
+  const stopNetInfo = NetInfo.addEventListener(({ type, isConnected }) => {
+    // Android also reports each change in the signal's strength.
+    if (network === `${type} ${isConnected}`) return;
+    network = `${type} ${isConnected}`;
+    void askServer();
   });
-  return setupListeners(store.dispatch, (dispatch, { onOnline, onOffline, onFocus, onFocusLost }) => {
-    const stopNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-      const online = isConnected !== false && isInternetReachable !== false;
-      if (online === store.getState().connection.online) return;
-      dispatch(connectionChanged(online));
-      dispatch(online ? onOnline() : onOffline());
-    });
-    const appState = AppState.addEventListener('change', (state) =>
-      dispatch(state === 'active' ? onFocus() : onFocusLost()),
-    );
-    return () => {
-      stopNetInfo();
-      appState.remove();
-    };
+  const appState = AppState.addEventListener('change', (state) => {
+    store.dispatch(state === 'active' ? onFocus() : onFocusLost());
+    if (state === 'active') void askServer();
+    else stopAsking();
   });
+  return () => {
+    watching = false;
+    stopNetInfo();
+    appState.remove();
+    stopAsking();
+  };
 }
 
 export function recheckConnection(): void {
-  void NetInfo.refresh();
+  if (watching && !asking) void askServer();
 }
