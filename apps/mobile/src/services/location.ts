@@ -20,7 +20,8 @@ async function findPosition({ ask, precise }: Wish): Promise<Coordinates | null>
   const position =
     recent ??
     (await Promise.race([
-      Location.getCurrentPositionAsync({ accuracy }),
+      // With location switched off, Android offers to switch it on: a prompt too.
+      Location.getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog: ask }),
       new Promise<null>((resolve) => setTimeout(resolve, PATIENCE_MS, null)),
     ]));
   return position && { lat: position.coords.latitude, lon: position.coords.longitude };

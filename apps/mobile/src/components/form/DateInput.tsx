@@ -1,8 +1,9 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { useFormats } from '@/i18n/formats';
+import { colors } from '@/theme/theme';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
 import { PillButton } from './Labelled';
@@ -25,6 +26,17 @@ export function DateInput({ label, mode, value, onChange, error }: DateInputProp
     close();
     onChange(picked);
   };
+  const open = (start: Date): void => {
+    Keyboard.dismiss();
+    if (Platform.OS === 'ios') return setPicking(start);
+    // Drawn as an element, Android's dialog goes back to its first value whenever the form is drawn again.
+    DateTimePickerAndroid.open({
+      mode,
+      value: start,
+      is24Hour: true,
+      onValueChange: (_, picked) => onChange(picked),
+    });
+  };
   const text = value ? formats[mode](value) : undefined;
   return (
     <>
@@ -34,18 +46,9 @@ export function DateInput({ label, mode, value, onChange, error }: DateInputProp
         placeholder={t('common.choose')}
         error={error}
         icon={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'}
-        onPress={() => setPicking(value ?? new Date())}
+        onPress={() => open(value ?? new Date())}
       />
-      {picking && Platform.OS === 'android' && (
-        <DateTimePicker
-          mode={mode}
-          value={picking}
-          is24Hour
-          onValueChange={(_, picked) => finish(picked)}
-          onDismiss={close}
-        />
-      )}
-      {picking && Platform.OS === 'ios' && (
+      {picking && (
         <Sheet
           title={label}
           onClose={close}
@@ -55,7 +58,9 @@ export function DateInput({ label, mode, value, onChange, error }: DateInputProp
             mode={mode}
             value={picking}
             display={mode === 'date' ? 'inline' : 'spinner'}
-            locale={i18n.language}
+            // Plain English would bring AM and PM, and weeks that start on Sunday.
+            locale={i18n.language === 'en' ? 'en-IE' : i18n.language}
+            accentColor={colors['accent-text']}
             themeVariant="light"
             onValueChange={(_, picked) => setPicking(picked)}
           />

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@farm/domain/durations';
 import * as Notifications from 'expo-notifications';
 import { i18n } from '@/i18n/i18n';
 import type { PushService } from './PushService';
@@ -37,8 +38,9 @@ export const pushService: PushService = {
 
   async schedule({ id, title, body, notifyAt }) {
     const date = Date.parse(notifyAt);
+    // iOS drops a date's milliseconds, and throws if it is then not ahead.
     const trigger =
-      date > Date.now()
+      date > Date.now() + 2 * SECOND_MS
         ? { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId }
         : { channelId };
     await Notifications.scheduleNotificationAsync({
