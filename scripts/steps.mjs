@@ -49,8 +49,8 @@ export function install(folder = ROOT) {
 }
 
 function newestSourceChange() {
-  const folders = ['apps/mobile/src', 'packages/domain/src', 'packages/sync/src'].map((folder) =>
-    join(ROOT, folder),
+  const folders = ['apps/mobile/src', 'apps/mobile/assets', 'packages/domain/src', 'packages/sync/src'].map(
+    (folder) => join(ROOT, folder),
   );
   const sources = folders.flatMap((folder) =>
     readdirSync(folder, { recursive: true }).map((name) => join(folder, name)),

@@ -18,12 +18,12 @@ const project = (platform) => {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    testMatch: ['**/*.test.{ts,tsx}'],
+    testMatch: ['**/*.test.{ts,tsx}', `**/*.test.${platform}.tsx`],
     // The platform presets name Expo's Babel preset alone; ours adds NativeWind.
     transform: { '\\.[jt]sx?$': ['babel-jest', { caller: preset.transform['\\.[jt]sx?$'][1].caller }] },
     transformIgnorePatterns: [`/node_modules/(?!${COMPILED.join('|')})`],
     moduleNameMapper: { '\\.css$': '<rootDir>/test/empty.js', '^@/(.*)$': '<rootDir>/src/$1' },
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFiles: ['<rootDir>/test/likeHermes.js', 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/nativeStandIns.tsx'],
   };
 };

@@ -1,7 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const withServerAddress = require('./plugins/withServerAddress');
 
-const config = getDefaultConfig(__dirname);
+const config = withServerAddress(getDefaultConfig(__dirname));
 
 module.exports = withNativeWind(config, {
   input: './src/theme/tailwind.css',

@@ -2,7 +2,6 @@
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
-process.env.EXPO_PUBLIC_API_URL = 'http://127.0.0.1:1';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -15,7 +14,14 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-constants', () => ({
+  expoConfig: { extra: { serverUrl: 'http://127.0.0.1:1', hasAndroidMapsKey: true } },
+}));
 jest.mock('lottie-react-native', () => 'Lottie');
 jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => 'Icon');
 jest.mock('react-content-loader/native', () => ({

@@ -1,7 +1,6 @@
+import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-const configured = process.env.EXPO_PUBLIC_API_URL ?? '';
-
-/** The web app talks to the server that served it; a phone build is told its address. */
+/** The web app talks to the server that served it; a phone build is told its address, which Metro has checked. */
 export const SERVER_URL: string =
-  Platform.OS === 'web' ? window.location.origin : configured.replace(/\/+$/, '');
+  Platform.OS === 'web' ? window.location.origin : new URL(Constants.expoConfig?.extra?.serverUrl).origin;

@@ -1,67 +1,14 @@
-import type { Coordinates } from '@farm/domain/coordinates';
-import { useEffect, useRef, type ReactElement } from 'react';
-import MapView, { Circle, Marker, Polygon, type LatLng } from 'react-native-maps';
-import { colors } from '@/theme/theme';
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import type { MapCanvasProps } from './mapTypes';
-import { viewportAround } from './viewport';
+import { PlainMap } from './PlainMap';
+import { PlatformMap } from './PlatformMap';
 
-const toLatLng = ({ lat, lon }: Coordinates): LatLng => ({ latitude: lat, longitude: lon });
-const fromLatLng = ({ latitude, longitude }: LatLng): Coordinates => ({ lat: latitude, lon: longitude });
-
-/** Fills its parent. */
-export function MapCanvas({
-  label,
-  focus,
-  spanM,
-  pins = [],
-  shapes = [],
-  circle,
-  satellite,
-  onPress,
-}: MapCanvasProps): ReactElement {
-  const map = useRef<MapView>(null);
-  const viewport = viewportAround(focus, spanM);
-  const { latitude, longitude, latitudeDelta, longitudeDelta } = viewport;
-  useEffect(() => {
-    map.current?.animateToRegion({ latitude, longitude, latitudeDelta, longitudeDelta });
-  }, [latitude, longitude, latitudeDelta, longitudeDelta]);
-
-  return (
-    <MapView
-      ref={map}
-      aria-label={label}
-      style={{ flex: 1 }}
-      initialRegion={viewport}
-      mapType={satellite ? 'hybrid' : 'standard'}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      onPress={({ nativeEvent }) =>
-        nativeEvent.action !== 'marker-press' && onPress?.(fromLatLng(nativeEvent.coordinate))
-      }
-    >
-      {circle && (
-        <Circle center={toLatLng(circle.centre)} radius={circle.radiusM} strokeColor={colors.accent} />
-      )}
-      {shapes.map(({ id, corners }) => (
-        <Polygon
-          key={id}
-          coordinates={corners.map(toLatLng)}
-          strokeColor={colors.accent}
-          strokeWidth={2}
-          fillColor={`${colors.accent}44`}
-        />
-      ))}
-      {pins.map((pin) => (
-        <Marker
-          key={pin.id}
-          coordinate={toLatLng(pin.at)}
-          aria-label={pin.label}
-          pinColor={pin.color}
-          draggable={Boolean(pin.onMove)}
-          onDragEnd={({ nativeEvent }) => pin.onMove?.(fromLatLng(nativeEvent.coordinate))}
-          onPress={() => pin.onPress?.()}
-        />
-      ))}
-    </MapView>
-  );
+/** Fills its parent. Android's own map needs a key, which Expo Go brings along. */
+export function MapCanvas(props: MapCanvasProps): ReactElement {
+  const hasMap =
+    Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasAndroidMapsKey || isRunningInExpoGo();
+  return hasMap ? <PlatformMap {...props} /> : <PlainMap {...props} />;
 }

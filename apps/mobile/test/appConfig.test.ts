@@ -1,0 +1,110 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+import fr from '../../../packages/domain/src/texts/fr.json';
+import { Platform } from 'react-native';
+import withServerAddress from '../plugins/withServerAddress';
+
+/** The config with what its plugins would write into the native projects. */
+function introspect(settings = {}) {
+  const env = {
+    PATH: process.env.PATH,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_NO_DOTENV: '1',
+    ...settings,
+  };
+  const command = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
+  const config = JSON.parse(
+    execFileSync(process.execPath, command, { cwd: join(__dirname, '..'), env, stdio: 'pipe' }),
+  );
+  return { config, ...config._internal.modResults };
+}
+
+const SETTINGS = {
+  APP_SERVER_URL: 'https://farm.example.org',
+  APP_ID: 'org.example.growers',
+  APP_BUILD: ' 12 ',
+  ANDROID_MAPS_KEY: 'made-up_key',
+};
+const named = (elements) => elements.map(({ $ }) => $);
+
+const projects = {
+  android({
+    config,
+    android: {
+      gradleProperties,
+      manifest: { manifest },
+    },
+  }) {
+    expect(config.android).toMatchObject({ package: 'org.example.growers', versionCode: 12 });
+    expect(config.extra).toEqual({ serverUrl: 'https://farm.example.org', hasAndroidMapsKey: true });
+    expect(gradleProperties).toContainEqual({
+      type: 'property',
+      key: 'AsyncStorage_db_size_in_MB',
+      value: '512',
+    });
+    expect(named(manifest.application[0]['meta-data'])).toContainEqual({
+      'android:name': 'com.google.android.geo.API_KEY',
+      'android:value': 'made-up_key',
+    });
+    const asked = named(manifest['uses-permission']).filter(
+      (permission) => permission['tools:node'] !== 'remove',
+    );
+    expect(asked.map((permission) => permission['android:name'].split('.').pop()).sort()).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+      'INTERNET',
+      'VIBRATE',
+      'WRITE_EXTERNAL_STORAGE',
+    ]);
+  },
+  ios({ config, ios: { infoPlist, entitlements } }) {
+    expect(config.ios).toMatchObject({ bundleIdentifier: 'org.example.growers', buildNumber: '12' });
+    expect(entitlements).toEqual({});
+    expect(infoPlist.CFBundleLocalizations).toEqual(['en', 'fr']);
+    const prompts = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+    expect(Object.fromEntries(prompts)).toEqual(config.locales.en.ios);
+    expect(config.locales.fr.ios.NSCameraUsageDescription).toBe(fr.phonePermissions.camera);
+    // Expo writes them between double quotes, unescaped.
+    for (const { ios } of Object.values(config.locales))
+      for (const [key] of prompts) expect(ios[key]).toMatch(/^[^"\\]+$/);
+  },
+};
+
+test('the native project gets the settings, and no permission beyond ours', () => {
+  projects[Platform.OS](introspect(SETTINGS));
+});
+
+test('with no settings the app is told that it has no maps key', () => {
+  expect(introspect().config.extra.hasAndroidMapsKey).toBe(false);
+});
+
+test('a malformed setting is named', () => {
+  expect(() => introspect({ APP_ID: 'my-farm' })).toThrow(/APP_ID must look like org.example.growers/);
+});
+
+describe("the server's address", () => {
+  const bundle = (address, options) => {
+    jest.replaceProperty(process, 'env', { APP_SERVER_URL: address });
+    const { transformer } = withServerAddress({ transformer: { getTransformOptions: async () => 'built' } });
+    return transformer.getTransformOptions([], { platform: Platform.OS, dev: false, ...options });
+  };
+  afterEach(() => jest.restoreAllMocks());
+
+  test.each([
+    [undefined, 'is not set'],
+    ['farm.example.org', 'no web address'],
+    ['https://farm example.org', 'no web address'],
+    ['https://farm.example.org/api', 'no path'],
+    ['https://me:secret@farm.example.org', 'password'],
+    ['http://farm.example.org', 'plain HTTP'],
+  ])('%s stops a release build', (address, cause) =>
+    expect(bundle(address)).rejects.toThrow(new RegExp(`^APP_SERVER_URL .*${cause}`)),
+  );
+
+  test.each([
+    [' HTTPS://Farm.example.org:8443/ ', {}],
+    ['http://192.168.1.20:3000', { dev: true }],
+    [undefined, { platform: 'web' }],
+  ])('%s builds with %j', (address, options) => expect(bundle(address, options)).resolves.toBe('built'));
+});
