@@ -17,7 +17,7 @@ export function aFarm(plotFields = {}) {
     crops: [...lists.crops],
     tasks: [],
     baselines: [...lists.baselines],
-    interventions: lists.interventions.toSorted((a, b) => b.at.localeCompare(a.at)),
+    interventions: [...lists.interventions].sort((a, b) => b.at.localeCompare(a.at)),
   });
   return { plot, add, crop, log, harvest, records };
 }
