@@ -18,18 +18,32 @@ function markerFor({ at, label, color, onPress, onMove }: MapPin): Leaflet.Marke
   const dot = document.createElement('div');
   dot.className = 'm-1.5 h-5 w-5 rounded-full border-2 border-page shadow';
   dot.style.background = color;
+  dot.dataset.testid = 'map-pin';
   dot.setAttribute('role', 'img');
   dot.setAttribute('aria-label', label);
   const icon = Leaflet.divIcon({ html: dot, className: '', iconSize: [32, 32] });
   const marker = Leaflet.marker(toLatLng(at), { icon, title: label, draggable: Boolean(onMove) });
-  if (onPress) {
-    // Leaflet reads a string as HTML, and an element as it is.
-    const name = Object.assign(document.createElement('span'), { textContent: label });
-    marker
-      .bindTooltip(name, { permanent: true, direction: 'bottom', offset: [0, 8] })
-      .on('click', () => onPress());
-  }
+  if (onPress) marker.on('click', () => onPress());
   return marker.on('dragend', () => onMove?.(fromLatLng(marker.getLatLng())));
+}
+
+// Estimated, since measuring each name would lay the page out once for each.
+const NAME = { height: 32, padding: 16, letter: 7 };
+
+/** Names the pins that can be tapped, earlier ones first, leaving out each name that would cover another. */
+function namesFor(map: Leaflet.Map, pins: MapPin[]): Leaflet.Tooltip[] {
+  const taken: Leaflet.Bounds[] = [];
+  return pins.flatMap(({ at, label, onPress }) => {
+    if (!onPress) return [];
+    const { x, y } = map.project(toLatLng(at));
+    const half = (NAME.padding + label.length * NAME.letter) / 2;
+    const box = Leaflet.bounds([x - half, y], [x + half, y + NAME.height]);
+    if (!map.getPixelBounds().intersects(box) || taken.some((other) => other.overlaps(box))) return [];
+    taken.push(box);
+    // Leaflet reads a string as HTML, and an element as it is.
+    const content = Object.assign(document.createElement('span'), { textContent: label });
+    return Leaflet.tooltip(toLatLng(at), { content, permanent: true, direction: 'bottom', offset: [0, 8] });
+  });
 }
 
 export function MapCanvas({
@@ -84,7 +98,18 @@ export function MapCanvas({
       ...(shapes ?? []).map(({ corners }) => Leaflet.polygon(corners.map(toLatLng), style)),
       ...(pins ?? []).map(markerFor),
     ]).addTo(map);
-    return () => void drawn.remove();
+    const names = Leaflet.layerGroup().addTo(map);
+    const rename = (): void => {
+      names.clearLayers();
+      for (const name of namesFor(map, pins ?? [])) names.addLayer(name);
+    };
+    rename();
+    map.on('moveend', rename);
+    return () => {
+      map.off('moveend', rename);
+      names.remove();
+      drawn.remove();
+    };
   }, [map, pins, shapes, circle]);
 
   return (
