@@ -9,8 +9,7 @@ import { isAmong } from '../database/columns';
 import type { Db } from '../database/database';
 import { readRecordsOfMany } from '../logbook/liveRecords';
 import { interventions } from '../logbook/tables';
-import type { Fingerprints } from './fingerprints';
-import { growerFigures } from './tables';
+import { growerFigures, type Fingerprints } from './tables';
 
 export type FigureRow = typeof growerFigures.$inferSelect;
 

@@ -1,10 +1,8 @@
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { profiles } from '../account/tables';
 import { isLive } from '../logbook/liveRecords';
 import { crops, interventions, plots } from '../logbook/tables';
-
-/** By species key: a number that changes whenever that species' figures may. */
-export type Fingerprints = Record<string, string>;
+import { figureVersions, type Fingerprints } from './tables';
 
 /**
  * For a query on `profiles`. A finished crop's figures follow from its entries, and from the area of each crop
@@ -22,6 +20,25 @@ export const fingerprints = sql<Fingerprints>`(
         select crop_ids, concat_ws(' ', count(*), sum(${interventions.revision})) as entries from ${interventions}
         where ${interventions.ownerId} = ${profiles.id} and ${isLive(interventions)} group by crop_ids) as worked
       cross join unnest(crop_ids) as crop_id
-      join ${crops} on ${crops.id} = crop_id and ${crops.ownerId} = ${profiles.id}
-      join ${plots} on ${plots.id} = ${crops.plotId} and ${plots.ownerId} = ${profiles.id}) as shares
+      join ${crops} on ${crops.id} = crop_id
+      join ${plots} on ${plots.id} = ${crops.plotId}) as shares
     where counts group by species_key) as by_species)`;
+
+/** For a query on `profiles`: how many plots, crops and entries were last written at or before a revision. */
+export function recordsUpTo(revision: SQLWrapper): SQL<number> {
+  const counts = [plots, crops, interventions].map(
+    (table) => sql`(select count(*)::int from ${table}
+      where ${table.ownerId} = ${profiles.id} and ${table.revision} <= ${revision})`,
+  );
+  return sql`(${sql.join(counts, sql` + `)})`;
+}
+
+/**
+ * For a query on `profiles` and `figureVersions`. Since the last check records were only added, and no entry on a
+ * finished crop. That is the usual case, and the indexes tell it without reading the logbook.
+ */
+export const onlyWorkUnderWay = sql<boolean>`(${recordsUpTo(figureVersions.revision)} = ${figureVersions.records}
+  and not exists (
+    select from ${interventions} join ${crops} on ${crops.id} = any(${interventions.cropIds})
+    where ${interventions.ownerId} = ${profiles.id} and ${interventions.revision} > ${figureVersions.revision}
+      and ${crops.status} = 'finished'))`;

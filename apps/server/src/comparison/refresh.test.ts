@@ -55,7 +55,9 @@ test.for([1, 2, 3])("after any edits, the stored figures are the whole logbook's
   const seen = new Set();
   for (let step = 0; step < 60; step++) {
     const resource = pick(['plots', 'crops', 'crops', 'interventions', 'interventions']);
-    await save(resource, pick(records[resource]), pick(edits[resource]()));
+    const record = pick(records[resource]);
+    if (chance(0.3)) await save(resource, { ...record, id: uuid() }, ...edits[resource]());
+    else await save(resource, record, pick(edits[resource]()));
     const whole = await readRecords(db, grower.id);
     const cheapest = cheapestPractices(whole);
     const expected = [...ownFigures(whole)].map(([species, figures]) => [

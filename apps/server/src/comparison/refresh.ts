@@ -5,7 +5,7 @@ import { insertMany } from '../database/bulk';
 import { isAmong } from '../database/columns';
 import type { Db } from '../database/database';
 import { figuresAfter, type FigureRow } from './figures';
-import { fingerprints } from './fingerprints';
+import { fingerprints, onlyWorkUnderWay, recordsUpTo } from './fingerprints';
 import { figureVersions, growerFigures } from './tables';
 
 /** Few, since a request may have to wait for the batch under way. */
@@ -27,15 +27,18 @@ async function findChanged(db: Db, among: SQL | undefined): Promise<string[]> {
   const { rows } = await db.execute<{ id: string }>(sql`
     with stale as materialized (
       select ${profiles.id} as id, ${profiles.revision} as latest, ${figureVersions.fingerprint} as known,
-        ${figureVersions.fingerprint} is not null and ${figureVersions.fingerprint} = ${fingerprints} as unchanged
+        case when ${figureVersions.fingerprint} is null then false when ${onlyWorkUnderWay} then true
+          else ${figureVersions.fingerprint} = ${fingerprints} end as unchanged,
+        ${recordsUpTo(profiles.revision)} as counted
       from ${profiles} left join ${figureVersions} on ${figureVersions.ownerId} = ${profiles.id}
       where ${and(among, isStale)}
     ), checked as (
-      select id, latest from stale join ${figureVersions} on ${figureVersions.ownerId} = id
+      select id, latest, counted from stale join ${figureVersions} on ${figureVersions.ownerId} = id
       where unchanged and ${figureVersions.fingerprint} = known and ${figureVersions.revision} < latest
       for update of ${figureVersions} skip locked
     ), marked as (
-      update ${figureVersions} set revision = latest from checked where ${figureVersions.ownerId} = id
+      update ${figureVersions} set revision = latest, records = counted
+      from checked where ${figureVersions.ownerId} = id
     )
     select id from stale where not unchanged`);
   return rows.map(({ id }) => id);
@@ -46,6 +49,7 @@ async function readBatch(tx: Db, ids: string[]): Promise<Batch> {
     .select({
       ownerId: profiles.id,
       revision: profiles.revision,
+      records: recordsUpTo(profiles.revision),
       fingerprint: fingerprints,
       known: figureVersions.fingerprint,
     })
@@ -66,7 +70,8 @@ async function storeBatch(tx: Db, { versions, figures }: Batch): Promise<void> {
     .for('key share');
   const rows = present.flatMap(({ id }) => byId.get(id) ?? []);
   const advanced = await tx.execute<{ id: string }>(sql`${insertMany(figureVersions, rows)}
-    on conflict (owner_id) do update set revision = excluded.revision, fingerprint = excluded.fingerprint
+    on conflict (owner_id) do update
+    set revision = excluded.revision, records = excluded.records, fingerprint = excluded.fingerprint
     where ${figureVersions.revision} < excluded.revision
     returning owner_id as id`);
   const ownerIds = advanced.rows.map(({ id }) => id);

@@ -1,7 +1,18 @@
 import type { Cheapest } from '@farm/domain/advice/costAdvice';
-import { bigint, doublePrecision, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  doublePrecision,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { profiles } from '../account/tables';
-import type { Fingerprints } from './fingerprints';
+
+/** By species key: a number that changes whenever that species' figures may. */
+export type Fingerprints = Record<string, string>;
 
 /** How fresh each grower's rows in `growerFigures` are. Both tables can be emptied: they fill up again. */
 export const figureVersions = pgTable('figure_versions', {
@@ -10,6 +21,8 @@ export const figureVersions = pgTable('figure_versions', {
     .references(() => profiles.id, { onDelete: 'cascade' }),
   /** The grower's revision when the figures were last checked. */
   revision: bigint({ mode: 'number' }).notNull(),
+  /** How many plots, crops and entries the grower had then. */
+  records: integer(),
   fingerprint: jsonb().$type<Fingerprints>().notNull(),
 });
 

@@ -12,10 +12,13 @@ import { interventions, TABLES } from '../logbook/tables';
 
 const USUAL_WITHIN_MS = 366 * DAY_MS;
 
-const isTheirs = sql`owner_id = any(${sql.placeholder('ownerIds')}::uuid[])`;
+const ownerIds = sql`${sql.placeholder('ownerIds')}::uuid[]`;
+const isTheirs = sql`owner_id = any(${ownerIds})`;
 const balanceFrom = sql.placeholder('balanceFrom');
-const wateringsSince = (from: unknown): SQL =>
-  sql`${interventions} where ${isTheirs} and type = 'watering' and not deleted and at >= ${from}`;
+// Grower by grower and in order, or PostgreSQL may read every season to find the last.
+const wateringsSince = (from: unknown): SQL => sql`unnest(${ownerIds}) as grower(grower_id), lateral (
+  select id, at, plot_id, crop_ids from ${interventions}
+  where owner_id = grower_id and at >= ${from} and type = 'watering' and not deleted order by at desc, id desc) as watered`;
 
 const NEEDED: Record<keyof AdviceRecords, SQL> = {
   plots: isTheirs,

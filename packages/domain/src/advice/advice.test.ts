@@ -258,6 +258,16 @@ describe('cost', () => {
     ]);
   });
 
+  test('names no practice that is no cheaper than the rest', () => {
+    const alike = twoCrops.map(([costEur, kg]) => [costEur, kg, 'NPK']);
+    expect(costs(alike, 4)).toMatchObject([
+      {
+        text: 'Look at what your tomato costs to grow.',
+        reason: expect.stringContaining('None of your practices has been cheaper'),
+      },
+    ]);
+  });
+
   test('says nothing at the median, or without one', () => {
     expect(costs(twoCrops, 4.1)).toEqual([]);
     expect(costs(twoCrops, null)).toEqual([]);

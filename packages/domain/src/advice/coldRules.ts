@@ -34,7 +34,8 @@ export const coverCrops: PlotRule = {
     const outdoors = findings.filter(({ isOutdoors }) => isOutdoors);
     const greenhouses = findings.filter(({ isOutdoors }) => !isOutdoors);
     const harmed = harmedCrops(findings);
-    const limits = harmed.map(({ species, limitC }) =>
+    const harmedSpecies = [...new Map(harmed.map((crop) => [crop.species, crop])).values()];
+    const limits = harmedSpecies.map(({ species, limitC }) =>
       t('advice.cover_crops.limit', { crop: cropName(species, formats), temperature: celsius(limitC) }),
     );
     const after = findings.flatMap(({ cause }) => cause.nightsAfter ?? []);
@@ -49,7 +50,7 @@ export const coverCrops: PlotRule = {
           ),
         harmed.length > 0 &&
           t('advice.cover_crops.first', {
-            crops: list(distinct(harmed.map(({ species }) => cropName(species, formats)))),
+            crops: list(distinct(harmedSpecies.map(({ species }) => cropName(species, formats)))),
           }),
       ],
       reason: [

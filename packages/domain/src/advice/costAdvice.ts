@@ -1,4 +1,5 @@
 import type { Entries } from '../costs/ledger';
+import { toCents } from '../costs/money';
 import { rankedPractices, type Practice } from '../costs/practices';
 import type { WeatherFormats } from '../weather/formats';
 import { cropName } from './findings';
@@ -35,17 +36,19 @@ export function costAdvice(costs: readonly CostPerKg[], formats: WeatherFormats)
   const { t, euros } = formats;
   return costs.filter(isAboveMedian).map(({ species, costPerKg, medianCostPerKg, cheapest }) => {
     const crop = cropName(species, formats);
-    const type = cheapest && t(`types.${cheapest.type}`).toLowerCase();
-    const practice = cheapest?.product
-      ? t('advice.cost.practice', { type, product: cheapest.product })
-      : type;
+    // To the cent, as the reason shows both.
+    const better =
+      cheapest && toCents(cheapest.costPerKg ?? costPerKg) < toCents(costPerKg) ? cheapest : null;
+    const type = better && t(`types.${better.type}`).toLowerCase();
+    const practice = better?.product ? t('advice.cost.practice', { type, product: better.product }) : type;
+    const reason = better ? 'reason' : cheapest ? 'reasonNoCheaper' : 'reasonNoPractice';
     return {
       rule: 'cost',
       event: species,
       plotIds: [],
       cropId: null,
       text: practice ? t('advice.cost.text', { crop, practice }) : t('advice.cost.noPractice', { crop }),
-      reason: t(cheapest ? 'advice.cost.reason' : 'advice.cost.reasonNoPractice', {
+      reason: t(`advice.cost.${reason}`, {
         own: euros(costPerKg),
         median: euros(medianCostPerKg ?? 0),
         cheapest: euros(cheapest?.costPerKg ?? 0),

@@ -3,7 +3,7 @@ import { v5 } from 'uuid';
 import { z } from 'zod';
 import { LEVELS, type Level } from '../account/profile';
 import { id } from '../input/fields';
-import { fold } from '../input/fold';
+import { foldName } from '../input/fold';
 import { findRegion, REGIONS } from '../regions';
 import { SPECIES, speciesName } from '../species';
 
@@ -45,9 +45,7 @@ export function groupName({ kind, key }: GroupIdentity, t: TFunction): string {
   return kind === 'crop' ? speciesName(key, t) : (findRegion(key)?.name ?? key);
 }
 
-const plain = (text: string): string => fold(text.replace(/-/g, ' '));
-
 /** Whatever the case, accents and hyphens. */
 export function matchesSearch(text: string, search: string): boolean {
-  return plain(text).includes(plain(search));
+  return foldName(text).includes(foldName(search));
 }

@@ -1,9 +1,10 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
+import { DAY_MS, MINUTE_MS } from '../durations';
 import type { Item } from './items';
 
 export interface Clock {
@@ -31,10 +32,24 @@ export function toInstant(date: Date): string {
   return new Date(date.getTime()).toISOString();
 }
 
+function daysStarting(date: Date, days: number): Period {
+  return { from: toInstant(startOfDay(date)), to: toInstant(startOfDay(addDays(date, days))) };
+}
+
+// A zoned date asks `Intl` at each step, and the server goes over the same days for every grower.
+const zonedDays = new Map<string, Period>();
+const MAX_ZONED_DAYS_KEPT = 20_000;
+
 /** That many local days, of which the first holds `instant`. */
 export function daysFrom(instant: string, days: number, timeZone?: string): Period {
-  const date = localDate(instant, timeZone);
-  return { from: toInstant(startOfDay(date)), to: toInstant(startOfDay(addDays(date, days))) };
+  const date = new Date(instant);
+  if (!timeZone) return daysStarting(date, days);
+  const localDay = Math.floor((date.getTime() + tzOffset(timeZone, date) * MINUTE_MS) / DAY_MS);
+  const key = `${timeZone} ${localDay} ${days}`;
+  const period = zonedDays.get(key) ?? daysStarting(localDate(instant, timeZone), days);
+  if (zonedDays.size >= MAX_ZONED_DAYS_KEPT) zonedDays.clear();
+  zonedDays.set(key, period);
+  return period;
 }
 
 export interface CalendarPeriod extends Period {

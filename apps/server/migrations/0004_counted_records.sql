@@ -1,0 +1,1 @@
+ALTER TABLE "figure_versions" ADD COLUMN "records" integer;
