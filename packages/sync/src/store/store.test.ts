@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { ZodError } from 'zod';
 import { LogbookClosedError, NewerStoreError, StorageFullError, wipeLogbook } from '..';
 import { aCrop, anEntry, aPlot, aTask } from '../../../domain/test/builders';
@@ -163,6 +163,21 @@ test('a damaged queue value is counted and kept, and the others still sync', asy
     1,
     '{"resou',
   ]);
+});
+
+test('a page that fails to read once, with no network to fetch it again, is back at the next start', async () => {
+  const phone = await aPhone(20);
+  phone.goOffline();
+  const read = phone.values.get.bind(phone.values);
+  const failing = vi.spyOn(phone.values, 'get').mockImplementation((key) => {
+    if (key.includes('/page/')) throw new Error('Out of memory');
+    return read(key);
+  });
+  await phone.start();
+  await phone.sync();
+  expect(phone.logbook.view()).toMatchObject({ complete: false, interventions: [] });
+  failing.mockRestore();
+  expect((await phone.start()).entries).toHaveLength(20);
 });
 
 test("a later release's store is refused untouched", async () => {

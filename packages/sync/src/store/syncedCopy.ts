@@ -115,9 +115,11 @@ export class SyncedCopy {
     await this.storage.remove(before.filter((key) => !kept.has(key)));
   }
 
-  /** Removes the pages that a kill left outside the manifest. */
+  /** Removes the pages that a kill left outside the manifest. One that could not be read may yet be readable. */
   async sweep(keys: readonly string[]): Promise<void> {
-    const named = new Set(this.pageKeys());
+    if (keys.length === 0) return;
+    const { pages } = readManifest(this.manifestText);
+    const named = new Set(RESOURCES.flatMap((resource) => pages[resource].map(([key]) => key)));
     await this.storage.remove(keys.filter((key) => key.startsWith(PAGE_PREFIX) && !named.has(key)));
   }
 
