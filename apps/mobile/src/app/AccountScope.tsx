@@ -57,7 +57,11 @@ export function AccountScope({ children }: { children: ReactNode }): ReactElemen
   useEffect(() => {
     if (logbook !== 'opening') return;
     Promise.all([logbookOf(email), restoreDrafts(email)]).then(
-      ([opened]) => setLogbook(opened),
+      ([opened]) => {
+        // A new device's first requests travel while the screens are being drawn.
+        if (opened.status().lastSyncedAt === null && store.getState().session.token) void opened.sync();
+        setLogbook(opened);
+      },
       () => setLogbook('failed'),
     );
   }, [email, logbook]);

@@ -38,10 +38,14 @@ type Test = (entry: Intervention) => boolean;
 function wordTests(search: string, { plots, crops }: Records, t: TFunction): Test[] {
   const words = fold(search).split(' ').filter(Boolean);
   if (words.length === 0) return [];
+  // Ten seasons have hundreds of crops, but few species.
+  const species = new Map(
+    [...new Set(crops.map((crop) => crop.species))].map((text) => [text, speciesName(text, t)]),
+  );
   const names = [
     ...INTERVENTION_TYPES.map((type) => [type, t(`types.${type}`)] as const),
     ...plots.map((plot) => [plot.id, plot.name] as const),
-    ...crops.map((crop) => [crop.id, `${speciesName(crop.species, t)} ${crop.variety ?? ''}`] as const),
+    ...crops.map((crop) => [crop.id, `${species.get(crop.species)} ${crop.variety ?? ''}`] as const),
   ].map(([key, name]) => [key, fold(name)] as const);
   return words.map((word) => {
     const named = new Set(names.filter(([, name]) => name.includes(word)).map(([key]) => key));

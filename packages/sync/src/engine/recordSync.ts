@@ -8,6 +8,7 @@ import { push } from './push';
 export class RecordSync {
   private readonly attempts: Attempts;
   private readonly offerAll: OfferAll;
+  private hasRun = false;
 
   constructor(private readonly parts: SyncParts) {
     this.attempts = new Attempts(parts.store);
@@ -21,7 +22,9 @@ export class RecordSync {
 
   async run(): Promise<'idle' | 'waiting'> {
     const { store } = this.parts;
-    await store.refresh();
+    // A new device asks at once: storage would only answer after the first screens have been drawn.
+    if (this.hasRun || store.copy.progress.epoch !== null) await store.refresh();
+    this.hasRun = true;
     this.attempts.startRun();
     try {
       while (!(await this.round()));

@@ -2,7 +2,7 @@ import { entryFormSchema, entryIdOn, unitsFor } from '@farm/domain/forms/entryFo
 import type { InterventionType } from '@farm/domain/logbook/interventionTypes';
 import type { Intervention } from '@farm/domain/logbook/records';
 import type { Edit } from '@farm/sync';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/app/navigation';
 import { Button, IconButton } from '@/components/Button';
@@ -16,7 +16,7 @@ import { showToast } from '@/components/toast';
 import { useDelete } from '@/hooks/useDelete';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFormContext } from '@/hooks/useFormContext';
-import { useLogbook, useLogbookView, useSave } from '@/hooks/useLogbook';
+import { useLogbook, useLogbookPart, useSave } from '@/hooks/useLogbook';
 import { photoFiles } from '@/services/photos/photoFiles';
 import { shareToFeed } from '@/services/shares';
 import { useAccount } from '@/store/store';
@@ -31,7 +31,10 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
   const { t } = useTranslation();
   const { email } = useAccount();
   const logbook = useLogbook();
-  const view = useLogbookView();
+  // The form follows plots and crops alone, so that its own save does not draw it again on the way out.
+  const plots = useLogbookPart(() => logbook.view().plots);
+  useLogbookPart(() => logbook.view().crops);
+  const view = logbook.view();
   const context = useFormContext();
   const save = useSave();
   const remove = useDelete();
@@ -62,7 +65,7 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
     const { plotIds, cropIds } = startEntry(route.params, logbook, context.mark).typed;
     form.suggest({ plotIds, cropIds });
   });
-  const hasPlots = view.plots.length > 0;
+  const hasPlots = plots.length > 0;
   useEffect(() => void (hasPlots && suggestPlot()), [hasPlots]);
 
   const leave = (): void => {
@@ -70,7 +73,7 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
     navigation.goBack();
   };
 
-  const submit = form.handleSubmit(async (entries) => {
+  const saveEntries = async (entries: Intervention[]): Promise<void> => {
     const edits: Edit[] = entries.map((record) => ({
       resource: 'interventions',
       record,
@@ -82,7 +85,14 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
     leave();
     showToast(t('entry.saved', { count: entries.length }));
     await shareToFeed(email, entries, form.values.share);
-  });
+  };
+  // A save is over before a spinner could be seen, and drawing one would delay it. A second tap is ignored.
+  const saving = useRef<Promise<void>>(undefined);
+  const submit = (): void => {
+    saving.current ??= form
+      .handleSubmit(saveEntries)()
+      .finally(() => (saving.current = undefined));
+  };
 
   const deleteEntry = async (record: Intervention): Promise<void> => {
     if (await remove({ resource: 'interventions', record }, t('entry.deleted'))) leave();
@@ -109,7 +119,7 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
           />
         )
       }
-      footer={<Button label={t('common.save')} busy={form.formState.isSubmitting} onPress={submit} />}
+      footer={<Button label={t('common.save')} onPress={submit} />}
     >
       <RestoredDraftBanner onDiscard={form.discardRestored} />
       <SyncProblemBanner id={edited?.id} />

@@ -19,7 +19,9 @@ export const EntryCard = memo(function EntryCard({ entry }: { entry: Interventio
   const { t } = useTranslation();
   const formats = useFormats();
   const navigation = use(NavigationContext);
-  const place = useLogbookPart((logbook) => entryPlace(entry, logbook.view(), t));
+  const plotsById = useLogbookPart((logbook) => logbook.view().plotsById);
+  const cropsById = useLogbookPart((logbook) => logbook.view().cropsById);
+  const place = entryPlace(entry, { plotsById, cropsById }, t);
   const remarks = [entry.product, entry.notes].filter(Boolean).join(' · ');
   return (
     <View

@@ -14,7 +14,11 @@ export function entryTitle(
     .join(' · ');
 }
 
-export function entryPlace(entry: Intervention, { plotsById, cropsById }: LogbookView, t: TFunction): string {
+export function entryPlace(
+  entry: Intervention,
+  { plotsById, cropsById }: Pick<LogbookView, 'plotsById' | 'cropsById'>,
+  t: TFunction,
+): string {
   const crops = entry.cropIds
     .flatMap((id) => cropsById.get(id) ?? [])
     .map((crop) => speciesName(crop.species, t));
