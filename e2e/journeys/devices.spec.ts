@@ -86,6 +86,18 @@ test('field case 8: a refused entry says why, stays editable and blocks nothing'
   await expect(shown(page, 'Everything is synced')).toBeVisible();
 });
 
+test('a refused change is sent again from the Sync screen', async ({ page, grower }) => {
+  await openWithEntry(page, grower);
+  const refusal = { status: 403, json: { code: 'forbidden', message: 'Not just now.' } };
+  await page.route('**/interventions/*', (route) => route.fulfill(refusal), { times: 1 });
+  await logEntry(page, 'Watering', { Quantity: '5' });
+  await tap(page, 'Review');
+  await expect(shown(page, /Not just now/)).toBeVisible();
+  await tap(page, 'Try again');
+  await expect(shown(page, 'Everything is synced')).toBeVisible();
+  expect((await grower.call('GET', '/interventions')).items).toHaveLength(2);
+});
+
 test('field case 10: an ended session asks for sign-in, and nothing fails', async ({ page, grower }) => {
   const verified = page.waitForResponse('**/auth/verify');
   await openWithEntry(page, grower);

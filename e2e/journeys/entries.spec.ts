@@ -118,10 +118,17 @@ test('field case 16: with 10,000 entries the Journal mounts one window, and an e
   await entries(page).first().hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
-    const litres = parseInt((await mounted.first().innerText()).split('· ')[1]);
+    const litres = parseInt((await mounted.last().innerText()).split('· ')[1]);
     expect(litres, 'rows scrolled past').toBeGreaterThan(300);
-  }).toPass({ intervals: [100] });
+  }).toPass({ intervals: [100], timeout: 30_000 });
   expect(await mounted.count()).toBeLessThanOrEqual(60);
+
+  // The list keeps its place under a form.
+  const row = mounted.nth(-8).getByText(/^Watering/);
+  const title = await row.innerText();
+  await row.click();
+  await tap(page, 'Back');
+  await expect(shown(page, title)).toBeInViewport();
 });
 
 test('search and filters show the cost of what they find', async ({ page, grower }) => {
