@@ -24,7 +24,7 @@ launch('expo', ['start', ...process.argv.slice(2)], {
   env: {
     ...EXPO_ENV,
     NODE_ENV: 'development',
-    APP_SERVER_URL: address,
+    EXPO_PUBLIC_API_URL: address,
     REACT_NATIVE_PACKAGER_HOSTNAME: host,
   },
 });

@@ -51,6 +51,6 @@ export default ({ config, projectRoot }: ConfigContext): Partial<ExpoConfig> => 
       // A key set after `expo prebuild` reaches `extra` but not the manifest, and a manifest with none crashes the map.
       ['react-native-maps', { androidGoogleMapsApiKey: mapsKey ?? 'unset' }],
     ],
-    extra: { serverUrl: process.env.APP_SERVER_URL?.trim(), hasAndroidMapsKey: Boolean(mapsKey) },
+    extra: { serverUrl: process.env.EXPO_PUBLIC_API_URL?.trim(), hasAndroidMapsKey: Boolean(mapsKey) },
   };
 };

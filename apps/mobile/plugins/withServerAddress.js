@@ -1,12 +1,14 @@
-const NAME = 'APP_SERVER_URL';
+const NAME = 'EXPO_PUBLIC_API_URL';
 
 function faultIn(address, { dev }) {
-  if (!address) return 'is not set';
+  // Gradle and Xcode bundle with this command. A plain `expo export` only checks the code, and needs no server.
+  const isRelease = !dev && process.argv.includes('export:embed');
+  if (!address) return isRelease ? 'is not set' : undefined;
   if (!/^https?:\/\//i.test(address) || !URL.canParse(address))
     return `is "${address}", which is no web address`;
   const { href, origin, protocol } = new URL(address);
   if (href !== `${origin}/`) return 'must hold only a host and a port, with no path, query or password';
-  if (!dev && protocol !== 'https:')
+  if (isRelease && protocol !== 'https:')
     return `is "${address}", but phones refuse plain HTTP in a release build`;
   return undefined;
 }

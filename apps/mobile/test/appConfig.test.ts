@@ -21,7 +21,7 @@ function introspect(settings = {}) {
 }
 
 const SETTINGS = {
-  APP_SERVER_URL: 'https://farm.example.org',
+  EXPO_PUBLIC_API_URL: 'https://farm.example.org',
   APP_ID: 'org.example.growers',
   APP_BUILD: ' 12 ',
   ANDROID_MAPS_KEY: 'made-up_key',
@@ -84,8 +84,9 @@ test('a malformed setting is named', () => {
 });
 
 describe("the server's address", () => {
-  const bundle = (address, options) => {
-    jest.replaceProperty(process, 'env', { APP_SERVER_URL: address });
+  const bundle = (address, { command = 'export:embed', ...options } = {}) => {
+    jest.replaceProperty(process, 'argv', ['node', 'expo', command]);
+    jest.replaceProperty(process, 'env', { EXPO_PUBLIC_API_URL: address });
     const { transformer } = withServerAddress({ transformer: { getTransformOptions: async () => 'built' } });
     return transformer.getTransformOptions([], { platform: Platform.OS, dev: false, ...options });
   };
@@ -99,12 +100,13 @@ describe("the server's address", () => {
     ['https://me:secret@farm.example.org', 'password'],
     ['http://farm.example.org', 'plain HTTP'],
   ])('%s stops a release build', (address, cause) =>
-    expect(bundle(address)).rejects.toThrow(new RegExp(`^APP_SERVER_URL .*${cause}`)),
+    expect(bundle(address)).rejects.toThrow(new RegExp(`^EXPO_PUBLIC_API_URL .*${cause}`)),
   );
 
   test.each([
     [' HTTPS://Farm.example.org:8443/ ', {}],
     ['http://192.168.1.20:3000', { dev: true }],
-    [undefined, { platform: 'web' }],
+    [undefined, { command: 'export' }],
+    ['a mistake', { platform: 'web' }],
   ])('%s builds with %j', (address, options) => expect(bundle(address, options)).resolves.toBe('built'));
 });

@@ -45,6 +45,17 @@ test('behind a Wi-Fi portal the app stays offline until the server answers', asy
   expect(isOnline()).toBe(true);
 });
 
+test('a silent server is asked less and less often, until the network changes', async () => {
+  serverIs('hidden');
+  await report();
+  await wait(60_000);
+  // At 0, 2, 6, 14, 29, 44 and 59 s.
+  expect(health).toHaveBeenCalledTimes(7);
+  await report({ type: 'cellular' });
+  await wait(2100);
+  expect(health).toHaveBeenCalledTimes(9);
+});
+
 test('nothing is asked in the background, and the server is asked on waking', async () => {
   serverIs('hidden');
   await report();

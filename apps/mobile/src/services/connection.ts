@@ -6,7 +6,8 @@ import { connectionChanged } from '@/store/connection';
 import { store } from '@/store/store';
 import { callServer } from './http';
 
-const RETRY_MS = 2 * SECOND_MS;
+const FIRST_RETRY_MS = 2 * SECOND_MS;
+const LONGEST_RETRY_MS = 15 * SECOND_MS;
 const { onOnline, onOffline, onFocus, onFocusLost } = api.internalActions;
 
 let watching = false;
@@ -19,13 +20,15 @@ function stopAsking(): void {
   asking = undefined;
 }
 
-async function askServer(): Promise<void> {
+async function askServer(retryMs = FIRST_RETRY_MS): Promise<void> {
   stopAsking();
   const { signal } = (asking = new AbortController());
   const online = 'data' in (await callServer({ url: '/health', signal }, null));
   if (signal.aborted) return;
   asking = undefined;
-  next = setTimeout(askServer, online ? MINUTE_MS : RETRY_MS);
+  next = online
+    ? setTimeout(() => askServer(), MINUTE_MS)
+    : setTimeout(() => askServer(Math.min(2 * retryMs, LONGEST_RETRY_MS)), retryMs);
   if (online === store.getState().connection.online) return;
   store.dispatch(connectionChanged(online));
   store.dispatch(online ? onOnline() : onOffline());
@@ -59,6 +62,7 @@ export function watchConnection(): () => void {
   };
 }
 
+/** After a request got no answer. While offline, the server is being asked already. */
 export function recheckConnection(): void {
-  if (watching && !asking) void askServer();
+  if (watching && !asking && store.getState().connection.online) void askServer();
 }
