@@ -1,4 +1,4 @@
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import { contestOf, scoreOf, type Contest, type Score } from '@farm/domain/challenges/score';
 import { groupBy } from '@farm/domain/costs/sums';
 import { DAY_MS } from '@farm/domain/durations';
@@ -14,8 +14,15 @@ import { addMonthlyChallenges, edition, monthsAround, readScoredChallenges, time
 import { readScoredRecords } from './scoredRecords';
 import { completions, scores } from './tables';
 
-/** Few, since a request may have to wait for the batch under way. */
-const GROWERS_PER_BATCH = 20;
+interface Pace {
+  growersAtOnce: number;
+  /** The rest after each batch, as a share of the time that it took. */
+  rest: number;
+}
+
+const FOR_A_READER: Pace = { growersAtOnce: 50, rest: 0 };
+/** Every request waits a little for the batch under way. */
+const IN_THE_BACKGROUND: Pace = { growersAtOnce: 10, rest: 0.5 };
 
 type Scored = typeof scores.$inferSelect & Score;
 
@@ -88,7 +95,9 @@ export interface Scorer {
   /** Scores those of the growers whose own records have changed. */
   afterWrites(among?: SQL): Promise<void>;
   /** The same, and also those last scored before a moderator's edit, which can be everyone. */
-  fully(among?: SQL, stopping?: AbortSignal): Promise<void>;
+  fully(among: SQL): Promise<void>;
+  /** `fully` for everyone, giving way to requests. */
+  everyone(stopping: AbortSignal): Promise<void>;
 }
 
 /** Logbook writes do nothing for scores: readers catch up on whoever has written since. */
@@ -96,24 +105,27 @@ export function createScorer({ db, now }: Pick<Services, 'db' | 'now'>): Scorer 
   // Requests that arrive together then find the work done, instead of each doing it.
   const oneAtATime = pLimit(1);
 
-  async function refresh(isStale: SQL | undefined, stopping?: AbortSignal): Promise<void> {
+  async function refresh(isStale: SQL | undefined, pace: Pace, stopping?: AbortSignal): Promise<void> {
     // The list is drawn up once, so that a reader is not kept waiting by writes that came after it.
     const ids = (await selectGrowers(db, isStale)).map(({ profileId }) => profileId);
     if (ids.length > 0) await addMonthlyChallenges(db, now());
-    for (let from = 0; from < ids.length && !stopping?.aborted; from += GROWERS_PER_BATCH) {
-      const where = and(isAmong(profiles.id, ids.slice(from, from + GROWERS_PER_BATCH)), isStale);
+    for (let from = 0; from < ids.length && !stopping?.aborted; from += pace.growersAtOnce) {
+      const where = and(isAmong(profiles.id, ids.slice(from, from + pace.growersAtOnce)), isStale);
+      const began = performance.now();
       await oneAtATime(async () => {
         const batch = await db.transaction((tx) => scoreBatch(tx, where, now()), {
           isolationLevel: 'repeatable read',
         });
         if (batch.length > 0) await db.transaction((tx) => storeBatch(tx, batch));
       });
+      if (pace.rest > 0) await setTimeout(pace.rest * (performance.now() - began));
     }
   }
 
+  const isOutdated = (): SQL | undefined => or(hasChanged(now()), lt(scores.edition, edition));
   return {
-    afterWrites: (among) => refresh(and(among, hasChanged(now()))),
-    fully: (among, stopping) =>
-      refresh(and(among, or(hasChanged(now()), lt(scores.edition, edition))), stopping),
+    afterWrites: (among) => refresh(and(among, hasChanged(now())), FOR_A_READER),
+    fully: (among) => refresh(and(among, isOutdated()), FOR_A_READER),
+    everyone: (stopping) => refresh(isOutdated(), IN_THE_BACKGROUND, stopping),
   };
 }

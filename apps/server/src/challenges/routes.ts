@@ -48,7 +48,7 @@ export const challengeRoutes: Subject = (app, services) => {
           target: challenges.id,
           set: { ...body, deleted: false, edits: sql`${challenges.edits} + 1` },
         });
-      await scorer.fully(undefined, AbortSignal.timeout(RESCORING_MS));
+      await scorer.everyone(AbortSignal.timeout(RESCORING_MS));
       return wordedFor(grower, { ...body, id });
     },
   );
@@ -99,5 +99,5 @@ export const challengeRoutes: Subject = (app, services) => {
   );
 
   // A request catches up by itself; this keeps what it has to catch up on small.
-  jobs.add({ name: 'scores', schedule: '* * * * *', run: (stopping) => scorer.fully(undefined, stopping) });
+  jobs.add({ name: 'scores', schedule: '* * * * *', run: scorer.everyone });
 };

@@ -77,7 +77,13 @@ test('production logs JSON without codes, tokens or positions, and finishes a re
     .trim()
     .split('\n')
     .map((line) => JSON.parse(line));
-  expect(lines.map((line) => line.req?.url)).toContain('/weather');
+  expect(lines.filter((line) => line.req?.url === '/weather')).toMatchObject([
+    {
+      req: { method: 'GET', remoteAddress: '127.0.0.1' },
+      res: { statusCode: 503 },
+      responseTime: expect.any(Number),
+    },
+  ]);
   const told = JSON.stringify(lines.map(({ time, pid, hostname, responseTime, ...rest }) => rest));
   for (const secret of [code, token, email, '48.117', '1.677', 'p%40ss']) expect(told).not.toContain(secret);
 });

@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyServerOptions } from 'fastify';
+import { LogController, type FastifyReply, type FastifyRequest, type FastifyServerOptions } from 'fastify';
 import type { Settings } from '../settings';
 
 /** A failed query's own message lists its parameters, which are growers' data, so only its cause is told. */
@@ -7,6 +7,17 @@ function describeError(error: Error): { type: string; message: string; stack: st
   if (error instanceof DrizzleQueryError)
     return { ...describeError(error.cause ?? new Error('Query failed')), query: error.query.slice(0, 500) };
   return { type: error.name, message: error.message, stack: error.stack ?? '' };
+}
+
+/** One line for each request, where Fastify would write one as it comes and another as it goes. */
+export class RequestLog extends LogController {
+  override incomingRequest(): void {}
+
+  override requestCompleted(err: Error | null | undefined, req: FastifyRequest, res: FastifyReply): void {
+    const line = { req, res, responseTime: res.elapsedTime };
+    if (err) res.log.error({ ...line, err }, 'request errored');
+    else res.log.info(line, 'request completed');
+  }
 }
 
 export function loggerOptions({ logLevel }: Settings): FastifyServerOptions['logger'] {

@@ -10,7 +10,7 @@ import type { App } from '../services';
 import type { Settings } from '../settings';
 import { replyWithError } from './errorReplies';
 import { ApiError, checkInput, notFound, tooOften } from './errors';
-import { loggerOptions } from './logging';
+import { loggerOptions, RequestLog } from './logging';
 
 const REQUESTS_PER_ADDRESS_A_MINUTE = 30_000;
 
@@ -18,6 +18,7 @@ const REQUESTS_PER_ADDRESS_A_MINUTE = 30_000;
 export async function createFastify(settings: Settings): Promise<App> {
   const app = fastify({
     logger: loggerOptions(settings),
+    logController: new RequestLog(),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 5 * MINUTE_MS,

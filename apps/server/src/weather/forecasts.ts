@@ -53,10 +53,10 @@ function sourceReader(services: Services, url: string, log: FastifyBaseLogger): 
     });
   }
 
-  async function renew(key: string, place: Coordinates): Promise<Forecast | undefined> {
-    // A call that ended since the caller looked has filled the cache.
+  async function read(key: string, place: Coordinates, growerId?: string): Promise<Forecast | undefined> {
     const last = await readCache(key);
     if (isFresh(last)) return last;
+    if (growerId) await spend(services, UNCACHED_FORECASTS, growerId);
     const answer = await ask(place).catch((err: unknown) => log.warn({ err }, 'the forecast server failed'));
     if (!answer) return last;
     const row = { fetchedAt: answer.forecast.fetchedAt, payload: answer.payload };
@@ -67,14 +67,14 @@ function sourceReader(services: Services, url: string, log: FastifyBaseLogger): 
     return answer.forecast;
   }
 
-  return async (place, growerId) => {
+  return function share(place, growerId): ReturnType<ReadForecast> {
     const key = placeKey(place);
-    const cached = await readCache(key);
-    if (isFresh(cached)) return cached;
-    if (growerId) await spend(services, UNCACHED_FORECASTS, growerId);
-    const call = underWay.get(key) ?? renew(key, place).finally(() => underWay.delete(key));
-    underWay.set(key, call);
-    return call;
+    const shared = underWay.get(key);
+    // Another grower's refusal is not this one's.
+    if (shared) return shared.catch(() => share(place, growerId));
+    const own = read(key, place, growerId).finally(() => underWay.delete(key));
+    underWay.set(key, own);
+    return own;
   };
 }
 
