@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@farm/domain/durations';
 import { expect, test } from 'vitest';
 import { serverForGrowers } from '../../test/growers';
+import { json } from '../../test/phone';
 
 const { server, aGrower } = await serverForGrowers();
 server.clock.set(Date.now());
@@ -60,6 +61,20 @@ test('a synced edit is told when an offline phone overtakes it, even if a third 
   await first.start();
   await syncAll();
   expect(phones.map(noticesOn)).toEqual([['Synced at once'], [], []]);
+});
+
+test('a waiting edit is told when it has lost, though a restored server no longer knows', async () => {
+  const { phones, phone, other, edit, syncAll } = await phonesWithAnEntry();
+  const restore = await server.snapshot();
+  phone.network = async (request, deliver) => (request.method === 'PUT' ? json(500, {}) : deliver(request));
+  await edit(phone, { notes: 'Earlier' });
+  await edit(other, { notes: 'Later' });
+  await phone.sync();
+  await restore();
+  phone.goOnline();
+  await syncAll();
+  expect(phones.map(({ entries }) => entries[0].notes)).toEqual(['Later', 'Later']);
+  expect(phones.map(noticesOn)).toEqual([['Earlier'], []]);
 });
 
 test('the same record made on two phones, as when both tick one task, tells the earlier', async () => {

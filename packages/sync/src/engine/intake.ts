@@ -66,10 +66,14 @@ export class Intake {
   }
 
   private async noteReplaced(acknowledged: readonly Acknowledged[], rows: RowsByResource): Promise<void> {
-    const { queue, replaced } = this.store;
+    const { copy, queue, replaced } = this.store;
     const lost = acknowledged
       .filter(({ change }) => queue.isCurrent(change))
-      .map(({ change: { resource, record }, stored }) => ({ mine: { resource, record }, theirs: stored }));
+      .map(({ change: { resource, record }, stored }) => {
+        // A restored server accepts an edit that has lost to one which this device already holds.
+        const held = copy.get(resource, record.id);
+        return { mine: { resource, record }, theirs: held && !supersedes(stored, held) ? held : stored };
+      });
     for (const { mine, theirs } of [...this.overtaken(rows), ...lost]) {
       if (sameContent(mine.record, theirs) || buildsOn(theirs, mine.record)) continue;
       const notice = { ...mine, purged: isPurged(theirs) } as ReplacedChange;

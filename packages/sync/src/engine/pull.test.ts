@@ -26,7 +26,7 @@ test('a new phone shows the newest entries before the first page of its pull', a
   expect(seen.at(-1)).toMatchObject({ complete: true, interventions: { length: 10_000 } });
 });
 
-test('a first pull that is cut deletes nothing, and goes on from there', async () => {
+test('field case 9: a first pull that is cut deletes nothing, and goes on from there', async () => {
   const phone = await large.newPhone();
   phone.network = async (request, deliver) => (cursors(phone).length > 1 ? 'unreachable' : deliver(request));
   await phone.sync();

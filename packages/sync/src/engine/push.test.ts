@@ -24,20 +24,21 @@ test('up to ten changes go as PUTs in the order they were saved, parents first',
   ]);
 });
 
-test('a PUT whose reply is lost three times makes one entry', async () => {
-  const { phone, entry, stored } = await aGrower();
+test('field case 5: a PUT whose reply is lost three times makes one entry and one point', async () => {
+  const { grower, phone, entry, stored } = await aGrower();
   phone.network = async (request, deliver) => {
     const reply = await deliver(request);
     return puts(phone).length <= 3 ? 'timed_out' : reply;
   };
-  await phone.save('interventions', entry());
+  await phone.save('interventions', entry({ at: server.clock.iso() }));
   await phone.settle(MINUTE_MS);
   expect(puts(phone)).toHaveLength(4);
   expect(await stored()).toHaveLength(1);
+  expect((await grower.get('/leaderboard')).body.me.points).toBe(1);
   expect(phone.status).toMatchObject({ pending: new Map(), replaced: [] });
 });
 
-test('three pending entries survive a pull, and so does an edit made in mid-upload', async () => {
+test('field case 7: three pending entries survive a pull, and so does an edit made in mid-upload', async () => {
   const { grower, phone, entry, entries, stored } = await aGrower();
   const three = entries(3);
   await grower.save('interventions', entry());

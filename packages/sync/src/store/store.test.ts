@@ -93,7 +93,7 @@ test("a deleted plot hides its records, late ones too, until it is restored; a d
   expect(counts()).toEqual([1, 0, 2, 2]);
 });
 
-test('50,000 entries are all readable after a restart, the newest first', async () => {
+test('field case 17: 50,000 entries are all readable after a restart, the newest first', async () => {
   const phone = await aPhone(50_000);
   await phone.start();
   expect(phone.entries.length).toBeLessThanOrEqual(500);
