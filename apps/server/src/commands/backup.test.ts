@@ -31,6 +31,9 @@ test('a restore brings back records and photos, and phones send what the backup 
   await server.stop();
   expect(await site.command('backup', backup)).toMatchObject({ code: 0 });
   expect((await site.command('backup', backup)).output).toContain('not empty');
+  expect((await site.command('backup', join(import.meta.filename, 'monday'))).output).toMatch(
+    /^E[A-Z]+: .*\n$/,
+  );
 
   server = await site.serve();
   const after = await logWithPhoto();

@@ -68,7 +68,9 @@ export async function run({ installed }: { installed: boolean }): Promise<never>
     if (outcome) console.log(outcome);
     process.exit(0);
   } catch (error) {
-    console.error(error instanceof OperatorError ? error.message : error);
+    // The system's own message names the file and the cause, such as a folder that may not be written.
+    const isForOperator = error instanceof OperatorError || (error instanceof Error && 'syscall' in error);
+    console.error(isForOperator ? error.message : error);
     process.exit(1);
   }
 }

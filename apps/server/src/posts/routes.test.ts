@@ -94,6 +94,8 @@ test('coordinates are rounded before storing, need sharing, and go when sharing 
   await author.put('/me', { shareLocation: true });
   const post = await postWithPhoto(author, exact);
   expect(await server.db.select().from(posts)).toContainEqual(expect.objectContaining(RENNES));
+  // 400 m away, and in the same square once rounded.
+  expect((await author.get('/posts/nearby?lat=48.1136&lon=-1.68&radiusKm=0.1')).body.items).toHaveLength(1);
 
   await author.put('/me', { shareLocation: false });
   const neighbour = await server.signIn();
