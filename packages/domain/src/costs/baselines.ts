@@ -2,7 +2,8 @@ import type { InterventionType } from '../logbook/interventionTypes';
 import type { Baseline } from '../logbook/records';
 import type { Records } from '../logbook/resources';
 import { speciesKey } from '../species';
-import type { Item } from './items';
+import { changedHeads } from './changedHeads';
+import type { Item, Plantings } from './items';
 import { ledgerOf, type Entries, type Ledger } from './ledger';
 import { toEuros } from './money';
 import { daysFrom, type Clock, type Period } from './periods';
@@ -60,9 +61,9 @@ export function listPairs<T>(pairs: ByPair<T>): T[] {
 
 type Sample = Pick<Rate, 'species' | 'type'> & { days: Period; items: Item[] };
 
-function firstSamples(items: readonly Item[], measure: Measure, timeZone?: string): Sample[] {
+function firstSamples(items: readonly Item[], measure: Measure, timeZone?: string): ByPair<Sample> {
   const earliest = items[items.length - 1];
-  if (!earliest) return [];
+  if (!earliest) return new Map();
   const { usedBy } = MEASURES[measure];
   const firstDays = daysFrom(earliest.entry.at, BASELINE_DAYS, timeZone);
   const samples: ByPair<Sample> = new Map();
@@ -81,16 +82,34 @@ function firstSamples(items: readonly Item[], measure: Measure, timeZone?: strin
     if (at < sample.days.to) sample.items.push(item);
   }
   for (const sample of listPairs(samples)) sample.items.reverse();
-  return listPairs(samples);
+  return samples;
+}
+
+type Found = { items: readonly Item[]; samples: ByPair<Sample> };
+
+/** Whether all that has changed lies after its pair's 30 days, as most saves do. */
+function stillHolds({ items: before, samples }: Found, items: readonly Item[], measure: Measure): boolean {
+  if (before === items) return true;
+  const [gone, added] = changedHeads(before, items);
+  const isLater = (item: Item): boolean => {
+    if (!item.planting || MEASURES[measure].usedBy(item) === null) return true;
+    const sample = samples.get(item.planting.species)?.[item.type];
+    return sample !== undefined && item.entry.at >= sample.days.to;
+  };
+  return gone.length < before.length && gone.every(isLater) && added.every(isLater);
 }
 
 // Finding them reads the whole logbook, and they are the same for every period.
-const samplesByLedger = new WeakMap<Ledger, Record<string, Sample[]>>();
+const lastFound = new WeakMap<Plantings, Record<string, Found>>();
 
-function samplesOf(ledger: Ledger, measure: Measure, timeZone?: string): Sample[] {
-  const known = samplesByLedger.get(ledger) ?? {};
-  samplesByLedger.set(ledger, known);
-  return (known[`${measure} ${timeZone}`] ??= firstSamples(ledger.items, measure, timeZone));
+function samplesOf({ plantings, items }: Ledger, measure: Measure, timeZone?: string): Sample[] {
+  const known = lastFound.get(plantings) ?? {};
+  const key = `${measure} ${timeZone}`;
+  const last = known[key];
+  const samples =
+    last && stillHolds(last, items, measure) ? last.samples : firstSamples(items, measure, timeZone);
+  lastFound.set(plantings, { ...known, [key]: { items, samples } });
+  return listPairs(samples);
 }
 
 /** The stored baselines of a pair. Two offline phones can each have made one. */
