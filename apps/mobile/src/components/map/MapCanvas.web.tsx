@@ -90,6 +90,14 @@ export function MapCanvas({
 
   useEffect(() => {
     if (!map) return undefined;
+    // Names come first: each lays the page out, which is dear once the pins are in it.
+    const names = Leaflet.layerGroup().addTo(map);
+    const rename = (): void => {
+      names.clearLayers();
+      for (const name of namesFor(map, pins ?? [])) names.addLayer(name);
+    };
+    rename();
+    map.on('moveend', rename);
     const style = { color: colors.accent, weight: 2, interactive: false };
     const drawn = Leaflet.layerGroup([
       ...(circle
@@ -98,13 +106,6 @@ export function MapCanvas({
       ...(shapes ?? []).map(({ corners }) => Leaflet.polygon(corners.map(toLatLng), style)),
       ...(pins ?? []).map(markerFor),
     ]).addTo(map);
-    const names = Leaflet.layerGroup().addTo(map);
-    const rename = (): void => {
-      names.clearLayers();
-      for (const name of namesFor(map, pins ?? [])) names.addLayer(name);
-    };
-    rename();
-    map.on('moveend', rename);
     return () => {
       map.off('moveend', rename);
       names.remove();

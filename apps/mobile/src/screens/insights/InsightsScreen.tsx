@@ -1,5 +1,4 @@
-import { periodChoices, periodOf, type PeriodChoice } from '@farm/domain/insights/periodChoice';
-import { periodFigures } from '@farm/domain/insights/periodFigures';
+import { periodChoices, type PeriodChoice } from '@farm/domain/insights/periodChoice';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -10,6 +9,7 @@ import { useRefreshControl } from '@/components/useRefreshControl';
 import { useLogbook } from '@/hooks/useLogbook';
 import type { Insights } from './cards/insights';
 import { ChipStrip, IncompleteBanner } from './parts';
+import { shownFigures } from './shownFigures';
 import { TABS, type TabName } from './tabs';
 import { useMedians } from './useMedians';
 import { useShownLogbook } from './useShownLogbook';
@@ -25,7 +25,7 @@ export function InsightsScreen(): ReactElement {
   const [tab, setTab] = useState<TabName>('costs');
   const [period, setPeriod] = useState<PeriodChoice>('months12');
   const periods = useMemo(() => periodChoices(view), [view]);
-  const figures = useMemo(() => periodFigures(view, periodOf(period, clock), clock), [view, period, clock]);
+  const figures = shownFigures({ view, clock }, period);
 
   const { t } = words;
   const { Cards, hasPeriod } = TABS[tab];
@@ -33,12 +33,11 @@ export function InsightsScreen(): ReactElement {
     value,
     label: t(`insights.tabs.${value}`),
   }));
-  const insights: Insights = {
-    view,
-    figures,
-    medians,
-    explain: (figure) => navigation.navigate('Breakdown', { figure, period }),
-  };
+  // The charts are dear, and each fetch of the medians draws this screen twice.
+  const cards = useMemo(() => {
+    const explain: Insights['explain'] = (figure) => navigation.navigate('Breakdown', { figure, period });
+    return <Cards view={view} figures={figures} medians={medians} explain={explain} />;
+  }, [Cards, view, figures, medians, navigation, period]);
   const header = (
     <View className="pb-2">
       <ScreenHeader
@@ -72,7 +71,7 @@ export function InsightsScreen(): ReactElement {
             />
           </View>
         )}
-        <Cards {...insights} />
+        {cards}
       </ScrollView>
     </Screen>
   );

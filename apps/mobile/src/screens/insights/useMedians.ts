@@ -1,7 +1,7 @@
 import type { Profile } from '@farm/domain/account/profile';
 import type { Page } from '@farm/domain/api';
 import type { FiguresBySpecies, SpeciesFigures } from '@farm/domain/insights/comparison';
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import { useCachedRead, type CachedRead } from '@/hooks/useCachedRead';
 import { useLogbookPart } from '@/hooks/useLogbook';
@@ -17,7 +17,7 @@ const { useMediansQuery } = api.injectEndpoints({
   }),
 });
 
-export interface Medians extends CachedRead<unknown> {
+export interface Medians extends Omit<CachedRead<unknown>, 'isFetching'> {
   /** Empty until they have been fetched once. */
   bySpecies: FiguresBySpecies;
 }
@@ -26,12 +26,15 @@ export interface Medians extends CachedRead<unknown> {
 export function useMedians(): Medians {
   const { region, level } = useAccount().profile;
   const read = useCachedRead(`medians ${region} ${level}`, useMediansQuery({ region, level }));
-  const focused = useIsFocused();
+
   const allSent = useLogbookPart((logbook) => logbook.status().pending.size === 0);
-  const { data, refetch } = read;
+  const navigation = useNavigation();
+  const { data, failure, refetch } = read;
+  // Not `useIsFocused`, which would draw the whole screen again on each leaving and return.
   useEffect(() => {
-    if (focused) refetch();
-  }, [focused, allSent, refetch]);
+    if (navigation.isFocused()) refetch();
+    return navigation.addListener('focus', refetch);
+  }, [navigation, allSent, refetch]);
   const bySpecies = useMemo(() => new Map(data?.items.map((figures) => [figures.species, figures])), [data]);
-  return { ...read, bySpecies };
+  return useMemo(() => ({ data, failure, refetch, bySpecies }), [data, failure, refetch, bySpecies]);
 }

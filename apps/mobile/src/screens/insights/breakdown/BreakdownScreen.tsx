@@ -1,5 +1,5 @@
 import { periodOf } from '@farm/domain/insights/periodChoice';
-import { periodFigures, type PeriodFigures } from '@farm/domain/insights/periodFigures';
+import type { PeriodFigures } from '@farm/domain/insights/periodFigures';
 import { useMemo, type ReactElement } from 'react';
 import type { ScreenProps } from '@/app/navigation';
 import { Button } from '@/components/Button';
@@ -8,6 +8,7 @@ import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/store/store';
 import { IncompleteBanner } from '../parts';
+import { shownFigures } from '../shownFigures';
 import { useMedians } from '../useMedians';
 import { useShownLogbook } from '../useShownLogbook';
 import { useSpeciesNames } from '../useSpeciesNames';
@@ -38,8 +39,7 @@ export function BreakdownScreen({ navigation, route }: ScreenProps<'Breakdown'>)
   const { hourlyRateEur } = useAccount().profile;
   const breakdown = useMemo(() => {
     const period = periodOf(choice, clock);
-    let known: PeriodFigures | undefined;
-    const figures = (): PeriodFigures => (known ??= periodFigures(view, period, clock));
+    const figures = (): PeriodFigures => shownFigures({ view, clock }, choice);
     const periodName = words.period(choice);
     const context = {
       records: view,
