@@ -45,7 +45,7 @@ export function TaskFormScreen({ navigation, route: { params } }: ScreenProps<'T
 
   const submitAs = (next: Task['status']): (() => Promise<void>) =>
     form.handleSubmit(async (record) => {
-      if (!(await save({ resource: 'tasks', record: { ...record, status: next } }))) return;
+      if (!(await save({ resource: 'tasks', record: { ...record, status: next }, basedOn: task }))) return;
       leave();
       showToast(t('planner.saved'));
     });

@@ -44,7 +44,12 @@ export function CropFormScreen({ navigation, route }: ScreenProps<'CropForm'>): 
   });
 
   const submit = form.handleSubmit(async (crops) => {
-    if (!(await save(...crops.map((record) => ({ resource: 'crops' as const, record }))))) return;
+    const edits = crops.map((record) => ({
+      resource: 'crops' as const,
+      record,
+      basedOn: record.id === cropId ? crop : undefined,
+    }));
+    if (!(await save(...edits))) return;
     form.close();
     showToast(t('crops.saved'));
     if (forEntry) navigation.popTo('EntryForm', { addedCropId: crops[0].id }, { merge: true });

@@ -54,7 +54,7 @@ export function PlotForm({ title, profile, plot, onSaved, onDeleted, secondActio
   });
 
   const submit = form.handleSubmit(async (record) => {
-    if (!(await save({ resource: 'plots', record }))) return;
+    if (!(await save({ resource: 'plots', record, basedOn: plot }))) return;
     form.close();
     onSaved(record);
   });
