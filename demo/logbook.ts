@@ -110,7 +110,7 @@ export function demoLogbook(farm: Farm, now: number): Op[] {
       const sownOn = `${new Date(now).getUTCFullYear() - age}-${planting.sownOn}`;
       const timeOf = (day: number): number => Date.parse(sownOn) + day * DAY_MS + (7 + index) * HOUR_MS;
       if (timeOf(0) > now) continue;
-      const [picking, over] = harvestDays.map((day) => timeOf(day) < now);
+      const [picking, over] = [harvestDays[0], harvestDays[1] + WEEK].map((day) => timeOf(day) < now);
       const status = over ? 'finished' : picking ? 'harvesting' : 'growing';
       const plotId = plotIds.get(planting.plot);
       const cropId = add('crops', { plotId, species, variety, areaM2, sownOn, status });
