@@ -123,12 +123,12 @@ test('field case 16: with 10,000 entries the Journal mounts one window, and an e
   }).toPass({ intervals: [100], timeout: 30_000 });
   expect(await mounted.count()).toBeLessThanOrEqual(60);
 
-  // The list keeps its place under a form.
-  const row = mounted.nth(-8).getByText(/^Watering/);
-  const title = await row.innerText();
-  await row.click();
+  // The list keeps its place under a form. Rows are still being mounted, so the form says which one was tapped.
+  await mounted.nth(-8).click();
+  const litres = await field(page, 'Quantity').inputValue();
+  expect(Number(litres)).toBeGreaterThan(250);
   await tap(page, 'Back');
-  await expect(shown(page, title)).toBeInViewport();
+  await expect(shown(page, `Watering · ${litres} l`)).toBeInViewport();
 });
 
 test('search and filters show the cost of what they find', async ({ page, grower }) => {
