@@ -3,7 +3,7 @@ import { findRegion } from '@farm/domain/regions';
 import type { ParseKeys, TFunction } from 'i18next';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ScreenProps } from '@/app/navigation';
 import { EmptyState, NotLoaded } from '@/components/EmptyState';
 import { TextField } from '@/components/form/TextField';
@@ -18,6 +18,8 @@ import { MembershipButton } from './MembershipButton';
 import { useGroups } from './useGroups';
 
 const FILTERS = ['all', 'joined', ...GROUP_KINDS] as const;
+// On a narrower screen, a name such as Niederösterreich needs the icon's room to stay whole.
+const ICON_FROM_WIDTH = 360;
 
 const LOOKS: Record<GroupKind, Look> = {
   region: { ...TYPE_LOOKS.watering, icon: 'map-marker' },
@@ -33,10 +35,11 @@ function describe({ kind, key }: Group, t: TFunction): string {
 
 function GroupRow({ group, onOpen }: { group: Group; onOpen(): void }): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <View className="flex-row items-center gap-2 rounded-xl border border-hairline pr-3">
       <Touch onPress={onOpen} className="flex-1 flex-row items-center gap-3 py-2.5 pl-3">
-        <IconDisc look={LOOKS[group.kind]} size={40} />
+        {width >= ICON_FROM_WIDTH * fontScale && <IconDisc look={LOOKS[group.kind]} size={40} />}
         <View className="flex-1">
           <Text variant="heading">{group.name}</Text>
           <Text variant="caption">
