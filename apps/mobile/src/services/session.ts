@@ -1,5 +1,6 @@
 import type { Profile } from '@farm/domain/account/profile';
 import type { SignedIn } from '@farm/domain/account/signIn';
+import { shallowEqual } from 'react-redux';
 import { SERVER_URL } from '@/config/server';
 import { i18n } from '@/i18n/i18n';
 import { api } from '@/store/api';
@@ -49,6 +50,8 @@ export async function beginSession(email: string, { token, profile }: SignedIn):
 export async function rememberProfile(profile: Profile): Promise<void> {
   const { account, token } = store.getState().session;
   if (account?.profile.id !== profile.id) return;
+  // Each start fetches the profile, and a new account in the store draws every open screen again.
+  if (shallowEqual(account.profile, profile)) return;
   const updated = { ...account, profile };
   enter(updated, token);
   // The server holds the profile, so a full disk loses nothing here.

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { rememberProfile } from '@/services/session';
 import { store } from '@/store/store';
 import { aPlot } from '../../../../../packages/domain/test/builders';
 import { answer, EMAIL, openApp, press, PROFILE, type } from '../../../test/openApp';
@@ -24,6 +25,15 @@ test('an hourly rate typed with a comma is saved with the name', async () => {
   await press('Save');
   await screen.findByText('Long Acre');
   expect(store.getState().session.account.profile.hourlyRateEur).toBe(12.5);
+});
+
+test('a fetched profile replaces the account only when it differs', async () => {
+  await openApp();
+  const { account } = store.getState().session;
+  await act(() => rememberProfile({ ...PROFILE }));
+  expect(store.getState().session.account).toBe(account);
+  await act(() => rememberProfile({ ...PROFILE, displayName: 'Long Acre' }));
+  expect(screen.getByText('Hello, Long Acre')).toBeOnTheScreen();
 });
 
 test('a setting that the server did not take goes back, and says so', async () => {
