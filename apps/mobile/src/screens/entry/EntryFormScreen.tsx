@@ -49,9 +49,10 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
     for (const key of keys)
       if (![...typed.photoKeys, ...stored].includes(key)) void photoFiles.remove(email, key);
   };
+  const schema = entryFormSchema(context, view, edited);
   const form = useDraftForm({
     name: draftName,
-    schema: entryFormSchema(context, view, edited),
+    schema,
     start: () => typed,
     isSpent: (draft) =>
       !draft.keepsId &&
@@ -86,12 +87,15 @@ export function EntryFormScreen({ navigation, route }: ScreenProps<'EntryForm'>)
     showToast(t('entry.saved', { count: entries.length }));
     await shareToFeed(email, entries, form.values.share);
   };
+  // `handleSubmit` draws every field again, which only a form with errors needs.
+  const checkAndSave = (): Promise<void> => {
+    const { data } = schema.safeParse(form.getValues());
+    return data ? saveEntries(data) : form.handleSubmit(saveEntries)();
+  };
   // A save is over before a spinner could be seen, and drawing one would delay it. A second tap is ignored.
   const saving = useRef<Promise<void>>(undefined);
   const submit = (): void => {
-    saving.current ??= form
-      .handleSubmit(saveEntries)()
-      .finally(() => (saving.current = undefined));
+    saving.current ??= checkAndSave().finally(() => (saving.current = undefined));
   };
 
   const deleteEntry = async (record: Intervention): Promise<void> => {
