@@ -5,7 +5,8 @@ import { PAGE_PREFIX, readPage, repage, type Page, type PageRef } from './pages'
 import { perResource, supersedes, type Row } from './rows';
 
 const FIRST_ENTRY_PAGES = 2;
-const PAGES_PER_TURN = 4;
+// Few enough that a save made meanwhile does not wait long between its steps.
+const PAGES_PER_TURN = 2;
 
 /** Another browser tab committed first. Nothing was changed: read its work, then start over. */
 export class StaleCopyError extends Error {}
