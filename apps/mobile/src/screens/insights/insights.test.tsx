@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { aBaseline } from '../../../../../packages/domain/test/builders';
 import { aFarm } from '../../../../../packages/domain/test/growerRecords';
@@ -89,6 +89,19 @@ test('editing a baseline keeps one record for its species and type', async () =>
   await type('Cost per m²', '0,02');
   await press('Save');
   await waitFor(() => expect(logbook.view().baselines).toMatchObject([{ costPerM2: 0.02, waterLPerM2: 8 }]));
+});
+
+test('a baseline edit does not claim to build on a version that came while its form was open', async () => {
+  const logbook = await openInsights();
+  await press(/^Baselines/);
+  await press(/Set by you/);
+  const held = () => logbook.view().baselines[0];
+  await act(() => logbook.save({ resource: 'baselines', record: { ...held(), waterLPerM2: 5 } }));
+  const [unseenEdit] = held().lineage.split(' ');
+  await type('Cost per m²', '0,02');
+  await press('Save');
+  await waitFor(() => expect(held().costPerM2).toBe(0.02));
+  expect(held().lineage).not.toContain(unseenEdit);
 });
 
 test('an export is written to a file for the share sheet, and a full disk is reported', async () => {

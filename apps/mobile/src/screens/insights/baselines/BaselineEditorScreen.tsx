@@ -5,7 +5,7 @@ import { INTERVENTION_TYPES } from '@farm/domain/logbook/interventionTypes';
 import type { Baseline } from '@farm/domain/logbook/records';
 import { findSpecies, speciesKey } from '@farm/domain/species';
 import type { Edit } from '@farm/sync';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import type { ScreenProps } from '@/app/navigation';
 import { Button } from '@/components/Button';
 import { Choice } from '@/components/form/Choice';
@@ -43,19 +43,17 @@ export function BaselineEditorScreen({
   const save = useSave();
   const deleteWithUndo = useDelete();
   const storedAs = (key: string): string => (findSpecies(key) ? key : nameOf(key));
+  const [edited] = useState(() => params && manualBaselines(view.baselines, params)[0]);
 
   const form = useDraftForm({
     name: `baseline ${params?.species} ${params?.type}`,
     schema: baselineFormSchema(formats.decimalMark),
-    start: (): TypedBaseline => {
-      const [manual] = params ? manualBaselines(view.baselines, params) : [];
-      return {
-        cropSpecies: params ? storedAs(params.species) : '',
-        type: params?.type ?? 'watering',
-        costPerM2: writeNumber(manual?.costPerM2, formats.decimalMark),
-        waterLPerM2: writeNumber(manual?.waterLPerM2, formats.decimalMark),
-      };
-    },
+    start: (): TypedBaseline => ({
+      cropSpecies: params ? storedAs(params.species) : '',
+      type: params?.type ?? 'watering',
+      costPerM2: writeNumber(edited?.costPerM2, formats.decimalMark),
+      waterLPerM2: writeNumber(edited?.waterLPerM2, formats.decimalMark),
+    }),
   });
   const pair = { species: speciesKey(form.values.cropSpecies), type: form.values.type };
   const [manual, ...duplicates] = manualBaselines(view.baselines, pair);
@@ -79,7 +77,8 @@ export function BaselineEditorScreen({
       source: 'manual' as const,
       setAt: new Date().toISOString(),
     };
-    if (!(await save({ resource: 'baselines', record }, ...duplicates.map(deletion)))) return;
+    const basedOn = edited?.id === record.id ? edited : undefined;
+    if (!(await save({ resource: 'baselines', record, basedOn }, ...duplicates.map(deletion)))) return;
     showToast(t('common.saved'));
     leave();
   });
