@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig } from 'eslint/config';
@@ -11,6 +12,31 @@ const forbidImports = (files, group, message) => ({
 });
 const apps = ['@farm/mobile*', '@farm/server*', '**/apps/**'];
 const platforms = ['node:*', 'react', 'react-*', 'expo*'];
+
+/** The app's folders, lowest first. Each may import only from those before it. */
+const APP_LAYERS = [
+  'config',
+  'theme',
+  'i18n',
+  'navigation',
+  'storage',
+  'store',
+  'services',
+  'hooks',
+  'skeletons',
+  'components',
+  'screens',
+  'app',
+];
+const foldersOf = (path) =>
+  readdirSync(new URL(path, import.meta.url), { withFileTypes: true })
+    .filter((entry) => entry.isDirectory())
+    .map(({ name }) => name);
+const appImports = (folder, group, message) =>
+  forbidImports([`apps/mobile/src/${folder}/**`], ['@farm/server*', ...group], message);
+const layersAbove = (layer) =>
+  APP_LAYERS.slice(APP_LAYERS.indexOf(layer) + 1).flatMap((name) => [`@/${name}/*`, `../**/${name}/*`]);
+const features = foldersOf('apps/mobile/src/screens');
 
 export default defineConfig(
   { ignores: ['**/dist/', '**/.expo/', 'data*/', 'test-results/', 'apps/mobile/{ios,android}/'] },
@@ -50,7 +76,18 @@ export default defineConfig(
     [...apps, ...platforms],
     'sync uses only domain; I/O is passed in.',
   ),
-  forbidImports(['apps/mobile/src/**'], ['@farm/server*'], 'The app reaches the server over HTTP.'),
+  APP_LAYERS.map((layer) => appImports(layer, layersAbove(layer), 'Imports run one way: see APP_LAYERS.')),
+  features.map((feature) =>
+    appImports(
+      `screens/${feature}`,
+      [
+        ...layersAbove('screens'),
+        '@/screens/*',
+        ...features.filter((other) => other !== feature).map((other) => `../**/${other}/*`),
+      ],
+      'What screens share lives in components/ or hooks/.',
+    ),
+  ),
   forbidImports(
     ['apps/server/src/**'],
     ['@farm/mobile*', '@farm/sync*'],

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '@/app/App';
-import { http } from '@/services/http';
+import { http } from '@/store/http';
 import { logbookOf } from '@/services/logbook';
 import { beginSession, signOut } from '@/services/session';
 

@@ -9,7 +9,7 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ConfirmProvider } from '@/components/Confirm';
-import { ToastHost } from '@/components/toast';
+import { ToastHost } from '@/components/ToastHost';
 import { i18n } from '@/i18n/i18n';
 import { OnboardingScreen } from '@/screens/account/OnboardingScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';

@@ -7,7 +7,7 @@ import { TabBar } from '@/components/TabBar';
 import { SignInAgainScreen } from '@/screens/account/SignInScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 import { FEATURES } from './features';
-import type { StackParams, TabParams } from './navigation';
+import type { StackParams, TabParams } from '@/navigation/routes';
 
 const Stack = createStackNavigator<StackParams>();
 const Tabs = createBottomTabNavigator<TabParams>();

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { colors, TONES, type Tone } from '@/theme/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from '@/theme/icons';
 import { Text } from './Text';
 import { Touch } from './Touch';
 

@@ -2,7 +2,8 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, softShadow, type ColorName } from '@/theme/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from '@/theme/icons';
 import { Text } from './Text';
 import { Touch } from './Touch';
 

@@ -1,24 +1,10 @@
-import { createContext, use, useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
+import { ConfirmContext, type Confirm, type Question } from '@/hooks/useConfirm';
 import { Button } from './Button';
 import { Text } from './Text';
-
-interface Question {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-}
-type Confirm = (question: Question) => Promise<boolean>;
-
-const ConfirmContext = createContext<Confirm>(async () => false);
-
-/** Asks before something is deleted or given up: `if (await confirm({…}))`. */
-export function useConfirm(): Confirm {
-  return use(ConfirmContext);
-}
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ApiFailure } from '@/services/http';
+import type { ApiFailure } from '@/store/http';
 import { ListSkeleton } from '@/skeletons/ListSkeleton';
 import { colors } from '@/theme/theme';
 import { Button } from './Button';
-import { IconDisc, type IconName } from './Icon';
+import { IconDisc } from './Icon';
+import type { IconName } from '@/theme/icons';
 import { Sprout } from './Sprout';
 import { Text } from './Text';
 

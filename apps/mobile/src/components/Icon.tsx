@@ -1,10 +1,9 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { IconName } from '@/theme/icons';
 import type { Look } from '@/theme/looks';
 import { colors } from '@/theme/theme';
-
-export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
 
 interface Props {
   name: IconName;

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { colors } from '@/theme/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from '@/theme/icons';
 import { Text } from './Text';
 import { Touch } from './Touch';
 

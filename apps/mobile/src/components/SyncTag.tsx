@@ -5,7 +5,7 @@ import { useLogbookPart } from '@/hooks/useLogbook';
 import type { Tone } from '@/theme/theme';
 import { Banner } from './Banner';
 import { Tag } from './Chip';
-import type { IconName } from './Icon';
+import type { IconName } from '@/theme/icons';
 
 const LOOKS: Record<SyncState, { tone: Tone; icon: IconName }> = {
   local: { tone: 'caution', icon: 'clock-outline' },

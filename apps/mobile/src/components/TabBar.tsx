@@ -2,9 +2,10 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import type { TabParams } from '@/app/navigation';
+import type { TabParams } from '@/navigation/routes';
 import { colors } from '@/theme/theme';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
+import type { IconName } from '@/theme/icons';
 import { Text } from './Text';
 import { Touch } from './Touch';
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { cacheShelf } from '@/services/accountStorage';
-import type { ApiFailure } from '@/services/http';
+import { cacheShelf } from '@/storage/accountStorage';
+import type { ApiFailure } from '@/store/http';
 import { useAccount } from '@/store/store';
 
 interface Query<Data> {

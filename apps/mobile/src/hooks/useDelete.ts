@@ -1,6 +1,6 @@
 import type { Edit } from '@farm/sync';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/services/toast';
 import { useSave } from './useLogbook';
 
 /** Deletes a record, with a toast that offers to undo it. */

@@ -3,7 +3,7 @@ import { use, useEffect, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { useConfirm } from '@/components/Confirm';
+import { useConfirm } from './useConfirm';
 import { keepDraft } from '@/services/drafts';
 import type { Draft } from '@/store/drafts';
 import { store, useAccount } from '@/store/store';

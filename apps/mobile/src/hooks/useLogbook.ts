@@ -2,7 +2,7 @@ import type { Edit, Logbook, LogbookView, SyncStatus } from '@farm/sync';
 import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ZodError } from 'zod';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/services/toast';
 
 export const LogbookContext = createContext<Logbook | null>(null);
 

@@ -1,6 +1,6 @@
 import type { Page } from '@farm/domain/api';
 import { useMemo } from 'react';
-import type { ApiFailure } from '@/services/http';
+import type { ApiFailure } from '@/store/http';
 import { useCachedRead } from './useCachedRead';
 
 interface PagedQuery<Item> {

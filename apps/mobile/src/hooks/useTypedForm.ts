@@ -10,9 +10,9 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/services/toast';
 import { i18n } from '@/i18n/i18n';
-import type { ApiFailure } from '@/services/http';
+import type { ApiFailure } from '@/store/http';
 
 interface Focusable {
   focus(): void;

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { api } from '@/store/api';
 import { connectionChanged } from '@/store/connection';
 import { store } from '@/store/store';
-import { callServer } from './http';
+import { callServer } from '@/store/http';
 
 const FIRST_RETRY_MS = 2 * SECOND_MS;
 const LONGEST_RETRY_MS = 15 * SECOND_MS;

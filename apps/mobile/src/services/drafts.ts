@@ -1,6 +1,6 @@
 import { draftsSet, type Draft, type Drafts } from '@/store/drafts';
 import { store } from '@/store/store';
-import { keptShelf } from './accountStorage';
+import { keptShelf } from '@/storage/accountStorage';
 
 export async function restoreDrafts(email: string): Promise<void> {
   const drafts = await keptShelf(email)

@@ -1,10 +1,10 @@
 import { openLogbook, wipeLogbook, type HttpOutcome, type HttpRequest, type Logbook } from '@farm/sync';
 import { AxiosError } from 'axios';
 import { store } from '@/store/store';
-import { accountPrefix, dropCaches } from './accountStorage';
-import { bearer, http } from './http';
+import { accountPrefix, dropCaches } from '@/storage/accountStorage';
+import { bearer, http } from '@/store/http';
 import { photoFiles } from './photos/photoFiles';
-import { storage } from './storage';
+import { storage } from '@/storage/storage';
 
 type Send = (token: string | null) => Promise<HttpOutcome>;
 

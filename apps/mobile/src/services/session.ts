@@ -6,11 +6,11 @@ import { i18n } from '@/i18n/i18n';
 import { api } from '@/store/api';
 import { sessionSet, type Account } from '@/store/session';
 import { store } from '@/store/store';
-import { wipeAccountStorage } from './accountStorage';
-import { callServer } from './http';
+import { wipeAccountStorage } from '@/storage/accountStorage';
+import { callServer } from '@/store/http';
 import { closeLogbook, eraseLogbook } from './logbook';
 import { photoFiles } from './photos/photoFiles';
-import { storage } from './storage';
+import { storage } from '@/storage/storage';
 import { tokenVault } from './tokenVault';
 
 const ACCOUNT_KEY = `${SERVER_URL}|account|v1`;

@@ -3,13 +3,13 @@ import { sumOf } from '@farm/domain/costs/sums';
 import { derivedId } from '@farm/domain/logbook/derivedId';
 import type { Intervention } from '@farm/domain/logbook/records';
 import type { Logbook } from '@farm/sync';
-import { showToast } from '@/components/toast';
+import { showToast } from './toast';
 import { currentFormats } from '@/i18n/formats';
 import { i18n } from '@/i18n/i18n';
 import { communityApi } from '@/store/communityApi';
 import { store } from '@/store/store';
-import { keptShelf } from './accountStorage';
-import type { ApiFailure } from './http';
+import { keptShelf } from '@/storage/accountStorage';
+import type { ApiFailure } from '@/store/http';
 import { logbookOf } from './logbook';
 import { postPosition } from './postPosition';
 

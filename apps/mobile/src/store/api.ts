@@ -1,6 +1,6 @@
 import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
 import type { AxiosRequestConfig } from 'axios';
-import { callServer, endsSession, type ApiFailure } from '@/services/http';
+import { callServer, endsSession, type ApiFailure } from './http';
 import { tokenRefused, type SessionState } from './session';
 
 const baseQuery: BaseQueryFn<AxiosRequestConfig, unknown, ApiFailure> = async (

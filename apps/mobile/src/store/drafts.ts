@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ScreenParams } from '@/app/navigation';
+import type { ScreenParams } from '@/navigation/routes';
 
 /** A half-filled form, and the screen that opens it. */
 export interface Draft {

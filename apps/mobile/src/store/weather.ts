@@ -2,7 +2,7 @@ import type { Recommendation } from '@farm/domain/advice/recommendation';
 import type { Coordinates } from '@farm/domain/coordinates';
 import type { Weather } from '@farm/domain/weather/forecast';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ApiFailure } from '@/services/http';
+import type { ApiFailure } from './http';
 
 export type PlaceChoice = { plotId: string } | { position: Coordinates };
 

@@ -4,7 +4,7 @@ import type { Coordinates } from '@farm/domain/coordinates';
 import { SECOND_MS } from '@farm/domain/durations';
 import { weatherSchema, type Weather } from '@farm/domain/weather/forecast';
 import { i18n } from '@/i18n/i18n';
-import type { ApiFailure } from '@/services/http';
+import type { ApiFailure } from './http';
 import { api } from './api';
 
 const SLOW_AFTER_MS = 8 * SECOND_MS;

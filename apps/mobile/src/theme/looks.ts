@@ -1,6 +1,6 @@
 import type { InterventionType } from '@farm/domain/logbook/interventionTypes';
 import type { Crop, Plot } from '@farm/domain/logbook/records';
-import type { IconName } from '@/components/Icon';
+import type { IconName } from './icons';
 import type { Tone } from './theme';
 
 export interface Look {

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Chip } from '../Chip';
-import type { IconName } from '../Icon';
+import type { IconName } from '@/theme/icons';
 import { Labelled, type FieldProps } from './Labelled';
 
 export interface Option<Value extends string> {

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { colors } from '@/theme/theme';
-import { Icon, type IconName } from '../Icon';
+import { Icon } from '../Icon';
+import type { IconName } from '@/theme/icons';
 import { Text } from '../Text';
 import { Labelled, pillClasses, type FieldProps } from './Labelled';
 

@@ -7,7 +7,7 @@ import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/services/toast';
 import { useTypedForm } from '@/hooks/useTypedForm';
 import { beginSession } from '@/services/session';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '@/store/accountApi';

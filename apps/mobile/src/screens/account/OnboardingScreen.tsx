@@ -8,8 +8,8 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useTypedForm } from '@/hooks/useTypedForm';
 import { currentLanguage } from '@/i18n/i18n';
-import { PlotForm } from '@/screens/plots/PlotForm';
-import { IdentityFields, PrivacyFields } from '@/screens/profile/ProfileFields';
+import { PlotForm } from '@/components/plots/PlotForm';
+import { IdentityFields, PrivacyFields } from '@/components/profile/ProfileFields';
 import { rememberProfile, signOut } from '@/services/session';
 import { useEditProfileMutation } from '@/store/accountApi';
 

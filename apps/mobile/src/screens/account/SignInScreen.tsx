@@ -1,7 +1,7 @@
 import { codeRequestSchema } from '@farm/domain/account/signIn';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '@/app/navigation';
+import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/Screen';

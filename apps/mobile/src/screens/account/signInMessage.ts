@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { ApiFailure } from '@/services/http';
+import type { ApiFailure } from '@/store/http';
 
 export function isUnreachable(failure: unknown): boolean {
   return (failure as ApiFailure | undefined)?.status === 0;

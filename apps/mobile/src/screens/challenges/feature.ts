@@ -1,10 +1,10 @@
 import type { Challenge } from '@farm/domain/challenges/challenge';
-import type { Feature } from '@/app/navigation';
+import type { Feature } from '@/navigation/routes';
 import { ChallengeEditorScreen } from './ChallengeEditorScreen';
 import { ChallengeFormScreen } from './ChallengeFormScreen';
 import { ChallengesScreen } from './ChallengesScreen';
 
-declare module '@/app/navigation' {
+declare module '@/navigation/routes' {
   interface ScreenParams {
     Challenges: undefined;
     ChallengeEditor: undefined;

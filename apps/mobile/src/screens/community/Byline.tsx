@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/Button';
-import { useConfirm } from '@/components/Confirm';
+import { useConfirm } from '@/hooks/useConfirm';
 import { Text } from '@/components/Text';
 import { useFormats } from '@/i18n/formats';
 import { useAccount, useOnline } from '@/store/store';
 import { colors } from '@/theme/theme';
-import { ReportSheet } from '../moderation/ReportSheet';
+import { ReportSheet } from '@/components/community/ReportSheet';
 
 interface Props {
   kind: 'post' | 'comment';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ScreenProps } from '@/app/navigation';
+import type { ScreenProps } from '@/navigation/routes';
 import { EmptyState, NotLoaded } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -9,7 +9,7 @@ import { UnderlineTabs } from '@/components/UnderlineTabs';
 import { GroupChat } from './GroupChat';
 import { MembershipButton } from './MembershipButton';
 import { PostList } from './PostList';
-import { useGroups } from './useGroups';
+import { useGroups } from '@/hooks/useGroups';
 
 const TABS = ['posts', 'chat'] as const;
 

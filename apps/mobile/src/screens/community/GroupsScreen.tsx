@@ -4,7 +4,7 @@ import type { ParseKeys, TFunction } from 'i18next';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import type { ScreenProps } from '@/app/navigation';
+import type { ScreenProps } from '@/navigation/routes';
 import { EmptyState, NotLoaded } from '@/components/EmptyState';
 import { TextField } from '@/components/form/TextField';
 import { IconDisc } from '@/components/Icon';
@@ -15,7 +15,7 @@ import { Touch } from '@/components/Touch';
 import { UnderlineTabs } from '@/components/UnderlineTabs';
 import { TYPE_LOOKS, type Look } from '@/theme/looks';
 import { MembershipButton } from './MembershipButton';
-import { useGroups } from './useGroups';
+import { useGroups } from '@/hooks/useGroups';
 
 const FILTERS = ['all', 'joined', ...GROUP_KINDS] as const;
 // On a narrower screen, a name such as Niederösterreich needs the icon's room to stay whole.

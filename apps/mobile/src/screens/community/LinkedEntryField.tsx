@@ -5,7 +5,7 @@ import { PickerField } from '@/components/form/PickerField';
 import { useLogbookView, useSyncStatus } from '@/hooks/useLogbook';
 import { useFormats } from '@/i18n/formats';
 import { TYPE_LOOKS } from '@/theme/looks';
-import { entryPlace, entryTitle } from '../journal/entryWords';
+import { entryPlace, entryTitle } from '@/i18n/entryWords';
 
 const LATEST_ENTRIES = 200;
 

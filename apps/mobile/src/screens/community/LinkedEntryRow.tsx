@@ -7,7 +7,7 @@ import { IconDisc } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { useFormats } from '@/i18n/formats';
 import { TYPE_LOOKS } from '@/theme/looks';
-import { entryTitle } from '../journal/entryWords';
+import { entryTitle } from '@/i18n/entryWords';
 
 export function LinkedEntryRow({ entry }: { entry: LinkedEntry }): ReactElement {
   const { t } = useTranslation();

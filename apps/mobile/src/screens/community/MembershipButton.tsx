@@ -6,7 +6,7 @@ import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { useSetMembershipMutation } from '@/store/communityApi';
 import { useOnline } from '@/store/store';
-import { attempt } from './attempt';
+import { attempt } from '@/services/attempt';
 
 export function MembershipButton({ group: { id, name, joined } }: { group: Group }): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { Touch } from '@/components/Touch';
 import { useDeletePostMutation, useSetLikeMutation } from '@/store/communityApi';
 import { useOnline } from '@/store/store';
 import { colors, softShadow } from '@/theme/theme';
-import { attempt } from './attempt';
+import { attempt } from '@/services/attempt';
 import { Byline } from './Byline';
 import { LinkedEntryRow } from './LinkedEntryRow';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AppNavigation } from '@/app/navigation';
+import type { AppNavigation } from '@/navigation/routes';
 import { Button } from '@/components/Button';
 import { PagedList } from '@/components/PagedList';
 import { useCachedPages } from '@/hooks/usePages';

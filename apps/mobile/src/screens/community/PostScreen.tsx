@@ -2,7 +2,7 @@ import { MAX_COMMENT_LENGTH, type Comment } from '@farm/domain/community/posts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ScreenProps } from '@/app/navigation';
+import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/components/Button';
 import { EmptyState, NotLoaded } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
@@ -10,7 +10,7 @@ import { SectionTitle } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { usePages } from '@/hooks/usePages';
-import type { ApiFailure } from '@/services/http';
+import type { ApiFailure } from '@/store/http';
 import {
   useAddCommentMutation,
   useCommentsInfiniteQuery,
@@ -18,7 +18,7 @@ import {
   usePostQuery,
 } from '@/store/communityApi';
 import { useOnline } from '@/store/store';
-import { attempt } from './attempt';
+import { attempt } from '@/services/attempt';
 import { Byline } from './Byline';
 import { Composer } from './Composer';
 import { PostCard } from './PostCard';

@@ -1,5 +1,5 @@
 import type { Post } from '@farm/domain/community/posts';
-import type { Feature } from '@/app/navigation';
+import type { Feature } from '@/navigation/routes';
 import { FeedScreen } from './FeedScreen';
 import { GroupScreen } from './GroupScreen';
 import { GroupsScreen } from './GroupsScreen';
@@ -7,7 +7,7 @@ import { NewPostScreen } from './NewPostScreen';
 import { PostScreen } from './PostScreen';
 import { ShareWatcher } from './ShareWatcher';
 
-declare module '@/app/navigation' {
+declare module '@/navigation/routes' {
   interface ScreenParams {
     /** `known` shows until the server has answered, and with no network. */
     Post: { postId: string; known?: Post };

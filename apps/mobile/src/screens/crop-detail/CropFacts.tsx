@@ -7,7 +7,7 @@ import { IconDisc } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { CROP_STATUS_TONES, PLOT_LOOKS } from '@/theme/looks';
-import { dotted, NO_FIGURE, useWording } from '../insights/wording';
+import { dotted, NO_FIGURE, useWording } from '@/i18n/figureWords';
 
 export function CropFacts({ planting: { crop, plot, areaM2 } }: { planting: Planting }): ReactElement {
   const { t, formats, area } = useWording();

@@ -11,8 +11,8 @@ import { Text } from '@/components/Text';
 import { useAccount } from '@/store/store';
 import { TYPE_LOOKS } from '@/theme/looks';
 import { colors } from '@/theme/theme';
-import { Amount, FigureTile, FirstRows, Tiles, TitledCard } from '../insights/parts';
-import { dotted, useWording } from '../insights/wording';
+import { Amount, FigureTile, FirstRows, Tiles, TitledCard } from '@/components/figures/parts';
+import { dotted, useWording } from '@/i18n/figureWords';
 
 export function CropFigures({ totals }: { totals: CropTotals }): ReactElement {
   const { t, cents, kg, perKg } = useWording();

@@ -7,8 +7,8 @@ import { SyncTag } from '@/components/SyncTag';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { TYPE_LOOKS } from '@/theme/looks';
-import { Amount } from '../insights/parts';
-import { dotted, useWording } from '../insights/wording';
+import { Amount } from '@/components/figures/parts';
+import { dotted, useWording } from '@/i18n/figureWords';
 
 /** The crop's own part of an entry, on a line that joins it to the one before. */
 export function TimelineRow({ item, isLast }: { item: Item; isLast: boolean }): ReactElement {

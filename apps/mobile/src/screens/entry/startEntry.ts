@@ -4,7 +4,7 @@ import type { DecimalMark } from '@farm/domain/input/typedNumber';
 import { derivedId } from '@farm/domain/logbook/derivedId';
 import type { Crop, Intervention, Task } from '@farm/domain/logbook/records';
 import type { Logbook } from '@farm/sync';
-import type { ScreenParams } from '@/app/navigation';
+import type { ScreenParams } from '@/navigation/routes';
 import { newId } from '@/services/ids';
 
 export interface EntryStart {

@@ -7,13 +7,13 @@ import { Icon, IconDisc } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/services/toast';
 import { useLogbookView } from '@/hooks/useLogbook';
 import { currentLanguage } from '@/i18n/i18n';
 import { shareCsv } from '@/services/export/shareCsv';
 import { PLOT_LOOKS, TYPE_LOOKS, type Look } from '@/theme/looks';
 import { colors } from '@/theme/theme';
-import { IncompleteBanner } from './parts';
+import { IncompleteBanner } from '@/components/figures/parts';
 
 const LOOKS: Record<Sheet, Look> = {
   interventions: { ...TYPE_LOOKS.watering, icon: 'notebook' },

@@ -8,12 +8,12 @@ import { UnderlineTabs } from '@/components/UnderlineTabs';
 import { useRefreshControl } from '@/components/useRefreshControl';
 import { useLogbook } from '@/hooks/useLogbook';
 import type { Insights } from './cards/insights';
-import { ChipStrip, IncompleteBanner } from './parts';
+import { ChipStrip, IncompleteBanner } from '@/components/figures/parts';
 import { shownFigures } from './shownFigures';
 import { TABS, type TabName } from './tabs';
 import { useMedians } from './useMedians';
-import { useShownLogbook } from './useShownLogbook';
-import { useWording } from './wording';
+import { useShownLogbook } from '@/hooks/useShownLogbook';
+import { useWording } from '@/i18n/figureWords';
 
 export function InsightsScreen(): ReactElement {
   const words = useWording();

@@ -1,7 +1,6 @@
 import type { Rate } from '@farm/domain/costs/baselines';
 import type { PeriodChoice } from '@farm/domain/insights/periodChoice';
-import type { Feature } from '@/app/navigation';
-import { CropDetailScreen } from '../crop-detail/CropDetailScreen';
+import type { Feature } from '@/navigation/routes';
 import { BaselineEditorScreen } from './baselines/BaselineEditorScreen';
 import { BaselinesScreen } from './baselines/BaselinesScreen';
 import { BreakdownScreen } from './breakdown/BreakdownScreen';
@@ -9,7 +8,7 @@ import type { Figure } from './breakdown/figure';
 import { ExportScreen } from './ExportScreen';
 import { InsightsScreen } from './InsightsScreen';
 
-declare module '@/app/navigation' {
+declare module '@/navigation/routes' {
   interface ScreenParams {
     Breakdown: { figure: Figure; period: PeriodChoice };
     Baselines: undefined;
@@ -24,7 +23,6 @@ export const insightsFeature: Feature = {
     Breakdown: BreakdownScreen,
     Baselines: BaselinesScreen,
     BaselineEditor: BaselineEditorScreen,
-    CropDetail: CropDetailScreen,
     Export: ExportScreen,
   },
 };

@@ -2,7 +2,7 @@ import { periodOf, type PeriodChoice } from '@farm/domain/insights/periodChoice'
 import { periodFigures, type PeriodFigures } from '@farm/domain/insights/periodFigures';
 import type { LogbookView } from '@farm/sync';
 import { localDay } from '@/i18n/formats';
-import type { ShownLogbook } from './useShownLogbook';
+import type { ShownLogbook } from '@/hooks/useShownLogbook';
 
 const lastFigures = new WeakMap<LogbookView, { key: string; figures: PeriodFigures }>();
 

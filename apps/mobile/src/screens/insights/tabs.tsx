@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { RecommendationList } from '../weather/RecommendationList';
+import { RecommendationList } from '@/components/weather/RecommendationList';
 import { ComingSoonCard } from './cards/ComingSoonCard';
 import { ComparisonCard } from './cards/ComparisonCard';
 import { CostByTypeCard } from './cards/CostByTypeCard';

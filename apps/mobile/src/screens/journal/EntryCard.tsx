@@ -13,7 +13,7 @@ import { useLogbookPart } from '@/hooks/useLogbook';
 import { useFormats } from '@/i18n/formats';
 import { TYPE_LOOKS } from '@/theme/looks';
 import { colors, softShadow } from '@/theme/theme';
-import { entryPlace, entryTitle } from './entryWords';
+import { entryPlace, entryTitle } from '@/i18n/entryWords';
 
 export const EntryCard = memo(function EntryCard({ entry }: { entry: Intervention }): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { useLogbookPart } from '@/hooks/useLogbook';
-import { syncSummary } from '@/screens/sync/syncSummary';
+import { syncSummary } from '@/components/sync/syncSummary';
 import { useAccount, useOnline } from '@/store/store';
 
 export function HomeHeader(): ReactElement {

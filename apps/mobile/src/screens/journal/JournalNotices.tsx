@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { useLogbookPart } from '@/hooks/useLogbook';
-import { SyncBlockedBanner } from '@/screens/sync/SyncBlockedBanner';
-import { countNeedingAttention } from '@/screens/sync/syncSummary';
+import { SyncBlockedBanner } from '@/components/sync/SyncBlockedBanner';
+import { countNeedingAttention } from '@/components/sync/syncSummary';
 import type { Draft } from '@/store/drafts';
 import { useAppSelector } from '@/store/store';
 

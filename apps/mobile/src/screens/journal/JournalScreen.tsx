@@ -13,7 +13,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useLogbook, useLogbookPart, useLogbookView } from '@/hooks/useLogbook';
 import { useFormats } from '@/i18n/formats';
-import { PlotWarnings } from '@/screens/weather/PlotWarnings';
+import { PlotWarnings } from '@/components/weather/PlotWarnings';
 import { ListSkeleton } from '@/skeletons/ListSkeleton';
 import { EntryCard } from './EntryCard';
 import { HomeHeader } from './HomeHeader';

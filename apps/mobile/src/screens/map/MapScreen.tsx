@@ -9,7 +9,7 @@ import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { RegionField } from '@/components/form/RegionField';
 import { Screen } from '@/components/Screen';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/services/toast';
 import { useLogbookPart } from '@/hooks/useLogbook';
 import { ListSkeleton } from '@/skeletons/ListSkeleton';
 import { useAccount } from '@/store/store';

@@ -5,7 +5,7 @@ import { placeFormSchema, type TypedPlace } from '@farm/domain/places/placeForm'
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ScreenProps } from '@/app/navigation';
+import type { ScreenProps } from '@/navigation/routes';
 import { IconButton } from '@/components/Button';
 import { Choice } from '@/components/form/Choice';
 import { Labelled } from '@/components/form/Labelled';
@@ -16,7 +16,7 @@ import { TextField } from '@/components/form/TextField';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/services/toast';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { currentPosition } from '@/services/location';
 import { useAddPlaceMutation } from '@/store/placesApi';

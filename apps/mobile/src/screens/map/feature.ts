@@ -1,11 +1,11 @@
 import type { Coordinates } from '@farm/domain/coordinates';
 import type { Place } from '@farm/domain/places/place';
-import type { Feature } from '@/app/navigation';
+import type { Feature } from '@/navigation/routes';
 import { MapScreen } from './MapScreen';
 import { PlaceDetailScreen } from './PlaceDetailScreen';
 import { PlaceFormScreen } from './PlaceFormScreen';
 
-declare module '@/app/navigation' {
+declare module '@/navigation/routes' {
   interface ScreenParams {
     Map: undefined;
     /** `known` shows until the server answers, and offline. */

@@ -1,7 +1,7 @@
 import { approximate, type Coordinates } from '@farm/domain/coordinates';
 import { findRegion, type Region } from '@farm/domain/regions';
 import { useEffect, useState } from 'react';
-import { keptShelf } from '@/services/accountStorage';
+import { keptShelf } from '@/storage/accountStorage';
 import { currentPosition } from '@/services/location';
 import { useAccount } from '@/store/store';
 

@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { useFormats } from '@/i18n/formats';
 import { useDecideReportMutation } from '@/store/communityApi';
 import { useOnline } from '@/store/store';
-import { attempt } from '../community/attempt';
+import { attempt } from '@/services/attempt';
 
 export function ReportCard({ item, onOpenPost }: { item: ReportedItem; onOpenPost(): void }): ReactElement {
   const { id, targetType, target, reasons, status, createdAt } = item;

@@ -1,7 +1,7 @@
-import type { Feature } from '@/app/navigation';
+import type { Feature } from '@/navigation/routes';
 import { ModerationScreen } from './ModerationScreen';
 
-declare module '@/app/navigation' {
+declare module '@/navigation/routes' {
   interface ScreenParams {
     Moderation: undefined;
   }

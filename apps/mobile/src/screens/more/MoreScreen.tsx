@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { AppNavigation, Tile } from '@/app/navigation';
+import type { AppNavigation, Tile } from '@/navigation/routes';
 import { Card } from '@/components/Card';
 import { IconDisc } from '@/components/Icon';
 import { Screen } from '@/components/Screen';

@@ -1,4 +1,4 @@
-import type { Feature } from '@/app/navigation';
+import type { Feature } from '@/navigation/routes';
 import { PlannerScreen } from './PlannerScreen';
 import { TaskFormScreen } from './TaskFormScreen';
 

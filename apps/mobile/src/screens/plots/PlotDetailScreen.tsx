@@ -3,7 +3,7 @@ import type { Crop, Plot } from '@farm/domain/logbook/records';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ScreenProps } from '@/app/navigation';
+import type { ScreenProps } from '@/navigation/routes';
 import { Button, IconButton } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Tag } from '@/components/Chip';

@@ -1,11 +1,11 @@
 import type { Plot } from '@farm/domain/logbook/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '@/app/navigation';
-import { showToast } from '@/components/toast';
+import type { ScreenProps } from '@/navigation/routes';
+import { showToast } from '@/services/toast';
 import { useLogbook } from '@/hooks/useLogbook';
 import { useAccount } from '@/store/store';
-import { PlotForm } from './PlotForm';
+import { PlotForm } from '@/components/plots/PlotForm';
 
 export function PlotEditorScreen({ navigation, route: { params } }: ScreenProps<'PlotEditor'>): ReactElement {
   const { t } = useTranslation();

@@ -1,4 +1,4 @@
-import type { Feature } from '@/app/navigation';
+import type { Feature } from '@/navigation/routes';
 import { CropFormScreen } from './CropFormScreen';
 import { PlotDetailScreen } from './PlotDetailScreen';
 import { PlotEditorScreen } from './PlotEditorScreen';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
-import { useConfirm } from '@/components/Confirm';
+import { useConfirm } from '@/hooks/useConfirm';
 import { Row } from '@/components/Row';
-import { showToast } from '@/components/toast';
-import type { ApiFailure } from '@/services/http';
+import { showToast } from '@/services/toast';
+import type { ApiFailure } from '@/store/http';
 import { forgetAccount, signOut } from '@/services/session';
 import { useDeleteAccountMutation } from '@/store/accountApi';
 import { useAccount } from '@/store/store';

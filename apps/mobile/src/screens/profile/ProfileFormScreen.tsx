@@ -1,18 +1,18 @@
 import { profileFormSchema, typedProfile } from '@farm/domain/account/profileForm';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScreenProps } from '@/app/navigation';
+import type { ScreenProps } from '@/navigation/routes';
 import { OnlineSaveButton } from '@/components/form/OnlineSaveButton';
 import { RestoredDraftBanner } from '@/components/form/RestoredDraftBanner';
 import { NumberField } from '@/components/form/TextField';
 import { Screen } from '@/components/Screen';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/services/toast';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFormContext } from '@/hooks/useFormContext';
 import { rememberProfile } from '@/services/session';
 import { useEditProfileMutation } from '@/store/accountApi';
 import { useAccount } from '@/store/store';
-import { IdentityFields } from './ProfileFields';
+import { IdentityFields } from '@/components/profile/ProfileFields';
 
 export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>): ReactElement {
   const { t } = useTranslation();

@@ -4,22 +4,22 @@ import { LANGUAGES, type Language } from '@farm/domain/texts/translations';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ScreenProps } from '@/app/navigation';
+import type { ScreenProps } from '@/navigation/routes';
 import { Avatar } from '@/components/Avatar';
 import { IconButton } from '@/components/Button';
 import { PickerSheet } from '@/components/form/PickerSheet';
 import { Row, SectionTitle } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/services/toast';
 import { useSyncStatus } from '@/hooks/useLogbook';
-import { WarningAlertsRow } from '@/screens/weather/WarningAlertsRow';
-import type { ApiFailure } from '@/services/http';
+import { WarningAlertsRow } from '@/components/weather/WarningAlertsRow';
+import type { ApiFailure } from '@/store/http';
 import { rememberProfile } from '@/services/session';
 import { useEditProfileMutation } from '@/store/accountApi';
 import { useAccount } from '@/store/store';
 import { DeleteAccountRow, SignOutRow } from './AccountRows';
-import { PrivacyFields } from './ProfileFields';
+import { PrivacyFields } from '@/components/profile/ProfileFields';
 
 function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (

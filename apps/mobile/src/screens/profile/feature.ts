@@ -1,8 +1,8 @@
-import type { Feature } from '@/app/navigation';
+import type { Feature } from '@/navigation/routes';
 import { ProfileFormScreen } from './ProfileFormScreen';
 import { ProfileScreen } from './ProfileScreen';
 
-declare module '@/app/navigation' {
+declare module '@/navigation/routes' {
   interface ScreenParams {
     Profile: undefined;
     ProfileForm: undefined;

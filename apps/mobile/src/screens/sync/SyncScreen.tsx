@@ -13,8 +13,8 @@ import { useFormats } from '@/i18n/formats';
 import { useOnline } from '@/store/store';
 import { colors } from '@/theme/theme';
 import { PendingCard, PhotoCard, ReplacedCard } from './ChangeCards';
-import { SyncBlockedBanner } from './SyncBlockedBanner';
-import { syncSummary } from './syncSummary';
+import { SyncBlockedBanner } from '@/components/sync/SyncBlockedBanner';
+import { syncSummary } from '@/components/sync/syncSummary';
 
 type Item = ReplacedChange | PendingChange | PendingPhoto;
 

@@ -1,10 +1,10 @@
 import { speciesName } from '@farm/domain/species';
 import type { LogbookView, StoredChange } from '@farm/sync';
 import type { TFunction } from 'i18next';
-import type { AppNavigation } from '@/app/navigation';
+import type { AppNavigation } from '@/navigation/routes';
 import type { Formats } from '@/i18n/formats';
 import { cropName } from '@/i18n/names';
-import { entryPlace, entryTitle } from '@/screens/journal/entryWords';
+import { entryPlace, entryTitle } from '@/i18n/entryWords';
 
 function factsOf(
   change: StoredChange,

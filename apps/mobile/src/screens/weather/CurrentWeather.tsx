@@ -5,11 +5,12 @@ import { isDaylight } from '@farm/domain/weather/sky';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
+import type { IconName } from '@/theme/icons';
 import { Text } from '@/components/Text';
 import { colors } from '@/theme/theme';
-import { useWeatherFormats } from './hooks';
-import { WEATHER_COLORS } from './palette';
+import { useWeatherFormats } from '@/hooks/useWeather';
+import { WEATHER_COLORS } from '@/theme/weatherLooks';
 import { SkyIcon } from './SkyIcon';
 
 const TEMPERATURE = { fontSize: 68, lineHeight: 74, letterSpacing: -2 };

@@ -9,9 +9,9 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { colors } from '@/theme/theme';
-import { useWeatherFormats } from './hooks';
+import { useWeatherFormats } from '@/hooks/useWeather';
 import { HourChart } from './HourChart';
-import { temperatureColor } from './palette';
+import { temperatureColor } from '@/theme/weatherLooks';
 import { SkyIcon } from './SkyIcon';
 
 interface Range {

@@ -18,8 +18,8 @@ import Svg, {
 import { Text } from '@/components/Text';
 import { colors } from '@/theme/theme';
 import { BANDS, chartLayout, type ChartLayout, type Mark } from './chartLayout';
-import { useWeatherFormats } from './hooks';
-import { WEATHER_COLORS } from './palette';
+import { useWeatherFormats } from '@/hooks/useWeather';
+import { WEATHER_COLORS } from '@/theme/weatherLooks';
 
 const FONT = Platform.select({ web: '-apple-system, Roboto, Helvetica, Arial, sans-serif' });
 const LABEL_HALF_WIDTH = 14;

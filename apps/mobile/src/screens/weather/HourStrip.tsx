@@ -6,7 +6,7 @@ import { QUALIFIES } from '@farm/domain/weather/warnings';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from '@/components/Text';
-import { useWeatherFormats } from './hooks';
+import { useWeatherFormats } from '@/hooks/useWeather';
 import { SkyIcon } from './SkyIcon';
 
 const HOURS = 24;

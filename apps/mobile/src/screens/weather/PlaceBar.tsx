@@ -9,8 +9,8 @@ import { Touch } from '@/components/Touch';
 import { byName } from '@/i18n/names';
 import { PLOT_LOOKS } from '@/theme/looks';
 import { colors } from '@/theme/theme';
-import { usePlots } from './hooks';
-import { choosePlace, type Place } from './usePlace';
+import { usePlots } from '@/hooks/useWeather';
+import { choosePlace, type Place } from '@/hooks/useWeatherPlace';
 
 const HERE = 'here';
 

@@ -2,7 +2,7 @@ import type { Sky } from '@farm/domain/weather/sky';
 import { createElement, memo, type ReactElement } from 'react';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { colors } from '@/theme/theme';
-import { WEATHER_COLORS as PAINT } from './palette';
+import { WEATHER_COLORS as PAINT } from '@/theme/weatherLooks';
 
 const CLOUD = 'M18 47a11 11 0 0 1-1.5-21.9 15.5 15.5 0 0 1 30-2.1A12 12 0 0 1 46 47Z';
 const RAYS =

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { IconDisc } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { colors, TONES } from '@/theme/theme';
-import { useWeatherFormats } from './hooks';
-import { WARNING_LOOKS } from './palette';
+import { useWeatherFormats } from '@/hooks/useWeather';
+import { WARNING_LOOKS } from '@/theme/weatherLooks';
 
 /** When, how much and which plots. A mere risk of frost is grey. */
 export function WarningCard({ alert, now }: { alert: Alert; now: number }): ReactElement {

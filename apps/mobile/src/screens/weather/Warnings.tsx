@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { plotsByPlace } from '@/services/weather/forecasts';
-import { usePlots } from './hooks';
+import { usePlots } from '@/hooks/useWeather';
 import { WarningCard } from './WarningCard';
 
 /** A place's warnings. With none it says so, but only of hours that are all known. */

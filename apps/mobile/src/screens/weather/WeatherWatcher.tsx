@@ -7,7 +7,7 @@ import { useLogbookPart } from '@/hooks/useLogbook';
 import { pushService } from '@/services/push/localPush';
 import { refreshWeather } from '@/services/weather/refresh';
 import { useAppSelector, useOnline, useToken } from '@/store/store';
-import { usePlots } from './hooks';
+import { usePlots } from '@/hooks/useWeather';
 
 const EVERY_MS = 15 * MINUTE_MS;
 

@@ -3,7 +3,7 @@ import { findRegion } from '@farm/domain/regions';
 import { approximate } from '@farm/domain/coordinates';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { http } from '@/services/http';
+import { http } from '@/store/http';
 import { aPlot } from '../../../../../packages/domain/test/builders';
 import { aForecast } from '../../../../../packages/domain/test/forecasts';
 import { openApp, press } from '../../../test/openApp';

@@ -1,7 +1,7 @@
 import type { Page } from '@farm/domain/api';
 import { mergeMessages, type Ack, type ChatMessage } from '@farm/domain/community/chat';
-import { cacheShelf } from '../accountStorage';
-import { callServer, type ApiFailure } from '../http';
+import { cacheShelf } from '@/storage/accountStorage';
+import { callServer, type ApiFailure } from '@/store/http';
 import { openChatLink, RETRY_MS, type ChatLink } from './chatLink';
 
 const KEPT_MESSAGES = 50;

@@ -3,8 +3,8 @@ import type { HttpReply } from '@farm/sync';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { v5 } from 'uuid';
 import { SERVER_URL } from '@/config/server';
-import { accountPrefix } from '../accountStorage';
-import { bearer } from '../http';
+import { accountPrefix } from '@/storage/accountStorage';
+import { bearer } from '@/store/http';
 import { newId } from '../ids';
 
 /** The photos that this device holds, by account and key. */

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@farm/domain/durations';
 import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
-import { bearer, http } from '../http';
+import { bearer, http } from '@/store/http';
 import type { PhotoFiles } from './photoFiles';
 
 const blobs = createStore('photos', 'photos');

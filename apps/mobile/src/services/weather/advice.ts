@@ -1,8 +1,8 @@
 import { store } from '@/store/store';
 import { weatherChanged } from '@/store/weather';
 import { weatherApi } from '@/store/weatherApi';
-import { cacheShelf, keptShelf } from '../accountStorage';
-import type { ApiFailure } from '../http';
+import { cacheShelf, keptShelf } from '@/storage/accountStorage';
+import type { ApiFailure } from '@/store/http';
 import { ASK_NOW } from './forecasts';
 import { createQueue, openWeather, SHELF_NAMES, weatherState, type WeatherScope } from './keptWeather';
 

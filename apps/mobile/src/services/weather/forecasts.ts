@@ -6,8 +6,8 @@ import { byName } from '@/i18n/names';
 import { store } from '@/store/store';
 import { forecastFailed, forecastReceived } from '@/store/weather';
 import { weatherApi } from '@/store/weatherApi';
-import { cacheShelf } from '../accountStorage';
-import type { ApiFailure } from '../http';
+import { cacheShelf } from '@/storage/accountStorage';
+import type { ApiFailure } from '@/store/http';
 import { openWeather, SHELF_NAMES, weatherState } from './keptWeather';
 
 export const ASK_NOW = { subscribe: false, forceRefetch: true };

@@ -2,7 +2,7 @@ import type { Recommendation } from '@farm/domain/advice/recommendation';
 import { USELESS_AFTER_MS, type Weather } from '@farm/domain/weather/forecast';
 import { store } from '@/store/store';
 import { weatherChanged, weatherCleared, type WeatherState } from '@/store/weather';
-import { cacheShelf, keptShelf } from '../accountStorage';
+import { cacheShelf, keptShelf } from '@/storage/accountStorage';
 
 export const SHELF_NAMES = {
   places: 'weather-places',

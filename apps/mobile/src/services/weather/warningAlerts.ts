@@ -4,7 +4,7 @@ import { planNotifications, type Notice } from '@farm/domain/weather/notificatio
 import { currentLanguage } from '@/i18n/i18n';
 import { store } from '@/store/store';
 import { weatherChanged } from '@/store/weather';
-import { keptShelf } from '../accountStorage';
+import { keptShelf } from '@/storage/accountStorage';
 import { pushService } from '../push/localPush';
 import { setBackgroundRefresh } from './backgroundRefresh';
 import { plotsByPlace } from './forecasts';

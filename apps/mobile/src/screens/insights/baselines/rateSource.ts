@@ -1,5 +1,5 @@
 import type { Rate } from '@farm/domain/costs/baselines';
-import type { Wording } from '../wording';
+import type { Wording } from '@/i18n/figureWords';
 
 /** Where a baseline comes from, or when it will start to count. */
 export function rateSource({ automatic, manualPerM2 }: Rate, { t, formats }: Wording): string {

@@ -5,8 +5,8 @@ import { IconDisc } from '@/components/Icon';
 import { Row, SectionTitle } from '@/components/Row';
 import { useLogbookPart } from '@/hooks/useLogbook';
 import { PLOT_LOOKS, TYPE_LOOKS } from '@/theme/looks';
-import { Amount } from '../parts';
-import { dotted, useWording } from '../wording';
+import { Amount } from '@/components/figures/parts';
+import { dotted, useWording } from '@/i18n/figureWords';
 import type { Line } from './breakdown';
 
 /** An entry opens its form, so that a wrong figure can be mended on the spot. A crop opens its detail. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
-import { Amount } from '../parts';
+import { Amount } from '@/components/figures/parts';
 import type { Breakdown } from './breakdown';
 
 const LONG_FIGURE = 14;

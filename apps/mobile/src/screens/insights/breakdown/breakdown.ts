@@ -5,8 +5,8 @@ import { costPerKg } from '@farm/domain/costs/totals';
 import type { FiguresBySpecies } from '@farm/domain/insights/comparison';
 import type { PeriodFigures } from '@farm/domain/insights/periodFigures';
 import type { Records } from '@farm/domain/logbook/resources';
-import type { AmountProps } from '../parts';
-import type { Wording } from '../wording';
+import type { AmountProps } from '@/components/figures/parts';
+import type { Wording } from '@/i18n/figureWords';
 
 export interface Term {
   sign?: '+' | '−' | '×' | '÷';

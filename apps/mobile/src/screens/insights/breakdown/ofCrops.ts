@@ -3,7 +3,7 @@ import { itemsIn } from '@farm/domain/costs/periods';
 import { rankedPractices } from '@farm/domain/costs/practices';
 import * as totals from '@farm/domain/costs/totals';
 import { predictedYields, yieldKgPerM2 } from '@farm/domain/insights/prediction';
-import { dotted } from '../wording';
+import { dotted } from '@/i18n/figureWords';
 import {
   costLines,
   cropLines,

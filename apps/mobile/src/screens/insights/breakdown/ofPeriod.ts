@@ -1,7 +1,7 @@
 import { baselineRates, MEASURES } from '@farm/domain/costs/baselines';
 import type { Item } from '@farm/domain/costs/items';
 import { totalsOf } from '@farm/domain/costs/totals';
-import { dotted } from '../wording';
+import { dotted } from '@/i18n/figureWords';
 import {
   costLines,
   cropLines,

@@ -1,7 +1,7 @@
 import { finishedCrops, type CropTotals } from '@farm/domain/costs/ledger';
 import { figuresOf } from '@farm/domain/insights/comparison';
 import { IMPACT_WEIGHTS, impactOf, INPUTS, STARTING_POINTS, type Impact } from '@farm/domain/insights/impact';
-import { NO_FIGURE } from '../wording';
+import { NO_FIGURE } from '@/i18n/figureWords';
 import { cropLines, itemLines, section, type Breakdown, type Context, type Term } from './breakdown';
 import type { FigureOf } from './figure';
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
-import { Amount, type AmountProps } from '../parts';
+import { Amount, type AmountProps } from '@/components/figures/parts';
 
 interface Props {
   title: string;

@@ -9,8 +9,8 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { TYPE_LOOKS } from '@/theme/looks';
-import { Amount, TitledCard } from '../parts';
-import { useWording } from '../wording';
+import { Amount, TitledCard } from '@/components/figures/parts';
+import { useWording } from '@/i18n/figureWords';
 import type { Insights } from './insights';
 
 // On a narrower screen the legend has no room beside the chart, and the rows give its percentages.

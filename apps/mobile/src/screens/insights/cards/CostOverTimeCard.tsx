@@ -3,8 +3,8 @@ import { costOverTime } from '@farm/domain/insights/costOverTime';
 import { useMemo, type ReactElement } from 'react';
 import { Columns } from '@/components/charts/Columns';
 import { TYPE_LOOKS } from '@/theme/looks';
-import { TitledCard } from '../parts';
-import { useWording } from '../wording';
+import { TitledCard } from '@/components/figures/parts';
+import { useWording } from '@/i18n/figureWords';
 import type { Insights } from './insights';
 
 const PATTERNS = { month: { short: 'MMM', long: 'MMMM yyyy' }, year: { short: 'yyyy', long: 'yyyy' } };

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Meter } from '@/components/charts/Meter';
 import { EmptyState } from '@/components/EmptyState';
 import { TYPE_LOOKS } from '@/theme/looks';
-import { FirstRows, TitledCard } from '../parts';
-import { useWording } from '../wording';
+import { FirstRows, TitledCard } from '@/components/figures/parts';
+import { useWording } from '@/i18n/figureWords';
 import { BarRow } from './BarRow';
 import type { Insights } from './insights';
 

@@ -5,8 +5,8 @@ import type { ReactElement } from 'react';
 import { useAccount } from '@/store/store';
 import { TYPE_LOOKS } from '@/theme/looks';
 import { colors } from '@/theme/theme';
-import { FigureTile, Tiles, type AmountProps } from '../parts';
-import { useWording, type Wording } from '../wording';
+import { FigureTile, Tiles, type AmountProps } from '@/components/figures/parts';
+import { useWording, type Wording } from '@/i18n/figureWords';
 import type { Insights } from './insights';
 
 function savingsAmount(savings: Savings, measure: Measure, words: Wording): AmountProps {

@@ -6,8 +6,8 @@ import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { TYPE_LOOKS } from '@/theme/looks';
 import { colors } from '@/theme/theme';
-import { TitledCard } from '../parts';
-import { NO_FIGURE, useWording } from '../wording';
+import { TitledCard } from '@/components/figures/parts';
+import { NO_FIGURE, useWording } from '@/i18n/figureWords';
 import { BarRow } from './BarRow';
 import type { Insights } from './insights';
 

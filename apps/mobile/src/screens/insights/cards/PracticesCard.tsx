@@ -4,8 +4,8 @@ import { IconDisc } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { TYPE_LOOKS } from '@/theme/looks';
-import { Amount, FirstRows, TitledCard } from '../parts';
-import { dotted, useWording } from '../wording';
+import { Amount, FirstRows, TitledCard } from '@/components/figures/parts';
+import { dotted, useWording } from '@/i18n/figureWords';
 import type { Insights } from './insights';
 import { useSpeciesStrip } from './useSpeciesStrip';
 

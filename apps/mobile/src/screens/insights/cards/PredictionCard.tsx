@@ -2,8 +2,8 @@ import { predictedYields } from '@farm/domain/insights/prediction';
 import { useMemo, type ReactElement } from 'react';
 import { Meter } from '@/components/charts/Meter';
 import { colors } from '@/theme/theme';
-import { FirstRows, TitledCard } from '../parts';
-import { dotted, useWording } from '../wording';
+import { FirstRows, TitledCard } from '@/components/figures/parts';
+import { dotted, useWording } from '@/i18n/figureWords';
 import { BarRow } from './BarRow';
 import type { Insights } from './insights';
 

@@ -1,7 +1,7 @@
 import type { LogbookView } from '@farm/sync';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChipStrip } from '../parts';
+import { ChipStrip } from '@/components/figures/parts';
 import { useSpeciesNames } from '../useSpeciesNames';
 
 /** The chosen one of some species keys, the first until another is tapped, and the chips that choose it. */

@@ -2,7 +2,7 @@ import { INTERVENTION_TYPES, type InterventionType } from '@farm/domain/logbook/
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { FieldProps } from '@/components/form/Labelled';
+import type { FieldProps } from './Labelled';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Choice } from '@/components/form/Choice';
 import type { FieldProps } from '@/components/form/Labelled';
 import { useAccount } from '@/store/store';
-import { useJoinedGroups } from './useGroups';
+import { useJoinedGroups } from '@/hooks/useGroups';
 
 /** One of the author's groups or, for a public author, none. */
 export function AudienceField({

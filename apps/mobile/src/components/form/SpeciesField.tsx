@@ -1,8 +1,8 @@
 import { findSpecies, SPECIES, speciesKey } from '@farm/domain/species';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FieldProps } from '@/components/form/Labelled';
-import { PickerField } from '@/components/form/PickerField';
+import type { FieldProps } from './Labelled';
+import { PickerField } from './PickerField';
 import { useLogbookPart } from '@/hooks/useLogbook';
 import { byName } from '@/i18n/names';
 

@@ -10,7 +10,7 @@ import { Card } from '@/components/Card';
 import { IconDisc } from '@/components/Icon';
 import { SectionTitle } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/services/toast';
 import { useLogbook, useLogbookPart, useSave } from '@/hooks/useLogbook';
 import { localDay } from '@/i18n/formats';
 import { dismissAdvice } from '@/services/weather/advice';
@@ -19,7 +19,7 @@ import { ListSkeleton } from '@/skeletons/ListSkeleton';
 import { useAppSelector } from '@/store/store';
 import { TYPE_LOOKS, type Look } from '@/theme/looks';
 import { colors } from '@/theme/theme';
-import { useNow, usePlots } from './hooks';
+import { useNow, usePlots } from '@/hooks/useWeather';
 
 // A farm can have one for each of its species, which would bury what follows the list.
 const FIRST_COST_ADVICE = 2;

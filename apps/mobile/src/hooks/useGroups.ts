@@ -1,6 +1,6 @@
 import type { Page } from '@farm/domain/api';
 import type { Group } from '@farm/domain/community/groups';
-import { useCachedRead, type CachedRead } from '@/hooks/useCachedRead';
+import { useCachedRead, type CachedRead } from './useCachedRead';
 import { useGroupsQuery } from '@/store/communityApi';
 
 /** Every group. With `skip`, the server is not asked. */

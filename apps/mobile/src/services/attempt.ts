@@ -1,5 +1,5 @@
-import { showToast } from '@/components/toast';
-import type { ApiFailure } from '@/services/http';
+import { showToast } from './toast';
+import type { ApiFailure } from '@/store/http';
 
 /** Waits for a change on the server, and tells the grower if it failed, or `done` if it worked. */
 export async function attempt(request: Promise<{ error?: unknown }>, done?: string): Promise<void> {

@@ -1,24 +1,14 @@
-import { SECOND_MS } from '@farm/domain/durations';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import type { ToastOptions } from '@/services/toast';
 import { colors } from '@/theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
-interface Options {
-  failed?: boolean;
-  action?: { label: string; onPress(): void };
-}
-
-export function showToast(message: string, options: Options = {}): void {
-  const seconds = options.action || options.failed ? 8 : 2.5;
-  Toast.show({ type: 'plain', text1: message, props: options, visibilityTime: seconds * SECOND_MS });
-}
-
-function ToastBody({ message, failed, action }: Options & { message: string }): ReactElement {
+function ToastBody({ message, failed, action }: ToastOptions & { message: string }): ReactElement {
   const act = (): void => {
     Toast.hide();
     action?.onPress();

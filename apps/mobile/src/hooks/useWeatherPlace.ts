@@ -3,12 +3,12 @@ import { findRegion, type Region } from '@farm/domain/regions';
 import { centreOf, placeKey } from '@farm/domain/weather/forecast';
 import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/services/toast';
 import { byName } from '@/i18n/names';
 import { currentPosition } from '@/services/location';
 import { store, useAccount, useAppSelector } from '@/store/store';
 import { weatherChanged, type PlaceChoice } from '@/store/weather';
-import { usePlots } from './hooks';
+import { usePlots } from './useWeather';
 
 export interface Place extends Coordinates {
   key: string;

@@ -6,7 +6,7 @@ import { stillAhead } from '@farm/domain/weather/report';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { useLogbookPart } from '@/hooks/useLogbook';
+import { useLogbookPart } from './useLogbook';
 import { currentLanguage } from '@/i18n/i18n';
 import { plotsByPlace } from '@/services/weather/forecasts';
 import { useAppSelector } from '@/store/store';

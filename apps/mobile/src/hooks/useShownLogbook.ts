@@ -2,7 +2,7 @@ import type { Clock } from '@farm/domain/costs/periods';
 import type { LogbookView } from '@farm/sync';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useLogbook } from '@/hooks/useLogbook';
+import { useLogbook } from './useLogbook';
 import { localDay } from '@/i18n/formats';
 
 export interface ShownLogbook {

@@ -7,8 +7,8 @@ import type { InterventionType } from '@farm/domain/logbook/interventionTypes';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormats, type Formats } from '@/i18n/formats';
-import { cropName } from '@/i18n/names';
+import { useFormats, type Formats } from './formats';
+import { cropName } from './names';
 
 export const NO_FIGURE = '—';
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { SwitchRow } from '@/components/Row';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/services/toast';
 import { i18n } from '@/i18n/i18n';
 import { setAlerts } from '@/services/weather/warningAlerts';
 import { useAppSelector } from '@/store/store';
-import { usePlots } from './hooks';
+import { usePlots } from '@/hooks/useWeather';
 
 async function turnAlerts(wanted: boolean): Promise<void> {
   try {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SwitchRow } from '@/components/Row';
 import { useAccount } from '@/store/store';
 import { AudienceField } from './AudienceField';
-import { useJoinedGroups } from './useGroups';
+import { useJoinedGroups } from '@/hooks/useGroups';
 
 /** A groups-only author starts on their first group, and with none cannot turn sharing on. */
 export function ShareToFeedField({

@@ -5,9 +5,9 @@ import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/form/TextField';
 import { Sheet } from '@/components/Sheet';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/services/toast';
 import { useTypedForm } from '@/hooks/useTypedForm';
-import type { ApiFailure } from '@/services/http';
+import type { ApiFailure } from '@/store/http';
 import { useReportMutation } from '@/store/communityApi';
 
 type Props = Omit<NewReport, 'reason'> & { onClose(): void };

@@ -2,7 +2,7 @@ import type { NavigatorScreenParams, RouteProp } from '@react-navigation/native'
 import type { StackNavigationProp } from '@react-navigation/stack';
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
-import type { IconName } from '@/components/Icon';
+import type { IconName } from '@/theme/icons';
 
 export type TabParams = Record<'Journal' | 'Plots' | 'Weather' | 'Insights' | 'More', undefined>;
 

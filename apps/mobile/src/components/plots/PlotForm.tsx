@@ -6,7 +6,7 @@ import { findRegion } from '@farm/domain/regions';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { useConfirm } from '@/components/Confirm';
+import { useConfirm } from '@/hooks/useConfirm';
 import { Choice } from '@/components/form/Choice';
 import { RestoredDraftBanner } from '@/components/form/RestoredDraftBanner';
 import { TextField } from '@/components/form/TextField';

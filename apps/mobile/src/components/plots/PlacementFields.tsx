@@ -12,7 +12,7 @@ import { NumberField, TextField } from '@/components/form/TextField';
 import { MapCanvas } from '@/components/map/MapCanvas';
 import type { MapPin } from '@/components/map/mapTypes';
 import { Text } from '@/components/Text';
-import { showToast } from '@/components/toast';
+import { showToast } from '@/services/toast';
 import { UnderlineTabs } from '@/components/UnderlineTabs';
 import type { TypedForm } from '@/hooks/useTypedForm';
 import { useFormats } from '@/i18n/formats';

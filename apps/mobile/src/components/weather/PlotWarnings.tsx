@@ -6,9 +6,9 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { colors, TONES } from '@/theme/theme';
-import { useNow, usePlotWeather, useWeatherFormats } from './hooks';
-import { WARNING_LOOKS } from './palette';
-import { choosePlace } from './usePlace';
+import { useNow, usePlotWeather, useWeatherFormats } from '@/hooks/useWeather';
+import { WARNING_LOOKS } from '@/theme/weatherLooks';
+import { choosePlace } from '@/hooks/useWeatherPlace';
 
 interface Props {
   /** The key of a place whose warnings are already on screen. */

@@ -1,6 +1,6 @@
 import type { WarningKind } from '@farm/domain/weather/forecast';
-import type { IconName } from '@/components/Icon';
-import type { Tone } from '@/theme/theme';
+import type { IconName } from './icons';
+import type { Tone } from './theme';
 
 /** For drawings of the weather only; text takes the theme's colours. */
 export const WEATHER_COLORS = {

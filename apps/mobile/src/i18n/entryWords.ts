@@ -2,7 +2,7 @@ import type { Intervention } from '@farm/domain/logbook/records';
 import { speciesName } from '@farm/domain/species';
 import type { LogbookView } from '@farm/sync';
 import type { TFunction } from 'i18next';
-import type { Formats } from '@/i18n/formats';
+import type { Formats } from './formats';
 
 export function entryTitle(
   { type, quantity, unit }: Pick<Intervention, 'type' | 'quantity' | 'unit'>,
