@@ -1,8 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@farm/domain/durations';
-import { eq, getTableColumns, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { isoAt } from '../database/columns';
-import { selector } from '../database/statements';
 import { accountDeleted, ApiError } from '../http/errors';
 import type { Services } from '../services';
 import { profiles, sessions, type Grower } from './tables';
@@ -22,15 +21,6 @@ const STAND_IN_MARK = 'trial.';
 
 const hashOf = (token: string): string => createHash('sha256').update(token).digest('base64url');
 const notSignedIn = (): ApiError => new ApiError(401, 'not_signed_in', 'refusals.notSignedIn');
-
-const readSession = selector<Grower & { expiresAt: string }>({
-  ...getTableColumns(profiles),
-  expiresAt: sessions.expiresAt,
-})(
-  sql`from ${sessions} left join ${profiles} on ${profiles.id} = ${sessions.profileId}
-    where ${sessions.id} = ${sql.placeholder('sessionId')}`,
-  'read session',
-);
 
 /** Signs in the holder of an address that has been proved, making their profile the first time. */
 export async function startSession(
@@ -54,10 +44,14 @@ export async function startSession(
 export async function authenticate({ db, now, settings }: Store, token: unknown): Promise<Session> {
   if (typeof token !== 'string' || (settings.mail && token.startsWith(STAND_IN_MARK))) throw notSignedIn();
   const sessionId = hashOf(token);
-  const [found] = await readSession(db, { sessionId });
+  const [found] = await db
+    .select({ expiresAt: sessions.expiresAt, grower: profiles })
+    .from(sessions)
+    .leftJoin(profiles, eq(profiles.id, sessions.profileId))
+    .where(eq(sessions.id, sessionId));
   if (!found) throw notSignedIn();
-  const { expiresAt, ...grower } = found;
-  if (!grower.id) throw accountDeleted();
+  const { expiresAt, grower } = found;
+  if (!grower) throw accountDeleted();
   if (expiresAt <= isoAt(now())) throw notSignedIn();
   if (expiresAt < isoAt(now() + SESSION_MS - DAY_MS))
     await db

@@ -1,12 +1,9 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from './database';
-import { selector } from './statements';
 import { epochs } from './tables';
 
-const readEpochs = selector<{ epoch: string }>({ epoch: epochs.epoch })(sql`from ${epochs}`, 'read epoch');
-
 export async function readEpoch(db: Db): Promise<string> {
-  const [row] = await readEpochs(db);
+  const [row] = await db.select().from(epochs);
   if (!row) throw new Error('The database has no epoch.');
   return row.epoch;
 }
