@@ -1,29 +1,25 @@
 import { MAX_PHOTOS } from '@farm/domain/logbook/records';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MAX_PICKED_MB, takePhotos, type PhotoSource } from '@/services/photos/takePhotos';
-import { useAccount } from '@/store/store';
+import { usePhotoPicker, type PhotoPicker } from '@/hooks/usePhotoPicker';
+import { MAX_PICKED_MB } from '@/services/photos/takePhotos';
 import { Button } from '../Button';
 import { Labelled, type FieldProps } from '../form/Labelled';
 import { PhotoStrip } from './PhotoStrip';
 
 const SOURCE_ICONS = { camera: 'camera-outline', library: 'image-multiple-outline' } as const;
 
+interface Props extends Omit<FieldProps<string[]>, 'label'> {
+  picker?: PhotoPicker;
+}
+
 /** Its value is the keys of photos kept on this device; whoever saves them uploads them. */
-export function PhotoField({ value, onChange, error }: Omit<FieldProps<string[]>, 'label'>): ReactElement {
+export function PhotoField({ value, onChange, error, picker: given }: Props): ReactElement {
   const { t } = useTranslation();
-  const { email } = useAccount();
-  const [busy, setBusy] = useState<PhotoSource>();
-  const [refused, setRefused] = useState<string>();
-  const add = async (source: PhotoSource): Promise<void> => {
-    setBusy(source);
-    const { keys, refusal } = await takePhotos(email, source, MAX_PHOTOS - value.length).finally(() =>
-      setBusy(undefined),
-    );
-    setRefused(refusal && t(`photos.${refusal}`, { megabytes: MAX_PICKED_MB }));
-    if (keys.length > 0) onChange([...value, ...keys]);
-  };
+  const own = usePhotoPicker({ getValues: () => ({ photoKeys: value }), field: () => ({ onChange }) }, '');
+  const picker = given ?? own;
+  const refused = picker.refusal && t(`photos.${picker.refusal}`, { megabytes: MAX_PICKED_MB });
   return (
     <Labelled label={t('photos.label', { most: MAX_PHOTOS })} error={refused ?? error}>
       <PhotoStrip photoKeys={value} onRemove={(key) => onChange(value.filter((other) => other !== key))} />
@@ -35,9 +31,9 @@ export function PhotoField({ value, onChange, error }: Omit<FieldProps<string[]>
               kind="secondary"
               icon={SOURCE_ICONS[source]}
               label={t(`photos.${source}`)}
-              busy={busy === source}
-              disabled={Boolean(busy)}
-              onPress={() => add(source)}
+              busy={picker.source === source}
+              disabled={Boolean(picker.source)}
+              onPress={() => picker.add(source)}
               className="flex-1"
             />
           ))}

@@ -16,7 +16,8 @@ export interface PhotoFiles {
   /** Rejects when the server gave no answer. */
   upload(email: string, key: string, token: string | null): Promise<HttpReply>;
   remove(email: string, key: string): Promise<void>;
-  wipe(email: string): Promise<void>;
+  /** Removes the account's photos, but for those that this device took under the `spared` keys. */
+  wipe(email: string, spared?: readonly string[]): Promise<void>;
 }
 
 // Paths are worked out on each use, because iOS moves the documents folder when the app is updated.
@@ -68,5 +69,11 @@ export const photoFiles: PhotoFiles = {
     return { status, headers: Object.fromEntries(lowerCased), text: body };
   },
   remove: async (email, key) => removeAll([own(email, key), fetched(email, key)]),
-  wipe: async (email) => removeAll([folder(Paths.document, email), folder(Paths.cache, email)]),
+  wipe: async (email, spared = []) => {
+    const taken = folder(Paths.document, email);
+    const names = new Set(spared.map((key) => own(email, key).name));
+    const unwanted =
+      names.size > 0 && taken.exists ? taken.list().filter(({ name }) => !names.has(name)) : [taken];
+    removeAll([...unwanted, folder(Paths.cache, email)]);
+  },
 };

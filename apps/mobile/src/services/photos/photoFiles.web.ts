@@ -43,9 +43,12 @@ export const photoFiles: PhotoFiles = {
     };
   },
   remove: (email, key) => del(nameOf(email, key), blobs),
-  wipe: async (email) =>
-    delMany(
-      (await keys<string>(blobs)).filter((name) => name.startsWith(nameOf(email, ''))),
+  wipe: async (email, spared = []) => {
+    const names = new Set(spared.map((key) => nameOf(email, key)));
+    const held = (await keys<string>(blobs)).filter((name) => name.startsWith(nameOf(email, '')));
+    await delMany(
+      held.filter((name) => !names.has(name)),
       blobs,
-    ),
+    );
+  },
 };

@@ -7,7 +7,12 @@ export const MAX_PICKED_MB = 40;
 const LONGEST_SIDE = 1600;
 
 export type PhotoSource = 'camera' | 'library';
-type Refusal = 'cameraDenied' | 'notAPicture' | 'tooLarge' | 'noSpace';
+export type PhotoRefusal = 'cameraDenied' | 'notAPicture' | 'tooLarge' | 'noSpace';
+
+interface Taken {
+  keys: string[];
+  refusal?: PhotoRefusal;
+}
 
 /** Drawing the picture anew turns it upright, makes HEIC a JPEG and leaves its location behind. */
 async function shrink(uri: string): Promise<string> {
@@ -22,7 +27,7 @@ async function shrink(uri: string): Promise<string> {
 async function keep(
   email: string,
   asset: ImagePicker.ImagePickerAsset,
-): Promise<{ key: string } | { refusal: Refusal }> {
+): Promise<{ key: string } | { refusal: PhotoRefusal }> {
   if ((asset.fileSize ?? 0) > MAX_PICKED_MB * 1e6) return { refusal: 'tooLarge' };
   const shrunk = await shrink(asset.uri).catch(() => undefined);
   if (!shrunk) return { refusal: 'notAPicture' };
@@ -33,28 +38,39 @@ async function keep(
   );
 }
 
-/** Lets the grower take or choose photos and keeps them on the device. One bad file spoils no other. */
-export async function takePhotos(
-  email: string,
-  source: PhotoSource,
-  limit: number,
-): Promise<{ keys: string[]; refusal?: Refusal }> {
-  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    return { keys: [], refusal: 'cameraDenied' };
-  }
-  const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-  const picked = await launch({
-    mediaTypes: 'images',
-    allowsMultipleSelection: source === 'library',
-    selectionLimit: limit,
-  }).catch(() => undefined);
-  if (!picked) return { keys: [], refusal: 'notAPicture' };
-  const keys: string[] = [];
-  let refusal: Refusal | undefined;
-  for (const asset of picked.assets?.slice(0, limit) ?? []) {
+/** One bad file spoils no other. */
+async function keepAll(email: string, assets: ImagePicker.ImagePickerAsset[]): Promise<Taken> {
+  const taken: Taken = { keys: [] };
+  for (const asset of assets) {
     const outcome = await keep(email, asset);
-    if ('key' in outcome) keys.push(outcome.key);
-    else refusal = outcome.refusal;
+    if ('key' in outcome) taken.keys.push(outcome.key);
+    else taken.refusal = outcome.refusal;
   }
-  return { keys, refusal };
+  return taken;
+}
+
+/** Lets the grower take or choose photos, and keeps them on the device. */
+export async function takePhotos(email: string, source: PhotoSource, limit: number): Promise<Taken> {
+  const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  try {
+    if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+      return { keys: [], refusal: 'cameraDenied' };
+    }
+    const { assets } = await launch({
+      mediaTypes: 'images',
+      allowsMultipleSelection: source === 'library',
+      selectionLimit: limit,
+    });
+    return await keepAll(email, assets?.slice(0, limit) ?? []);
+  } catch (error) {
+    // Android 9 and older ask for storage too, as the camera opens.
+    const isDenied = (error as { code?: string }).code === 'ERR_USER_REJECTED_PERMISSIONS';
+    return { keys: [], refusal: isDenied ? 'cameraDenied' : 'notAPicture' };
+  }
+}
+
+/** Keeps what was taken or chosen while Android had stopped the app. */
+export async function takeInterruptedPhotos(email: string, limit: number): Promise<Taken> {
+  const picked = await ImagePicker.getPendingResultAsync();
+  return keepAll(email, (picked && 'assets' in picked && picked.assets?.slice(0, limit)) || []);
 }
