@@ -1,4 +1,4 @@
-import { idParamsSchema, MAX_PAGE_SIZE, pageOf, pageQuerySchema } from '@farm/domain/api';
+import { idParamsSchema, pageOf } from '@farm/domain/api';
 import { GROUP_KINDS, groupSchema, matchesSearch, type Group } from '@farm/domain/community/groups';
 import { count, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -18,11 +18,13 @@ declare module '../services' {
 type Members = Pick<Group, 'memberCount' | 'joined'>;
 const NO_MEMBERS: Members = { memberCount: 0, joined: false };
 
+const MAX_GROUPS = 1000;
+
 const groupsQuerySchema = z.object({
   kind: z.enum(GROUP_KINDS).optional(),
   search: z.string().max(100).optional(),
   // One page holds them all, so that a phone can search them offline.
-  limit: pageQuerySchema.shape.limit.unwrap().default(MAX_PAGE_SIZE),
+  limit: z.coerce.number().int().min(1).max(MAX_GROUPS).default(MAX_GROUPS),
   cursor: z.coerce.number().int().min(0).default(0),
 });
 

@@ -8,6 +8,8 @@ export interface Option<Value extends string> {
   value: Value;
   label: string;
   detail?: string;
+  /** More words that a search finds it by. */
+  keywords?: string;
   icon?: IconName;
 }
 

@@ -38,7 +38,9 @@ export function PickerSheet<Value extends string>({
   const [search, setSearch] = useState('');
 
   const wanted = foldName(search);
-  const found = options.filter(({ label, detail = '' }) => foldName(`${label} ${detail}`).includes(wanted));
+  const found = options.filter(({ label, detail = '', keywords = '' }) =>
+    foldName(`${label} ${detail} ${keywords}`).includes(wanted),
+  );
   if (freeText && wanted && !found.some(({ label }) => foldName(label) === wanted))
     found.push(freeText(search.trim()));
   return (
