@@ -2,12 +2,10 @@ import type { DecimalMark } from '@farm/domain/input/typedNumber';
 import type { Unit } from '@farm/domain/logbook/interventionTypes';
 import type { Language } from '@farm/domain/texts/translations';
 import {
+  differenceInCalendarDays,
   format,
-  formatDistanceToNowStrict,
-  isThisYear,
-  isToday,
-  isTomorrow,
-  isYesterday,
+  formatDistanceStrict,
+  isSameYear,
   parseISO,
   type Locale,
 } from 'date-fns';
@@ -15,6 +13,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { fr } from 'date-fns/locale/fr';
 import { getCalendars, getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
+import { now } from '@/config/clock';
 import { currentLanguage, i18n } from './i18n';
 
 /** An ISO instant, a calendar day (`2027-03-01`), epoch milliseconds or a date. */
@@ -60,13 +59,14 @@ function createFormats(language: Language): Formats {
     date,
     day: (when) => {
       const day = toDate(when);
-      if (isToday(day)) return t('common.today');
-      if (isYesterday(day)) return t('common.yesterday');
-      if (isTomorrow(day)) return t('common.tomorrow');
-      return date(day, isThisYear(day) ? 'EEE d MMM' : 'EEE d MMM yyyy');
+      const daysAhead = differenceInCalendarDays(day, now());
+      if (daysAhead === 0) return t('common.today');
+      if (daysAhead === -1) return t('common.yesterday');
+      if (daysAhead === 1) return t('common.tomorrow');
+      return date(day, isSameYear(day, now()) ? 'EEE d MMM' : 'EEE d MMM yyyy');
     },
     time: (when) => date(when, 'HH:mm'),
-    ago: (when) => formatDistanceToNowStrict(toDate(when), { locale, addSuffix: true }),
+    ago: (when) => formatDistanceStrict(toDate(when), now(), { locale, addSuffix: true }),
   };
 }
 

@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform } from 'react-native';
+import { now } from '@/config/clock';
 import { useFormats } from '@/i18n/formats';
 import { colors } from '@/theme/theme';
 import { Button } from '../Button';
@@ -46,7 +47,7 @@ export function DateInput({ label, mode, value, onChange, error }: DateInputProp
         placeholder={t('common.choose')}
         error={error}
         icon={mode === 'date' ? 'calendar-blank-outline' : 'clock-outline'}
-        onPress={() => open(value ?? new Date())}
+        onPress={() => open(value ?? new Date(now()))}
       />
       {picking && (
         <Sheet

@@ -1,6 +1,7 @@
 import { format, isValid, parse } from 'date-fns';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { now } from '@/config/clock';
 import type { DateInputProps } from './DateInput';
 import { pillClasses } from './Labelled';
 
@@ -11,7 +12,7 @@ export function DateInput({ label, mode, value, onChange, error }: DateInputProp
   const [typing, setTyping] = useState<string>();
   const type = (text: string): void => {
     setTyping(text);
-    const date = parse(text, PATTERNS[mode], value ?? new Date());
+    const date = parse(text, PATTERNS[mode], value ?? now());
     if (isValid(date)) onChange(date);
   };
   return (
