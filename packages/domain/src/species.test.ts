@@ -38,6 +38,7 @@ test.each([
   ['Watermelon radish', 'radish'],
   ['Radis rose', 'radish'],
   ['Beans, broad', 'broad bean'],
+  ['SQUASH-SUMMER', 'courgette'],
   ['Peppers (hot)', 'chilli'],
   ['Lettuce - Red Oak', 'lettuce'],
   ["Basil 'Lettuce Leaf'", 'basil'],

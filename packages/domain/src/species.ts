@@ -93,9 +93,9 @@ export function findSpecies(text: string): Species | undefined {
   // Nearly every crop holds a key, and lists ask for each of their rows.
   if (byKey.has(text)) return byKey.get(text);
   const parts = text.split(ASIDE).map(wordsOf);
-  const [first = [], second = []] = parts;
-  // "Beans, broad" is one name turned round, and "Chou, rave" one cut in two.
-  const whole = byName([...second, ...first]) ?? byName(parts.flat());
+  const words = parts.flat();
+  // Lists turn names round: "Beans, broad", "POTATO-SWEET".
+  const whole = byName(words) ?? byName([...words.slice(1), ...words.slice(0, 1)]);
   if (whole) return whole;
   const named = parts.map(speciesAmong).find((found) => found.length > 0);
   return named?.length === 1 ? named[0] : undefined;
