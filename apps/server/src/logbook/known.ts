@@ -1,9 +1,9 @@
 import type { Purged } from '@farm/domain/logbook/records';
 import { RESOURCES, type LogbookRecord, type Resource } from '@farm/domain/logbook/resources';
-import { sql, type SQL } from 'drizzle-orm';
+import { isAmong } from '../database/columns';
 import type { Db } from '../database/database';
-import { asPurged, perResource, selectOwned, selectTombstones, type Table } from './rows';
-import { tombstones } from './tables';
+import { asPurged, perResource, readOwned } from './rows';
+import { TABLES, tombstones } from './tables';
 
 export type Stored = LogbookRecord | Purged;
 export type Reference = readonly [Resource, string];
@@ -19,23 +19,19 @@ export function parentsOf(record: LogbookRecord): Reference[] {
   return [...plotIds.map((id): Reference => ['plots', id]), ...cropIds.map((id): Reference => ['crops', id])];
 }
 
-const byIds = (table: Table | typeof tombstones): SQL =>
-  sql`from ${table} where id = any(${sql.placeholder('ids')}::uuid[])`;
-const readRecords = perResource((table, resource) => selectOwned[resource](byIds(table)));
-const readTombstones = selectTombstones(byIds(tombstones));
-
 export async function loadKnown(db: Db, growerId: string, references: readonly Reference[]): Promise<Known> {
   const known: Known = perResource(() => new Map());
   const absent: string[] = [];
   for (const resource of RESOURCES) {
     const ids = [...new Set(references.filter(([name]) => name === resource).map(([, id]) => id))];
     if (ids.length === 0) continue;
-    for (const { ownerId, ...record } of await readRecords[resource](db, { ids }))
+    const where = isAmong(TABLES[resource].id, ids);
+    for (const { ownerId, ...record } of await readOwned(db, resource, { where }))
       known[resource].set(record.id, ownerId === growerId ? record : SOMEBODY_ELSES);
     for (const id of ids) if (!known[resource].has(id)) absent.push(id);
   }
   if (absent.length > 0)
-    for (const row of await readTombstones(db, { ids: absent }))
+    for (const row of await db.select().from(tombstones).where(isAmong(tombstones.id, absent)))
       known[row.resource].set(row.id, row.ownerId === growerId ? asPurged(row) : SOMEBODY_ELSES);
   return known;
 }

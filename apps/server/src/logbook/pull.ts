@@ -3,10 +3,9 @@ import { RESOURCES, type Resource } from '@farm/domain/logbook/resources';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { isAmong } from '../database/columns';
 import type { Db } from '../database/database';
-import { selector } from '../database/statements';
 import { photos } from '../media/tables';
 import { photoKeysOf } from './decide';
-import { asPurged, perResource, selectRecords, selectTombstones, type Table } from './rows';
+import { asPurged, perResource, readOwned, type Table } from './rows';
 import { TABLES, tombstones } from './tables';
 
 // About half a second on a weak link, and a short pause for a phone that stores it.
@@ -17,27 +16,24 @@ type Source = Resource | 'tombstones';
 
 export const noChanges = (): Changes => perResource(() => []);
 
-const inSpan = (table: Table | typeof tombstones): SQL => sql`from ${table}
-  where owner_id = ${sql.placeholder('ownerId')}
-    and revision > ${sql.placeholder('after')} and revision <= ${sql.placeholder('upTo')}
-  order by revision`;
+const inSpan = (table: Table | typeof tombstones, { ownerId, after, upTo }: Span): SQL =>
+  sql`${table.ownerId} = ${ownerId} and ${table.revision} > ${after} and ${table.revision} <= ${upTo}`;
 
-const readRecords = perResource((table, resource) => selectRecords[resource](inSpan(table)));
-const readTombstones = selectTombstones(inSpan(tombstones));
-
-const revisions = Object.entries({ ...TABLES, tombstones }).map(
-  ([source, table]) =>
-    sql`(select '${sql.raw(source)}' as source, revision ${inSpan(table)} limit ${PAGE_RECORDS})`,
-);
+type Survey = { sources: Source[] | null; fullAt: number | null };
 
 /** The tables that the next page draws on, and where it ends. Edits leave gaps among revisions, so rows are counted. */
-const surveyPage = selector<{ sources: Source[] | null; fullAt: number | null }>({
-  sources: sql`json_agg(distinct source)`,
-  fullAt: sql`case when count(*) = ${PAGE_RECORDS} then max(revision)::float8 end`,
-})(
-  sql`from (${sql.join(revisions, sql` union all `)} order by revision limit ${PAGE_RECORDS}) as page`,
-  'survey page',
-);
+async function surveyPage(db: Db, span: Span): Promise<Survey | undefined> {
+  if (span.after >= span.upTo) return undefined;
+  const revisions = Object.entries({ ...TABLES, tombstones }).map(
+    ([source, table]) => sql`(select ${source}::text as source, revision from ${table}
+      where ${inSpan(table, span)} order by revision limit ${PAGE_RECORDS})`,
+  );
+  const { rows } = await db.execute<Survey>(sql`
+    select json_agg(distinct source) as sources,
+      case when count(*) = ${PAGE_RECORDS} then max(revision)::float8 end as "fullAt"
+    from (${sql.join(revisions, sql` union all `)} order by revision limit ${PAGE_RECORDS}) as page`);
+  return rows[0];
+}
 
 export interface PulledPage {
   changes: Changes;
@@ -51,19 +47,25 @@ export interface PulledPage {
 /** One page of changes. It needs no snapshot: a row written meanwhile moves past `upTo`, where the next pull finds it. */
 export async function pull(db: Db, span: Span): Promise<PulledPage> {
   const changes = noChanges();
-  const survey = async (after: number) =>
-    after < span.upTo ? (await surveyPage(db, { ...span, after }))[0] : undefined;
-  const { sources, fullAt } = (await survey(span.after)) ?? {};
+  const { sources, fullAt } = (await surveyPage(db, span)) ?? {};
   const page = { ...span, upTo: fullAt ?? span.upTo };
-  for (const resource of RESOURCES)
-    if (sources?.includes(resource))
-      Object.assign(changes, { [resource]: await readRecords[resource](db, page) });
-  if (sources?.includes('tombstones'))
-    for (const row of await readTombstones(db, page)) changes[row.resource].push(asPurged(row));
+  for (const resource of RESOURCES.filter((name) => sources?.includes(name))) {
+    const table = TABLES[resource];
+    const rows = await readOwned(db, resource, { where: inSpan(table, page), orderBy: table.revision });
+    Object.assign(changes, { [resource]: rows.map(({ ownerId, ...record }) => record) });
+  }
+  if (sources?.includes('tombstones')) {
+    const rows = await db
+      .select()
+      .from(tombstones)
+      .where(inSpan(tombstones, page))
+      .orderBy(tombstones.revision);
+    for (const row of rows) changes[row.resource].push(asPurged(row));
+  }
   return {
     changes,
     reached: page.upTo,
-    nextReaches: (await survey(page.upTo))?.fullAt ?? undefined,
+    nextReaches: (await surveyPage(db, { ...span, after: page.upTo }))?.fullAt ?? undefined,
     missingPhotos: await notUploaded(db, changes.interventions.flatMap(photoKeysOf)),
   };
 }

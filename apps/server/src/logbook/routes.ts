@@ -3,14 +3,14 @@ import { id } from '@farm/domain/input/fields';
 import { purgedSchema } from '@farm/domain/logbook/records';
 import { RECORD_SCHEMAS, RESOURCES, type Resource } from '@farm/domain/logbook/resources';
 import { syncReplySchema, syncRequestSchema } from '@farm/domain/logbook/syncMessages';
-import { sql } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { newestFirst } from '../database/paging';
 import { ApiError, notFound, parseInput } from '../http/errors';
 import type { App, Services, Subject } from '../services';
 import { isLive } from './liveRecords';
 import { createPush, type Outcome, type Push } from './push';
-import { listedBy, selectOwned } from './rows';
+import { listedBy, readOwned } from './rows';
 import { sync } from './sync';
 import { interventions, TABLES } from './tables';
 
@@ -20,8 +20,8 @@ const putBodySchema = z.looseObject({ id: id.optional() });
 function resourceRoutes(app: App, { db }: Services, push: Push, resource: Resource): void {
   const table = TABLES[resource];
   const recordSchema: z.ZodType = RECORD_SCHEMAS[resource];
-  const fromLive = sql`from ${table} where ${table.ownerId} = ${sql.placeholder('ownerId')} and ${isLive(table)}`;
-  const readOne = selectOwned[resource](sql`${fromLive} and ${table.id} = ${sql.placeholder('id')}`);
+  const liveOf = (ownerId: string, narrowed: SQL | undefined): SQL | undefined =>
+    and(eq(table.ownerId, ownerId), isLive(table), narrowed);
 
   app.put(
     `/${resource}/:id`,
@@ -46,7 +46,7 @@ function resourceRoutes(app: App, { db }: Services, push: Push, resource: Resour
     `/${resource}/:id`,
     { schema: { params: idParamsSchema, response: { 200: recordSchema } } },
     async ({ grower, params }) => {
-      const [record] = await readOne(db, { id: params.id, ownerId: grower.id });
+      const [record] = await readOwned(db, resource, { where: liveOf(grower.id, eq(table.id, params.id)) });
       if (!record) throw notFound();
       return record;
     },
@@ -57,9 +57,7 @@ function resourceRoutes(app: App, { db }: Services, push: Push, resource: Resour
     { schema: { querystring: pageQuerySchema, response: { 200: pageOf(recordSchema) } } },
     async ({ grower, query }) => {
       const keyset = newestFirst(listedBy(table), table.id, query);
-      const rows = await selectOwned[resource](
-        sql`${fromLive} and ${keyset.where ?? sql`true`} order by ${keyset.orderBy} limit ${keyset.limit}`,
-      )(db, { ownerId: grower.id });
+      const rows = await readOwned(db, resource, { ...keyset, where: liveOf(grower.id, keyset.where) });
       return keyset.page(rows, (row) => ['at' in row ? row.at : String(row.createdAt), row.id]);
     },
   );

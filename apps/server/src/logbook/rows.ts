@@ -1,9 +1,10 @@
 import type { Purged } from '@farm/domain/logbook/records';
-import { RESOURCES, type LogbookRecord, type Resource } from '@farm/domain/logbook/resources';
-import { getTableColumns } from 'drizzle-orm';
+import { RESOURCES, type RecordOf, type Resource } from '@farm/domain/logbook/resources';
+import { getTableColumns, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Db } from '../database/database';
 import { selector } from '../database/statements';
-import { TABLES, tombstones } from './tables';
+import { TABLES } from './tables';
 
 export type Table = (typeof TABLES)[Resource];
 
@@ -15,19 +16,34 @@ export function perResource<Value>(
   ) as Record<Resource, Value>;
 }
 
-function recordColumns(table: PgTable): Record<string, PgColumn> {
-  const { ownerId, revision, deletedAt, speciesKey, ...columns } = getTableColumns(table);
+/** Those of the domain's record, and its owner. */
+export function ownedColumns(table: PgTable): Record<string, PgColumn> {
+  const { revision, deletedAt, speciesKey, ...columns } = getTableColumns(table);
   return columns;
 }
 
-/** Rows as the domain's records, without the server's own columns. */
-export const selectRecords = perResource((table) => selector<LogbookRecord>(recordColumns(table)));
+export type Owned<R extends Resource = Resource> = RecordOf[R] & { ownerId: string };
 
-export const selectOwned = perResource((table) =>
-  selector<LogbookRecord & { ownerId: string }>({ ...recordColumns(table), ownerId: table.ownerId }),
-);
+interface Selection {
+  where: SQL | undefined;
+  orderBy?: SQLWrapper;
+  limit?: number;
+}
 
-export const selectTombstones = selector<typeof tombstones.$inferSelect>(getTableColumns(tombstones));
+/** Rows as the domain's records, each with its owner. */
+export async function readOwned<R extends Resource>(
+  db: Db,
+  resource: R,
+  { where, orderBy, limit }: Selection,
+): Promise<Owned<R>[]> {
+  const table: Table = TABLES[resource];
+  const query = db.select(ownedColumns(table)).from(table).where(where).$dynamic();
+  if (orderBy) query.orderBy(orderBy.getSQL());
+  if (limit) query.limit(limit);
+  return (await query) as unknown as Owned<R>[];
+}
+
+export const selectOwned = perResource((table) => selector<Owned>(ownedColumns(table)));
 
 /** The instant by which a resource's lists are ordered. */
 export function listedBy(table: Table): PgColumn {
