@@ -33,6 +33,7 @@ export async function buildServer(settings: Settings, database: Database, now = 
     events: new EventEmitter(),
     photoFiles,
     photoHolders: [],
+    health: {},
   };
   scheduleHousekeeping(services);
   app.addHook('onClose', () => jobs.stop().finally(() => photoFiles.close()));
@@ -43,11 +44,12 @@ export async function buildServer(settings: Settings, database: Database, now = 
     {
       logLevel: 'error',
       config: { guest: true, rateLimit: false },
-      schema: { response: { 200: z.object({ status: z.literal('ok') }) } },
+      schema: { response: { 200: z.looseObject({ status: z.literal('ok') }) } },
     },
     async () => {
       await readEpoch(db);
-      return { status: 'ok' as const };
+      const reports = Object.entries(services.health).map(([name, report]) => [name, report()]);
+      return { status: 'ok' as const, ...Object.fromEntries(reports) };
     },
   );
   app.register(async (api: App) => {

@@ -39,6 +39,8 @@ export interface Services {
   events: EventEmitter<ServerEvents>;
   photoFiles: PhotoFiles;
   photoHolders: PhotoHolder[];
+  /** What subjects tell in the body of `GET /health`, each under its name. */
+  health: Record<string, () => unknown>;
 }
 
 /** A subject's plugin. Its routes need a signed-in grower unless they say `config: { guest: true }`. */

@@ -18,6 +18,7 @@ const environmentSchema = z.object({
     .refine((port) => /^\d+$/.test(port) && Number(port) <= 65535, 'must be a number from 0 to 65535')
     .transform(Number)
     .default(3000),
+  PUBLIC_URL: address(/^https?$/, 'https://farm.example.org'),
   DATA_DIR: z.string().default('./data'),
   DATABASE_URL: z
     .string()
@@ -44,6 +45,8 @@ export interface Settings {
   production: boolean;
   host: string;
   port: number;
+  /** Where growers reach this server, with no slash at its end. */
+  publicUrl?: string;
   /** A folder, or `IN_MEMORY`. */
   dataDir: string;
   databaseUrl?: string;
@@ -74,6 +77,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Settings {
     production,
     host: data.HOST,
     port: data.PORT,
+    publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     dataDir: data.DATA_DIR,
     databaseUrl: data.DATABASE_URL,
     mail: data.SMTP_URL && data.MAIL_FROM ? { url: data.SMTP_URL, from: data.MAIL_FROM } : undefined,

@@ -3,6 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '@farm/domain/durations';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { startMailbox } from '../../test/mailbox';
 import { startTestServer } from '../../test/server';
+import { rateWindows } from '../limits/tables';
 import { sessions, signInCodes } from './tables';
 
 const mailbox = await startMailbox();
@@ -125,11 +126,22 @@ test('known and unknown addresses get the same replies', async () => {
   expect(await replies((await server.signIn()).email)).toEqual(await replies(anEmail()));
 });
 
-test('a mail server that refuses gives a 503', () =>
+test('a mail that is not sent gives a 503, uses no allowance and leaves the earlier code good', () =>
   withAnother(
     { ...mailbox.env, SMTP_URL: mailbox.env.SMTP_URL.replace('p%40ss', 'wrong'), LOG_LEVEL: 'silent' },
-    async (other) => {
-      expect(await ask(anEmail(), other)).toMatchObject({ status: 503, body: { code: 'mail_unavailable' } });
+    async (refused) => {
+      const email = anEmail();
+      const code = await mailedCode(email);
+      const used = async () =>
+        (await server.db.select().from(rateWindows).orderBy(rateWindows.key)).map((row) => row.used);
+      const before = await used();
+      for (let tries = 0; tries < 6; tries++)
+        expect(await ask(email, refused)).toMatchObject({ status: 503, body: { code: 'mail_unavailable' } });
+      expect(await used()).toEqual(before);
+      expect((await verify(email, code)).status).toBe(200);
+
+      await Promise.all(Array.from({ length: 8 }, () => ask(email, refused)));
+      await mailedCode(email);
     },
   ));
 

@@ -48,30 +48,41 @@ export function createCodes(services: Services, log: FastifyBaseLogger): Codes {
 
   const { url, from } = settings.mail;
   const transport = createTransport(mailOptions(url));
+
+  async function mail(to: string, code: string, language: Language): Promise<void> {
+    const t = translatorFor(language);
+    try {
+      await transport.sendMail({
+        from,
+        to,
+        subject: t('codeMail.subject'),
+        text: t('codeMail.body', { code }),
+      });
+    } catch (err) {
+      log.error({ err }, 'the mail server did not take a sign-in code');
+      throw new ApiError(503, 'mail_unavailable', 'refusals.mailFailed');
+    }
+  }
+
   return {
     standIn: false,
 
     async send({ email, ip }, language) {
-      await spend(services, CODES_PER_ADDRESS, normalizeIP(ip));
-      await spend(services, CODES_PER_EMAIL, email);
+      const refunds = [await spend(services, CODES_PER_ADDRESS, normalizeIP(ip))];
       const code = String(randomInt(1, 1_000_000)).padStart(6, '0');
+      try {
+        refunds.push(await spend(services, CODES_PER_EMAIL, email));
+        await mail(email, code, language);
+      } catch (error) {
+        await Promise.all(refunds.map((refund) => refund()));
+        throw error;
+      }
+      // Stored last, so that a mail that fails leaves the earlier code, and its count of tries, as they were.
       const fresh = { hash: await hashOf(code, email), tries: 0, expiresAt: isoAt(now() + CODE_MS) };
       await db
         .insert(signInCodes)
         .values({ email, ...fresh })
         .onConflictDoUpdate({ target: signInCodes.email, set: fresh });
-      const t = translatorFor(language);
-      try {
-        await transport.sendMail({
-          from,
-          to: email,
-          subject: t('codeMail.subject'),
-          text: t('codeMail.body', { code }),
-        });
-      } catch (err) {
-        log.error({ err }, 'the mail server did not take a sign-in code');
-        throw new ApiError(503, 'mail_unavailable', 'refusals.mailFailed');
-      }
     },
 
     async redeem({ email, ip }, code) {

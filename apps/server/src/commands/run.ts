@@ -13,7 +13,7 @@ const USAGE = `Usage:
 
 Settings are environment variables:
   HOST PORT DATA_DIR DATABASE_URL SMTP_URL MAIL_FROM WEATHER_URL WEATHER_MODEL
-  PHOTO_LIMIT_MB TRUST_PROXY LOG_LEVEL`;
+  PUBLIC_URL PHOTO_LIMIT_MB TRUST_PROXY LOG_LEVEL`;
 
 const flag = { type: 'boolean', default: false } as const;
 const options = {

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { SECOND_MS } from '@farm/domain/durations';
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { isoAt } from '../database/columns';
 import { tooOften } from '../http/errors';
 import type { Services } from '../services';
@@ -12,12 +12,15 @@ export interface RateLimit {
   windowMs: number;
 }
 
-/** Counts one use by `who`, and throws the 429 past the limit. The count is in the database, so servers share it. */
+/**
+ * Counts one use by `who`, and throws the 429 past the limit. The count is in the database, so servers share it.
+ * The function returned gives the use back, for work that failed through no fault of the caller's.
+ */
 export async function spend(
   { db, now }: Pick<Services, 'db' | 'now'>,
   limit: RateLimit,
   who: string,
-): Promise<void> {
+): Promise<() => Promise<void>> {
   const key = createHash('sha256').update(`${limit.name} ${who}`).digest('base64url');
   const isOver = sql`${rateWindows.endsAt} <= ${isoAt(now())}`;
   const [window] = await db
@@ -31,6 +34,13 @@ export async function spend(
       },
     })
     .returning();
-  if (window && window.used > limit.max)
-    throw tooOften(Math.ceil((Date.parse(window.endsAt) - now()) / SECOND_MS));
+  if (!window) throw new Error('The use was not counted.');
+  if (window.used > limit.max) throw tooOften(Math.ceil((Date.parse(window.endsAt) - now()) / SECOND_MS));
+  return async () => {
+    await db
+      .update(rateWindows)
+      // Refused tries have counted on past the limit.
+      .set({ used: sql`least(${rateWindows.used}, ${limit.max}) - 1` })
+      .where(and(eq(rateWindows.key, key), eq(rateWindows.endsAt, window.endsAt)));
+  };
 }
