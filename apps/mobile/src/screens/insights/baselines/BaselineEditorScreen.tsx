@@ -1,5 +1,5 @@
 import { baselineFormSchema, type TypedBaseline } from '@farm/domain/forms/baselineForm';
-import { baselineRates, manualBaselines, MEASURES, type Measure } from '@farm/domain/costs/baselines';
+import { manualBaselines, MEASURES, type Measure } from '@farm/domain/costs/baselines';
 import { writeNumber } from '@farm/domain/input/typedNumber';
 import { INTERVENTION_TYPES } from '@farm/domain/logbook/interventionTypes';
 import type { Baseline } from '@farm/domain/logbook/records';
@@ -11,7 +11,7 @@ import { Button } from '@/components/Button';
 import { Choice } from '@/components/form/Choice';
 import { RestoredDraftBanner } from '@/components/form/RestoredDraftBanner';
 import { NumberField } from '@/components/form/TextField';
-import { Row, SectionTitle } from '@/components/Row';
+import { SectionTitle } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { showToast } from '@/services/toast';
@@ -21,11 +21,10 @@ import { useSave } from '@/hooks/useLogbook';
 import { newId } from '@/services/ids';
 import { TYPE_LOOKS } from '@/theme/looks';
 import { SpeciesField } from '@/components/form/SpeciesField';
-import { Amount, TitledCard } from '@/components/figures/parts';
 import { useShownLogbook } from '@/hooks/useShownLogbook';
 import { useSpeciesNames } from '../useSpeciesNames';
 import { dotted, useWording } from '@/i18n/figureWords';
-import { rateSource } from './rateSource';
+import { MeasuredCard } from './MeasuredCard';
 
 const deletion = (baseline: Baseline): Edit => ({
   resource: 'baselines',
@@ -36,9 +35,8 @@ export function BaselineEditorScreen({
   navigation,
   route: { params },
 }: ScreenProps<'BaselineEditor'>): ReactElement {
-  const words = useWording();
-  const { t, formats } = words;
-  const { view, clock } = useShownLogbook();
+  const { t, formats } = useWording();
+  const { view } = useShownLogbook();
   const nameOf = useSpeciesNames(view);
   const save = useSave();
   const deleteWithUndo = useDelete();
@@ -58,12 +56,6 @@ export function BaselineEditorScreen({
   const pair = { species: speciesKey(form.values.cropSpecies), type: form.values.type };
   const [manual, ...duplicates] = manualBaselines(view.baselines, pair);
   const measures: Measure[] = pair.type === 'watering' ? ['cost', 'water'] : ['cost'];
-  const measured = measures.flatMap((measure) => {
-    const rate = baselineRates(view, measure, clock).get(pair.species)?.[pair.type];
-    return rate?.automatic
-      ? [{ measure, rate: { ...rate, manualPerM2: null }, perM2: rate.automatic.perM2 }]
-      : [];
-  });
 
   const leave = (): void => {
     form.close();
@@ -109,24 +101,7 @@ export function BaselineEditorScreen({
           />
         </>
       )}
-      {measured.length > 0 && (
-        <TitledCard title={t('baselines.measured')}>
-          {measured.map(({ measure, rate, perM2 }) => (
-            <Row
-              key={measure}
-              title={t(`baselines.measures.${measure}`)}
-              detail={rateSource(rate, words)}
-              right={<Amount value={words.perM2[measure](perM2)} />}
-              onPress={() =>
-                navigation.navigate('Breakdown', {
-                  figure: { kind: 'baseline', measure, ...pair },
-                  period: 'all',
-                })
-              }
-            />
-          ))}
-        </TitledCard>
-      )}
+      <MeasuredCard pair={pair} measures={measures} />
       <SectionTitle title={t('baselines.yourOwn')} />
       {measures.map((measure) => (
         <NumberField
