@@ -1,11 +1,11 @@
 import type { Page } from '@farm/domain/api';
 import type { Group } from '@farm/domain/community/groups';
-import { useCachedRead, type CachedRead } from './useCachedRead';
+import { readOf, type Read } from '@/store/api';
 import { useGroupsQuery } from '@/store/communityApi';
 
-/** Every group. With `skip`, the server is not asked. */
-export function useGroups({ skip = false } = {}): CachedRead<Page<Group>> {
-  return useCachedRead('groups', useGroupsQuery(undefined, { skip }));
+/** Every group. With `skip`, none: the server is not asked. */
+export function useGroups({ skip = false } = {}): Read<Page<Group>> {
+  return readOf(useGroupsQuery(undefined, { skip }));
 }
 
 /** `undefined` while unknown. */

@@ -6,10 +6,12 @@ import { stillAhead } from '@farm/domain/weather/report';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { useLogbookPart } from './useLogbook';
 import { currentLanguage } from '@/i18n/i18n';
 import { plotsByPlace } from '@/services/weather/forecasts';
 import { useAppSelector } from '@/store/store';
+import { selectForecasts } from '@/store/weatherApi';
 
 export function useWeatherFormats(): WeatherFormats {
   // Subscribes the caller to changes of language.
@@ -39,7 +41,7 @@ export function usePlots(): readonly Plot[] {
 /** What is still ahead at each place where the grower has a plot and the phone has a forecast. */
 export function usePlotWeather(now: number): (PlaceWeather & { key: string })[] {
   const plots = usePlots();
-  const forecasts = useAppSelector((state) => state.weather.forecasts);
+  const forecasts = useAppSelector(selectForecasts, shallowEqual);
   return useMemo(
     () =>
       [...plotsByPlace(plots)].flatMap(([key, here]) => {

@@ -8,10 +8,13 @@ export function accountPrefix(email: string): string {
   return `${SERVER_URL}|${email}|`;
 }
 
+const cachePrefix = (email: string): string => `${SERVER_URL}|${email}${CACHE_MARK}`;
+
 export interface Shelf {
   read<Value>(name: string): Promise<Value | undefined>;
   write(name: string, value: unknown): Promise<void>;
   remove(name: string): Promise<void>;
+  names(): Promise<string[]>;
 }
 
 async function removeKeys(matches: (key: string) => boolean): Promise<void> {
@@ -26,17 +29,21 @@ function shelf(prefix: string): Shelf {
     },
     write: (name, value) => storage.setItem(prefix + name, JSON.stringify(value)),
     remove: (name) => storage.removeItem(prefix + name),
+    names: async () =>
+      (await storage.getAllKeys())
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length)),
   };
 }
 
-/** Drafts and settings: kept until the account is deleted. */
+/** Drafts, settings and the outbox: kept until the account is deleted. */
 export function keptShelf(email: string): Shelf {
   return shelf(`${accountPrefix(email)}kept|v1|`);
 }
 
 /** Copies of what the server sent: dropped when space runs out, and never worth an error. */
 export function cacheShelf(email: string): Shelf {
-  const cache = shelf(`${SERVER_URL}|${email}${CACHE_MARK}v1|`);
+  const cache = shelf(`${cachePrefix(email)}v2|`);
   return {
     ...cache,
     read: <Value>(name: string) => cache.read<Value>(name).catch(() => undefined),
@@ -44,8 +51,18 @@ export function cacheShelf(email: string): Shelf {
   };
 }
 
+/** Every account's, to make room. */
 export function dropCaches(): Promise<void> {
   return removeKeys((key) => key.includes(CACHE_MARK));
+}
+
+export function dropAccountCaches(email: string): Promise<void> {
+  return removeKeys((key) => key.startsWith(cachePrefix(email)));
+}
+
+/** What earlier releases cached, in shapes that nothing reads now. */
+export function dropOutdatedCaches(): Promise<void> {
+  return removeKeys((key) => key.includes(`${CACHE_MARK}v1|`));
 }
 
 export function wipeAccountStorage(email: string): Promise<void> {

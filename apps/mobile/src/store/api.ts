@@ -22,3 +22,22 @@ export const api = createApi({
   refetchOnReconnect: true,
   refetchOnFocus: true,
 });
+
+export interface Read<Data> {
+  /** The server's answer, or the last one that this device kept. */
+  data: Data | undefined;
+  /** Why the last try failed. */
+  failure: ApiFailure | undefined;
+  isFetching: boolean;
+  refetch(): unknown;
+}
+
+export type Query<Data> = Pick<Read<Data>, 'isFetching' | 'refetch'> & {
+  currentData?: Data;
+  error?: unknown;
+};
+
+/** A query hook's result as screens use it: never with the data of an earlier argument. */
+export function readOf<Data>({ currentData, error, isFetching, refetch }: Query<Data>): Read<Data> {
+  return { data: currentData, failure: error as ApiFailure | undefined, isFetching, refetch };
+}

@@ -3,15 +3,17 @@ import { useSelector } from 'react-redux';
 import { api } from './api';
 import { connectionSlice } from './connection';
 import { draftsSlice } from './drafts';
+import { keepReads } from './keptReads';
+import { outboxSlice } from './outbox';
 import { sessionSlice, type Account } from './session';
 import { weatherSlice } from './weather';
 
 // Written inline, its state would be inferred as `any`.
-const reducer = combineSlices(sessionSlice, connectionSlice, draftsSlice, weatherSlice, api);
+const reducer = combineSlices(sessionSlice, connectionSlice, draftsSlice, outboxSlice, weatherSlice, api);
 
 export const store = configureStore({
   reducer,
-  middleware: (defaults) => defaults().concat(api.middleware),
+  middleware: (defaults) => defaults().concat(api.middleware, keepReads),
 });
 
 export type AppState = ReturnType<typeof store.getState>;

@@ -1,50 +1,23 @@
-import type { Recommendation } from '@farm/domain/advice/recommendation';
 import type { Coordinates } from '@farm/domain/coordinates';
-import type { Weather } from '@farm/domain/weather/forecast';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ApiFailure } from './http';
+import { api } from './api';
 
 export type PlaceChoice = { plotId: string } | { position: Coordinates };
 
-export interface WeatherState {
-  /** The spec's WeatherCache, by "lat,lon". */
-  forecasts: Record<string, Weather>;
-  /** Why the last try for a place failed, until one works. */
-  failures: Record<string, ApiFailure>;
-  /** `null` until the server has answered once. */
-  advice: Recommendation[] | null;
-  adviceFailed: boolean;
-  /** Dismissals that the server has not heard of yet. */
-  dismissals: string[];
-  /** `null` until the grower has been asked. */
-  alertsOn: boolean | null;
-  choice: PlaceChoice | null;
+/** What the grower has chosen on this device. Forecasts and advice are in RTK Query's cache. */
+export interface WeatherChoices {
+  /** `null` when the grower has not been asked, and absent until that has been read. */
+  alertsOn?: boolean | null;
+  choice?: PlaceChoice;
 }
-
-const initialState: WeatherState = {
-  forecasts: {},
-  failures: {},
-  advice: null,
-  adviceFailed: false,
-  dismissals: [],
-  alertsOn: null,
-  choice: null,
-};
 
 export const weatherSlice = createSlice({
   name: 'weather',
-  initialState,
+  initialState: {} as WeatherChoices,
   reducers: {
-    weatherCleared: () => initialState,
-    weatherChanged: (state, { payload }: PayloadAction<Partial<WeatherState>>) => ({ ...state, ...payload }),
-    forecastReceived: (state, { payload }: PayloadAction<{ key: string; weather: Weather }>) => {
-      state.forecasts[payload.key] = payload.weather;
-      delete state.failures[payload.key];
-    },
-    forecastFailed: (state, { payload }: PayloadAction<{ key: string; failure: ApiFailure }>) => {
-      state.failures[payload.key] = payload.failure;
-    },
+    weatherChanged: (state, { payload }: PayloadAction<WeatherChoices>) => ({ ...state, ...payload }),
   },
+  extraReducers: (builder) => builder.addMatcher(api.util.resetApiState.match, () => ({})),
 });
 
-export const { weatherCleared, weatherChanged, forecastReceived, forecastFailed } = weatherSlice.actions;
+export const { weatherChanged } = weatherSlice.actions;

@@ -2,12 +2,15 @@ import { recommendationSchema, type Recommendation } from '@farm/domain/advice/r
 import { MAX_PAGE_SIZE, pageOf, type Page } from '@farm/domain/api';
 import type { Coordinates } from '@farm/domain/coordinates';
 import { SECOND_MS } from '@farm/domain/durations';
-import { weatherSchema, type Weather } from '@farm/domain/weather/forecast';
+import { placeKey, weatherSchema, type Weather } from '@farm/domain/weather/forecast';
 import { i18n } from '@/i18n/i18n';
-import type { ApiFailure } from './http';
 import { api } from './api';
+import type { ApiFailure } from './http';
+import type { WaitingDismissal } from './outbox';
 
 const SLOW_AFTER_MS = 8 * SECOND_MS;
+
+export const ASK_NOW = { subscribe: false, forceRefetch: true };
 
 /** A reply of another shape is not from our server, and must not replace a good copy. */
 const catchSchemaFailure = (): ApiFailure => ({
@@ -16,21 +19,39 @@ const catchSchemaFailure = (): ApiFailure => ({
   message: i18n.t('common.unreachable'),
 });
 
-/** Screens read the `weather` slice, which keeps these answers for when there is no network. */
+/** Alerts need these with no screen open, so `services/weather` asks for them, and screens only select. */
 export const weatherApi = api.injectEndpoints({
   endpoints: (build) => ({
     weather: build.query<Weather, Coordinates>({
       query: (params) => ({ url: '/weather', params, timeout: SLOW_AFTER_MS }),
       responseSchema: weatherSchema,
       catchSchemaFailure,
+      keepUnusedDataFor: Infinity,
     }),
     recommendations: build.query<Page<Recommendation>, void>({
       query: () => ({ url: '/recommendations', params: { limit: MAX_PAGE_SIZE } }),
       responseSchema: pageOf(recommendationSchema),
       catchSchemaFailure,
+      keepUnusedDataFor: Infinity,
     }),
-    dismissRecommendation: build.mutation<void, string>({
-      query: (id) => ({ method: 'PUT', url: `/recommendations/${id}/dismissal` }),
+    setDismissal: build.mutation<void, WaitingDismissal>({
+      query: ({ id, dismissed }) => ({
+        method: dismissed ? 'PUT' : 'DELETE',
+        url: `/recommendations/${id}/dismissal`,
+      }),
     }),
   }),
 });
+
+type WithCache = Parameters<ReturnType<typeof weatherApi.endpoints.weather.select>>[0];
+
+/** Every forecast that the phone holds, by place key. */
+export function selectForecasts(state: WithCache): Record<string, Weather> {
+  return Object.fromEntries(
+    Object.values(state.api.queries).flatMap((entry) =>
+      entry?.endpointName === 'weather' && entry.data
+        ? [[placeKey(entry.originalArgs as Coordinates), entry.data as Weather]]
+        : [],
+    ),
+  );
+}

@@ -13,10 +13,11 @@ import { Text } from '@/components/Text';
 import { showToast } from '@/services/toast';
 import { useLogbook, useLogbookPart, useSave } from '@/hooks/useLogbook';
 import { localDay } from '@/i18n/formats';
-import { dismissAdvice } from '@/services/weather/advice';
+import { addToOutbox } from '@/services/outbox/outbox';
 import { refreshWeather } from '@/services/weather/refresh';
 import { ListSkeleton } from '@/skeletons/ListSkeleton';
-import { useAppSelector } from '@/store/store';
+import { useAccount, useAppSelector } from '@/store/store';
+import { weatherApi } from '@/store/weatherApi';
 import { TYPE_LOOKS, type Look } from '@/theme/looks';
 import { colors } from '@/theme/theme';
 import { useNow, usePlots } from '@/hooks/useWeather';
@@ -36,6 +37,7 @@ const RULE_LOOKS: Record<Rule, Look> = {
 function RecommendationCard({ item }: { item: Recommendation }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { email } = useAccount();
   const save = useSave();
   const id = taskIdOf(item);
   const isPlanned = useLogbookPart((logbook) => logbook.view().tasks.some((task) => task.id === id));
@@ -56,7 +58,11 @@ function RecommendationCard({ item }: { item: Recommendation }): ReactElement {
         </View>
       </View>
       <View className="flex-row flex-wrap justify-end">
-        <Button kind="link" label={t('advice.dismiss')} onPress={() => void dismissAdvice(item.id)} />
+        <Button
+          kind="link"
+          label={t('advice.dismiss')}
+          onPress={() => void addToOutbox(email, { kind: 'dismissal', id: item.id, dismissed: true })}
+        />
         {isPlanned ? (
           <Button
             kind="link"
@@ -75,20 +81,21 @@ function RecommendationCard({ item }: { item: Recommendation }): ReactElement {
 /** The server's advice as this phone last heard it, without what is dismissed or over. */
 export function RecommendationList(): ReactElement {
   const { t } = useTranslation();
-  const advice = useAppSelector((state) => state.weather.advice);
-  const adviceFailed = useAppSelector((state) => state.weather.adviceFailed);
-  const dismissals = useAppSelector((state) => state.weather.dismissals);
+  const { currentData: advice, error } = weatherApi.endpoints.recommendations.useQueryState();
+  const outbox = useAppSelector((state) => state.outbox);
   const plots = usePlots();
   const now = toInstant(useNow());
-  const logbook = useLogbook();
   const [unfolded, setUnfolded] = useState(false);
-  useFocusEffect(useCallback(() => void refreshWeather(logbook.view().plots), [logbook]));
+  useFocusEffect(useCallback(() => void refreshWeather(), []));
 
-  const items = (advice ?? [])
-    .filter(({ id, expiresAt }) => !dismissals.includes(id) && (expiresAt === null || expiresAt > now))
+  const items = (advice?.items ?? [])
+    .filter(
+      ({ id, dismissed, expiresAt }) =>
+        !dismissed && !outbox.some((item) => item.id === id) && (expiresAt === null || expiresAt > now),
+    )
     .filter(({ plotIds }) => plotIds.length === 0 || plots.some(({ id }) => plotIds.includes(id)))
     .sort(byUrgency);
-  const isLoading = advice === null && !adviceFailed;
+  const isLoading = !advice && !error;
   const folded = unfolded ? [] : items.filter(({ rule }) => rule === 'cost').slice(FIRST_COST_ADVICE);
   return (
     <View className="gap-3">

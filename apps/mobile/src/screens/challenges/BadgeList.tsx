@@ -4,7 +4,7 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { PagedList } from '@/components/PagedList';
-import { useCachedPages } from '@/hooks/usePages';
+import { usePages } from '@/hooks/usePages';
 import { useFormats } from '@/i18n/formats';
 import { useBadgesInfiniteQuery } from '@/store/challengesApi';
 import { colors } from '@/theme/theme';
@@ -14,7 +14,7 @@ import { METRIC_LOOKS } from './looks';
 export function BadgeList(): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const pages = useCachedPages('badges', useBadgesInfiniteQuery());
+  const pages = usePages(useBadgesInfiniteQuery());
   return (
     <PagedList
       pages={pages}

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
-import { useCachedPages } from '@/hooks/usePages';
+import { usePages } from '@/hooks/usePages';
 import { useFormats } from '@/i18n/formats';
 import { useAllChallengesInfiniteQuery } from '@/store/challengesApi';
 import { colors } from '@/theme/theme';
@@ -17,7 +17,7 @@ import { METRIC_LOOKS } from './looks';
 export function ChallengeEditorScreen({ navigation }: ScreenProps<'ChallengeEditor'>): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const pages = useCachedPages('challenges', useAllChallengesInfiniteQuery());
+  const pages = usePages(useAllChallengesInfiniteQuery());
   return (
     <Screen title={t('challengeEditor.title')} scroll={false}>
       <PagedList

@@ -8,7 +8,6 @@ import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { SectionTitle } from '@/components/Row';
 import { Text } from '@/components/Text';
-import { useCachedRead } from '@/hooks/useCachedRead';
 import { usePages } from '@/hooks/usePages';
 import { useFormats } from '@/i18n/formats';
 import { useLeaderboardInfiniteQuery } from '@/store/challengesApi';
@@ -46,12 +45,9 @@ export function LeaderboardList(): ReactElement {
   const [scope, setScope] = useState<Scope>('region');
   const query = useLeaderboardInfiniteQuery(scope);
   const pages = usePages(query);
-  const first = useCachedRead(`leaderboard ${scope}`, {
-    ...query,
-    currentData: query.currentData?.pages[0],
-  }).data;
+  const first = query.currentData?.pages[0];
   // A line has no id, which would give an anonymous grower away.
-  const items = (pages.items ?? first?.items)?.map((line, position) => ({ ...line, id: String(position) }));
+  const items = pages.items?.map((line, position) => ({ ...line, id: String(position) }));
 
   const header = (
     <>

@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
-import { useCachedPages } from '@/hooks/usePages';
+import { usePages } from '@/hooks/usePages';
 import { useFormats, type Formats } from '@/i18n/formats';
 import { useProgressInfiniteQuery } from '@/store/challengesApi';
 import { ChallengeHeading } from './ChallengeHeading';
@@ -65,7 +65,7 @@ const inOrder = (a: Progress, b: Progress): number =>
 
 export function ProgressList(): ReactElement {
   const { t } = useTranslation();
-  const pages = useCachedPages('progress', useProgressInfiniteQuery());
+  const pages = usePages(useProgressInfiniteQuery());
   return (
     <PagedList
       pages={{ ...pages, items: pages.items?.slice().sort(inOrder) }}

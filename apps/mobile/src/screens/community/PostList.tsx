@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { AppNavigation } from '@/navigation/routes';
 import { Button } from '@/components/Button';
 import { PagedList } from '@/components/PagedList';
-import { useCachedPages } from '@/hooks/usePages';
+import { usePages } from '@/hooks/usePages';
 import { usePostsInfiniteQuery } from '@/store/communityApi';
 import { useOnline } from '@/store/store';
 import { PostCard } from './PostCard';
@@ -20,7 +20,7 @@ export function PostList({ groupId, canPost = true, empty }: Props): ReactElemen
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const online = useOnline();
-  const pages = useCachedPages(`posts:${groupId ?? 'feed'}`, usePostsInfiniteQuery({ groupId }));
+  const pages = usePages(usePostsInfiniteQuery({ groupId }));
   return (
     <PagedList
       pages={pages}

@@ -3,9 +3,8 @@ import type { Page } from '@farm/domain/api';
 import type { FiguresBySpecies, SpeciesFigures } from '@farm/domain/insights/comparison';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
-import { useCachedRead, type CachedRead } from '@/hooks/useCachedRead';
 import { useLogbookPart } from '@/hooks/useLogbook';
-import { api } from '@/store/api';
+import { api, readOf, type Read } from '@/store/api';
 import { useAccount } from '@/store/store';
 
 const { useMediansQuery } = api.injectEndpoints({
@@ -17,7 +16,7 @@ const { useMediansQuery } = api.injectEndpoints({
   }),
 });
 
-export interface Medians extends Omit<CachedRead<unknown>, 'isFetching'> {
+export interface Medians extends Omit<Read<unknown>, 'isFetching'> {
   /** Empty until they have been fetched once. */
   bySpecies: FiguresBySpecies;
 }
@@ -25,7 +24,7 @@ export interface Medians extends Omit<CachedRead<unknown>, 'isFetching'> {
 /** The regional medians, fetched again when the screen comes to the front and when the queue has been sent. */
 export function useMedians(): Medians {
   const { region, level } = useAccount().profile;
-  const read = useCachedRead(`medians ${region} ${level}`, useMediansQuery({ region, level }));
+  const read = readOf(useMediansQuery({ region, level }));
 
   const allSent = useLogbookPart((logbook) => logbook.status().pending.size === 0);
   const navigation = useNavigation();

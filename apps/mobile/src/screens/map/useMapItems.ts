@@ -5,8 +5,8 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AppNavigation } from '@/navigation/routes';
 import type { MapPin } from '@/components/map/mapTypes';
-import { useCachedRead } from '@/hooks/useCachedRead';
 import { useLogbookPart } from '@/hooks/useLogbook';
+import { readOf } from '@/store/api';
 import type { ApiFailure } from '@/store/http';
 import { useNearbyActivityQuery, usePlacesQuery, type Circle } from '@/store/placesApi';
 import { PLOT_LOOKS, type Look } from '@/theme/looks';
@@ -35,13 +35,8 @@ export function useMapItems({ lat, lon, radiusKm, region }: Area): MapItems {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const plots = useLogbookPart((logbook) => logbook.view().plots);
-  // One kept copy serves every position and radius, so that something still shows a field further on.
-  const keptAs = region ?? 'nearby';
-  const places = useCachedRead(
-    `places ${keptAs}`,
-    usePlacesQuery(region ? { region } : { lat, lon, radiusKm }),
-  );
-  const posts = useCachedRead(`activity ${keptAs}`, useNearbyActivityQuery({ lat, lon, radiusKm }));
+  const places = readOf(usePlacesQuery(region ? { region } : { lat, lon, radiusKm }));
+  const posts = readOf(useNearbyActivityQuery({ lat, lon, radiusKm }));
 
   const items = useMemo(() => {
     const located = (at: Coordinates): Pick<MapItem, 'at' | 'km'> => ({

@@ -14,10 +14,12 @@ import { Text } from '@/components/Text';
 import { useFormats } from '@/i18n/formats';
 import { refreshForecast } from '@/services/weather/forecasts';
 import { refreshWeather } from '@/services/weather/refresh';
-import { useAppSelector, useOnline } from '@/store/store';
+import type { ApiFailure } from '@/store/http';
+import { useOnline } from '@/store/store';
+import { weatherApi } from '@/store/weatherApi';
 import { CurrentWeather } from './CurrentWeather';
 import { DayList } from './DayList';
-import { useNow, usePlots } from '@/hooks/useWeather';
+import { useNow } from '@/hooks/useWeather';
 import { HourChart } from './HourChart';
 import { HourStrip } from './HourStrip';
 import { PlaceBar } from './PlaceBar';
@@ -64,15 +66,14 @@ export function WeatherScreen(): ReactElement {
   const { ago } = useFormats();
   const now = useNow();
   const online = useOnline();
-  const plots = usePlots();
   const { place, locate } = usePlace();
-  const kept = useAppSelector((state) => state.weather.forecasts[place.key]);
-  const failure = useAppSelector((state) => state.weather.failures[place.key]);
+  const { lat, lon } = place;
+  const { currentData: kept, error } = weatherApi.endpoints.weather.useQueryState({ lat, lon });
+  const failure = error as ApiFailure | undefined;
   const weather = useMemo(() => kept && stillAhead(kept, now), [kept, now]);
   // What lies below the fold is drawn after the warnings are on screen.
   const isSettled = useDeferredValue(true, false);
 
-  const { lat, lon } = place;
   const reload = useCallback(() => refreshForecast({ lat, lon }, { force: true }), [lat, lon]);
   useFocusEffect(useCallback(() => void reload(), [reload]));
   useEffect(() => void refreshForecast({ lat, lon }), [lat, lon, now, online]);
@@ -88,7 +89,7 @@ export function WeatherScreen(): ReactElement {
     <Screen
       header={<PlaceBar place={place} onLocate={() => void locate()} />}
       offline={{ show: isOffline, detail: weather && age }}
-      onRefresh={() => reload().then(() => refreshWeather(plots))}
+      onRefresh={() => reload().then(refreshWeather)}
     >
       <View className="gap-2">
         {weather?.source === 'sample' && (

@@ -26,7 +26,7 @@ export function WeatherWatcher(): null {
   });
 
   useEffect(() => {
-    const refresh = (): void => void (AppState.currentState !== 'background' && refreshWeather(plots));
+    const refresh = (): void => void (AppState.currentState !== 'background' && refreshWeather());
     refresh();
     const timer = setInterval(refresh, EVERY_MS);
     const waking = AppState.addEventListener('change', refresh);

@@ -1,27 +1,33 @@
-import type { Plot } from '@farm/domain/logbook/records';
+import pLimit from 'p-limit';
 import { store } from '@/store/store';
-import { logbookOf } from '../logbook';
+import { openAccount } from '../openAccount';
+import { sendOutbox } from '../outbox/sendOutbox';
 import { onSignOut, restoreSession } from '../session';
 import { refreshAdvice } from './advice';
 import { defineBackgroundRefresh } from './backgroundRefresh';
 import { refreshPlotForecasts } from './forecasts';
-import { closeWeather } from './keptWeather';
 import { cancelAlerts, scheduleAlerts } from './warningAlerts';
 
+const inTurn = pLimit(1);
+let next: Promise<void>;
+
 /** Forecasts come first, so that the alerts and the server's advice rest on the ones on screen. */
-export async function refreshWeather(plots: readonly Plot[]): Promise<void> {
-  await refreshPlotForecasts(plots);
-  await Promise.allSettled([scheduleAlerts(plots), refreshAdvice()]);
+async function refresh(): Promise<void> {
+  const account = await openAccount();
+  if (!account) return;
+  await refreshPlotForecasts(account.logbook.view().plots);
+  await Promise.allSettled([scheduleAlerts(account), refreshAdvice(account), sendOutbox()]);
 }
 
-defineBackgroundRefresh(async () => {
-  await restoreSession();
-  const { account } = store.getState().session;
-  if (account) await refreshWeather((await logbookOf(account.email)).view().plots);
-});
+/** Calls made during a round share the next one. */
+export function refreshWeather(): Promise<void> {
+  if (inTurn.pendingCount === 0) next = inTurn(refresh);
+  return next;
+}
+
+defineBackgroundRefresh(() => restoreSession().then(refreshWeather));
 
 onSignOut(async () => {
   const { account } = store.getState().session;
-  closeWeather();
   if (account) await cancelAlerts(account.email);
 });
