@@ -8,10 +8,10 @@ interface Entry {
   originalArgs?: unknown;
   data?: unknown;
 }
-interface State {
-  session: SessionState;
+export interface WithCache {
   api: { queries: Record<string, Entry | undefined> };
 }
+type State = WithCache & { session: SessionState };
 
 const byArgument = (argument?: object): string => JSON.stringify(argument ?? null);
 /** One copy serves every position and radius, so that something still shows a field further on. */
@@ -53,6 +53,10 @@ function firstPageOnly(data: object): object {
   return pages ? { pages: pages.slice(0, 1), pageParams: pageParams?.slice(0, 1) } : data;
 }
 
+export function answers(state: WithCache): Entry[] {
+  return Object.values(state.api.queries).filter((entry): entry is Entry => entry?.data !== undefined);
+}
+
 /** Gives entries the copies that this device holds, unless the server has answered meanwhile. */
 export async function restoreReads(
   { getState, dispatch }: { getState(): State; dispatch: Dispatch },
@@ -64,9 +68,7 @@ export async function restoreReads(
   if (getState().session.account?.email !== email) return;
   const identify = ({ endpointName, originalArgs }: Entry): string =>
     JSON.stringify([endpointName, originalArgs]);
-  const answered = new Set(
-    Object.values(getState().api.queries).flatMap((entry) => (entry?.data ? identify(entry) : [])),
-  );
+  const answered = new Set(answers(getState()).map(identify));
   const restored = entries
     .map((entry, index) => ({ entry, value: copies[index] }))
     .filter(({ entry, value }) => value && !answered.has(identify(entry)))

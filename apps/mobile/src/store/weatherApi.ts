@@ -6,6 +6,7 @@ import { placeKey, weatherSchema, type Weather } from '@farm/domain/weather/fore
 import { i18n } from '@/i18n/i18n';
 import { api } from './api';
 import type { ApiFailure } from './http';
+import { answers, type WithCache } from './keptReads';
 import type { WaitingDismissal } from './outbox';
 
 const SLOW_AFTER_MS = 8 * SECOND_MS;
@@ -43,15 +44,11 @@ export const weatherApi = api.injectEndpoints({
   }),
 });
 
-type WithCache = Parameters<ReturnType<typeof weatherApi.endpoints.weather.select>>[0];
-
 /** Every forecast that the phone holds, by place key. */
 export function selectForecasts(state: WithCache): Record<string, Weather> {
   return Object.fromEntries(
-    Object.values(state.api.queries).flatMap((entry) =>
-      entry?.endpointName === 'weather' && entry.data
-        ? [[placeKey(entry.originalArgs as Coordinates), entry.data as Weather]]
-        : [],
-    ),
+    answers(state)
+      .filter(({ endpointName }) => endpointName === 'weather')
+      .map(({ originalArgs, data }) => [placeKey(originalArgs as Coordinates), data as Weather]),
   );
 }

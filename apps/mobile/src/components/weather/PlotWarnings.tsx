@@ -6,7 +6,8 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { colors, TONES } from '@/theme/theme';
-import { useNow, usePlotWeather, useWeatherFormats } from '@/hooks/useWeather';
+import { useNow } from '@/hooks/useNow';
+import { usePlotWeather, useWeatherFormats } from '@/hooks/useWeather';
 import { WARNING_LOOKS } from '@/theme/weatherLooks';
 import { choosePlace } from '@/hooks/useWeatherPlace';
 

@@ -20,7 +20,8 @@ import { useAccount, useAppSelector } from '@/store/store';
 import { weatherApi } from '@/store/weatherApi';
 import { TYPE_LOOKS, type Look } from '@/theme/looks';
 import { colors } from '@/theme/theme';
-import { useNow, usePlots } from '@/hooks/useWeather';
+import { useNow } from '@/hooks/useNow';
+import { usePlots } from '@/hooks/useWeather';
 
 // A farm can have one for each of its species, which would bury what follows the list.
 const FIRST_COST_ADVICE = 2;

@@ -10,6 +10,7 @@ import { PhotoField } from '@/components/photos/PhotoField';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/services/toast';
 import { useDraftForm } from '@/hooks/useDraftForm';
+import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { newId } from '@/services/ids';
 import { photoFiles } from '@/services/photos/photoFiles';
 import { postPosition } from '@/services/postPosition';
@@ -38,18 +39,20 @@ export function NewPostScreen({ navigation, route }: ScreenProps<'NewPost'>): Re
 
   const dropPhotos = (keys: string[]): void =>
     keys.forEach((key) => void photoFiles.remove(email, key).catch(() => undefined));
+  const draftName = `post:${groupId ?? 'feed'}`;
   const form = useDraftForm<TypedPost, NewPost>({
-    name: `post:${groupId ?? 'feed'}`,
+    name: draftName,
     schema: postFormSchema,
     start: () => ({ id: newId(), text: '', groupId, photoKeys: [], interventionId: null }),
     onDiscard: ({ photoKeys }) => dropPhotos(photoKeys),
   });
+  const photos = usePhotoPicker(form, draftName);
   const choosePhotos = (keys: string[]): void => {
     dropPhotos(form.values.photoKeys.filter((key) => !keys.includes(key)));
     form.field('photoKeys').onChange(keys);
   };
 
-  const submit = form.handleSubmit(async (post) => {
+  const publish = form.handleSubmit(async (post) => {
     const problem = await uploadPhotos(email, post.photoKeys, token);
     if (problem) return showToast(problem, { failed: true });
     const { data, error } = await publishPost({ ...post, ...(await position) });
@@ -72,16 +75,16 @@ export function NewPostScreen({ navigation, route }: ScreenProps<'NewPost'>): Re
       footer={
         <Button
           label={t('feed.publish')}
-          busy={form.formState.isSubmitting}
+          busy={photos.isAwaited || form.formState.isSubmitting}
           disabled={!online}
-          onPress={submit}
+          onPress={async () => (await photos.settled()) && publish()}
         />
       }
     >
       <RestoredDraftBanner onDiscard={form.discardRestored} />
       <TextField label={t('feed.text')} {...form.input('text')} multiline />
       <AudienceField {...form.field('groupId')} />
-      <PhotoField {...form.field('photoKeys')} onChange={choosePhotos} />
+      <PhotoField {...form.field('photoKeys')} onChange={choosePhotos} picker={photos} />
       <LinkedEntryField {...form.field('interventionId')} />
     </Screen>
   );

@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { cleanup, screen } from '@testing-library/react-native';
+import { api } from '@/store/api';
+import { store } from '@/store/store';
 import { answer, openApp, press, type } from '../../../test/openApp';
 
 const POST = {
@@ -90,4 +92,19 @@ test('a draft changed after a lost reply is not taken for published', async () =
   await press('Publish');
   await screen.findByText('Post published');
   expect([...stored.values()].map(({ text }) => text)).toEqual(['First', 'Mended']);
+});
+
+test('with no signal, the feed shows the page that it last held, with its likes', async () => {
+  await openFeed({
+    'GET /posts': pageOf(POST),
+    [`PUT /posts/${POST.id}/like`]: { ...POST, liked: true, likeCount: 1 },
+  });
+  await press('Like, 0 likes');
+  await screen.findByRole('button', { name: 'Remove like, 1 like' });
+  cleanup();
+  store.dispatch(api.util.resetApiState());
+
+  await openFeed({});
+  await screen.findByText(/^The server cannot be reached/);
+  await screen.findByRole('button', { name: 'Remove like, 1 like' });
 });

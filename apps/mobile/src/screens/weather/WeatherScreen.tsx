@@ -19,7 +19,7 @@ import { useOnline } from '@/store/store';
 import { weatherApi } from '@/store/weatherApi';
 import { CurrentWeather } from './CurrentWeather';
 import { DayList } from './DayList';
-import { useNow } from '@/hooks/useWeather';
+import { useNow } from '@/hooks/useNow';
 import { HourChart } from './HourChart';
 import { HourStrip } from './HourStrip';
 import { PlaceBar } from './PlaceBar';

@@ -8,10 +8,10 @@ import type { OpenAccount } from '../openAccount';
 /** A read that crossed a dismissal would bring the advice back. */
 const inTurn = pLimit(1);
 
-export function refreshAdvice({ isOpen }: OpenAccount): Promise<unknown> {
-  return inTurn(
-    () => isOpen() && store.dispatch(weatherApi.endpoints.recommendations.initiate(undefined, ASK_NOW)),
-  );
+export function refreshAdvice({ isOpen }: OpenAccount): Promise<void> {
+  return inTurn(async () => {
+    if (isOpen()) await store.dispatch(weatherApi.endpoints.recommendations.initiate(undefined, ASK_NOW));
+  });
 }
 
 /** True when the server knows of it, or has no such advice. */

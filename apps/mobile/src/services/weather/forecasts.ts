@@ -3,6 +3,7 @@ import { groupBy } from '@farm/domain/costs/sums';
 import type { Plot } from '@farm/domain/logbook/records';
 import { centreOf, FRESH_MS, placeKey } from '@farm/domain/weather/forecast';
 import pLimit from 'p-limit';
+import { now } from '@/config/clock';
 import { byName } from '@/i18n/names';
 import { store } from '@/store/store';
 import { ASK_NOW, weatherApi } from '@/store/weatherApi';
@@ -21,7 +22,7 @@ export async function refreshForecast(at: Coordinates, { force = false } = {}): 
   if (!account) return;
   const place = approximate(at);
   const { data, error } = weatherApi.endpoints.weather.select(place)(store.getState());
-  const isFresh = data && !error && Date.now() - Date.parse(data.fetchedAt) < FRESH_MS;
+  const isFresh = data && !error && now() - Date.parse(data.fetchedAt) < FRESH_MS;
   if (force || !isFresh) await store.dispatch(weatherApi.endpoints.weather.initiate(place, ASK_NOW));
 }
 

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@farm/domain/coordinates';
 import { placeKey, USELESS_AFTER_MS } from '@farm/domain/weather/forecast';
+import { now } from '@/config/clock';
 import { keptShelf } from '@/storage/accountStorage';
 import { dropCopy, keptEntries, restoreReads } from '@/store/keptReads';
 import { store } from '@/store/store';
@@ -18,6 +19,6 @@ export async function restoreWeather({ email, isOpen }: OpenAccount): Promise<vo
   const held = selectForecasts(store.getState());
   for (const entry of forecasts) {
     const weather = held[placeKey(entry.originalArgs as Coordinates)];
-    if (weather && Date.now() - Date.parse(weather.fetchedAt) > USELESS_AFTER_MS) void dropCopy(email, entry);
+    if (weather && now() - Date.parse(weather.fetchedAt) > USELESS_AFTER_MS) void dropCopy(email, entry);
   }
 }
