@@ -3,3 +3,4 @@ export type * from './logbook';
 export { openLogbook } from './openLogbook';
 export type * from './ports';
 export { wipeLogbook } from './store/accountStorage';
+export { keepOnlyUnsent } from './store/keepOnlyUnsent';

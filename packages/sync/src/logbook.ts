@@ -1,15 +1,17 @@
 import type { Crop, Plot } from '@farm/domain/logbook/records';
-import type { RecordOf, Records, Resource } from '@farm/domain/logbook/resources';
+import type { RecordOf, Records, Resource, Unstamped } from '@farm/domain/logbook/resources';
 
 export type SyncState = 'local' | 'synced' | 'failed';
 
-/** A record as a form hands it in: the store stamps it. */
 export type Edit = {
   [R in Resource]: {
     resource: R;
-    record: Omit<RecordOf[R], 'updatedAt' | 'deleted' | 'lineage'> & { deleted?: boolean };
-    /** The version that the form was filled from, which a pull may since have replaced. By default the one held. */
-    basedOn?: Pick<RecordOf[R], 'lineage'>;
+    record: Unstamped<R>;
+    /**
+     * The version that the form was filled from, which a pull may since have replaced. By default the one held.
+     * With no lineage, whoever wrote the held version is told that it was replaced.
+     */
+    basedOn?: { lineage?: string | null };
   };
 }[Resource];
 
@@ -25,7 +27,21 @@ export type PendingChange = StoredChange & {
 export type ReplacedChange = StoredChange & {
   /** The record was deleted for good, so the edit can only come back under a new id. */
   purged?: boolean;
+  /** Of a purged record, whose plot may be gone too. */
+  plotName?: string;
 };
+
+/** Work on a plot or crop that was deleted without having seen it. */
+export interface StrandedWork {
+  /** The plot's or crop's. */
+  id: string;
+  /** A deleted plot hides its work. A deleted crop's stays, and counts for no crop. A purged plot cannot come back. */
+  kind: 'plot' | 'crop' | 'purged_plot';
+  /** The plot's name or the crop's species. */
+  name: string | null;
+  deletedHere: boolean;
+  work: readonly StoredChange[];
+}
 
 export interface PendingPhoto {
   key: string;
@@ -34,12 +50,25 @@ export interface PendingPhoto {
 }
 
 export interface SyncStatus {
-  activity: 'idle' | 'syncing' | 'offline' | 'waiting' | 'needs_sign_in' | 'account_deleted' | 'storage_full';
+  activity:
+    | 'idle'
+    | 'syncing'
+    | 'offline'
+    | 'waiting'
+    | 'needs_sign_in'
+    | 'account_deleted'
+    | 'storage_full'
+    | 'broken';
+  /** What was thrown, while the activity is `broken`. */
+  fault: string | null;
   lastSyncedAt: number | null;
   /** By record id, in queue order. A record that is not here is synced. */
   pending: ReadonlyMap<string, PendingChange>;
   replaced: readonly ReplacedChange[];
+  stranded: readonly StrandedWork[];
   photos: readonly PendingPhoto[];
+  /** How many records are kept out of the view, because they hold a value that only a later release knows. */
+  needsUpdate: number;
   /** How many queued changes storage has damaged. They are left where they are. */
   unreadable?: number;
 }
@@ -48,6 +77,8 @@ export interface SyncStatus {
 export interface LogbookView extends Records {
   plotsById: ReadonlyMap<string, Plot>;
   cropsById: ReadonlyMap<string, Crop>;
+  /** The plots, crops and entries that can be restored, latest deletion first. None lies on a deleted plot. */
+  deleted: readonly StoredChange[];
   /** False while older entries are still being read from storage or pulled for the first time. */
   complete: boolean;
 }
@@ -60,16 +91,29 @@ export interface Logbook {
   subscribe(listener: () => void): () => void;
   /** A record by id, even a deleted one. */
   find<R extends Resource>(resource: R, id: string): RecordOf[R] | undefined;
+  /** Whether the record was deleted for good, so that its id cannot be used again. */
+  isPurged(resource: Resource, id: string): boolean;
+  /** The time by the server's clock, as far as this device knows it. */
+  now(): number;
   /** Resolves once the edits are on disk and in the view, and rejects if they could not be written. */
   save(...edits: Edit[]): Promise<void>;
+  /** Deletes or restores the version now held, whatever a screen last saw of it. Rejects as `save` does. */
+  setDeleted(resource: Resource, id: string, deleted: boolean): Promise<void>;
   /** Pushes and pulls, retrying what failed on the server's side. Never rejects: see `status`. */
   sync(): Promise<void>;
   /** Sends a failed change again, or a failed photo, given its key. */
   retry(id: string): Promise<void>;
-  /** Gives up a change that failed or waits for its parent; the synced version, if any, shows again. */
+  /**
+   * Gives up a change that failed or waits for its parent; the synced version, if any, shows again. Given a photo's
+   * key, it gives up the upload and takes the photo off its entries.
+   */
   discard(id: string): Promise<void>;
   /** Accepts the other device's version of a replaced edit. */
   dismissReplaced(id: string): Promise<void>;
+  /** Puts the work stranded on one plot on another. It loses its links to the crops that stay behind. */
+  moveStranded(id: string, toPlotId: string): Promise<void>;
+  /** Lets stranded work go with its plot, or stay without its crop. */
+  dismissStranded(id: string): Promise<void>;
   /** Stops all work; the records stay in storage. */
   close(): Promise<void>;
 }

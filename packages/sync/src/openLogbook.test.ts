@@ -22,7 +22,7 @@ test('an entry saved offline survives a restart, syncs by itself and reaches a s
   phone.goOnline();
   await phone.settle(1000);
   await other.sync();
-  expect(phone.status).toMatchObject({ activity: 'idle', pending: new Map() });
+  expect(phone.status).toMatchObject({ activity: 'idle', pending: { size: 0 } });
   expect(other.entries).toMatchObject([{ id: entry.id }]);
   expect(other.logbook.view()).toEqual(phone.logbook.view());
 });

@@ -4,11 +4,11 @@ import { Intake } from './engine/intake';
 import { Lane } from './engine/lane';
 import { PhotoSync } from './engine/photoSync';
 import { RecordSync } from './engine/recordSync';
-import type { Logbook } from './logbook';
+import type { Edit, Logbook } from './logbook';
 import { systemClock, type LogbookOptions } from './ports';
 import { Snapshots } from './snapshots';
-import { isPurged } from './store/rows';
-import { saveEdits } from './store/saveEdits';
+import { isPurged, photoKeysOf } from './store/rows';
+import { deletesParent, saveEdits } from './store/saveEdits';
 import { Store } from './store/store';
 
 /**
@@ -19,7 +19,7 @@ export async function openLogbook(options: LogbookOptions): Promise<Logbook> {
   const clock = options.clock ?? systemClock;
   const store = new Store(options, clock);
   await store.open();
-  const { copy, queue, replaced, uploads, serverClock } = store;
+  const { copy, queue, replaced, uploads, notices, serverClock } = store;
   // The offset may date from before the grower put the clock right, so either clock allows a date.
   const schemas = writeSchemas(() => Math.max(clock.now(), serverClock.now()));
 
@@ -38,7 +38,7 @@ export async function openLogbook(options: LogbookOptions): Promise<Logbook> {
   });
   const recordLane = new Lane({
     clock,
-    work: () => loading.then(() => records.run()),
+    work: () => load().then(() => records.run()),
     hasWork: () => records.hasWork(),
     onChange: publish,
   });
@@ -49,37 +49,85 @@ export async function openLogbook(options: LogbookOptions): Promise<Logbook> {
     onChange: publish,
   });
 
+  // What holds up the records is the more pressing news.
+  const shownLane = (): Lane => (recordLane.activity === 'idle' && photoLane.fault ? photoLane : recordLane);
   const snapshots: Snapshots = new Snapshots(() => ({
     view: store.view.snapshot(copy.isLoaded && copy.progress.whole),
     status: {
-      activity: recordLane.activity,
+      activity: shownLane().activity,
+      fault: shownLane().fault,
       lastSyncedAt: serverClock.lastSyncedAt,
-      pending: queue.inOrder(),
-      replaced: replaced.list(),
+      pending: queue.pending(),
+      ...notices.shown(),
       photos: photos.pending(),
+      needsUpdate: store.view.needsUpdate,
       unreadable: queue.unreadable,
     },
   }));
-  const loading: Promise<void> = store.loadRest().then(publish);
+
+  let loading: Promise<void> | undefined;
+  const load = (): Promise<void> =>
+    (loading ??= store.loadRest().then(publish, (error: unknown) => {
+      loading = undefined;
+      throw error;
+    }));
+  // The first run loads again, and shows the fault.
+  load().catch(() => undefined);
+
   const change = (task: () => Promise<void>): Promise<void> => store.inTurn(task).finally(publish);
+  const changeRecords = (task: () => Promise<void>): Promise<void> =>
+    change(task).finally(() => recordLane.runSoon());
+  const save = (edits: readonly Edit[]): Promise<void> => saveEdits(store, schemas, edits);
+
+  async function discardPhoto(key: string): Promise<void> {
+    await load();
+    await changeRecords(async () => {
+      const edits = store
+        .records('interventions')
+        .filter((entry) => photoKeysOf(entry).includes(key))
+        .map((entry) => ({ ...entry, photoKeys: photoKeysOf(entry).filter((other) => other !== key) }))
+        .map((record) => ({ resource: 'interventions', record }) as Edit);
+      await save(edits);
+      await uploads.remove(key);
+    });
+    await options.photos.remove?.(key).catch(() => undefined);
+  }
 
   return {
     view: () => snapshots.current.view,
     status: () => snapshots.current.status,
     subscribe: (listener) => snapshots.subscribe(listener),
 
-    find<R extends Resource>(resource: R, id: string) {
-      const row = store.current(resource, id);
-      return row && !isPurged(row) ? (row as RecordOf[R]) : undefined;
+    find: <R extends Resource>(resource: R, id: string) =>
+      store.find(resource, id) as RecordOf[R] | undefined,
+
+    isPurged(resource, id) {
+      const row = copy.get(resource, id);
+      return !!row && isPurged(row);
     },
 
-    save: (...edits) => change(() => saveEdits(store, schemas, edits)).finally(() => recordLane.runSoon()),
+    now: () => serverClock.now(),
+
+    async save(...edits) {
+      // A deletion notes the work that it has seen, so the older entries must have been read.
+      if (!copy.isLoaded && edits.some(deletesParent)) await load();
+      await changeRecords(() => save(edits));
+    },
+
+    async setDeleted(resource, id, deleted) {
+      if (!copy.isLoaded) await load();
+      await changeRecords(async () => {
+        const held = store.find(resource, id);
+        if (held) await save([{ resource, record: { ...held, deleted } } as Edit]);
+      });
+    },
 
     sync() {
-      for (const queued of queue.inOrder().values())
+      for (const queued of queue.inOrder())
         if (queued.state === 'failed' && queued.problem?.code === 'server_error')
           queue.mark(queued, { state: 'local', problem: queued.problem });
       photos.retryServerErrors();
+      if (photoLane.fault) photoLane.runSoon();
       return recordLane.run();
     },
 
@@ -92,14 +140,29 @@ export async function openLogbook(options: LogbookOptions): Promise<Logbook> {
       await (uploads.get(id) ? photoLane : recordLane).run();
     },
 
-    discard: (id) =>
-      change(async () => {
+    async discard(id) {
+      if (uploads.get(id)) return discardPhoto(id);
+      await change(async () => {
         const queued = queue.get(id);
         if (queued?.problem) await queue.remove([queued]);
-        await uploads.remove(id);
-      }),
+      });
+    },
 
     dismissReplaced: (id) => change(() => replaced.remove(id)),
+
+    moveStranded: (id, toPlotId) =>
+      changeRecords(async () => {
+        const stranded = notices.strandedBy(id);
+        if (!stranded) return;
+        await save(notices.moves(stranded, toPlotId));
+        if (stranded.kind === 'purged_plot') await notices.dismiss(stranded);
+      }),
+
+    dismissStranded: (id) =>
+      change(async () => {
+        const stranded = notices.strandedBy(id);
+        if (stranded) await notices.dismiss(stranded);
+      }),
 
     close() {
       for (const part of [recordLane, photoLane, api]) part.close();

@@ -6,10 +6,8 @@ interface Snapshot {
 }
 
 function keepingIdentity(last: SyncStatus, next: SyncStatus): SyncStatus {
-  const samePhotos = JSON.stringify(last.photos) === JSON.stringify(next.photos);
-  const merged = samePhotos ? { ...next, photos: last.photos } : next;
-  const fields = Object.keys(merged) as (keyof SyncStatus)[];
-  return fields.every((field) => merged[field] === last[field]) ? last : merged;
+  const fields = Object.keys(next) as (keyof SyncStatus)[];
+  return fields.every((field) => next[field] === last[field]) ? last : next;
 }
 
 /** What screens see. It changes only when published, so they never see a step half done. */

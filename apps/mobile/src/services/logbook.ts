@@ -1,5 +1,13 @@
-import { openLogbook, wipeLogbook, type HttpOutcome, type HttpRequest, type Logbook } from '@farm/sync';
+import {
+  keepOnlyUnsent,
+  openLogbook,
+  wipeLogbook,
+  type HttpOutcome,
+  type HttpRequest,
+  type Logbook,
+} from '@farm/sync';
 import { AxiosError } from 'axios';
+import { followClock } from '@/config/clock';
 import { store } from '@/store/store';
 import { accountPrefix, dropCaches } from '@/storage/accountStorage';
 import { bearer, http } from '@/store/http';
@@ -58,7 +66,7 @@ export function logbookOf(email: string): Promise<Logbook> {
     }),
   );
   current = { email, logbook };
-  logbook.catch(() => {
+  logbook.then(followClock, () => {
     if (current?.logbook === logbook) current = undefined;
   });
   return logbook;
@@ -71,6 +79,12 @@ export async function closeLogbook(): Promise<void> {
     (logbook) => logbook.close(),
     () => undefined,
   );
+}
+
+/** Closes the logbook and drops what the server holds of it. Resolves with the photos whose files must stay. */
+export async function shrinkLogbook(email: string): Promise<ReadonlySet<string> | 'all'> {
+  await closeLogbook();
+  return keepOnlyUnsent({ storage, namespace: accountPrefix(email), freeSpace: dropCaches });
 }
 
 export function eraseLogbook(email: string): Promise<void> {

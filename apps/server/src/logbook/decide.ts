@@ -1,3 +1,4 @@
+import { withHeldFields } from '@farm/domain/logbook/storedRecords';
 import { MAX_CLOCK_LEAD_MS } from '@farm/domain/logbook/syncMessages';
 import { isoAt } from '../database/columns';
 import { ApiError, notFound } from '../http/errors';
@@ -24,8 +25,8 @@ export function decide(
   if (Date.parse(op.updatedAt) > now + MAX_CLOCK_LEAD_MS)
     return new ApiError(409, 'clock_ahead', 'refusals.clockAhead', { serverTime: isoAt(now) });
 
-  const { record } = op;
-  if (!record) return stored ? { ...stored, updatedAt: op.updatedAt, deleted: true } : notFound();
+  if (!op.record) return stored ? { ...stored, updatedAt: op.updatedAt, deleted: true } : notFound();
+  const record = stored ? withHeldFields(op.record, op.leftOut ?? [], stored) : op.record;
 
   const parents = parentsOf(record).map(([resource, id]) => known[resource].get(id));
   if (parents.includes(SOMEBODY_ELSES) || photoKeysOf(record).some((key) => foreignPhotos.has(key)))

@@ -6,6 +6,7 @@ import {
   type RecordSchemas,
   type Resource,
 } from '@farm/domain/logbook/resources';
+import { fieldsLeftOut } from '@farm/domain/logbook/storedRecords';
 import { z } from 'zod';
 import { ApiError, checkInput } from '../http/errors';
 
@@ -23,6 +24,8 @@ export interface Op {
   updatedAt: string;
   /** Left out for a bare deletion, which keeps the stored contents. */
   record?: LogbookRecord;
+  /** The added fields that the client did not send, perhaps because it does not know them. */
+  leftOut?: string[];
   /** A tombstone that a phone offers back to a server that has lost it. */
   purged?: boolean;
 }
@@ -32,8 +35,10 @@ function parseOp(schemas: RecordSchemas, sent: unknown): Op | ApiError {
   if (envelope instanceof ApiError) return envelope;
   const { resource, record } = envelope;
   const whole = checkInput(schemas[resource], record);
-  if (!(whole instanceof ApiError))
-    return { resource, id: whole.id, updatedAt: whole.updatedAt, record: whole };
+  if (!(whole instanceof ApiError)) {
+    const leftOut = fieldsLeftOut(resource, record as object);
+    return { resource, id: whole.id, updatedAt: whole.updatedAt, record: whole, leftOut };
+  }
   const bare = deletionSchema.safeParse(record).data;
   return bare ? { resource, ...bare } : whole;
 }

@@ -9,6 +9,7 @@ import { decide, photoKeysOf } from './decide';
 import { loadKnown, parentsOf, SOMEBODY_ELSES, type Reference, type Stored } from './known';
 import { parseOps, type Op } from './ops';
 import { purgeGrower } from './purge';
+import { settleSeenWork } from './seenWork';
 import { storeWrites, takeRevisions, type Write } from './store';
 
 export type Outcome = ApiError | { stored: Stored; missingPhotos: string[] };
@@ -63,6 +64,7 @@ export function createPush({ db, now }: Pick<Services, 'db' | 'now'>): Push {
         }
         return { stored, missingPhotos: photoKeysOf(stored).filter((key) => photos.missing.has(key)) };
       });
+      await settleSeenWork(tx, grower.id, [...writes.values()]);
       await storeWrites(tx, grower.id, [...writes.values()], isoAt(receivedAt));
       if (ops.some((op) => op.purged && op.resource === 'plots'))
         await purgeGrower(tx, grower.id, receivedAt);

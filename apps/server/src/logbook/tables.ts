@@ -61,6 +61,7 @@ export const plots = pgTable(
     centerLon: doublePrecision().notNull(),
     areaM2: doublePrecision().notNull(),
     soilNotes: text(),
+    seenWork: text(),
   },
   syncIndexes,
 );
@@ -78,6 +79,7 @@ export const crops = pgTable(
     status: text({ enum: CROP_STATUSES }).notNull(),
     expectedYieldKg: doublePrecision(),
     areaM2: doublePrecision(),
+    seenWork: text(),
   },
   syncIndexes,
 );
@@ -113,6 +115,7 @@ export const tasks = pgTable(
     plannedMin: integer().notNull(),
     status: text({ enum: TASK_STATUSES }).notNull(),
     fromRecommendation: boolean().notNull(),
+    entryId: uuid(),
   },
   syncIndexes,
 );

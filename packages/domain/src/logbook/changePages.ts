@@ -26,7 +26,10 @@ const tableSchema = z.object({
   /** In milliseconds: the first column from row to row, each other from the column before it. */
   instants: z.array(z.object({ field: z.string(), steps: list<number>() })),
 });
-const pageSchema = z.partialRecord(z.enum(RESOURCES), z.array(tableSchema));
+// A kind that only a later release knows is skipped.
+const pageSchema = z.object(
+  Object.fromEntries(RESOURCES.map((name) => [name, z.array(tableSchema).optional()])),
+);
 
 type Column = z.infer<typeof columnSchema>;
 type Table = z.infer<typeof tableSchema>;

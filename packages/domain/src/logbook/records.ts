@@ -15,6 +15,7 @@ import {
 import { report } from '../input/problems';
 import { INTERVENTION_TYPES, TYPE_RULES, UNITS } from './interventionTypes';
 import { MAX_AREA_M2, outlineAreaM2, outlineSchema } from './outline';
+import { seenWorkSchema } from './seenWork';
 
 export const PLOT_TYPES = ['field', 'greenhouse', 'garden_bed', 'orchard'] as const;
 export const CROP_STATUSES = ['planned', 'growing', 'harvesting', 'finished'] as const;
@@ -40,6 +41,24 @@ const quantity = z.number().min(0).max(MAX_QUANTITY);
 const minutes = z.number().int().min(0).max(MAX_MINUTES).default(0);
 const speciesText = text(1, 80);
 
+/** Of a deletion: the work that it had seen, by which phones tell the work that it had not. */
+const seenWork = optional(seenWorkSchema);
+
+/**
+ * The fields added since the first release, each with a default. Rows stored before gain it on reading, and a write
+ * that leaves one out keeps the stored value.
+ */
+export const ADDED_FIELDS = {
+  plots: { seenWork },
+  crops: { seenWork },
+  interventions: {},
+  tasks: {
+    /** The entry that completed it. */
+    entryId: optional(id),
+  },
+  baselines: {},
+} satisfies Record<string, Record<string, z.ZodDefault>>;
+
 export const plotSchema = z
   .object({
     ...synced,
@@ -50,6 +69,7 @@ export const plotSchema = z
     centerLon: longitude,
     areaM2,
     soilNotes: optionalText(2000),
+    ...ADDED_FIELDS.plots,
   })
   .overwrite((plot) => (plot.outline ? { ...plot, areaM2: outlineAreaM2(plot.outline) } : plot));
 
@@ -64,6 +84,7 @@ export const cropSchema = z.object({
   expectedYieldKg: optional(quantity),
   /** `null` stands for the whole plot. */
   areaM2: optional(areaM2),
+  ...ADDED_FIELDS.crops,
 });
 
 export const interventionSchema = z
@@ -81,6 +102,7 @@ export const interventionSchema = z
     product: optionalText(120),
     photoKeys: distinctIds(MAX_PHOTOS),
     notes: optionalText(4000),
+    ...ADDED_FIELDS.interventions,
   })
   .superRefine((entry, context) => {
     const { units, needsQuantity } = TYPE_RULES[entry.type];
@@ -100,6 +122,7 @@ export const taskSchema = z.object({
   plannedMin: minutes,
   status: z.enum(TASK_STATUSES).default('open'),
   fromRecommendation: z.boolean().default(false),
+  ...ADDED_FIELDS.tasks,
 });
 
 /** Only manual baselines are stored; automatic ones are derived from the entries. */
@@ -112,6 +135,7 @@ export const baselineSchema = z
     waterLPerM2: optional(quantity),
     source: z.literal('manual').default('manual'),
     setAt: optional(instant),
+    ...ADDED_FIELDS.baselines,
   })
   .superRefine((baseline, context) => {
     if (baseline.costPerM2 === null && baseline.waterLPerM2 === null)
@@ -129,6 +153,6 @@ export const purgedSchema = z.object({
 export type Plot = z.infer<typeof plotSchema>;
 export type Crop = z.infer<typeof cropSchema>;
 export type Intervention = z.infer<typeof interventionSchema>;
-export type Task = z.infer<typeof taskSchema>;
+export type Task = Omit<z.infer<typeof taskSchema>, 'entryId'> & { entryId?: string | null };
 export type Baseline = z.infer<typeof baselineSchema>;
 export type Purged = z.infer<typeof purgedSchema>;

@@ -7,6 +7,7 @@ import {
   interventionSchema,
   plotSchema,
   taskSchema,
+  type ADDED_FIELDS,
   type Baseline,
   type Crop,
   type Intervention,
@@ -26,6 +27,16 @@ export interface RecordOf {
   baselines: Baseline;
 }
 export type LogbookRecord = RecordOf[Resource];
+
+type AddedField<R extends Resource> = keyof (typeof ADDED_FIELDS)[R] & keyof RecordOf[R];
+
+/** A record as a form makes it. The store stamps it, and an added field that is left out keeps its value. */
+export type Unstamped<R extends Resource> = Omit<
+  RecordOf[R],
+  'updatedAt' | 'deleted' | 'lineage' | AddedField<R>
+> &
+  Partial<Pick<RecordOf[R], 'deleted' | AddedField<R>>>;
+
 export type RecordSchemas = { [R in Resource]: z.ZodType<RecordOf[R]> };
 
 /** One grower's live records: nothing deleted, nothing on a deleted plot. Entries are newest first. */

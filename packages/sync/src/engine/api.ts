@@ -1,7 +1,7 @@
 import { SECOND_MS } from '@farm/domain/durations';
 import { unpackChanges, type Changes } from '@farm/domain/logbook/changePages';
-import { purgedSchema } from '@farm/domain/logbook/records';
-import { RECORD_SCHEMAS, type Resource } from '@farm/domain/logbook/resources';
+import type { Resource } from '@farm/domain/logbook/resources';
+import { readServerRecord } from '@farm/domain/logbook/storedRecords';
 import {
   syncReplySchema,
   type SyncReply,
@@ -12,7 +12,7 @@ import { gzipSync, strToU8 } from 'fflate';
 import { z } from 'zod';
 import { LogbookClosedError } from '../errors';
 import type { Clock, HttpRequest, LogbookOptions } from '../ports';
-import { isPurged, type Row, type RowChange } from '../store/rows';
+import { isPurged, sameFields, type Row, type RowChange } from '../store/rows';
 import type { ServerClock } from '../store/serverClock';
 import { failureOf, interpret, Interruption, type Answer } from './answers';
 
@@ -36,13 +36,12 @@ const listSchema = z.object({ items: z.array(z.unknown()) });
 
 /** The server's version of a sent record. It can be no older than the one sent. */
 function storedVersion({ resource, record }: RowChange, body: unknown): Row | undefined {
-  const stored: Row | undefined =
-    purgedSchema.safeParse(body).data ?? RECORD_SCHEMAS[resource].safeParse(body).data;
+  const stored = readServerRecord(resource, body);
   if (stored?.id !== record.id) return undefined;
   if (isPurged(stored) || stored.updatedAt > record.updatedAt) return stored;
   if (stored.updatedAt < record.updatedAt) return undefined;
   // Keeping the very object that was sent spares the screens a redraw.
-  return JSON.stringify(stored) === JSON.stringify(record) ? record : stored;
+  return sameFields(stored, record) ? record : stored;
 }
 
 function answerTo(op: RowChange, result: SyncResult | undefined): OpAnswer | undefined {
@@ -76,9 +75,7 @@ export class Api {
 
   newest(resource: Resource, limit: number): Promise<Answer<Row[]>> {
     return this.call({ method: 'GET', path: `/${resource}?limit=${limit}`, headers: {} }, (body) =>
-      listSchema
-        .safeParse(body)
-        .data?.items.flatMap((item) => RECORD_SCHEMAS[resource].safeParse(item).data ?? []),
+      listSchema.safeParse(body).data?.items.flatMap((item) => readServerRecord(resource, item) ?? []),
     );
   }
 

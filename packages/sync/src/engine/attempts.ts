@@ -26,10 +26,12 @@ export class Attempts {
 
   /** What is neither failed nor waiting for a plot or crop. */
   sendable(): Queued[] {
-    return [...this.store.queue.inOrder().values()].filter(
-      (change) =>
-        change.state === 'local' && (change.problem?.code !== 'parent_missing' || this.hasParents(change)),
-    );
+    return this.store.queue
+      .inOrder()
+      .filter(
+        (change) =>
+          change.state === 'local' && (change.problem?.code !== 'parent_missing' || this.hasParents(change)),
+      );
   }
 
   /** Plots, crops, the rest in the order it was saved, and last whatever has already used up its tries. */

@@ -8,6 +8,7 @@ import {
   isPurged,
   perResource,
   photoKeysOf,
+  plotIdOf,
   sameContent,
   supersedes,
   type Row,
@@ -43,9 +44,12 @@ export class Intake {
     await this.queueUploads(acknowledged.flatMap((ack) => [...ack.change.newPhotos, ...ack.missingPhotos]));
     await this.queueUploads(missingPhotos.filter((key) => !uploads.get(key)));
     await this.noteReplaced(acknowledged, rows);
+    await this.noteLostWithPlots(rows);
     await this.removePurgedPhotos(rows.interventions ?? []);
     await copy.commit(rows, progress);
     await this.store.inTurn(() => queue.remove(acknowledged.map(({ change }) => change)));
+    for (const { id } of [...(rows.plots ?? []), ...(rows.crops ?? [])].filter(isPurged))
+      await this.store.inTurn(() => this.store.dismissed.remove(id));
   }
 
   async queueUploads(keys: readonly string[]): Promise<void> {
@@ -66,7 +70,7 @@ export class Intake {
   }
 
   private async noteReplaced(acknowledged: readonly Acknowledged[], rows: RowsByResource): Promise<void> {
-    const { copy, queue, replaced } = this.store;
+    const { copy, queue } = this.store;
     const lost = acknowledged
       .filter(({ change }) => queue.isCurrent(change))
       .map(({ change: { resource, record }, stored }) => {
@@ -76,9 +80,25 @@ export class Intake {
       });
     for (const { mine, theirs } of [...this.overtaken(rows), ...lost]) {
       if (sameContent(mine.record, theirs) || buildsOn(theirs, mine.record)) continue;
-      const notice = { ...mine, purged: isPurged(theirs) } as ReplacedChange;
-      await this.store.inTurn(() => replaced.put(theirs.id, notice));
+      await this.tell(mine, isPurged(theirs));
     }
+  }
+
+  /** Stranded work outlives its plot's purge as a notice. */
+  private async noteLostWithPlots(rows: RowsByResource): Promise<void> {
+    for (const tombstone of (rows.plots ?? []).filter(isPurged))
+      for (const change of this.store.notices.lostWith(tombstone)) {
+        const next = rows[change.resource]?.find(({ id }) => id === change.record.id);
+        // Otherwise it was moved in time.
+        if (!next || isPurged(next)) await this.tell(change, true);
+      }
+  }
+
+  private tell(change: RowChange, purged: boolean): Promise<void> {
+    const plot = purged ? this.store.find('plots', plotIdOf(change.record) ?? '') : undefined;
+    const plotName = plot && 'name' in plot ? plot.name : undefined;
+    const notice = { ...change, purged, plotName } as ReplacedChange;
+    return this.store.inTurn(() => this.store.replaced.put(change.record.id, notice));
   }
 
   /** This device's synced edits that give way to one made without having seen them. */
@@ -104,7 +124,7 @@ export class Intake {
     const keys = new Set([...purged].flatMap((id) => photoKeysOf(copy.get('interventions', id))));
     if (keys.size === 0) return;
     // One form can put the same photo on several entries.
-    const waiting = [...queue.inOrder().values(), ...this.store.replaced.list()].map(({ record }) => record);
+    const waiting = [...queue.inOrder(), ...this.store.replaced.list()].map(({ record }) => record);
     const others = copy
       .rows('interventions')
       .concat(entries)

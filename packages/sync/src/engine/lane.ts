@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@farm/domain/durations';
-import { StorageFullError } from '../errors';
+import { LogbookClosedError, StorageFullError } from '../errors';
 import type { SyncStatus } from '../logbook';
 import type { Clock } from '../ports';
 import { Interruption } from './answers';
@@ -22,6 +22,8 @@ interface LaneOptions {
 /** Runs one kind of work, one run at a time, and tries again with a growing delay. */
 export class Lane {
   activity: Activity = 'idle';
+  /** What the last run threw, if that was nothing that the engine expects. */
+  fault: string | null = null;
   private running: Promise<void> | undefined;
   private next: Promise<void> | undefined;
   private cancelTimer: (() => void) | undefined;
@@ -70,9 +72,10 @@ export class Lane {
     // A banner that says what is wrong should not flicker with every try.
     if (this.activity === 'idle' || this.activity === 'waiting') this.show('syncing');
     const outcome = await this.options.work().catch((error: unknown) => this.outcomeOf(error));
+    if (outcome !== 'broken') this.fault = null;
     if (outcome === 'idle') this.delayMs = FIRST_DELAY_MS;
     if (outcome === 'account_deleted') this.close();
-    const isStuck = outcome === 'offline' || outcome === 'storage_full';
+    const isStuck = outcome === 'offline' || outcome === 'storage_full' || outcome === 'broken';
     if (!this.paused && (outcome === 'waiting' || (isStuck && this.options.hasWork()))) {
       this.runAfter(this.delayMs);
       this.delayMs = Math.min(2 * this.delayMs, LONGEST_DELAY_MS);
@@ -82,7 +85,11 @@ export class Lane {
 
   private outcomeOf(error: unknown): Activity {
     if (error instanceof StorageFullError) return 'storage_full';
-    if (!(error instanceof Interruption)) return 'waiting';
+    if (error instanceof LogbookClosedError) return 'idle';
+    if (!(error instanceof Interruption)) {
+      this.fault = String(error);
+      return 'broken';
+    }
     if (error.waitMs > 0) {
       this.paused = true;
       this.runAfter(error.waitMs);

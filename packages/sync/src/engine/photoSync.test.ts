@@ -64,7 +64,7 @@ test('a refused photo keeps its message until it is retried', async () => {
   await phone.start();
   await phone.sync();
   expect(phone.status).toMatchObject({
-    pending: new Map(),
+    pending: { size: 0 },
     photos: [{ key, state: 'failed', message: 'Too large.' }],
   });
   await phone.logbook.retry(key);

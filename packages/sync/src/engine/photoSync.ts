@@ -1,12 +1,22 @@
 import type { PendingPhoto } from '../logbook';
 import type { PhotoFiles } from '../ports';
-import type { Store, Upload } from '../store/store';
+import { keepingLastResult } from '../store/lastResult';
+import type { Store } from '../store/store';
+import type { Upload } from '../store/unsent';
 import { MAX_TRIES } from './answers';
 import type { Api } from './api';
 
 /** Uploads the photos of acknowledged entries. It has a lane of its own, so no entry waits for it. */
 export class PhotoSync {
   private readonly errors = new WeakMap<Upload, { tries: number; gaveUp: boolean; message: string | null }>();
+  private errorChanges = 0;
+  private readonly list = keepingLastResult(
+    (uploads: readonly Upload[], queued: readonly string[], _errorChanges: number) => {
+      const photos = new Map(uploads.map((upload) => [upload.key, this.describe(upload)]));
+      for (const key of queued) if (!photos.has(key)) photos.set(key, { key, state: 'local', message: null });
+      return [...photos.values()];
+    },
+  );
 
   constructor(
     private readonly store: Store,
@@ -16,13 +26,9 @@ export class PhotoSync {
   ) {}
 
   /** Those of entries that are still queued come last. */
-  pending(): PendingPhoto[] {
+  pending(): readonly PendingPhoto[] {
     const { uploads, queue } = this.store;
-    const photos = new Map(uploads.list().map((upload) => [upload.key, this.describe(upload)]));
-    for (const { newPhotos } of queue.inOrder().values())
-      for (const key of newPhotos)
-        if (!photos.has(key)) photos.set(key, { key, state: 'local', message: null });
-    return [...photos.values()];
+    return this.list(uploads.list(), queue.newPhotos(), this.errorChanges);
   }
 
   hasWork(): boolean {
@@ -32,7 +38,9 @@ export class PhotoSync {
   retryServerErrors(): void {
     for (const upload of this.store.uploads.list()) {
       const error = this.errors.get(upload);
-      if (error) error.gaveUp = false;
+      if (!error?.gaveUp) continue;
+      error.gaveUp = false;
+      this.errorChanges += 1;
     }
   }
 
@@ -61,6 +69,7 @@ export class PhotoSync {
     if (answer?.kind === 'server_error' || answer?.kind === 'timed_out') {
       const tries = (this.errors.get(upload)?.tries ?? 0) + 1;
       this.errors.set(upload, { tries, gaveUp: tries >= MAX_TRIES, message: answer.message });
+      this.errorChanges += 1;
       return;
     }
     await this.store.inTurn(async () => {

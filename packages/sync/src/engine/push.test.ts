@@ -35,7 +35,7 @@ test('field case 5: a PUT whose reply is lost three times makes one entry and on
   expect(puts(phone)).toHaveLength(4);
   expect(await stored()).toHaveLength(1);
   expect((await grower.get('/leaderboard')).body.me.points).toBe(1);
-  expect(phone.status).toMatchObject({ pending: new Map(), replaced: [] });
+  expect(phone.status).toMatchObject({ pending: { size: 0 }, replaced: [] });
 });
 
 test('field case 7: three pending entries survive a pull, and so does an edit made in mid-upload', async () => {

@@ -1,10 +1,22 @@
-import { RESOURCES, type Records, type Resource } from '@farm/domain/logbook/resources';
-import type { LogbookView } from '../logbook';
-import { perResource, plotIdOf, type Row } from './rows';
+import { RESOURCES, type LogbookRecord, type Records, type Resource } from '@farm/domain/logbook/resources';
+import { hasKnownChoices } from '@farm/domain/logbook/storedRecords';
+import type { LogbookView, StoredChange } from '../logbook';
+import { Deletions, type UnseenWork } from './deletions';
+import { keepingLastResult } from './lastResult';
+import { readRow } from './readRows';
+import { isPurged, perResource, plotIdOf, type Row } from './rows';
 import { patched } from './sortedRows';
 
 const byId = <T extends { id: string }>(rows: readonly T[]): Map<string, T> =>
   new Map(rows.map((row) => [row.id, row]));
+
+interface Rows {
+  current(resource: Resource, id: string): Row | undefined;
+  records(resource: Resource): LogbookRecord[];
+}
+
+const latestFirst = ({ record: a }: StoredChange, { record: b }: StoredChange): number =>
+  a.updatedAt + a.id > b.updatedAt + b.id ? -1 : 1;
 
 /** Keeps the lists that screens read, at a cost that follows what changed and not what is stored. */
 export class LiveView {
@@ -14,8 +26,24 @@ export class LiveView {
   private readonly hidden = perResource(() => new Set<string>());
   private readonly touched = perResource((): (readonly Row[])[] => []);
   private last: LogbookView | undefined;
+  /** Records with a value that only a later release knows. */
+  private readonly tooNew = new Set<string>();
+  private readonly deletions = new Deletions((resource) => this.rows.records(resource));
+  private readonly restorable = keepingLastResult(
+    (deleted: readonly StoredChange[], _plots: readonly Row[]) =>
+      deleted.filter(({ record }) => this.isOnLivePlot(record)).sort(latestFirst),
+  );
 
-  constructor(private readonly current: (resource: Resource, id: string) => Row | undefined) {}
+  constructor(private readonly rows: Rows) {}
+
+  get needsUpdate(): number {
+    return this.tooNew.size;
+  }
+
+  unseenWork(): readonly UnseenWork[] {
+    this.catchUp();
+    return this.deletions.unseenWork();
+  }
 
   /** Notes that the records with these ids may have changed. */
   touch(resource: Resource, rows: readonly Row[]): void {
@@ -30,11 +58,14 @@ export class LiveView {
     this.catchUp();
     const { last } = this;
     const records = this.lists as unknown as Records;
-    if (last?.complete === complete && RESOURCES.every((name) => last[name] === records[name])) return last;
+    const deleted = this.restorable(this.deletions.all(), this.lists.plots);
+    const isSame = last?.complete === complete && last.deleted === deleted;
+    if (isSame && RESOURCES.every((name) => last[name] === records[name])) return last;
     return (this.last = {
       ...records,
       plotsById: last?.plots === records.plots ? last.plotsById : byId(records.plots),
       cropsById: last?.crops === records.crops ? last.cropsById : byId(records.crops),
+      deleted,
       complete,
     });
   }
@@ -60,18 +91,32 @@ export class LiveView {
   }
 
   private liveRow(resource: Resource, id: string): Row | undefined {
-    const row = this.current(resource, id);
+    const record = this.read(resource, id);
+    this.deletions.note(resource, id, record);
     this.hidden[resource].delete(id);
-    if (!row || row.deleted) return undefined;
-    const plotId = plotIdOf(row);
-    if (plotId === null || this.shown.plots.has(plotId)) return row;
+    if (!record || record.deleted) return undefined;
+    if (this.isOnLivePlot(record)) return record;
     this.hidden[resource].add(id);
     return undefined;
   }
 
+  private read(resource: Resource, id: string): LogbookRecord | undefined {
+    const row = this.rows.current(resource, id);
+    this.tooNew.delete(id);
+    if (!row || isPurged(row)) return undefined;
+    if (hasKnownChoices(resource, row)) return readRow(resource, row);
+    if (!row.deleted) this.tooNew.add(id);
+    return undefined;
+  }
+
+  private isOnLivePlot(row: Row): boolean {
+    const plotId = plotIdOf(row);
+    return plotId === null || this.shown.plots.has(plotId);
+  }
+
   private touchChildren(gonePlots: ReadonlySet<string | null>): void {
     for (const resource of RESOURCES) {
-      const hiddenRows = [...this.hidden[resource]].flatMap((id) => this.current(resource, id) ?? []);
+      const hiddenRows = [...this.hidden[resource]].flatMap((id) => this.rows.current(resource, id) ?? []);
       this.touch(resource, hiddenRows);
       if (gonePlots.size === 0) continue;
       const orphans = this.lists[resource].filter((row) => gonePlots.has(plotIdOf(row)));

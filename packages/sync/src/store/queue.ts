@@ -2,6 +2,8 @@ import { RESOURCES } from '@farm/domain/logbook/resources';
 import { z } from 'zod';
 import type { PendingChange, StoredChange } from '../logbook';
 import { freshName, parseJson, type AccountStorage } from './accountStorage';
+import { MapView } from './mapView';
+import { readChange } from './readRows';
 import type { OnRows } from './syncedCopy';
 
 const QUEUE_PREFIX = 'queue/';
@@ -30,10 +32,14 @@ export const storedChangeSchema = z.custom<StoredChange>((value) => changeShape.
 export class Queue {
   unreadable = 0;
   private readonly byId = new Map<string, Queued>();
+  /** As screens see them, in queue order. */
+  private readonly shown = new Map<string, Queued>();
+  private readonly withNewPhotos = new Map<string, Queued>();
   /** Superseded versions that are still in storage. */
   private staleKeys: string[] = [];
   private nextPlace = 0;
-  private ordered: ReadonlyMap<string, Queued> | undefined;
+  private listed: ReadonlyMap<string, PendingChange> | undefined;
+  private listedPhotos: readonly string[] | undefined;
 
   constructor(
     private readonly storage: AccountStorage,
@@ -44,9 +50,18 @@ export class Queue {
     return this.byId.get(id);
   }
 
-  /** The same map until the queue changes. */
-  inOrder(): ReadonlyMap<string, Queued> {
-    return (this.ordered ??= new Map([...this.byId].sort(([, a], [, b]) => a.place - b.place)));
+  inOrder(): Queued[] {
+    return [...this.byId.values()].sort((a, b) => a.place - b.place);
+  }
+
+  /** The same map until the queue changes. A save costs the same however long the queue is. */
+  pending(): ReadonlyMap<string, PendingChange> {
+    return (this.listed ??= new MapView(this.shown));
+  }
+
+  /** The same list until it changes. */
+  newPhotos(): readonly string[] {
+    return (this.listedPhotos ??= [...this.withNewPhotos.values()].flatMap(({ newPhotos }) => newPhotos));
   }
 
   isCurrent(change: Queued): boolean {
@@ -66,6 +81,10 @@ export class Queue {
       if (queuedShape.safeParse(value).success) this.adopt({ ...(value as Queued), key });
       else if (texts[at] !== null) this.unreadable += 1;
     });
+    if (unknown.length === this.unreadable) return;
+    // Storage lists its keys in no order.
+    this.shown.clear();
+    for (const change of this.inOrder()) this.shown.set(change.record.id, readChange(change));
   }
 
   /** One write. A record that is already queued keeps its place. */
@@ -122,17 +141,22 @@ export class Queue {
 
   private remember(change: Queued): void {
     this.byId.set(change.record.id, change);
+    this.shown.set(change.record.id, readChange(change));
     this.nextPlace = Math.max(this.nextPlace, change.place + 1);
     this.changed(change);
   }
 
   private forget(change: Queued): void {
     this.byId.delete(change.record.id);
+    this.shown.delete(change.record.id);
     this.changed(change);
   }
 
   private changed({ resource, record }: Queued): void {
-    this.ordered = undefined;
+    const current = this.get(record.id);
+    if (this.withNewPhotos.delete(record.id) || current?.newPhotos.length) this.listedPhotos = undefined;
+    if (current?.newPhotos.length) this.withNewPhotos.set(record.id, current);
+    this.listed = undefined;
     this.onRows(resource, [record]);
   }
 }

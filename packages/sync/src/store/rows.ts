@@ -1,5 +1,6 @@
 import type { Purged } from '@farm/domain/logbook/records';
 import { RESOURCES, type LogbookRecord, type Resource } from '@farm/domain/logbook/resources';
+import type { ParentResource } from '@farm/domain/logbook/seenWork';
 
 /** What the synced copy holds for an id. */
 export type Row = LogbookRecord | Purged;
@@ -8,6 +9,12 @@ export interface RowChange {
   resource: Resource;
   record: Row;
 }
+
+/** The kinds that can lie on a plot or crop. */
+export const WORK_RESOURCES = ['crops', 'interventions', 'tasks'] as const;
+
+export const isParent = (resource: Resource): resource is ParentResource =>
+  resource === 'plots' || resource === 'crops';
 
 export const isPurged = (row: Row): row is Purged => 'purged' in row;
 
@@ -25,18 +32,21 @@ export function cropIdsOf(row: Row): readonly string[] {
   return 'cropId' in row && row.cropId ? [row.cropId] : [];
 }
 
-/** Whether a grower would see the same thing, whatever the stamps. */
-export function sameContent(a: Row, b: Row): boolean {
-  if (a.deleted || b.deleted) return a.deleted === b.deleted;
+/** Whether `b` has each value that `a` has. A field that `a` lacks is one that its writer did not know. */
+export function sameFields(a: Row, b: Row, ignored: readonly string[] = []): boolean {
   const other: Record<string, unknown> = b;
   return Object.entries(a).every(
     ([field, value]) =>
       value === other[field] ||
-      field === 'updatedAt' ||
-      field === 'createdAt' ||
-      field === 'lineage' ||
+      ignored.includes(field) ||
       (typeof value === 'object' && JSON.stringify(value) === JSON.stringify(other[field])),
   );
+}
+
+/** Whether a grower would see the same thing, whatever the stamps. */
+export function sameContent(a: Row, b: Row): boolean {
+  if (a.deleted || b.deleted) return a.deleted === b.deleted;
+  return sameFields(a, b, ['updatedAt', 'createdAt', 'lineage', 'seenWork']);
 }
 
 /** Whether the server's row should take the place of the one held. On a tie the server is right. */
@@ -44,5 +54,5 @@ export function supersedes(incoming: Row, held: Row | undefined): boolean {
   if (!held) return true;
   if (isPurged(incoming)) return !isPurged(held) || incoming.updatedAt > held.updatedAt;
   if (incoming.updatedAt > held.updatedAt) return true;
-  return incoming.updatedAt === held.updatedAt && !sameContent(incoming, held);
+  return incoming.updatedAt === held.updatedAt && !sameFields(incoming, held);
 }

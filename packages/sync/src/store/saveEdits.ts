@@ -1,10 +1,24 @@
 import type { LogbookRecord, RecordSchemas } from '@farm/domain/logbook/resources';
+import { noteSeenWork } from '@farm/domain/logbook/seenWork';
+import { asEditOf, fieldsLeftOut, withHeldFields } from '@farm/domain/logbook/storedRecords';
 import type { Edit, StoredChange } from '../logbook';
 import { lineageAfter } from './lineage';
-import { isPurged, photoKeysOf, sameContent } from './rows';
+import { readChange } from './readRows';
+import { cropIdsOf, isParent, isPurged, photoKeysOf, plotIdOf, sameContent, WORK_RESOURCES } from './rows';
 import type { Store } from './store';
 
-function stamped(store: Store, schemas: RecordSchemas, { resource, record, basedOn }: Edit): StoredChange {
+export const deletesParent = ({ resource, record }: Edit): boolean => isParent(resource) && !!record.deleted;
+
+function seenWorkOf(store: Store, { resource, record: { id, deleted } }: Edit): string | null {
+  if (!deleted || !isParent(resource)) return null;
+  const work = WORK_RESOURCES.flatMap((kind) => store.records(kind)).filter(
+    (record) => !record.deleted && (plotIdOf(record) === id || cropIdsOf(record).includes(id)),
+  );
+  return noteSeenWork(resource, work);
+}
+
+function stamped(store: Store, schemas: RecordSchemas, edit: Edit): StoredChange {
+  const { resource, record, basedOn } = edit;
   const { copy, serverClock } = store;
   const held = store.current(resource, record.id);
   const updatedAt = serverClock.stampAfter(
@@ -13,10 +27,19 @@ function stamped(store: Store, schemas: RecordSchemas, { resource, record, based
     // The record may be in a page that is still to be read.
     held || copy.isLoaded ? null : copy.progress.latestStamp,
   );
-  const createdAt = (held && !isPurged(held) ? held.createdAt : undefined) ?? record.createdAt ?? updatedAt;
+  const before = held && !isPurged(held) ? held : undefined;
+  const createdAt = before?.createdAt ?? record.createdAt ?? updatedAt;
   const lineage = lineageAfter(basedOn ?? held, store.device);
-  const valid: LogbookRecord = schemas[resource].parse({ ...record, createdAt, updatedAt, lineage });
-  return { resource, record: valid } as StoredChange;
+  const fields = withHeldFields<object>(record, fieldsLeftOut(resource, record), before ?? {});
+  const seenWork = seenWorkOf(store, edit);
+  const valid: LogbookRecord = schemas[resource].parse({
+    ...fields,
+    createdAt,
+    updatedAt,
+    lineage,
+    seenWork,
+  });
+  return { resource, record: before ? asEditOf(resource, before, valid) : valid } as StoredChange;
 }
 
 async function enqueue(store: Store, change: StoredChange): Promise<void> {
@@ -36,7 +59,7 @@ export async function saveEdits(store: Store, schemas: RecordSchemas, edits: rea
   for (const change of changes) {
     await enqueue(store, change);
     const replaced = store.replaced.get(change.record.id);
-    if (replaced && sameContent(replaced.record, change.record))
+    if (replaced && sameContent(replaced.record, readChange(change).record))
       await store.replaced.remove(change.record.id);
   }
 }

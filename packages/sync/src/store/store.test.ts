@@ -107,7 +107,7 @@ test('field case 17: 50,000 entries are all readable after a restart, the newest
 
 test('entries with the longest notes still fit the limit for one value', async () => {
   const phone = await aPhone(250, { notes: '野'.repeat(4000) });
-  expect(phone.status).toMatchObject({ activity: 'idle', pending: new Map() });
+  expect(phone.status).toMatchObject({ activity: 'idle', pending: { size: 0 } });
 });
 
 test('an entry that moves to another page is there once, wherever a kill falls', async () => {

@@ -1,30 +1,32 @@
-import type { Resource } from '@farm/domain/logbook/resources';
-import { z } from 'zod';
-import type { ReplacedChange } from '../logbook';
+import type { LogbookRecord, Resource } from '@farm/domain/logbook/resources';
+import { hasKnownChoices } from '@farm/domain/logbook/storedRecords';
+import pLimit from 'p-limit';
 import type { Clock, LogbookOptions } from '../ports';
 import { AccountStorage } from './accountStorage';
-import { Folder } from './folder';
 import { LiveView } from './liveView';
-import { Queue, storedChangeSchema } from './queue';
-import type { Row } from './rows';
+import { Notices } from './notices';
+import { readRow } from './readRows';
+import { isPurged, type Row } from './rows';
 import { ServerClock } from './serverClock';
 import { SyncedCopy, type OnRows } from './syncedCopy';
-
-const uploadSchema = z.object({ key: z.string(), refusal: z.string().nullable() });
-export type Upload = z.infer<typeof uploadSchema>;
+import { Unsent } from './unsent';
 
 /** Everything that one account keeps on this device. */
 export class Store {
-  readonly view = new LiveView((resource, id) => this.current(resource, id));
+  readonly view: LiveView = new LiveView(this);
+  readonly notices: Notices = new Notices(this);
   readonly copy: SyncedCopy;
-  readonly queue: Queue;
-  readonly replaced: Folder<ReplacedChange>;
-  readonly uploads: Folder<Upload>;
+  readonly queue: Unsent['queue'];
+  readonly replaced: Unsent['replaced'];
+  readonly uploads: Unsent['uploads'];
+  readonly dismissed: Unsent['dismissed'];
   readonly serverClock: ServerClock;
+  /** Changes to the queue and the folders take turns. Page writes do not, so a save never waits for a pull. */
+  readonly inTurn = pLimit(1);
   /** This device's name in the lineages of its edits. */
   device = '';
   private readonly storage: AccountStorage;
-  private lastTurn: Promise<unknown> = Promise.resolve();
+  private readonly unsent: Unsent;
   private keysAtOpen: readonly string[] = [];
   private closed = false;
 
@@ -35,9 +37,11 @@ export class Store {
     const onRows: OnRows = (resource, rows) => this.view.touch(resource, rows);
     this.storage = new AccountStorage(options);
     this.copy = new SyncedCopy(this.storage, onRows);
-    this.queue = new Queue(this.storage, onRows);
-    this.replaced = new Folder(this.storage, 'replaced/', storedChangeSchema);
-    this.uploads = new Folder(this.storage, 'upload/', uploadSchema);
+    this.unsent = new Unsent(this.storage, onRows);
+    this.queue = this.unsent.queue;
+    this.replaced = this.unsent.replaced;
+    this.uploads = this.unsent.uploads;
+    this.dismissed = this.unsent.dismissed;
     this.serverClock = new ServerClock(this.storage, clock);
   }
 
@@ -47,9 +51,22 @@ export class Store {
     return queued?.resource === resource ? queued.record : this.copy.get(resource, id);
   }
 
+  /** The current version as screens read it. */
+  find(resource: Resource, id: string): LogbookRecord | undefined {
+    const row = this.current(resource, id);
+    return row && !isPurged(row) && hasKnownChoices(resource, row) ? readRow(resource, row) : undefined;
+  }
+
+  /** All of a kind, in no order, with those that are deleted or lie on a deleted plot. */
+  records(resource: Resource): LogbookRecord[] {
+    const synced = this.copy.rows(resource).filter(({ id }) => !this.queue.get(id));
+    const queued = this.queue.inOrder().map(({ record }) => record);
+    return synced.concat(queued).flatMap(({ id }) => this.find(resource, id) ?? []);
+  }
+
   async open(): Promise<void> {
     await this.storage.checkFormat();
-    this.keysAtOpen = await this.readSmallValues();
+    this.keysAtOpen = await this.unsent.refresh();
     [this.device] = await Promise.all([this.storage.deviceName(), this.copy.open(), this.serverClock.open()]);
   }
 
@@ -65,27 +82,14 @@ export class Store {
 
   /** Takes in the work of another browser tab. The queue comes first: what has left it is then in the copy. */
   async refresh(): Promise<void> {
-    await this.inTurn(() => this.readSmallValues());
+    await this.inTurn(() => this.unsent.refresh());
     await this.copy.refresh();
     await this.copy.sweep(this.keysAtOpen);
     this.keysAtOpen = [];
   }
 
-  /** Changes to the queue and the folders take turns. Page writes do not, so a save never waits for a pull. */
-  inTurn<T>(task: () => Promise<T>): Promise<T> {
-    const turn = this.lastTurn.then(task);
-    this.lastTurn = turn.catch(() => undefined);
-    return turn;
-  }
-
   close(): Promise<void> {
     this.closed = true;
     return this.inTurn(() => this.storage.close());
-  }
-
-  private async readSmallValues(): Promise<string[]> {
-    const keys = await this.storage.keys();
-    await Promise.all([this.queue, this.replaced, this.uploads].map((part) => part.refresh(keys)));
-    return keys;
   }
 }
