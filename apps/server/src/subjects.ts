@@ -9,6 +9,7 @@ import { moderationRoutes } from './moderation/routes';
 import { placeRoutes } from './places/routes';
 import { postRoutes } from './posts/routes';
 import { recommendationRoutes } from './recommendations/routes';
+import { keepResults } from './results/subject';
 import { weatherRoutes } from './weather/routes';
 import type { Subject } from './services';
 
@@ -18,6 +19,7 @@ export const SUBJECTS: Record<string, Subject> = {
   media: mediaRoutes,
   weather: weatherRoutes,
   recommendations: recommendationRoutes,
+  results: keepResults,
   comparison: comparisonRoutes,
   groups: groupRoutes,
   chat: chatRoutes,

@@ -1,3 +1,4 @@
+import { ledgerOf } from '../src/costs/ledger';
 import { aCrop, anEntry, aPlot } from './builders';
 
 /** A grower's records, built up line by line: `const tomato = farm.crop(); farm.log(tomato, { costEur: 3 })`. */
@@ -19,7 +20,7 @@ export function aFarm(plotFields = {}) {
     baselines: [...lists.baselines],
     interventions: [...lists.interventions].sort((a, b) => b.at.localeCompare(a.at)),
   });
-  return { plot, add, crop, log, harvest, records };
+  return { plot, add, crop, log, harvest, records, ledger: () => ledgerOf(records()) };
 }
 
 export const noonOn = (day) => `${day}T12:00:00.000Z`;

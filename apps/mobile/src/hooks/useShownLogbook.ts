@@ -2,8 +2,9 @@ import type { Clock } from '@farm/domain/costs/periods';
 import type { LogbookView } from '@farm/sync';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useLogbook } from './useLogbook';
+import { now } from '@/config/clock';
 import { localDay } from '@/i18n/formats';
+import { useLogbook } from './useLogbook';
 
 export interface ShownLogbook {
   view: LogbookView;
@@ -13,13 +14,13 @@ export interface ShownLogbook {
 /** Follows the logbook only while the screen is in front, so that a save elsewhere never waits for its sums. */
 export function useShownLogbook(): ShownLogbook {
   const logbook = useLogbook();
-  const [shown, setShown] = useState(() => ({ view: logbook.view(), clock: { now: Date.now() } }));
+  const [shown, setShown] = useState(() => ({ view: logbook.view(), clock: { now: now() } }));
   useFocusEffect(
     useCallback(() => {
       const follow = (): void => {
-        const [view, now] = [logbook.view(), Date.now()];
+        const [view, clock] = [logbook.view(), { now: now() }];
         setShown((last) =>
-          last.view === view && localDay(last.clock.now) === localDay(now) ? last : { view, clock: { now } },
+          last.view === view && localDay(last.clock.now) === localDay(clock.now) ? last : { view, clock },
         );
       };
       follow();

@@ -4,7 +4,7 @@ import { translatorFor } from '@farm/domain/texts/translations';
 import { and, sql, type SQL } from 'drizzle-orm';
 import { profiles, type Grower } from '../account/tables';
 import type { Db } from '../database/database';
-import { scores } from './tables';
+import { results } from '../results/tables';
 
 type Line = Omit<Standing, 'displayName'> & { position: number; publicName: string | null };
 
@@ -16,14 +16,14 @@ export async function readLeaderboard(
 ): Promise<Leaderboard> {
   const skipped = Number(cursor ?? 0);
   const last = skipped + limit;
-  const points = sql`(${scores.points} -> ${month}::text)::int`;
+  const points = sql`(${results.points} -> ${month}::text)::int`;
   const { rows } = await db.execute<Line>(sql`
     select position::int, rank::int, points, id = ${viewer.id} as "isMe", "publicName" from (
       select *, rank() over (order by points desc), row_number() over (order by points desc, id) as position
       from (
         select ${profiles.id}, ${points} as points,
           case when ${profiles.visibility} = 'public' then ${profiles.displayName} end as "publicName"
-        from ${scores} join ${profiles} on ${profiles.id} = ${scores.profileId}
+        from ${results} join ${profiles} on ${profiles.id} = ${results.profileId}
         where ${and(among, sql`${points} > 0`)}) as scored) as ranked
     where position between ${skipped + 1} and ${last + 1} or id = ${viewer.id}
     order by position`);

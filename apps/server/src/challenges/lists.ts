@@ -5,7 +5,8 @@ import { and, eq, gte, inArray, lte, not, sql } from 'drizzle-orm';
 import type { Grower } from '../account/tables';
 import type { Db } from '../database/database';
 import { newestFirst } from '../database/paging';
-import { challenges, completions, scores } from './tables';
+import { results } from '../results/tables';
+import { challenges, completions } from './tables';
 
 export function wordedFor({ language }: Grower, terms: ChallengeTerms): Challenge {
   const title =
@@ -36,11 +37,11 @@ export async function listProgress(
   const rows = await db
     .select({
       challenge: challenges,
-      value: sql<number>`coalesce((${scores.progress} -> ${challenges.id}::text)::float8, 0)`,
+      value: sql<number>`coalesce((${results.progress} -> ${challenges.id}::text)::float8, 0)`,
       completedAt: completions.completedAt,
     })
     .from(challenges)
-    .leftJoin(scores, eq(scores.profileId, grower.id))
+    .leftJoin(results, eq(results.profileId, grower.id))
     .leftJoin(
       completions,
       and(eq(completions.profileId, grower.id), eq(completions.challengeId, challenges.id)),

@@ -62,7 +62,7 @@ describe('points and badges', () => {
   test('a badge is earned once and kept, while entry points follow the live entries', async () => {
     const grower = await aGrower();
     const entry = await grower.logMany(10);
-    await server.services.jobs.run('scores');
+    await server.services.jobs.run('results');
     await grower.remove('interventions', entry);
     expect(await grower.points()).toBe(19);
     await grower.logMany(1);
@@ -170,7 +170,7 @@ describe('the editor', () => {
     expect((await grower.put(url, terms)).status).toBe(403);
     await moderator.put(url, { ...terms, title: 'Spring <b>start</b>' });
     // The save itself waits only briefly for everyone's scores.
-    await server.services.jobs.run('scores');
+    await server.services.jobs.run('results');
     expect(await moderator.items('/leaderboard')).toMatchObject([{ points: 13 }]);
     await moderator.delete(url);
     expect(await grower.items('/progress')).toHaveLength(4);

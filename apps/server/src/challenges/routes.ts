@@ -7,23 +7,30 @@ import {
   leaderboardSchema,
   progressSchema,
 } from '@farm/domain/challenges/challenge';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { profiles } from '../account/tables';
 import { isoAt } from '../database/columns';
 import { notFound } from '../http/errors';
+import {
+  hasChanged,
+  isOutdated,
+  isQuickToCatchUp,
+  refreshEveryone,
+  refreshResults,
+} from '../results/refresh';
 import type { Subject } from '../services';
 import { addMonthlyChallenges, todayOf } from './calendar';
 import { readLeaderboard } from './leaderboard';
 import { listBadges, listChallenges, listProgress, wordedFor } from './lists';
-import { createScorer } from './refresh';
 import { challenges } from './tables';
 
 /** A moderator's save waits this long for everyone to be scored again. The job does whoever is left. */
 const RESCORING_MS = 100;
 
 export const challengeRoutes: Subject = (app, services) => {
-  const { db, now, jobs } = services;
-  const scorer = createScorer(services);
+  const { db, now } = services;
+  const refreshOwn = (id: string): Promise<void> =>
+    refreshResults(services, and(eq(profiles.id, id), isOutdated(now())));
 
   app.get(
     '/challenges',
@@ -48,7 +55,7 @@ export const challengeRoutes: Subject = (app, services) => {
           target: challenges.id,
           set: { ...body, deleted: false, edits: sql`${challenges.edits} + 1` },
         });
-      await scorer.everyone(AbortSignal.timeout(RESCORING_MS));
+      await refreshEveryone(services, RESCORING_MS);
       return wordedFor(grower, { ...body, id });
     },
   );
@@ -58,7 +65,7 @@ export const challengeRoutes: Subject = (app, services) => {
     { config: { moderator: true }, schema: { params: idParamsSchema } },
     async ({ params }, reply) => {
       // Whoever has just completed it gets their badge first.
-      await scorer.afterWrites();
+      await refreshResults(services, hasChanged(now()));
       const found = await db
         .update(challenges)
         .set({ deleted: true })
@@ -74,7 +81,7 @@ export const challengeRoutes: Subject = (app, services) => {
     { schema: { querystring: pageQuerySchema, response: { 200: pageOf(progressSchema) } } },
     async ({ grower, query }) => {
       await addMonthlyChallenges(db, now());
-      await scorer.fully(eq(profiles.id, grower.id));
+      await refreshOwn(grower.id);
       return listProgress(db, grower, todayOf(grower, now()), query);
     },
   );
@@ -83,7 +90,7 @@ export const challengeRoutes: Subject = (app, services) => {
     '/badges',
     { schema: { querystring: pageQuerySchema, response: { 200: pageOf(badgeSchema) } } },
     async ({ grower, query }) => {
-      await scorer.fully(eq(profiles.id, grower.id));
+      await refreshOwn(grower.id);
       return listBadges(db, grower, query);
     },
   );
@@ -93,11 +100,9 @@ export const challengeRoutes: Subject = (app, services) => {
     { schema: { querystring: leaderboardQuerySchema, response: { 200: leaderboardSchema } } },
     async ({ grower, query }) => {
       const among = query.scope === 'region' ? eq(profiles.region, grower.region ?? '') : undefined;
-      await scorer.afterWrites(among);
+      await refreshOwn(grower.id);
+      await refreshResults(services, and(among, isQuickToCatchUp(now())));
       return readLeaderboard(db, grower, { ...query, among, month: todayOf(grower, now()).slice(0, 7) });
     },
   );
-
-  // A request catches up by itself; this keeps what it has to catch up on small.
-  jobs.add({ name: 'scores', schedule: '* * * * *', run: scorer.everyone });
 };

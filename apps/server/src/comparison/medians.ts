@@ -1,45 +1,33 @@
-import {
-  FIGURE_NAMES,
-  figuresFrom,
-  MIN_GROWERS,
-  publicMedian,
-  type FigureName,
-  type FiguresBySpecies,
-} from '@farm/domain/insights/comparison';
-import { and, count, eq, gte, sql, type SQL } from 'drizzle-orm';
+import { mediansOf, type FiguresBySpecies } from '@farm/domain/insights/comparison';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { profiles, type Grower } from '../account/tables';
 import type { Db } from '../database/database';
-import { refreshFigures } from './refresh';
-import { growerFigures } from './tables';
+import { isQuickToCatchUp, refreshResults } from '../results/refresh';
+import { results } from '../results/tables';
+import type { Services } from '../services';
 
 /** The growers who are compared with one another. */
 export type Peers = Pick<Grower, 'region' | 'level'>;
 
-interface Spread {
-  median: number | null;
-  growers: number;
+const isAmongPeers = ({ region, level }: Peers): SQL | undefined =>
+  and(sql`${profiles.region} = ${region}`, eq(profiles.level, level));
+
+export function catchUpOn(context: Pick<Services, 'db' | 'now'>, peers: Peers): Promise<void> {
+  return refreshResults(context, and(isAmongPeers(peers), isQuickToCatchUp(context.now())));
 }
 
-export function spreadOf(name: FigureName): SQL<Spread> {
-  const column = growerFigures[name];
-  return sql`json_build_object(
-    'median', percentile_cont(0.5) within group (order by ${column}), 'growers', count(${column}))`;
-}
-
-export const published = ({ median, growers }: Spread): number | null => publicMedian(median, growers);
-
-/** Up to date with every synced entry. A species with under five growers is left out. */
-export async function regionalMedians(db: Db, peers: Peers, species?: string): Promise<FiguresBySpecies> {
-  if (peers.region === null) return new Map();
-  const among = and(eq(profiles.region, peers.region), eq(profiles.level, peers.level));
-  await refreshFigures(db, among);
-  const spreads = Object.fromEntries(FIGURE_NAMES.map((name) => [name, spreadOf(name)]));
+/** From the results as they stand. `growers` counts those who have figures. */
+export async function readMedians(
+  db: Db,
+  peers: Peers,
+): Promise<{ medians: FiguresBySpecies; growers: number }> {
   const rows = await db
-    .select({ species: growerFigures.species, ...(spreads as Record<FigureName, SQL<Spread>>) })
-    .from(growerFigures)
-    .innerJoin(profiles, eq(profiles.id, growerFigures.ownerId))
-    .where(and(among, species === undefined ? undefined : eq(growerFigures.species, species)))
-    .groupBy(growerFigures.species)
-    .having(gte(count(), MIN_GROWERS));
-  return new Map(rows.map((row) => [row.species, figuresFrom((name) => published(row[name]))]));
+    .select({ figures: results.figures })
+    .from(results)
+    .innerJoin(profiles, eq(profiles.id, results.profileId))
+    .where(isAmongPeers(peers));
+  return {
+    medians: mediansOf(rows.flatMap(({ figures }) => figures)),
+    growers: rows.filter(({ figures }) => figures.length > 0).length,
+  };
 }

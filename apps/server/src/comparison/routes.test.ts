@@ -104,7 +104,7 @@ test("a crowd's median is kept for a minute, and then follows the job", async ()
   const median = async () => (await readCosts([growers[0].id]))[0].medianCostPerKg;
   expect(await median()).toBe(3);
   await growers[1].log({ costEur: 900 });
-  await server.services.jobs.run('comparison');
+  await server.services.jobs.run('results');
   expect(await median()).toBe(3);
   now += MINUTE_MS;
   expect(await median()).toBe(4);

@@ -3,8 +3,8 @@ import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { afterAll, expect, test } from 'vitest';
 import stored from '../../test/firstSchema.json' with { type: 'json' };
 import { startTestServer } from '../../test/server';
-import { growerFigures } from '../comparison/tables';
 import { MIGRATIONS_FOLDER } from '../paths';
+import { results } from '../results/tables';
 import { openPglite } from './embedded';
 
 /** The rows that a server of the first schema wrote, as Drizzle left that database. */
@@ -40,5 +40,7 @@ test.each(Object.entries(stored.replies))(
 test('figures are worked out again, under the species that a French name now means', async () => {
   expect(stored.rows.grower_figures).toMatchObject([{ species: 'tomates' }]);
   await get('/comparison/species');
-  expect(await server.db.select().from(growerFigures)).toMatchObject([{ species: 'tomato', costPerKg: 5 }]);
+  expect(await server.db.select().from(results)).toMatchObject([
+    { figures: [{ species: 'tomato', costPerKg: 5 }] },
+  ]);
 });

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, expect, test, vi } from 'vitest';
 import { openTestDatabase } from '../../test/database';
-import { createJobs } from './jobs';
+import { createJobs, EACH_MINUTE } from './jobs';
 
 const database = await openTestDatabase();
 afterAll(database.close);
@@ -39,9 +39,24 @@ test('a failed job is logged and tried again', async () => {
 });
 
 test('a job cut short by a shutdown is still due', async () => {
-  const stopped = serverWith('cut', () => stopped.stop());
+  const stopped = serverWith('cut', async () => void stopped.stop());
   await stopped.runDue();
   const run = vi.fn();
   await serverWith('cut', run).runDue();
   expect(run).toHaveBeenCalledOnce();
+});
+
+test('a long job neither holds up the others nor overlaps itself', async () => {
+  let finish;
+  const long = vi.fn(() => new Promise((resolve) => (finish = resolve)));
+  const jobs = serverWith('long', long);
+  await new Promise((run) => {
+    jobs.add({ name: 'short', schedule: EACH_MINUTE, run: async () => run() });
+    void jobs.runDue();
+  });
+  await vi.waitUntil(() => finish, 30_000);
+  const nextRound = jobs.runDue();
+  finish();
+  await nextRound;
+  expect(long).toHaveBeenCalledOnce();
 });

@@ -5,6 +5,8 @@ import { isoAt } from '../database/columns';
 import type { Database } from '../database/database';
 import { jobRuns } from './tables';
 
+export const EACH_MINUTE = '* * * * *';
+
 export interface Job {
   name: string;
   /** A cron pattern, in UTC. */
@@ -18,7 +20,10 @@ export interface Jobs {
   names(): string[];
   /** Runs one job at once, due or not. */
   run(name: string): Promise<void>;
-  /** Runs each job that no server has finished since it last fell due, so a missed or failed run is made up. */
+  /**
+   * Runs each job that no server has finished since it last fell due, so a missed or failed run is made up. They run
+   * side by side, and none overlaps itself.
+   */
   runDue(): Promise<void>;
   start(): void;
   stop(): Promise<void>;
@@ -28,7 +33,7 @@ export function createJobs({ db, unlessBusy }: Database, now: () => number, log:
   const jobs = new Map<string, Job>();
   const stopping = new AbortController();
   let ticker: Cron | undefined;
-  let round = Promise.resolve();
+  const running = new Map<Job, Promise<void>>();
 
   async function isDue({ name, schedule }: Job): Promise<boolean> {
     const [last] = await db.select().from(jobRuns).where(eq(jobRuns.name, name));
@@ -46,16 +51,19 @@ export function createJobs({ db, unlessBusy }: Database, now: () => number, log:
       .insert(jobRuns)
       .values({ name, ranAt })
       .onConflictDoUpdate({ target: jobRuns.name, set: { ranAt } });
-    log.info({ job: name }, 'job finished');
+    if (job.schedule !== EACH_MINUTE) log.info({ job: name }, 'job finished');
+  }
+
+  async function runIfDue(job: Job): Promise<void> {
+    await unlessBusy(`job ${job.name}`, async () => {
+      if (!stopping.signal.aborted && (await isDue(job))) await run(job.name);
+    }).catch((err: unknown) => log.error({ err, job: job.name }, 'job failed'));
+    running.delete(job);
   }
 
   async function runDue(): Promise<void> {
-    for (const job of jobs.values()) {
-      if (stopping.signal.aborted) return;
-      await unlessBusy(`job ${job.name}`, async () => {
-        if (await isDue(job)) await run(job.name);
-      }).catch((err: unknown) => log.error({ err, job: job.name }, 'job failed'));
-    }
+    for (const job of jobs.values()) if (!running.has(job)) running.set(job, runIfDue(job));
+    await Promise.all(running.values());
   }
 
   return {
@@ -64,12 +72,12 @@ export function createJobs({ db, unlessBusy }: Database, now: () => number, log:
     run,
     runDue,
     start() {
-      ticker = new Cron('* * * * *', { protect: true }, () => (round = runDue()));
+      ticker = new Cron(EACH_MINUTE, runDue);
     },
     async stop() {
       ticker?.stop();
       stopping.abort();
-      await round;
+      await Promise.all(running.values());
     },
   };
 }

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@farm/domain/durations';
 import { outlineThrough } from '@farm/domain/logbook/outline';
+import { RESOURCES } from '@farm/domain/logbook/resources';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { aBaseline, aCrop, anEntry, aPlot, aTask } from '../../../../packages/domain/test/builders';
 import { startTestServer } from '../../test/server';
-import { readRecords } from './liveRecords';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -117,8 +117,8 @@ test('a deleted plot hides what is on it, late arrivals too, until it is undone'
   const deleted = await grower.put(`/plots/${plot.id}`, { deleted: true, updatedAt: later(plot) });
   expect(deleted.body).toMatchObject({ name: plot.name, deleted: true });
   await grower.save('interventions', anEntry({ plotId: plot.id }));
-  const counts = async () =>
-    Object.values(await readRecords(server.db, grower.id)).map((list) => list.length);
+  const counts = () =>
+    Promise.all(RESOURCES.map(async (resource) => (await grower.get(`/${resource}`)).body.items.length));
   expect(await counts()).toEqual([0, 0, 0, 1, 0]);
   expect((await grower.get(`/crops/${crop.id}`)).status).toBe(404);
   await grower.save('plots', { ...plot, updatedAt: later(plot, 2) });

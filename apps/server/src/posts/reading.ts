@@ -2,6 +2,7 @@ import type { Page, PageQuery } from '@farm/domain/api';
 import { linkedDay } from '@farm/domain/community/linkedDay';
 import { NEARBY_KM, type Post } from '@farm/domain/community/posts';
 import { approximate, type Coordinates } from '@farm/domain/coordinates';
+import { speciesKey } from '@farm/domain/species';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { profiles, type Grower } from '../account/tables';
 import type { Db } from '../database/database';
@@ -14,6 +15,12 @@ import { isWithin } from '../places/distance';
 import { authorName } from './authorName';
 import { comments, likes, posts } from './tables';
 import { byAuthor, isLocated, isVisibleTo } from './visibility';
+
+/** One name for each species, however its crops were typed. */
+function oneOfEach(names: string[]): string[] {
+  const byKey = new Map(names.map((name) => [speciesKey(name), name]));
+  return [...byKey].sort(([a], [b]) => a.localeCompare(b)).map(([, name]) => name);
+}
 
 async function readPosts(db: Db, viewer: Grower, which: SQL | undefined): Promise<Post[]> {
   const { type, at, quantity, unit } = interventions;
@@ -30,10 +37,9 @@ async function readPosts(db: Db, viewer: Grower, which: SQL | undefined): Promis
         select count(*)::int from ${comments} where ${comments.postId} = ${posts.id} and not ${comments.hidden})`,
       entry: { type, at, quantity, unit },
       species: sql<string[]>`array(
-        select min(${crops.species}) from ${crops}
+        select ${crops.species} from ${crops}
         where ${crops.id} = any(${interventions.cropIds}) and ${crops.ownerId} = ${posts.authorId}
-          and not ${crops.deleted}
-        group by ${crops.speciesKey} order by ${crops.speciesKey})`,
+          and not ${crops.deleted} order by 1 desc)`,
     })
     .from(posts)
     .innerJoin(profiles, byAuthor)
@@ -49,7 +55,7 @@ async function readPosts(db: Db, viewer: Grower, which: SQL | undefined): Promis
     intervention: entry && {
       type: entry.type,
       day: linkedDay(entry.at, region),
-      species,
+      species: oneOfEach(species),
       quantity: entry.quantity,
       unit: entry.unit,
     },

@@ -1,4 +1,4 @@
-import type { Entries } from '../costs/ledger';
+import type { Ledger } from '../costs/ledger';
 import { toCents } from '../costs/money';
 import { rankedPractices, type Practice } from '../costs/practices';
 import type { WeatherFormats } from '../weather/formats';
@@ -15,9 +15,9 @@ export interface CostPerKg {
 }
 
 /** By species key, for those with enough finished crops to tell. */
-export function cheapestPractices(records: Entries): Map<string, Cheapest> {
+export function cheapestPractices(ledger: Ledger): Map<string, Cheapest> {
   const cheapest = new Map<string, Cheapest>();
-  for (const [species, [first]] of rankedPractices(records))
+  for (const [species, [first]] of rankedPractices(ledger))
     if (first)
       cheapest.set(species, { type: first.type, product: first.product, costPerKg: first.costPerKg });
   return cheapest;

@@ -1,17 +1,17 @@
-import { TZDate } from '@date-fns/tz';
 import type { Level } from '../account/profile';
-import type { CostRecords, Measure } from '../costs/baselines';
-import { toInstant, type Clock, type Period } from '../costs/periods';
+import type { Measure } from '../costs/baselines';
+import type { Work } from '../costs/items';
+import type { Ledger } from '../costs/ledger';
+import { daysBetween, type Clock, type Period } from '../costs/periods';
 import { savingsOver } from '../costs/savings';
 import { sumOf } from '../costs/sums';
 import { POINTS_PER_CHALLENGE, type ChallengeTerms, type Metric } from './challenge';
 import { daysOfMonth, type Days } from './monthly';
 
-/** The challenges and months that are being scored, as instants in one time zone. */
+/** The challenges and months that are being scored. */
 export interface Contest {
-  clock: Clock;
-  challenges: (ChallengeTerms & Period)[];
-  months: ({ month: string } & Period)[];
+  challenges: readonly ChallengeTerms[];
+  months: readonly string[];
 }
 
 export interface Completion {
@@ -29,36 +29,24 @@ export interface Score {
   expiresAt: string | null;
 }
 
-function periodOf({ startsOn, endsOn }: Days, timeZone: string): Period {
-  const midnight = (day: string, daysLater: number): string => {
-    const [year, month, date] = day.split('-').map(Number) as [number, number, number];
-    return toInstant(new TZDate(year, month - 1, date + daysLater, timeZone));
-  };
-  return { from: midnight(startsOn, 0), to: midnight(endsOn, 1) };
-}
-
-export function contestOf(challenges: ChallengeTerms[], months: string[], clock: Required<Clock>): Contest {
-  return {
-    clock,
-    challenges: challenges.map((challenge) => ({ ...challenge, ...periodOf(challenge, clock.timeZone) })),
-    months: months.map((month) => ({ month, ...periodOf(daysOfMonth(month), clock.timeZone) })),
-  };
-}
-
 const SAVED: Partial<Record<Metric, Measure>> = { water_saved_l: 'water', eur_saved: 'cost' };
 
 const holds = ({ from, to }: Period, at: string): boolean => from <= at && at < to;
 
+const entriesIn = ({ records }: Ledger, period: Period): Work[] =>
+  records.interventions.filter(({ at }) => holds(period, at));
+
 function measure(
-  records: CostRecords,
-  challenge: ChallengeTerms & Period,
+  ledger: Ledger,
+  metric: Metric,
+  period: Period,
   clock: Clock,
 ): { value: number; expiresAt?: string | null } {
-  const entries = records.interventions.filter(({ at }) => holds(challenge, at));
-  if (entries.length === 0 || challenge.metric === 'interventions_count') return { value: entries.length };
-  const saving = SAVED[challenge.metric];
+  const entries = entriesIn(ledger, period);
+  if (entries.length === 0 || metric === 'interventions_count') return { value: entries.length };
+  const saving = SAVED[metric];
   if (saving) {
-    const { saved, nextBaselineAt } = savingsOver(records, saving, challenge, clock);
+    const { saved, nextBaselineAt } = savingsOver(ledger, saving, period, clock);
     return { value: Math.max(0, saved ?? 0), expiresAt: nextBaselineAt };
   }
   const kg = sumOf(entries, ({ type, quantity }) => (type === 'harvest' ? (quantity ?? 0) : 0));
@@ -73,26 +61,30 @@ function completionTime({ from, to }: Period, now: number): string {
 
 /** A challenge that is among `completed` stays so, whatever becomes of its entries. */
 export function scoreOf(
-  grower: { level: Level; records: CostRecords; completed: readonly Completion[] },
-  { challenges, months, clock }: Contest,
+  grower: { level: Level; ledger: Ledger; completed: readonly Completion[] },
+  { challenges, months }: Contest,
+  clock: Clock,
 ): Score {
-  const { level, records, completed } = grower;
+  const { level, ledger, completed } = grower;
+  const periodOf = ({ startsOn, endsOn }: Days): Period => daysBetween(startsOn, endsOn, clock.timeZone);
   const score: Score = { progress: {}, points: {}, newlyCompleted: [], expiresAt: null };
   for (const challenge of challenges) {
     if (challenge.level !== 'any' && challenge.level !== level) continue;
-    const { value, expiresAt } = measure(records, challenge, clock);
+    const period = periodOf(challenge);
+    const { value, expiresAt } = measure(ledger, challenge.metric, period, clock);
     if (value > 0) score.progress[challenge.id] = value;
     if (expiresAt && (!score.expiresAt || expiresAt < score.expiresAt)) score.expiresAt = expiresAt;
     if (value >= challenge.target && !completed.some(({ challengeId }) => challengeId === challenge.id))
       score.newlyCompleted.push({
         challengeId: challenge.id,
-        completedAt: completionTime(challenge, clock.now),
+        completedAt: completionTime(period, clock.now),
       });
   }
   const completions = [...completed, ...score.newlyCompleted];
-  for (const period of months)
-    score.points[period.month] =
-      records.interventions.filter(({ at }) => holds(period, at)).length +
-      completions.filter(({ completedAt }) => holds(period, completedAt)).length * POINTS_PER_CHALLENGE;
+  for (const month of months) {
+    const period = periodOf(daysOfMonth(month));
+    const completedThen = completions.filter(({ completedAt }) => holds(period, completedAt));
+    score.points[month] = entriesIn(ledger, period).length + completedThen.length * POINTS_PER_CHALLENGE;
+  }
   return score;
 }

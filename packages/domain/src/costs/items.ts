@@ -6,6 +6,10 @@ import { toCents } from './money';
 import { splitWhole } from './split';
 import { sumOf } from './sums';
 
+/** What no figure reads of an entry. The server leaves it in the database. */
+export const UNREAD_FIELDS = ['createdAt', 'updatedAt', 'deleted', 'lineage', 'photoKeys'] as const;
+export type Work = Omit<Intervention, (typeof UNREAD_FIELDS)[number]>;
+
 /** A crop with what every formula needs to know about it. */
 export interface Planting {
   id: string;
@@ -18,7 +22,7 @@ export interface Planting {
 
 /** One entry's share for one crop. An entry with no crop is one item with no planting. */
 export interface Item {
-  entry: Intervention;
+  entry: Work;
   /** The entry's own. Items all have one shape, which makes it quicker to read here. */
   type: InterventionType;
   planting: Planting | null;
@@ -53,7 +57,7 @@ export function plantingsOf({ plots, crops }: Pick<Records, 'plots' | 'crops'>):
 }
 
 /** Splits an entry between its live crops by their areas. */
-export function itemsOf(entry: Intervention, plantings: Plantings): Item[] {
+export function itemsOf(entry: Work, plantings: Plantings): Item[] {
   const { type, cropIds, labourMin } = entry;
   const costCents = entry.costEur === null ? null : toCents(entry.costEur);
   const quantity = entry.quantity ?? 0;

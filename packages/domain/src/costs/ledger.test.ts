@@ -26,22 +26,25 @@ const change = fc.record({
   removeAt: fc.option(fc.nat(12), { freq: 2 }),
 });
 
-function figuresOf(records) {
-  const { items, crops } = ledgerOf(records);
-  return { items, crops, rates: ['cost', 'water'].map((measure) => baselineRates(records, measure, clock)) };
-}
+const figuresOf = (ledger) => ({
+  items: ledger.items,
+  crops: ledger.crops,
+  rates: ['cost', 'water'].map((measure) => baselineRates(ledger, measure, clock)),
+});
 
-test('a ledger kept up through saves and deletes equals one made from nothing', () => {
+test('a ledger kept up through saves and deletes equals one made from nothing, and so does the one before it', () => {
   fc.assert(
     fc.property(fc.array(change, { minLength: 20, maxLength: 30 }), (changes) => {
-      let records = { plots: [plot], crops: [...crops], interventions: [], baselines: [] };
+      let ledger = ledgerOf({ plots: [plot], crops, interventions: [], baselines: [] });
       for (const { add, removeAt } of changes) {
         const interventions = [
-          ...records.interventions.filter((_, place) => place !== removeAt),
+          ...ledger.records.interventions.filter((_, place) => place !== removeAt),
           ...add.map((fields) => ({ ...blank, ...fields })),
         ].sort((a, b) => b.at.localeCompare(a.at));
-        records = { ...records, interventions };
-        expect(figuresOf(records)).toEqual(figuresOf({ ...records, crops: [...crops] }));
+        const earlier = ledger;
+        ledger = ledgerOf({ ...earlier.records, interventions }, earlier);
+        for (const kept of [ledger, earlier])
+          expect(figuresOf(kept)).toEqual(figuresOf(ledgerOf(kept.records)));
       }
     }),
     { seed: 1, numRuns: 40 },

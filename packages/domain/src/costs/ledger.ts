@@ -1,83 +1,113 @@
+import type { InterventionType } from '../logbook/interventionTypes';
 import type { Records } from '../logbook/resources';
-import { changedHeads } from './changedHeads';
-import { itemsOf, plantingsOf, type Item, type Planting, type Plantings } from './items';
+import { itemsOf, plantingsOf, type Item, type Planting, type Plantings, type Work } from './items';
 import { groupBy } from './sums';
 import { totalsOf, type Totals } from './totals';
 
-export type Entries = Pick<Records, 'plots' | 'crops' | 'interventions'>;
+/** All that figures are worked out from. Entries are newest first. */
+export interface CostRecords extends Pick<Records, 'plots' | 'crops' | 'baselines'> {
+  interventions: readonly Work[];
+}
 
 /** A crop's whole life. */
 export interface CropTotals extends Totals {
   planting: Planting;
 }
 
+/** Every entry split into items. Each list of items is newest first. */
 export interface Ledger {
-  records: Entries;
-  /** Shared with the ledger that this one was brought up to date from. */
+  records: CostRecords;
   plantings: Plantings;
-  /** Newest first. */
   items: readonly Item[];
   /** Every live crop, by id. */
   crops: ReadonlyMap<string, CropTotals>;
+  /** By species key, then by type. */
+  bySpecies: ReadonlyMap<string, ReadonlyMap<InterventionType, readonly Item[]>>;
 }
 
-function emptyLedger({ plots, crops }: Entries): Ledger {
-  const plantings = plantingsOf({ plots, crops });
-  const totals = [...plantings].map(([id, planting]) => [id, { planting, ...totalsOf([]) }] as const);
-  return { records: { plots, crops, interventions: [] }, plantings, items: [], crops: new Map(totals) };
+/** What leaves the head of a newest-first list, and what takes its place. */
+interface Change<T> {
+  gone: readonly T[];
+  added: readonly T[];
 }
 
-/** Splits only the entries from the oldest change on, and sums only their crops. */
-function withEntries(ledger: Ledger, interventions: Entries['interventions']): Ledger {
-  const { records, plantings } = ledger;
-  const [gone, added] = changedHeads(records.interventions, interventions);
-  const firstKept = records.interventions[gone.length];
-  const goneCount = firstKept
-    ? ledger.items.findIndex(({ entry }) => entry === firstKept)
-    : ledger.items.length;
-  const items: Item[] = [];
-  for (const entry of added) for (const item of itemsOf(entry, plantings)) items.push(item);
-
-  const plantingOf = (item: Item): Planting | null => item.planting;
-  const goneBy = groupBy(ledger.items.slice(0, goneCount), plantingOf);
-  const addedBy = groupBy(items, plantingOf);
-  const crops = new Map(ledger.crops);
-  for (const [id, { planting, items: own }] of ledger.crops) {
-    const [lost, gained] = [goneBy.get(planting) ?? [], addedBy.get(planting) ?? []];
-    if (lost.length + gained.length > 0)
-      crops.set(id, { planting, ...totalsOf(gained.concat(own.slice(lost.length))) });
+function changeBetween<T>(before: readonly T[], after: readonly T[]): Change<T> {
+  let [endBefore, endAfter] = [before.length, after.length];
+  while (endBefore > 0 && endAfter > 0 && before[endBefore - 1] === after[endAfter - 1]) {
+    endBefore--;
+    endAfter--;
   }
+  return { gone: before.slice(0, endBefore), added: after.slice(0, endAfter) };
+}
+
+function changed(items: readonly Item[] | undefined, { gone, added }: Change<Item>): readonly Item[] {
+  return items ? added.concat(items.slice(gone.length)) : added;
+}
+
+/** Redoes the groups that a change touches, each with its own part of the change. */
+function regrouped<Key, Group>(
+  groups: ReadonlyMap<Key, Group> | undefined,
+  { gone, added }: Change<Item>,
+  keyOf: (item: Item) => Key | undefined,
+  redo: (group: Group | undefined, change: Change<Item>) => Group,
+): ReadonlyMap<Key, Group> {
+  const [goneBy, addedBy] = [groupBy(gone, keyOf), groupBy(added, keyOf)];
+  const redone = new Map(groups);
+  for (const key of new Set([...goneBy.keys(), ...addedBy.keys()]))
+    if (key !== undefined)
+      redone.set(key, redo(groups?.get(key), { gone: goneBy.get(key) ?? [], added: addedBy.get(key) ?? [] }));
+  return redone;
+}
+
+function emptyLedger(records: CostRecords): Ledger {
+  const plantings = plantingsOf(records);
+  const crops = new Map([...plantings].map(([id, planting]) => [id, { planting, ...totalsOf([]) }]));
+  return { records: { ...records, interventions: [] }, plantings, items: [], crops, bySpecies: new Map() };
+}
+
+/**
+ * An `earlier` ledger changes no result, and is left as it is. It saves time when it has the very same lists of
+ * plots and crops: only the entries from the oldest change on are then split.
+ */
+export function ledgerOf(records: CostRecords, earlier?: Ledger): Ledger {
+  const isSameGround = earlier?.records.plots === records.plots && earlier.records.crops === records.crops;
+  const { plantings, ...start } = isSameGround ? earlier : emptyLedger(records);
+  const entries = changeBetween(start.records.interventions, records.interventions);
+  const firstKept = start.records.interventions[entries.gone.length];
+  const goneCount = firstKept ? start.items.findIndex(({ entry }) => entry === firstKept) : undefined;
+  const added: Item[] = [];
+  for (const entry of entries.added) for (const item of itemsOf(entry, plantings)) added.push(item);
+  const change = { gone: start.items.slice(0, goneCount), added };
   return {
-    records: { ...records, interventions },
+    records,
     plantings,
-    items: items.concat(ledger.items.slice(goneCount)),
-    crops,
+    items: changed(start.items, change),
+    crops: regrouped(
+      start.crops,
+      change,
+      (item) => item.planting?.id,
+      (crop, own) => ({ ...(crop as CropTotals), ...totalsOf(changed(crop?.items, own)) }),
+    ),
+    bySpecies: regrouped(
+      start.bySpecies,
+      change,
+      (item) => item.planting?.species,
+      (byType, own) => regrouped(byType, own, (item) => item.type, changed),
+    ),
   };
 }
 
-const lastLedgers = new WeakMap<Entries['crops'], Ledger>();
-
-/** Every entry split into items. While the plots and crops keep their identity, only new entries cost time. */
-export function ledgerOf(records: Entries): Ledger {
-  const { plots, crops, interventions } = records;
-  const last = lastLedgers.get(crops);
-  const start = last?.records.plots === plots ? last : emptyLedger(records);
-  const ledger = start.records.interventions === interventions ? start : withEntries(start, interventions);
-  lastLedgers.set(crops, ledger);
-  return ledger;
-}
-
 /** One crop's totals, without splitting the rest of the logbook. */
-export function cropTotals(records: Entries, cropId: string): CropTotals | undefined {
+export function cropTotals(records: CostRecords, cropId: string): CropTotals | undefined {
   const interventions = records.interventions.filter((entry) => entry.cropIds.includes(cropId));
   const sharers = new Set([cropId, ...interventions.flatMap((entry) => entry.cropIds)]);
   const crops = records.crops.filter((crop) => sharers.has(crop.id));
-  return ledgerOf({ plots: records.plots, crops, interventions }).crops.get(cropId);
+  return ledgerOf({ ...records, crops, interventions }).crops.get(cropId);
 }
 
 /** The finished crops that have entries: the only ones whose results are final. */
-export function finishedCrops(records: Entries): CropTotals[] {
-  return [...ledgerOf(records).crops.values()].filter(
+export function finishedCrops({ crops }: Ledger): CropTotals[] {
+  return [...crops.values()].filter(
     ({ planting, items }) => planting.crop.status === 'finished' && items.length > 0,
   );
 }

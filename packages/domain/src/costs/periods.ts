@@ -1,7 +1,5 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { startOfYear } from 'date-fns/startOfYear';
 import { DAY_MS, MINUTE_MS } from '../durations';
@@ -32,24 +30,36 @@ export function toInstant(date: Date): string {
   return new Date(date.getTime()).toISOString();
 }
 
-function daysStarting(date: Date, days: number): Period {
-  return { from: toInstant(startOfDay(date)), to: toInstant(startOfDay(addDays(date, days))) };
+/** Minutes ahead of UTC. */
+function offsetAt(time: number, timeZone?: string): number {
+  return timeZone ? tzOffset(timeZone, new Date(time)) : -new Date(time).getTimezoneOffset();
 }
 
-// A zoned date asks `Intl` at each step, and the server goes over the same days for every grower.
-const zonedDays = new Map<string, Period>();
-const MAX_ZONED_DAYS_KEPT = 20_000;
+/** Counted from 1 January 1970. Zoned dates would do, but each of their steps asks `Intl` many times. */
+function localDayAt(time: number, timeZone?: string): number {
+  return Math.floor((time + offsetAt(time, timeZone) * MINUTE_MS) / DAY_MS);
+}
+
+function startOfLocalDay(day: number, timeZone?: string): string {
+  const midnightBy = (time: number): number => day * DAY_MS - offsetAt(time, timeZone) * MINUTE_MS;
+  // The clocks may change between the day before and this midnight.
+  const byDayBefore = midnightBy((day - 1) * DAY_MS);
+  const byThen = midnightBy(byDayBefore);
+  return new Date(localDayAt(byThen, timeZone) === day ? byThen : byDayBefore).toISOString();
+}
 
 /** That many local days, of which the first holds `instant`. */
 export function daysFrom(instant: string, days: number, timeZone?: string): Period {
-  const date = new Date(instant);
-  if (!timeZone) return daysStarting(date, days);
-  const localDay = Math.floor((date.getTime() + tzOffset(timeZone, date) * MINUTE_MS) / DAY_MS);
-  const key = `${timeZone} ${localDay} ${days}`;
-  const period = zonedDays.get(key) ?? daysStarting(localDate(instant, timeZone), days);
-  if (zonedDays.size >= MAX_ZONED_DAYS_KEPT) zonedDays.clear();
-  zonedDays.set(key, period);
-  return period;
+  const first = localDayAt(Date.parse(instant), timeZone);
+  return { from: startOfLocalDay(first, timeZone), to: startOfLocalDay(first + days, timeZone) };
+}
+
+/** The local days from `first` to `last`, both written `2027-03-01` and both included. */
+export function daysBetween(first: string, last: string, timeZone?: string): Period {
+  return {
+    from: startOfLocalDay(Date.parse(first) / DAY_MS, timeZone),
+    to: startOfLocalDay(Date.parse(last) / DAY_MS + 1, timeZone),
+  };
 }
 
 export interface CalendarPeriod extends Period {

@@ -11,7 +11,7 @@ function grow(farm, costEur, kg, products, fields = {}) {
 }
 
 const ranking = (farm) =>
-  rankedPractices(farm.records())
+  rankedPractices(farm.ledger())
     .get('tomato')
     ?.map(({ product, costPerKg }) => [product, costPerKg?.toFixed(2)]);
 

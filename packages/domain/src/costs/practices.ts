@@ -1,6 +1,6 @@
 import { fold } from '../input/fold';
 import type { InterventionType } from '../logbook/interventionTypes';
-import { finishedCrops, type CropTotals, type Entries } from './ledger';
+import { finishedCrops, type CropTotals, type Ledger } from './ledger';
 import { groupBy } from './sums';
 import { costPerKg, pooled } from './totals';
 
@@ -46,8 +46,8 @@ function practicesOf(crops: readonly CropTotals[]): Practice[] {
 }
 
 /** By species key, cheapest kilo first. A crop with no cost logged would look free, so it is left out. */
-export function rankedPractices(records: Entries): Map<string, Practice[]> {
-  const costed = finishedCrops(records).filter((crop) => crop.hasCost);
+export function rankedPractices(ledger: Ledger): Map<string, Practice[]> {
+  const costed = finishedCrops(ledger).filter((crop) => crop.hasCost);
   const ranked = new Map<string, Practice[]>();
   for (const [species, crops] of groupBy(costed, (crop) => crop.planting.species)) {
     const practices = crops.length >= MIN_FINISHED_CROPS ? practicesOf(crops) : [];

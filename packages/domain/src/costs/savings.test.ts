@@ -18,8 +18,8 @@ function marchFarm() {
     tomato,
     water,
     rate: (measure, clock = MAY, type = 'watering') =>
-      baselineRates(farm.records(), measure, clock).get('tomato')[type].perM2,
-    april: (measure = 'cost') => savingsOver(farm.records(), measure, APRIL, MAY),
+      baselineRates(farm.ledger(), measure, clock).get('tomato')[type].perM2,
+    april: (measure = 'cost') => savingsOver(farm.ledger(), measure, APRIL, MAY),
   };
 }
 
@@ -95,7 +95,7 @@ describe('savings', () => {
   });
 
   test('are unknown until a baseline applies, and say when one will', () => {
-    const savings = savingsOver(marchFarm().records(), 'cost', ALL_TIME, clockAt(noonOn('2026-03-30')));
+    const savings = savingsOver(marchFarm().ledger(), 'cost', ALL_TIME, clockAt(noonOn('2026-03-30')));
     expect(savings).toMatchObject({ saved: null, nextBaselineAt: '2026-03-31T00:00:00.000Z' });
   });
 
@@ -111,6 +111,6 @@ describe('savings', () => {
     const farm = aFarm();
     farm.add('baselines', aBaseline());
     farm.log([farm.crop(), farm.crop(), farm.crop()], { costEur: 3 });
-    expect(savingsOver(farm.records(), 'cost', ALL_TIME, MAY).saved).toBe(2);
+    expect(savingsOver(farm.ledger(), 'cost', ALL_TIME, MAY).saved).toBe(2);
   });
 });

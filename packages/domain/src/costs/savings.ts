@@ -1,6 +1,6 @@
-import { baselineRates, listPairs, MEASURES, type CostRecords, type Measure } from './baselines';
+import { baselineRates, listPairs, MEASURES, type Measure } from './baselines';
 import type { Item } from './items';
-import { ledgerOf } from './ledger';
+import type { Ledger } from './ledger';
 import { itemsIn, type Clock, type Period } from './periods';
 
 export interface SavingLine {
@@ -22,14 +22,14 @@ export interface Savings {
   nextBaselineAt: string | null;
 }
 
-export function savingsOver(records: CostRecords, measure: Measure, period: Period, clock: Clock): Savings {
+export function savingsOver(ledger: Ledger, measure: Measure, period: Period, clock: Clock): Savings {
   const { usedBy } = MEASURES[measure];
-  const rates = baselineRates(records, measure, clock);
+  const rates = baselineRates(ledger, measure, clock);
   const lines: SavingLine[] = [];
   const withoutBaseline: Item[] = [];
   let expected = 0;
   let used = 0;
-  for (const item of itemsIn(ledgerOf(records).items, period)) {
+  for (const item of itemsIn(ledger.items, period)) {
     const amount = usedBy(item);
     if (amount === null) continue;
     const baselinePerM2 = (item.planting && rates.get(item.planting.species)?.[item.type]?.perM2) ?? null;

@@ -1,11 +1,12 @@
 import type { TFunction } from 'i18next';
-import { ledgerOf, type CropTotals, type Entries } from '../costs/ledger';
+import { ledgerOf, type CropTotals } from '../costs/ledger';
 import { toEuros } from '../costs/money';
 import { localDate, type Clock } from '../costs/periods';
 import { costPerKg } from '../costs/totals';
 import { MINUTE_MS } from '../durations';
 import { INTERVENTION_TYPES, UNITS } from '../logbook/interventionTypes';
 import type { Intervention, Plot } from '../logbook/records';
+import type { Records } from '../logbook/resources';
 import { speciesName } from '../species';
 import type en from '../texts/en.json';
 import type { Language } from '../texts/translations';
@@ -45,7 +46,7 @@ function table<Row>(rows: readonly Row[], columns: Columns<Row>, { t, language }
   );
 }
 
-function plotsCsv({ plots }: Entries, settings: ExportSettings): string {
+function plotsCsv({ plots }: Records, settings: ExportSettings): string {
   const columns: Columns<Plot> = {
     plot: (plot) => plot.name,
     type: (plot) => settings.t(`plotTypes.${plot.type}`),
@@ -59,7 +60,7 @@ function plotsCsv({ plots }: Entries, settings: ExportSettings): string {
   return table(plots, columns, settings);
 }
 
-function cropsCsv(records: Entries, settings: ExportSettings): string {
+function cropsCsv(records: Records, settings: ExportSettings): string {
   const { t } = settings;
   const columns: Columns<CropTotals> = {
     species: ({ planting }) => speciesName(planting.crop.species, t),
@@ -78,7 +79,7 @@ function cropsCsv(records: Entries, settings: ExportSettings): string {
   return table([...ledgerOf(records).crops.values()], columns, settings);
 }
 
-function interventionsCsv({ plots, crops, interventions }: Entries, settings: ExportSettings): string {
+function interventionsCsv({ plots, crops, interventions }: Records, settings: ExportSettings): string {
   const { t, timeZone } = settings;
   // Looked up once each: translating is far slower than writing a row.
   const types = new Map(INTERVENTION_TYPES.map((type) => [type, t(`types.${type}`)]));
@@ -117,7 +118,7 @@ function interventionsCsv({ plots, crops, interventions }: Entries, settings: Ex
 
 const WRITERS = { interventions: interventionsCsv, crops: cropsCsv, plots: plotsCsv };
 
-export function exportSheet(sheet: Sheet, records: Entries, settings: ExportSettings): CsvFile {
+export function exportSheet(sheet: Sheet, records: Records, settings: ExportSettings): CsvFile {
   const today = wallClock(settings.now, settings.timeZone).slice(0, 10);
   return {
     name: `${settings.t(`export.files.${sheet}`)}-${today}.csv`,

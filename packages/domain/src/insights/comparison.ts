@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { finishedCrops, type CropTotals, type Entries } from '../costs/ledger';
-import { groupBy, sumOf } from '../costs/sums';
+import { finishedCrops, type CropTotals, type Ledger } from '../costs/ledger';
+import { groupBy, median, sumOf } from '../costs/sums';
 import { costPerKg, pooled } from '../costs/totals';
 
 export const MIN_GROWERS = 5;
@@ -42,14 +42,28 @@ export function figuresOf(crops: readonly CropTotals[]): Figures {
 }
 
 /** What a grower contributes to the medians and is compared on, from their finished crops. */
-export function ownFigures(records: Entries): FiguresBySpecies {
-  const bySpecies = groupBy(finishedCrops(records), (crop) => crop.planting.species);
+export function ownFigures(ledger: Ledger): FiguresBySpecies {
+  const bySpecies = groupBy(finishedCrops(ledger), (crop) => crop.planting.species);
   return new Map([...bySpecies].map(([species, crops]) => [species, figuresOf(crops)]));
 }
 
 /** Hidden under five growers, and cut to two significant digits so that it is nobody's exact figure. */
-export function publicMedian(median: number | null, growers: number): number | null {
-  return median === null || growers < MIN_GROWERS ? null : Number(median.toPrecision(2));
+function publicMedian(values: readonly number[]): number | null {
+  return values.length < MIN_GROWERS ? null : Number(median(values)?.toPrecision(2));
+}
+
+/** From growers' own figures, one set for each grower and species. A species with under five growers is left out. */
+export function mediansOf(figures: readonly SpeciesFigures[]): FiguresBySpecies {
+  const medians = new Map<string, Figures>();
+  for (const [species, growers] of groupBy(figures, (own) => own.species))
+    if (growers.length >= MIN_GROWERS)
+      medians.set(
+        species,
+        figuresFrom((name) =>
+          publicMedian(growers.map((own) => own[name]).filter((value) => value !== null)),
+        ),
+      );
+  return medians;
 }
 
 export function figuresFrom(valueOf: (name: FigureName) => number | null): Figures {

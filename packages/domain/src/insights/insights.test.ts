@@ -11,7 +11,7 @@ import { periodFigures } from './periodFigures';
 import { predictedYields } from './prediction';
 
 const figuresOf = (farm, period = ALL_TIME) =>
-  periodFigures(farm.records(), period, clockAt(noonOn('2026-05-10')));
+  periodFigures(farm.ledger(), period, clockAt(noonOn('2026-05-10')));
 const tomatoMedians = (figures) => new Map([['tomato', figuresFrom((name) => figures[name] ?? null)]]);
 
 describe('a period', () => {
@@ -70,7 +70,7 @@ test('costs are charted by month, and by year past thirteen months', () => {
   ]);
   farm.log([], { costEur: 1, at: noonOn('2024-06-01') });
   expect(chart()).toMatchObject({ step: 'year', steps: [{ cents: [0, 100] }, {}, { cents: [500, 300] }] });
-  expect(periodChoices(farm.records(), 'UTC')).toEqual(['days30', 'months12', 2026, 2024, 'all']);
+  expect(periodChoices(farm.ledger(), 'UTC')).toEqual(['days30', 'months12', 2026, 2024, 'all']);
 });
 
 describe('impact', () => {
@@ -107,7 +107,7 @@ test('a grower’s own figures pool their finished crops, and a blank cost is no
   const farm = aFarm();
   farm.harvest(farm.crop({ status: 'finished' }), 100);
   farm.harvest(farm.crop(), 9000, { costEur: 1 });
-  const own = () => ownFigures(farm.records()).get('tomato');
+  const own = () => ownFigures(farm.ledger()).get('tomato');
   expect(own()).toMatchObject({ costPerKg: null, yieldKgPerM2: 1, treatmentsPerCrop: 0 });
   farm.harvest(farm.crop({ status: 'finished' }), 300, { costEur: 600 });
   expect(own()).toMatchObject({ costPerKg: 2, yieldKgPerM2: 2 });
@@ -117,7 +117,7 @@ test('a prediction rests on the grower’s past crops, else on the region, else 
   const farm = aFarm();
   farm.crop({ areaM2: 50 });
   farm.log(farm.crop({ status: 'finished' }));
-  const kg = (medians) => predictedYields(farm.records(), medians).map((prediction) => prediction.kg);
+  const kg = (medians) => predictedYields(farm.ledger(), medians).map((prediction) => prediction.kg);
   expect(kg(new Map())).toEqual([]);
   expect(kg(tomatoMedians({ yieldKgPerM2: 2.5 }))).toEqual([125]);
   for (const harvest of [200, 300, 700]) farm.harvest(farm.crop({ status: 'finished' }), harvest);

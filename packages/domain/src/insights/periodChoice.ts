@@ -3,14 +3,13 @@ import { addYears } from 'date-fns/addYears';
 import { setYear } from 'date-fns/setYear';
 import { startOfDay } from 'date-fns/startOfDay';
 import { startOfYear } from 'date-fns/startOfYear';
-import { ledgerOf, type Entries } from '../costs/ledger';
+import type { Ledger } from '../costs/ledger';
 import { ALL_TIME, itemsIn, localDate, toInstant, yearsOf, type Clock, type Period } from '../costs/periods';
 
 /** A number is a calendar year. */
 export type PeriodChoice = 'days30' | 'months12' | 'all' | number;
 
-export function periodChoices(records: Entries, timeZone?: string): PeriodChoice[] {
-  const { items } = ledgerOf(records);
+export function periodChoices({ items }: Ledger, timeZone?: string): PeriodChoice[] {
   const years = yearsOf(items, timeZone).filter((year) => itemsIn(items, year).length > 0);
   return ['days30', 'months12', ...years.map(({ year }) => year), 'all'];
 }

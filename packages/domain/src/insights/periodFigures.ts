@@ -1,6 +1,5 @@
-import type { CostRecords } from '../costs/baselines';
 import type { Item } from '../costs/items';
-import { ledgerOf, type CropTotals } from '../costs/ledger';
+import type { CropTotals, Ledger } from '../costs/ledger';
 import { itemsIn, type Clock, type Period } from '../costs/periods';
 import { savingsOver, type Savings } from '../costs/savings';
 import { groupBy, sumOf } from '../costs/sums';
@@ -50,8 +49,7 @@ function waterUse(items: readonly Item[], allPlots: readonly Plot[]): WaterUse {
 }
 
 /** Everything in Insights that depends on the chosen period and needs no server. */
-export function periodFigures(records: CostRecords, period: Period, clock: Clock): PeriodFigures {
-  const ledger = ledgerOf(records);
+export function periodFigures(ledger: Ledger, period: Period, clock: Clock): PeriodFigures {
   const items = itemsIn(ledger.items, period);
   const byType = groupBy(items, (item) => item.type);
   const worked = new Set(items.map((item) => item.planting));
@@ -71,8 +69,8 @@ export function periodFigures(records: CostRecords, period: Period, clock: Clock
     harvests,
     harvestedCrops: harvests.flatMap(({ crop }) => crop ?? []),
     workedCrops: [...ledger.crops.values()].filter(({ planting }) => worked.has(planting)),
-    water: waterUse(byType.get('watering') ?? [], records.plots),
-    moneySaved: savingsOver(records, 'cost', period, clock),
-    waterSaved: savingsOver(records, 'water', period, clock),
+    water: waterUse(byType.get('watering') ?? [], ledger.records.plots),
+    moneySaved: savingsOver(ledger, 'cost', period, clock),
+    waterSaved: savingsOver(ledger, 'water', period, clock),
   };
 }

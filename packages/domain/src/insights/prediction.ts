@@ -1,4 +1,4 @@
-import { finishedCrops, ledgerOf, type CropTotals, type Entries } from '../costs/ledger';
+import { finishedCrops, type CropTotals, type Ledger } from '../costs/ledger';
 import { groupBy, median } from '../costs/sums';
 import type { FiguresBySpecies } from './comparison';
 
@@ -15,11 +15,11 @@ export function yieldKgPerM2(crop: CropTotals): number {
 }
 
 /** For each unfinished crop that has something to go by, largest first. */
-export function predictedYields(records: Entries, medians: FiguresBySpecies): Prediction[] {
-  const harvested = finishedCrops(records).filter((crop) => crop.harvestKg > 0);
+export function predictedYields(ledger: Ledger, medians: FiguresBySpecies): Prediction[] {
+  const harvested = finishedCrops(ledger).filter((crop) => crop.harvestKg > 0);
   const past = groupBy(harvested, (crop) => crop.planting.species);
   const usual = new Map([...past].map(([species, crops]) => [species, median(crops.map(yieldKgPerM2))]));
-  return [...ledgerOf(records).crops.values()]
+  return [...ledger.crops.values()]
     .filter((crop) => crop.planting.crop.status !== 'finished')
     .flatMap((crop) => {
       const { species, areaM2 } = crop.planting;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { anEntry, aPlot } from '../../test/builders';
+import { aCrop, anEntry, aPlot } from '../../test/builders';
 import { translatorFor } from '../texts/translations';
 import { filterJournal } from './journal';
 
@@ -18,4 +18,19 @@ test.each([
     entries: [{ notes }],
     costEur: 2,
   });
+});
+
+test.each([
+  ['Mâche', 'en', 'mache', 1],
+  ['Mâche', 'en', 'lettuce', 1],
+  ['Leeks', 'fr', 'leek', 1],
+  ['leek', 'fr', 'leek', 0],
+])('with a crop stored as %s, the search in %s for %s finds %i', (species, language, search, count) => {
+  const crop = aCrop({ plotId: plot.id, species });
+  const grown = {
+    ...records,
+    crops: [crop],
+    interventions: [anEntry({ plotId: plot.id, cropIds: [crop.id] })],
+  };
+  expect(filterJournal(grown, { search }, translatorFor(language)).entries).toHaveLength(count);
 });

@@ -3,7 +3,7 @@ import { itemsOf, plantingsOf } from '../costs/items';
 import { toCents, toEuros } from '../costs/money';
 import { sumOf } from '../costs/sums';
 import { fold } from '../input/fold';
-import { speciesName } from '../species';
+import { findSpecies, speciesName } from '../species';
 import { INTERVENTION_TYPES, type InterventionType } from './interventionTypes';
 import type { Intervention } from './records';
 import type { Records } from './resources';
@@ -38,9 +38,12 @@ type Test = (entry: Intervention) => boolean;
 function wordTests(search: string, { plots, crops }: Records, t: TFunction): Test[] {
   const words = fold(search).split(' ').filter(Boolean);
   if (words.length === 0) return [];
-  // Ten seasons have hundreds of crops, but few species.
+  // Ten seasons have hundreds of crops, but few species. What was typed is searched too, unless it is a key.
   const species = new Map(
-    [...new Set(crops.map((crop) => crop.species))].map((text) => [text, speciesName(text, t)]),
+    [...new Set(crops.map((crop) => crop.species))].map((text) => [
+      text,
+      `${speciesName(text, t)} ${findSpecies(text)?.key === text ? '' : text}`,
+    ]),
   );
   const names = [
     ...INTERVENTION_TYPES.map((type) => [type, t(`types.${type}`)] as const),

@@ -7,6 +7,7 @@ import { Icon, IconDisc } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { now } from '@/config/clock';
 import { showToast } from '@/services/toast';
 import { useLogbookView } from '@/hooks/useLogbook';
 import { currentLanguage } from '@/i18n/i18n';
@@ -32,7 +33,7 @@ export function ExportScreen(): ReactElement {
     try {
       // Lets the spinner appear before a long logbook holds the thread.
       await new Promise((resolve) => setTimeout(resolve));
-      await shareCsv(exportSheet(sheet, view, { t, language: currentLanguage(), now: Date.now() }));
+      await shareCsv(exportSheet(sheet, view, { t, language: currentLanguage(), now: now() }));
     } catch {
       showToast(t('export.failed'), { failed: true });
     }

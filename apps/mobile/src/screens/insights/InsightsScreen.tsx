@@ -1,4 +1,5 @@
-import { periodChoices, type PeriodChoice } from '@farm/domain/insights/periodChoice';
+import { periodChoices, periodOf, type PeriodChoice } from '@farm/domain/insights/periodChoice';
+import { periodFigures } from '@farm/domain/insights/periodFigures';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -9,9 +10,9 @@ import { useRefreshControl } from '@/components/useRefreshControl';
 import { useLogbook } from '@/hooks/useLogbook';
 import type { Insights } from './cards/insights';
 import { ChipStrip, IncompleteBanner } from '@/components/figures/parts';
-import { shownFigures } from './shownFigures';
 import { TABS, type TabName } from './tabs';
 import { useMedians } from './useMedians';
+import { useLedger } from '@/hooks/useLedger';
 import { useShownLogbook } from '@/hooks/useShownLogbook';
 import { useWording } from '@/i18n/figureWords';
 
@@ -20,12 +21,16 @@ export function InsightsScreen(): ReactElement {
   const navigation = useNavigation();
   const logbook = useLogbook();
   const { view, clock } = useShownLogbook();
+  const ledger = useLedger(view);
   const medians = useMedians();
   const refreshControl = useRefreshControl(() => logbook.sync().then(medians.refetch));
   const [tab, setTab] = useState<TabName>('costs');
   const [period, setPeriod] = useState<PeriodChoice>('months12');
-  const periods = useMemo(() => periodChoices(view), [view]);
-  const figures = shownFigures({ view, clock }, period);
+  const periods = useMemo(() => periodChoices(ledger), [ledger]);
+  const figures = useMemo(
+    () => periodFigures(ledger, periodOf(period, clock), clock),
+    [ledger, period, clock],
+  );
 
   const { t } = words;
   const { Cards, hasPeriod } = TABS[tab];
@@ -36,8 +41,8 @@ export function InsightsScreen(): ReactElement {
   // The charts are dear, and each fetch of the medians draws this screen twice.
   const cards = useMemo(() => {
     const explain: Insights['explain'] = (figure) => navigation.navigate('Breakdown', { figure, period });
-    return <Cards view={view} figures={figures} medians={medians} explain={explain} />;
-  }, [Cards, view, figures, medians, navigation, period]);
+    return <Cards ledger={ledger} figures={figures} medians={medians} explain={explain} />;
+  }, [Cards, ledger, figures, medians, navigation, period]);
   const header = (
     <View className="pb-2">
       <ScreenHeader

@@ -1,5 +1,5 @@
 import type { Records } from '@farm/domain/logbook/resources';
-import { speciesKey, speciesName } from '@farm/domain/species';
+import { findSpecies, speciesKey, speciesName } from '@farm/domain/species';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,6 +15,6 @@ export function useSpeciesNames({
       ...crops.map(({ species }) => species),
     ]);
     const names = new Map([...texts].map((text) => [speciesKey(text), speciesName(text, t)]));
-    return (key) => names.get(key) ?? key;
+    return (key) => (findSpecies(key) ? speciesName(key, t) : (names.get(key) ?? key));
   }, [crops, baselines, t]);
 }

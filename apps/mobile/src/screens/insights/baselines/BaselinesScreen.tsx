@@ -14,6 +14,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TYPE_LOOKS } from '@/theme/looks';
 import { Amount, IncompleteBanner, TitledCard } from '@/components/figures/parts';
+import { useLedger } from '@/hooks/useLedger';
 import { useShownLogbook } from '@/hooks/useShownLogbook';
 import { useSpeciesNames } from '../useSpeciesNames';
 import { dotted, useWording } from '@/i18n/figureWords';
@@ -44,13 +45,14 @@ function PairRow({ rates }: { rates: MeasuredRate[] }): ReactElement | null {
 export function BaselinesScreen({ navigation }: ScreenProps<'Baselines'>): ReactElement {
   const { t } = useWording();
   const { view, clock } = useShownLogbook();
+  const ledger = useLedger(view);
   const nameOf = useSpeciesNames(view);
   const bySpecies = useMemo(() => {
     const rates = (['cost', 'water'] as const).flatMap((measure) =>
-      listPairs(baselineRates(view, measure, clock)).map((rate) => ({ ...rate, measure })),
+      listPairs(baselineRates(ledger, measure, clock)).map((rate) => ({ ...rate, measure })),
     );
     return [...groupBy(rates, (rate) => rate.species)].sort(([a], [b]) => nameOf(a).localeCompare(nameOf(b)));
-  }, [view, clock, nameOf]);
+  }, [ledger, clock, nameOf]);
   const header = (
     <>
       {!view.complete && <IncompleteBanner />}

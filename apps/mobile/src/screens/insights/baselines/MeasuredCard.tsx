@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Amount, TitledCard } from '@/components/figures/parts';
 import { Row } from '@/components/Row';
+import { useLedger } from '@/hooks/useLedger';
 import { useShownLogbook } from '@/hooks/useShownLogbook';
 import { useWording } from '@/i18n/figureWords';
 import { rateSource } from './rateSource';
@@ -17,8 +18,9 @@ export function MeasuredCard({ pair, measures }: Props): ReactElement | null {
   const words = useWording();
   const navigation = useNavigation();
   const { view, clock } = useShownLogbook();
+  const ledger = useLedger(view);
   const measured = measures.flatMap((measure) => {
-    const rate = baselineRates(view, measure, clock).get(pair.species)?.[pair.type];
+    const rate = baselineRates(ledger, measure, clock).get(pair.species)?.[pair.type];
     return rate?.automatic
       ? [{ measure, rate: { ...rate, manualPerM2: null }, perM2: rate.automatic.perM2 }]
       : [];

@@ -1,5 +1,5 @@
 import { periodOf } from '@farm/domain/insights/periodChoice';
-import type { PeriodFigures } from '@farm/domain/insights/periodFigures';
+import { periodFigures, type PeriodFigures } from '@farm/domain/insights/periodFigures';
 import { useMemo, type ReactElement } from 'react';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/components/Button';
@@ -8,8 +8,8 @@ import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/store/store';
 import { IncompleteBanner } from '@/components/figures/parts';
-import { shownFigures } from '../shownFigures';
 import { useMedians } from '../useMedians';
+import { useLedger } from '@/hooks/useLedger';
 import { useShownLogbook } from '@/hooks/useShownLogbook';
 import { useSpeciesNames } from '../useSpeciesNames';
 import { useWording } from '@/i18n/figureWords';
@@ -34,15 +34,17 @@ export function BreakdownScreen({ navigation, route }: ScreenProps<'Breakdown'>)
   const { figure, period: choice } = route.params;
   const words = useWording();
   const { view, clock } = useShownLogbook();
+  const ledger = useLedger(view);
   const medians = useMedians().bySpecies;
   const nameOf = useSpeciesNames(view);
   const { hourlyRateEur } = useAccount().profile;
   const breakdown = useMemo(() => {
     const period = periodOf(choice, clock);
-    const figures = (): PeriodFigures => shownFigures({ view, clock }, choice);
+    let worked: PeriodFigures | undefined;
+    const figures = (): PeriodFigures => (worked ??= periodFigures(ledger, period, clock));
     const periodName = words.period(choice);
     const context = {
-      records: view,
+      ledger,
       clock,
       period,
       periodName,
@@ -53,7 +55,7 @@ export function BreakdownScreen({ navigation, route }: ScreenProps<'Breakdown'>)
       nameOf,
     };
     return (EXPLAINERS[figure.kind] as Explainer<Figure>)(figure, context);
-  }, [figure, choice, view, clock, medians, hourlyRateEur, words, nameOf]);
+  }, [figure, choice, ledger, clock, medians, hourlyRateEur, words, nameOf]);
   // One entry can be listed twice, as a harvest and as a cost, so lines are told apart by their place.
   const places = useMemo(() => [...(breakdown?.lines.keys() ?? [])], [breakdown]);
 

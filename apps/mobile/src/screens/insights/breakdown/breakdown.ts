@@ -1,10 +1,9 @@
 import type { Item } from '@farm/domain/costs/items';
-import type { CropTotals } from '@farm/domain/costs/ledger';
+import type { CropTotals, Ledger } from '@farm/domain/costs/ledger';
 import type { Clock, Period } from '@farm/domain/costs/periods';
 import { costPerKg } from '@farm/domain/costs/totals';
 import type { FiguresBySpecies } from '@farm/domain/insights/comparison';
 import type { PeriodFigures } from '@farm/domain/insights/periodFigures';
-import type { Records } from '@farm/domain/logbook/resources';
 import type { AmountProps } from '@/components/figures/parts';
 import type { Wording } from '@/i18n/figureWords';
 
@@ -34,7 +33,7 @@ export interface Breakdown {
 }
 
 export interface Context {
-  records: Records;
+  ledger: Ledger;
   clock: Clock;
   period: Period;
   periodName: string;

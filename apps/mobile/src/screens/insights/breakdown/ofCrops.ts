@@ -1,4 +1,4 @@
-import { cropTotals, type CropTotals } from '@farm/domain/costs/ledger';
+import type { CropTotals } from '@farm/domain/costs/ledger';
 import { itemsIn } from '@farm/domain/costs/periods';
 import { rankedPractices } from '@farm/domain/costs/practices';
 import * as totals from '@farm/domain/costs/totals';
@@ -60,8 +60,8 @@ export function costPerKg(_: FigureOf<'costPerKg'>, context: Context): Breakdown
 }
 
 export function crop({ cropId }: FigureOf<'crop'>, context: Context): Breakdown | undefined {
-  const { records, period, periodName, words } = context;
-  const life = cropTotals(records, cropId);
+  const { ledger, period, periodName, words } = context;
+  const life = ledger.crops.get(cropId);
   if (!life) return undefined;
   const items = itemsIn(life.items, period);
   return {
@@ -76,8 +76,8 @@ export function practice(
   { species, type, product }: FigureOf<'practice'>,
   context: Context,
 ): Breakdown | undefined {
-  const { records, words, nameOf } = context;
-  const found = rankedPractices(records)
+  const { ledger, words, nameOf } = context;
+  const found = rankedPractices(ledger)
     .get(species)
     ?.find((one) => one.type === type && one.product === product);
   if (!found) return undefined;
@@ -90,10 +90,10 @@ export function practice(
 
 export function prediction(
   { cropId }: FigureOf<'prediction'>,
-  { records, medians, words }: Context,
+  { ledger, medians, words }: Context,
 ): Breakdown | undefined {
   const { t } = words;
-  const found = predictedYields(records, medians).find((one) => one.crop.planting.id === cropId);
+  const found = predictedYields(ledger, medians).find((one) => one.crop.planting.id === cropId);
   if (!found) return undefined;
   const { planting } = found.crop;
   const basis = found.pastCrops.length > 0 ? 'breakdown.ownMedianYield' : 'breakdown.regionalMedianYield';

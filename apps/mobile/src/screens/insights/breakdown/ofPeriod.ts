@@ -110,10 +110,10 @@ export function saved({ measure }: FigureOf<'saved'>, { figures, periodName, wor
 
 export function baseline(
   { measure, species, type }: FigureOf<'baseline'>,
-  { records, clock, words, nameOf }: Context,
+  { ledger, clock, words, nameOf }: Context,
 ): Breakdown | undefined {
   const { t, formats } = words;
-  const automatic = baselineRates(records, measure, clock).get(species)?.[type]?.automatic;
+  const automatic = baselineRates(ledger, measure, clock).get(species)?.[type]?.automatic;
   if (!automatic) return undefined;
   const { days, used, areaM2, perM2, items } = automatic;
   const write = words.amount[measure];

@@ -66,10 +66,10 @@ export function input({ input: name }: FigureOf<'input'>, context: Context): Bre
 
 export function own(
   { species, name }: FigureOf<'own'>,
-  { records, medians, words, nameOf }: Context,
+  { ledger, medians, words, nameOf }: Context,
 ): Breakdown {
   const { t } = words;
-  const crops = finishedCrops(records).filter(({ planting }) => planting.species === species);
+  const crops = finishedCrops(ledger).filter(({ planting }) => planting.species === species);
   const write = (some: readonly CropTotals[]): string =>
     words.figure[name](some.length > 0 ? figuresOf(some)[name] : null);
   return {

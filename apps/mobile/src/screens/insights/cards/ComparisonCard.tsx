@@ -1,4 +1,3 @@
-import { ledgerOf } from '@farm/domain/costs/ledger';
 import { FIGURE_NAMES, MIN_GROWERS, ownFigures, type FigureName } from '@farm/domain/insights/comparison';
 import { findRegion } from '@farm/domain/regions';
 import { useMemo, type ReactElement } from 'react';
@@ -51,17 +50,17 @@ function FigurePair({ name, own, median, onPress }: PairProps): ReactElement {
   );
 }
 
-export function ComparisonCard({ view, medians, explain }: Insights): ReactElement {
+export function ComparisonCard({ ledger, medians, explain }: Insights): ReactElement {
   const { t } = useWording();
   const { region, level } = useAccount().profile;
   const { bySpecies } = medians;
-  const own = useMemo(() => ownFigures(view), [view]);
+  const own = useMemo(() => ownFigures(ledger), [ledger]);
   const grown = useMemo(() => {
     const worth = (key: string): number => 2 * Number(bySpecies.has(key)) + Number(own.has(key));
-    const keys = new Set([...ledgerOf(view).crops.values()].map(({ planting }) => planting.species));
+    const keys = new Set([...ledger.plantings.values()].map((planting) => planting.species));
     return [...keys].sort((a, b) => worth(b) - worth(a));
-  }, [view, own, bySpecies]);
-  const [species, strip] = useSpeciesStrip(view, grown);
+  }, [ledger, own, bySpecies]);
+  const [species, strip] = useSpeciesStrip(ledger, grown);
 
   function body(): ReactElement {
     if (species === undefined) return <Text color="muted">{t('insights.noCropToCompare')}</Text>;

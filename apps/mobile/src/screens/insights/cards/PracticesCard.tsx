@@ -9,11 +9,11 @@ import { dotted, useWording } from '@/i18n/figureWords';
 import type { Insights } from './insights';
 import { useSpeciesStrip } from './useSpeciesStrip';
 
-export function PracticesCard({ view, explain }: Insights): ReactElement {
+export function PracticesCard({ ledger, explain }: Insights): ReactElement {
   const words = useWording();
   const { t } = words;
-  const ranked = useMemo(() => rankedPractices(view), [view]);
-  const [species, strip] = useSpeciesStrip(view, [...ranked.keys()]);
+  const ranked = useMemo(() => rankedPractices(ledger), [ledger]);
+  const [species, strip] = useSpeciesStrip(ledger, [...ranked.keys()]);
   if (species === undefined) {
     return (
       <TitledCard title={t('insights.practices')}>

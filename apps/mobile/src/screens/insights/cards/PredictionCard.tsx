@@ -7,10 +7,10 @@ import { dotted, useWording } from '@/i18n/figureWords';
 import { BarRow } from './BarRow';
 import type { Insights } from './insights';
 
-export function PredictionCard({ view, medians, explain }: Insights): ReactElement | null {
+export function PredictionCard({ ledger, medians, explain }: Insights): ReactElement | null {
   const words = useWording();
   const { t } = words;
-  const predictions = useMemo(() => predictedYields(view, medians.bySpecies), [view, medians.bySpecies]);
+  const predictions = useMemo(() => predictedYields(ledger, medians.bySpecies), [ledger, medians.bySpecies]);
   if (predictions.length === 0) return null;
   return (
     <TitledCard title={t('insights.predictedYield')} caption={t('insights.predictionCaption')}>

@@ -1,11 +1,11 @@
+import type { Ledger } from '@farm/domain/costs/ledger';
 import type { PeriodFigures } from '@farm/domain/insights/periodFigures';
-import type { LogbookView } from '@farm/sync';
 import type { Figure } from '../breakdown/figure';
 import type { Medians } from '../useMedians';
 
 /** What every card of Insights is given. */
 export interface Insights {
-  view: LogbookView;
+  ledger: Ledger;
   figures: PeriodFigures;
   medians: Medians;
   /** Opens the entries and the sum behind a figure. */

@@ -1,4 +1,4 @@
-import type { LogbookView } from '@farm/sync';
+import type { Ledger } from '@farm/domain/costs/ledger';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipStrip } from '@/components/figures/parts';
@@ -6,11 +6,11 @@ import { useSpeciesNames } from '../useSpeciesNames';
 
 /** The chosen one of some species keys, the first until another is tapped, and the chips that choose it. */
 export function useSpeciesStrip(
-  view: LogbookView,
+  ledger: Ledger,
   keys: readonly string[],
 ): [string | undefined, ReactElement | null] {
   const { t } = useTranslation();
-  const nameOf = useSpeciesNames(view);
+  const nameOf = useSpeciesNames(ledger.records);
   const [tapped, setTapped] = useState<string>();
   const species = keys.find((key) => key === tapped) ?? keys[0];
   if (species === undefined) return [undefined, null];

@@ -1,0 +1,50 @@
+import { cheapestPractices } from '@farm/domain/advice/costAdvice';
+import { scoreOf } from '@farm/domain/challenges/score';
+import { ownFigures } from '@farm/domain/insights/comparison';
+import { and, eq, lte, sql } from 'drizzle-orm';
+import { profiles, type Grower } from '../account/tables';
+import { monthsAround, readScoredChallenges, timeZoneOf } from '../challenges/calendar';
+import { completions } from '../challenges/tables';
+import { columnNames, insertMany } from '../database/bulk';
+import type { Db } from '../database/database';
+import { rest } from '../jobs/pace';
+import { readLedger } from './readLedger';
+import { results } from './tables';
+
+/** Read before the logbook and the challenges, so that a write meanwhile leaves the results outdated. */
+export type Basis = Pick<Grower, 'revision' | 'level' | 'region'> & { profileId: string; edition: number };
+
+const OVERWRITE = sql.raw(
+  columnNames(results)
+    .map((name) => `${name} = excluded.${name}`)
+    .join(),
+);
+
+/** Works out one grower's results from their whole logbook, and stores them with the badges that they earn. */
+export async function recompute(db: Db, basis: Basis, now: number): Promise<void> {
+  const { profileId, level } = basis;
+  const [ledger, challenges, completed] = await Promise.all([
+    readLedger(db, profileId),
+    readScoredChallenges(db, now),
+    db.select().from(completions).where(eq(completions.profileId, profileId)),
+  ]);
+  const began = performance.now();
+  const cheapest = cheapestPractices(ledger);
+  const figures = [...ownFigures(ledger)].map(([species, own]) => ({
+    species,
+    ...own,
+    cheapest: cheapest.get(species) ?? null,
+  }));
+  await rest(began);
+  const contest = { challenges, months: monthsAround(now) };
+  const score = scoreOf({ level, ledger, completed }, contest, { now, timeZone: timeZoneOf(basis) });
+
+  // The account may have been deleted meanwhile, and another server may have stored later results.
+  const isPresent = sql`exists (select from ${profiles} where ${profiles.id} = ${profileId} for key share)`;
+  const isLater = and(lte(results.revision, basis.revision), lte(results.edition, basis.edition));
+  const earned = score.newlyCompleted.map((completion) => ({ profileId, ...completion }));
+  await db.execute(sql`
+    with earned as (${insertMany(completions, earned)} where ${isPresent} on conflict do nothing)
+    ${insertMany(results, [{ ...basis, ...score, figures }])} where ${isPresent}
+    on conflict (profile_id) do update set ${OVERWRITE} where ${isLater}`);
+}
