@@ -1,14 +1,10 @@
-import { LEVELS } from '@farm/domain/account/profile';
 import { CHALLENGE_LEVELS, METRICS } from '@farm/domain/challenges/challenge';
-import type { Score } from '@farm/domain/challenges/score';
 import {
-  bigint,
   boolean,
   date,
   doublePrecision,
   index,
   integer,
-  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -50,18 +46,3 @@ export const completions = pgTable(
   },
   (table) => [primaryKey({ columns: [table.profileId, table.challengeId] })],
 );
-
-/** Each grower's score, with what it was worked out from. The table can be emptied: it fills up again. */
-export const scores = pgTable('scores', {
-  profileId: uuid()
-    .primaryKey()
-    .references(() => profiles.id, { onDelete: 'cascade' }),
-  revision: bigint({ mode: 'number' }).notNull(),
-  level: text({ enum: LEVELS }).notNull(),
-  region: text(),
-  /** The sum of all challenges' `edits`. */
-  edition: integer().notNull(),
-  expiresAt: instant(),
-  progress: jsonb().$type<Score['progress']>().notNull(),
-  points: jsonb().$type<Score['points']>().notNull(),
-});

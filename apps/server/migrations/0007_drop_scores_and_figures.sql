@@ -1,0 +1,3 @@
+DROP TABLE "scores" CASCADE;--> statement-breakpoint
+DROP TABLE "figure_versions" CASCADE;--> statement-breakpoint
+DROP TABLE "grower_figures" CASCADE;
