@@ -1,7 +1,9 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import fr from '../../../packages/domain/src/texts/fr.json';
 import { Platform } from 'react-native';
+import withOwnSigningKey from '../plugins/withOwnSigningKey';
 import withServerAddress from '../plugins/withServerAddress';
 
 /** The config with what its plugins would write into the native projects. */
@@ -61,6 +63,10 @@ const projects = {
   ios({ config, ios: { infoPlist, entitlements } }) {
     expect(config.ios).toMatchObject({ bundleIdentifier: 'org.example.growers', buildNumber: '12' });
     expect(entitlements).toEqual({});
+    // Without it, an app built with Xcode 27 stops at launch on iOS 27.
+    expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
     expect(infoPlist.CFBundleLocalizations).toEqual(['en', 'fr']);
     const prompts = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
     expect(Object.fromEntries(prompts)).toEqual(config.locales.en.ios);
@@ -81,6 +87,24 @@ test('with no settings the app is told that it has no maps key', () => {
 
 test('a malformed setting is named', () => {
   expect(() => introspect({ APP_ID: 'my-farm' })).toThrow(/APP_ID must look like org.example.growers/);
+});
+
+test("Android's build file gets the check for a signing key, once", async () => {
+  const { mods } = withOwnSigningKey({});
+  const prebuild = async (contents) =>
+    (await mods.android.appBuildGradle({ modRequest: {}, modResults: { contents } })).modResults.contents;
+  const guarded = await prebuild('android {}');
+  expect(guarded).toMatch(/^android {}.*throw new GradleException/s);
+  expect(await prebuild(guarded)).toBe(guarded);
+  expect(require('../app.json').expo.plugins).toContain('./plugins/withOwnSigningKey');
+});
+
+// The version that Expo suggests overwrites the pin in that place, and `expo install --fix` could bring it back.
+test("Android's map inserts a pin before others, and removes one while it is off screen", () => {
+  const library = join(require.resolve('react-native-maps/package.json'), '..');
+  const source = readFileSync(join(library, 'android/src/main/java/com/rnmaps/maps/MapView.java'), 'utf8');
+  expect(source).not.toMatch(/features\.set\(index/i);
+  expect(source).toContain('savedFeatures.remove(index)');
 });
 
 describe("the server's address", () => {
