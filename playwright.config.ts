@@ -6,7 +6,6 @@ export default defineConfig({
   reporter: 'list',
   fullyParallel: true,
   workers: 2,
-  retries: process.env.CI ? 2 : 0,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
