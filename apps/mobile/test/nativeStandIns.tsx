@@ -6,6 +6,9 @@ configure({ asyncUtilTimeout: 20_000 });
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('expo-sqlite/kv-store', () => require('./memoryStore').memoryStore());
+jest.mock('expo-image-picker', () => require('./imagePicker').imagePicker);
+jest.mock('expo-image-manipulator', () => require('./imagePicker').imageManipulator);
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
@@ -70,7 +73,9 @@ jest.mock('expo-localization', () => ({
   getCalendars: () => [{ timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone }],
 }));
 jest.mock('expo-location', () => ({
-  Accuracy: {},
+  Accuracy: { Low: 2, High: 4 },
+  hasServicesEnabledAsync: jest.fn(async () => true),
+  enableNetworkProviderAsync: jest.fn(async () => {}),
   getForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
   requestForegroundPermissionsAsync: jest.fn(async () => ({ granted: false })),
   getLastKnownPositionAsync: jest.fn(async () => null),

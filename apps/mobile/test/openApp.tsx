@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import SqliteStore from 'expo-sqlite/kv-store';
 import { App } from '@/app/App';
-import { http } from '@/store/http';
 import { logbookOf } from '@/services/logbook';
 import { beginSession, signOut } from '@/services/session';
+import { answer, disconnect } from './network';
+
+export { answer };
 
 export const EMAIL = 'grower@example.org';
 export const PROFILE = {
@@ -20,16 +23,6 @@ export const PROFILE = {
   isModerator: false,
   createdAt: '2026-01-01T00:00:00.000Z',
 };
-
-/** Answers routes such as `'GET /weather'`; with any other, the phone has no signal, and has not noticed. */
-export function answer(answers = {}) {
-  const routes = { 'GET /health': { status: 'ok' }, ...answers };
-  http.defaults.adapter = async (config) => {
-    const route = routes[`${config.method.toUpperCase()} ${config.url.split('?')[0]}`];
-    if (route === undefined) throw new Error('Network Error');
-    return { status: 200, headers: {}, config, data: typeof route === 'function' ? route(config) : route };
-  };
-}
 
 /** The whole app, signed in, with `records` (by resource, parents first) in its real local store. */
 export async function openApp({ records = {}, routes = {}, profile = {} } = {}) {
@@ -56,6 +49,7 @@ export async function type(label, text) {
 
 afterEach(async () => {
   cleanup();
+  disconnect();
   await signOut();
-  await AsyncStorage.clear();
+  await Promise.all([AsyncStorage.clear(), SqliteStore.clear()]);
 });

@@ -5,20 +5,6 @@ import { aPlot } from '../../../../../packages/domain/test/builders';
 import { answer, EMAIL, openApp, press, type } from '../../../test/openApp';
 import { photoFiles } from './photoFiles';
 
-jest.mock('expo-image-picker', () => ({
-  launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///library/photo.heic' }] }),
-}));
-jest.mock('expo-image-manipulator', () => {
-  const saveAsync = async () => {
-    const { File, Paths } = jest.requireActual('expo-file-system');
-    const shrunk = new File(Paths.cache, 'shrunk.jpg');
-    shrunk.write('JPEG bytes');
-    return shrunk;
-  };
-  const renderAsync = async () => ({ width: 800, height: 600, saveAsync });
-  return { SaveFormat: { JPEG: 'jpeg' }, ImageManipulator: { manipulate: () => ({ renderAsync }) } };
-});
-
 const KEY = '0c6e1f4e-52d3-4d0b-8f6a-7d1f0a2b3c4d';
 
 function clearCache() {
@@ -113,4 +99,48 @@ test('a download that is cut leaves no file behind', async () => {
   });
   await expect(photoFiles.open(EMAIL, KEY, 'token')).rejects.toThrow('Cut');
   expect(partial.parentDirectory.list()).toEqual([]);
+});
+
+async function keepPhoto(key) {
+  const shrunk = new File(Paths.cache, `${key}.jpg`);
+  shrunk.write('JPEG bytes');
+  await photoFiles.keep(EMAIL, key, shrunk.uri);
+}
+
+test('a wipe spares the photos that it is told to', async () => {
+  await Promise.all(['sent', 'unsent'].map(keepPhoto));
+  await photoFiles.wipe(EMAIL, ['unsent', 'elsewhere']);
+  expect([await photoFiles.has(EMAIL, 'sent'), await photoFiles.has(EMAIL, 'unsent')]).toEqual([false, true]);
+});
+
+describe('an upload', () => {
+  /** The link moves some bytes every 30 s, so many times, and then ends as given. */
+  async function uploadOver(moves, end) {
+    jest.spyOn(File.prototype, 'upload').mockImplementation(
+      (_url, { signal, onProgress }) =>
+        new Promise((resolve, reject) => {
+          signal.addEventListener('abort', () => reject(new Error('Aborted')));
+          for (let move = 1; move <= moves; move++) setTimeout(onProgress, move * 30_000);
+          setTimeout(() => end(resolve, reject), moves * 30_000);
+        }),
+    );
+    const outcome = photoFiles.upload(EMAIL, KEY, 'token').catch(({ message }) => message);
+    await jest.runAllTimersAsync();
+    return outcome;
+  }
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('gets through a link that needs ten minutes', async () => {
+    const done = (resolve) => resolve({ status: 200, headers: {}, body: '{}' });
+    expect(await uploadOver(20, done)).toMatchObject({ status: 200 });
+  });
+
+  test('times out once it stands still', async () => {
+    expect(await uploadOver(2, () => {})).toBe('timed_out');
+  });
+
+  test('with no network is no timeout', async () => {
+    expect(await uploadOver(0, (_resolve, reject) => reject(new Error('Offline')))).toBe('Offline');
+  });
 });
