@@ -1,6 +1,6 @@
 import { NavigationContext } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Screen } from './Screen';
 
@@ -14,6 +14,10 @@ interface Props {
 
 /** A full screen over a form that must keep its state: a picker, a photo, a small form. */
 export function Sheet({ onClose, ...screen }: Props): ReactElement {
+  // A screen makes room only for a keyboard that it saw open, so the one of the form beneath must go.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
   return (
     <Modal
       aria-label={screen.title}

@@ -8,6 +8,7 @@ import { TextField } from '@/components/form/TextField';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { showToast } from '@/services/toast';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { useTypedForm } from '@/hooks/useTypedForm';
 import { beginSession } from '@/services/session';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '@/store/accountApi';
@@ -53,6 +54,7 @@ export function CodeStep({ sent: { email, standIn }, onBack, onSignedIn }: Props
   const { t } = useTranslation();
   const form = useTypedForm(verifyRequestSchema, { email, code: '' });
   const [verify, verification] = useVerifyCodeMutation();
+  useAndroidBack(onBack);
   const submit = form.handleSubmit(async (credentials) => {
     const { data, error } = await verify(credentials);
     if (!data) return form.setError('code', { message: signInMessage(error, t) });

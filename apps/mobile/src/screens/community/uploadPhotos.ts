@@ -10,8 +10,9 @@ export async function uploadPhotos(
 ): Promise<string | undefined> {
   try {
     for (const key of keys) {
-      const { status, text } = await photoFiles.upload(email, key, token);
-      if (status !== 200) return apiErrorSchema.parse(JSON.parse(text)).message;
+      const reply = await photoFiles.upload(email, key, token);
+      if (reply === 'timed_out') return i18n.t('common.unreachable');
+      if (reply.status !== 200) return apiErrorSchema.parse(JSON.parse(reply.text)).message;
     }
     return undefined;
   } catch {

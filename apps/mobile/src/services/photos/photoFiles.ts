@@ -1,4 +1,3 @@
-import { MINUTE_MS } from '@farm/domain/durations';
 import type { HttpReply } from '@farm/sync';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { v5 } from 'uuid';
@@ -6,6 +5,7 @@ import { SERVER_URL } from '@/config/server';
 import { accountPrefix } from '@/storage/accountStorage';
 import { bearer } from '@/store/http';
 import { newId } from '../ids';
+import { untilStalled } from './untilStalled';
 
 /** The photos that this device holds, by account and key. */
 export interface PhotoFiles {
@@ -13,8 +13,8 @@ export interface PhotoFiles {
   has(email: string, key: string): Promise<boolean>;
   /** An address that `Image` can show: this device's copy, or else one fetched from the server. */
   open(email: string, key: string, token: string | null): Promise<string>;
-  /** Rejects when the server gave no answer. */
-  upload(email: string, key: string, token: string | null): Promise<HttpReply>;
+  /** Rejects when there is no network. */
+  upload(email: string, key: string, token: string | null): Promise<HttpReply | 'timed_out'>;
   remove(email: string, key: string): Promise<void>;
   /** Removes the account's photos, but for those that this device took under the `spared` keys. */
   wipe(email: string, spared?: readonly string[]): Promise<void>;
@@ -52,22 +52,22 @@ export const photoFiles: PhotoFiles = {
     await partial.move(fetched(email, key), { overwrite: true });
     return fetched(email, key).uri;
   },
-  upload: async (email, key, token) => {
-    const patience = new AbortController();
-    const timer = setTimeout(() => patience.abort(), 2 * MINUTE_MS);
-    const { status, headers, body } = await own(email, key)
-      .upload(`${SERVER_URL}/media`, {
+  upload: (email, key, token) =>
+    untilStalled(async (signal, onProgress) => {
+      const { status, headers, body } = await own(email, key).upload(`${SERVER_URL}/media`, {
         uploadType: UploadType.MULTIPART,
         fieldName: 'file',
         mimeType: 'image/jpeg',
         parameters: { key },
         headers: bearer(token),
-        signal: patience.signal,
-      })
-      .finally(() => clearTimeout(timer));
-    const lowerCased = Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]);
-    return { status, headers: Object.fromEntries(lowerCased), text: body };
-  },
+        // iOS's background session waits for a network, where this one fails at once.
+        sessionType: 'foreground',
+        signal,
+        onProgress,
+      });
+      const lowerCased = Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]);
+      return { status, headers: Object.fromEntries(lowerCased), text: body };
+    }),
   remove: async (email, key) => removeAll([own(email, key), fetched(email, key)]),
   wipe: async (email, spared = []) => {
     const taken = folder(Paths.document, email);

@@ -1,7 +1,7 @@
-import { MINUTE_MS } from '@farm/domain/durations';
 import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 import { bearer, http } from '@/store/http';
 import type { PhotoFiles } from './photoFiles';
+import { untilStalled } from './untilStalled';
 
 const blobs = createStore('photos', 'photos');
 const nameOf = (email: string, key: string): string => `${email}|${key}`;
@@ -31,16 +31,14 @@ export const photoFiles: PhotoFiles = {
     const form = new FormData();
     form.append('key', key);
     form.append('file', (await read(email, key)) as Blob, `${key}.jpg`);
-    const reply = await http.post('/media', form, {
-      headers: bearer(token),
-      responseType: 'text',
-      timeout: 2 * MINUTE_MS,
+    return untilStalled(async (signal, onUploadProgress) => {
+      const options = { responseType: 'text', timeout: 0, signal, onUploadProgress } as const;
+      const { status, headers, data } = await http.post('/media', form, {
+        ...options,
+        headers: bearer(token),
+      });
+      return { status, headers: { ...headers } as Record<string, string>, text: data };
     });
-    return {
-      status: reply.status,
-      headers: { ...reply.headers } as Record<string, string>,
-      text: reply.data,
-    };
   },
   remove: (email, key) => del(nameOf(email, key), blobs),
   wipe: async (email, spared = []) => {
