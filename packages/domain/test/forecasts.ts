@@ -23,7 +23,13 @@ export const hour = (count) => new Date(MIDNIGHT + count * HOUR_MS).toISOString(
  * A forecast server's reply for a mild, dry week. A variable is a constant, a function of the hour, or its
  * exceptions by hour, counted from `midnight`. As at the source, rain at 15 fell between 14:00 and 15:00.
  */
-export function aReply({ midnight = MIDNIGHT, timezone = 'Europe/Paris', now = NOW, ...variables } = {}) {
+export function aReply({
+  midnight = MIDNIGHT,
+  timezone = 'Europe/Paris',
+  now = NOW,
+  elevation = null,
+  ...variables
+} = {}) {
   const hours = Array.from({ length: 240 }, (_, index) => index - 72);
   const valueAt = (name, at) => {
     const given = variables[name];
@@ -34,6 +40,7 @@ export function aReply({ midnight = MIDNIGHT, timezone = 'Europe/Paris', now = N
   const each = (valueOf) => Object.fromEntries(Object.keys(MILD).map((name) => [name, valueOf(name)]));
   return {
     timezone,
+    ...(elevation !== null && { elevation }),
     current_units: each((name) => MILD[name][0]),
     current: {
       time: Math.floor(now / 900_000) * 900,

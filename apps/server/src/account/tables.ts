@@ -28,10 +28,15 @@ export const profiles = pgTable(
     visibility: text({ enum: VISIBILITIES }).notNull().default('public'),
     hourlyRateEur: numeric({ precision: 9, scale: 2, mode: 'number' }),
     language: text({ enum: LANGUAGES }).notNull().default('en'),
+    alertsByMail: boolean().notNull().default(false),
+    /** In the link that turns those mails off, which is all that it can do. */
+    alertsToken: uuid().notNull().defaultRandom().unique(),
     isModerator: boolean().notNull().default(false),
     /** Grows with every write to the grower's logbook. */
     revision: bigint({ mode: 'number' }).notNull().default(0),
     createdAt: instant().notNull(),
+    /** When its settings last changed, by which a restore tells the later of two copies. */
+    editedAt: instant(),
   },
   (table) => [index().on(table.region, table.level)],
 );

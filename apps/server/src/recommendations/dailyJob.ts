@@ -7,7 +7,7 @@ import type { Services } from '../services';
 import { review, type Round } from './review';
 import { recommendations } from './tables';
 
-const GROWERS_AT_ONCE = 100;
+const GROWERS_AT_ONCE = 25;
 /** Leaves most of the calls to the source for growers who are waiting. */
 const PLACES_AT_ONCE = 8;
 /** Longer than a forecast reaches. */

@@ -1,62 +1,113 @@
-import { WATER_BALANCE_HOURS } from '@farm/domain/advice/outlook';
-import type { AdviceRecords } from '@farm/domain/advice/plotState';
-import { USUAL_WATERINGS } from '@farm/domain/advice/watering';
-import { groupBy } from '@farm/domain/costs/sums';
-import { DAY_MS, HOUR_MS } from '@farm/domain/durations';
-import { sql, type SQL } from 'drizzle-orm';
-import { isoAt } from '../database/columns';
+import { IN_GROUND } from '@farm/domain/advice/plotState';
+import type { Reads, RuleRecords } from '@farm/domain/advice/reads';
+import { groupBy, sumOf } from '@farm/domain/costs/sums';
+import { DAY_MS } from '@farm/domain/durations';
+import { and, eq, gte, inArray, sql, type SQL } from 'drizzle-orm';
+import { isAmong, isoAt } from '../database/columns';
 import type { Db } from '../database/database';
+import { rest } from '../jobs/pace';
 import { isLive } from '../logbook/liveRecords';
-import { listedBy, selectOwned } from '../logbook/rows';
-import { interventions, TABLES } from '../logbook/tables';
+import { ownedColumns, readOwned, type Owned } from '../logbook/rows';
+import { crops, interventions, TABLES, tasks } from '../logbook/tables';
 
-const USUAL_WITHIN_MS = 366 * DAY_MS;
+/** How many times one grower's entries may name a crop, for one rule. Past it the rule has no input, and is silent. */
+export const MAX_CROP_MENTIONS = 50_000;
+const ENTRIES_AT_ONCE = 100;
 
-const ownerIds = sql`${sql.placeholder('ownerIds')}::uuid[]`;
-const isTheirs = sql`owner_id = any(${ownerIds})`;
-const balanceFrom = sql.placeholder('balanceFrom');
-// Grower by grower and in order, or PostgreSQL may read every season to find the last.
-const wateringsSince = (from: unknown): SQL => sql`unnest(${ownerIds}) as grower(grower_id), lateral (
-  select id, at, plot_id, crop_ids from ${interventions}
-  where owner_id = grower_id and at >= ${from} and type = 'watering' and not deleted order by at desc, id desc) as watered`;
+type Entry = Owned<'interventions'>;
+type EntryReads = NonNullable<Reads['entries']>;
+type Listed = { id: string; ownerId: string; mentions: number };
 
-const NEEDED: Record<keyof AdviceRecords, SQL> = {
-  plots: isTheirs,
-  crops: sql`${isTheirs}
-    and (status <> 'finished' or id in (select unnest(crop_ids) from ${wateringsSince(balanceFrom)}))`,
-  interventions: sql`id = any(array(
-    select id from (
-      select id, at, row_number() over (partition by plot_id order by at desc, id desc) as nth
-      from ${wateringsSince(sql.placeholder('usualFrom'))}) as waterings
-    where nth <= ${USUAL_WATERINGS} or at >= ${balanceFrom}))`,
-  tasks: sql`${isTheirs} and status = 'open' and due_on >= ${sql.placeholder('yesterday')}`,
-};
+const byOwner = <Row extends { ownerId: string }>(rows: Row[]): Map<string, Row[]> =>
+  groupBy(rows, ({ ownerId }) => ownerId);
 
-const READERS = (Object.keys(NEEDED) as (keyof AdviceRecords)[]).map((resource) => {
+function readLive<R extends 'plots' | 'crops' | 'tasks'>(
+  db: Db,
+  resource: R,
+  ownerIds: readonly string[],
+  where?: SQL,
+): Promise<Owned<R>[]> {
   const table = TABLES[resource];
-  const from = sql`from ${table} where ${NEEDED[resource]} and ${isLive(table)}
-    order by ${listedBy(table)} desc, id desc`;
-  return { resource, read: selectOwned[resource](from, `${resource} for advice`) };
-});
+  return readOwned(db, resource, {
+    where: and(isAmong(table.ownerId, ownerIds), isLive(table), where),
+    orderBy: table.id,
+  });
+}
 
-/** Only what the weather rules read, so that ten seasons of entries cost no more than one. */
-export async function readCurrentRecords(
+export async function readPlots(db: Db, ownerIds: readonly string[]): Promise<Map<string, Owned<'plots'>[]>> {
+  return byOwner(await readLive(db, 'plots', ownerIds));
+}
+
+/** Newest first, and small whatever the entries hold. */
+async function listEntries(
   db: Db,
   ownerIds: readonly string[],
+  reads: EntryReads,
   now: number,
-): Promise<Map<string, AdviceRecords>> {
-  const values = {
-    ownerIds,
-    balanceFrom: isoAt(now - (WATER_BALANCE_HOURS + 1) * HOUR_MS),
-    usualFrom: isoAt(now - USUAL_WITHIN_MS),
-    yesterday: isoAt(now - DAY_MS).slice(0, 10),
-  };
-  const byOwner = new Map(ownerIds.map((id) => [id, { plots: [], crops: [], interventions: [], tasks: [] }]));
-  await Promise.all(
-    READERS.map(async ({ resource, read }) => {
-      for (const [ownerId, rows] of groupBy(await read(db, values), (row) => row.ownerId))
-        Object.assign(byOwner.get(ownerId) ?? {}, { [resource]: rows });
-    }),
+): Promise<Listed[]> {
+  const { type, withinMs, latestPerPlot, withCrops } = reads;
+  // Grower by grower and in order, or PostgreSQL may read every season to find the last.
+  const { rows } = await db.execute<Listed>(sql`
+    select id, owner_id as "ownerId", mentions from unnest(${sql.param(ownerIds)}::uuid[]) as grower(grower_id), lateral (
+      select id, owner_id, at, ${withCrops ? sql`cardinality(crop_ids)` : sql`0`} as mentions,
+        row_number() over (partition by plot_id order by at desc, id desc) as nth
+      from ${interventions}
+      where owner_id = grower_id and at >= ${isoAt(now - withinMs)} and type = ${type} and not deleted) as entries
+    where ${latestPerPlot ? sql`nth <= ${latestPerPlot}` : sql`true`}
+    order by at desc, id desc`);
+  return rows;
+}
+
+/** A few at a time, since each can name 200 crops and other growers' requests are waiting. */
+async function readEntries(db: Db, listed: readonly Listed[], { withCrops }: EntryReads): Promise<Entry[]> {
+  const { cropIds, ...columns } = ownedColumns(interventions);
+  const entries: Entry[] = [];
+  for (let from = 0; from < listed.length; from += ENTRIES_AT_ONCE) {
+    const started = performance.now();
+    const ids = listed.slice(from, from + ENTRIES_AT_ONCE).map(({ id }) => id);
+    const rows = await db
+      .select({ ...columns, cropIds: withCrops ? interventions.cropIds : sql`'{}'::text[]` })
+      .from(interventions)
+      .where(isAmong(interventions.id, ids))
+      .orderBy(sql`at desc, id desc`);
+    entries.push(...(rows as unknown as Entry[]));
+    if (from > 0) await rest(started);
+  }
+  return entries;
+}
+
+/** What a rule says that it reads, for each grower, so that ten seasons of entries cost no more than one. */
+export async function readForRule(
+  db: Db,
+  ownerIds: readonly string[],
+  reads: Reads,
+  now: number,
+): Promise<Map<string, RuleRecords>> {
+  const listed = byOwner(reads.entries ? await listEntries(db, ownerIds, reads.entries, now) : []);
+  const owners = ownerIds.filter(
+    (id) => sumOf(listed.get(id) ?? [], (entry) => entry.mentions) <= MAX_CROP_MENTIONS,
   );
-  return byOwner;
+  const wanted = owners.flatMap((id) => listed.get(id) ?? []);
+  const entries = reads.entries ? await readEntries(db, wanted, reads.entries) : [];
+
+  const named = new Set(entries.flatMap(({ cropIds }) => cropIds));
+  const isRead = sql`(${reads.crops ? inArray(crops.status, IN_GROUND) : sql`false`} or ${isAmong(crops.id, named)})`;
+  const isAhead = and(eq(tasks.status, 'open'), gte(tasks.dueOn, isoAt(now - DAY_MS).slice(0, 10)));
+  const found = {
+    interventions: byOwner(entries),
+    crops: byOwner(reads.crops || named.size > 0 ? await readLive(db, 'crops', owners, isRead) : []),
+    tasks: byOwner(
+      reads.tasks ? await readLive(db, 'tasks', owners, and(isAhead, inArray(tasks.type, reads.tasks))) : [],
+    ),
+  };
+  return new Map(
+    owners.map((id) => [
+      id,
+      {
+        interventions: found.interventions.get(id) ?? [],
+        crops: found.crops.get(id) ?? [],
+        tasks: found.tasks.get(id) ?? [],
+      },
+    ]),
+  );
 }

@@ -1,33 +1,31 @@
-import { setImmediate } from 'node:timers/promises';
 import { costAdvice } from '@farm/domain/advice/costAdvice';
 import { outlookOf, type Outlook } from '@farm/domain/advice/outlook';
 import { recommendationId } from '@farm/domain/advice/recommendation';
-import { weatherAdvice } from '@farm/domain/advice/weatherAdvice';
+import {
+  PLOT_RULES,
+  rulesInPlay,
+  WEATHER_RULES,
+  weatherAdvice,
+  type AdviceRecords,
+} from '@farm/domain/advice/weatherAdvice';
 import type { Coordinates } from '@farm/domain/coordinates';
 import { groupBy } from '@farm/domain/costs/sums';
 import { centreOf, placeKey } from '@farm/domain/weather/forecast';
 import { weatherFormats } from '@farm/domain/weather/formats';
-import { getTableColumns, sql } from 'drizzle-orm';
+import { and, isNull, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { profiles, type Grower } from '../account/tables';
 import type { ReadCosts } from '../comparison/costs';
 import { insertMany } from '../database/bulk';
 import { isAmong, isoAt } from '../database/columns';
 import type { Db } from '../database/database';
-import { selector } from '../database/statements';
+import { rest } from '../jobs/pace';
 import type { ReadForecast } from '../weather/forecasts';
-import { readCurrentRecords } from './inputs';
+import { readForRule, readPlots } from './inputs';
 import { recommendations } from './tables';
 
 export type Reviewed = Pick<Grower, 'id' | 'language'>;
 type Row = typeof recommendations.$inferSelect;
-
-export const selectRecommendations = selector<Row>(getTableColumns(recommendations));
-
-const readStanding = selectRecommendations(
-  sql`from ${recommendations} where owner_id = any(${sql.placeholder('ids')}::uuid[]) and withdrawn_at is null`,
-  'standing advice',
-);
 
 /** One pass over any number of growers, at one instant, which reads each place's forecast once. */
 export interface Round {
@@ -84,34 +82,48 @@ async function store(
 export async function review(round: Round, growers: readonly Reviewed[]): Promise<void> {
   const { db, now, outlooks } = round;
   const ids = growers.map(({ id }) => id);
-  const [recordsByOwner, costs, rows] = await Promise.all([
-    readCurrentRecords(db, ids, now).then(async (byOwner) => {
-      await readOutlooks(
-        round,
-        [...byOwner.values()].flatMap(({ plots }) => plots.map(centreOf)),
-      );
+  const [plotsByOwner, costs, rows] = await Promise.all([
+    readPlots(db, ids).then(async (byOwner) => {
+      await readOutlooks(round, [...byOwner.values()].flat().map(centreOf));
       return byOwner;
     }),
     round.readCosts(ids),
-    readStanding(db, { ids }),
+    db
+      .select()
+      .from(recommendations)
+      .where(and(isAmong(recommendations.ownerId, ids), isNull(recommendations.withdrawnAt))),
   ]);
   const costsByOwner = groupBy(costs, ({ ownerId }) => ownerId);
   const rowsByOwner = groupBy(rows, ({ ownerId }) => ownerId);
 
-  const current = [];
-  for (const [nth, grower] of growers.entries()) {
-    // Requests are waiting while the daily job runs.
-    if (nth > 0) await setImmediate();
-    const records = recordsByOwner.get(grower.id);
-    const earlier = rowsByOwner.get(grower.id)?.map(({ advice }) => advice) ?? [];
-    const formats = weatherFormats(grower.language);
-    const all = [
-      ...(records ? weatherAdvice(records, { outlooks, earlier, now, formats }) : []),
-      ...costAdvice(costsByOwner.get(grower.id) ?? [], formats),
-    ];
-    current.push(
-      ...all.map((advice) => ({ id: recommendationId(grower.id, advice), ownerId: grower.id, advice })),
+  const farms = growers.map(({ id, language }) => {
+    const earlier = rowsByOwner.get(id)?.map(({ advice }) => advice) ?? [];
+    const context = { outlooks, earlier, now, formats: weatherFormats(language) };
+    const records: AdviceRecords = { plots: plotsByOwner.get(id) ?? [], byRule: {} };
+    return { id, context, records, rules: rulesInPlay(records.plots, context) };
+  });
+  for (const rule of WEATHER_RULES) {
+    const concerned = farms.filter(({ rules }) => rules.has(rule));
+    if (concerned.length === 0) continue;
+    const read = await readForRule(
+      db,
+      concerned.map(({ id }) => id),
+      PLOT_RULES[rule].reads,
+      now,
     );
+    for (const { id, records } of concerned) records.byRule[rule] = read.get(id);
+  }
+
+  const current = [];
+  for (const { id, records, context } of farms) {
+    const started = performance.now();
+    const all = [
+      ...weatherAdvice(records, context),
+      ...costAdvice(costsByOwner.get(id) ?? [], context.formats),
+    ];
+    current.push(...all.map((advice) => ({ id: recommendationId(id, advice), ownerId: id, advice })));
+    // Requests are waiting while the daily job runs.
+    if (farms.length > 1) await rest(started);
   }
   await store(db, rows, current, isoAt(now));
 }

@@ -42,14 +42,14 @@ test('a frost gives “cover crops”, which follows the grower’s plots and cr
     ownerId: grower.id,
     rule: 'cover_crops',
     kind: 'timing',
-    plotIds: [grower.plot.id],
-    text: 'Cover crops in North bed.',
+    plotIds: [],
+    text: expect.stringContaining('nothing you have logged should be harmed'),
     dismissed: false,
   });
 
   const crop = await grower.save('crops', aCrop(grower.on()));
   expect(await grower.advice()).toMatchObject([
-    { id: first.id, cropId: crop.id, text: expect.stringContaining('tomato') },
+    { id: first.id, cropId: crop.id, plotIds: [grower.plot.id], text: expect.stringContaining('tomato') },
   ]);
   server.clock.advance(1000);
   await grower.save('plots', { ...grower.plot, ...stamp(), deleted: true });
@@ -102,7 +102,7 @@ test('a dismissal lasts for its event, even if that leaves the forecast and retu
   const [{ id }] = await grower.advice();
   expect((await (await server.signIn()).put(`/recommendations/${id}/dismissal`)).status).toBe(404);
   expect((await grower.put(`/recommendations/${id}/dismissal`)).status).toBe(204);
-  for (const fields of [FROST, {}, { temperature_2m: { 23: -4 } }]) {
+  for (const fields of [FROST, {}, { temperature_2m: { 23: -3 } }]) {
     await forecast(fields);
     expect(await grower.advice()).toEqual([]);
   }

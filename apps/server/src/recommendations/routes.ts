@@ -1,14 +1,19 @@
-import { KIND_OF_RULE, recommendationSchema } from '@farm/domain/advice/recommendation';
+import { dismissalSchema, planSchema } from '@farm/domain/advice/marks';
+import { KIND_OF_RULE, recommendationSchema, scopeOf } from '@farm/domain/advice/recommendation';
 import { idParamsSchema, pageOf, pageQuerySchema } from '@farm/domain/api';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
+import { z } from 'zod';
 import { costReader } from '../comparison/costs';
 import { newestFirst } from '../database/paging';
-import { notFound } from '../http/errors';
 import type { Subject } from '../services';
 import { forecastReader } from '../weather/forecasts';
 import { dailyAdvice } from './dailyJob';
-import { review, selectRecommendations } from './review';
+import { dismiss, markedAs, plan, readMarks, undoDismissal } from './marks';
+import { review } from './review';
 import { recommendations } from './tables';
+
+/** `dismissed=true` lists the dismissed advice too. */
+const listSchema = pageQuerySchema.extend({ dismissed: z.stringbool().default(false) });
 
 export const recommendationRoutes: Subject = (app, services) => {
   const { db, now } = services;
@@ -18,7 +23,7 @@ export const recommendationRoutes: Subject = (app, services) => {
 
   app.get(
     '/recommendations',
-    { schema: { querystring: pageQuerySchema, response: { 200: pageOf(recommendationSchema) } } },
+    { schema: { querystring: listSchema, response: { 200: pageOf(recommendationSchema) } } },
     async ({ grower, query }) => {
       const keyset = newestFirst(recommendations.createdAt, recommendations.id, query);
       // Reviewing on each read is what keeps the advice in step with the forecast and the logbook.
@@ -33,28 +38,49 @@ export const recommendationRoutes: Subject = (app, services) => {
         },
         [grower],
       );
-      const rows = await selectRecommendations(sql`from ${recommendations}
-        where owner_id = ${grower.id} and withdrawn_at is null and not dismissed and ${keyset.where ?? sql`true`}
-        order by ${keyset.orderBy} limit ${keyset.limit}`)(db);
-      const items = rows.map(({ advice, ...row }) => ({
-        ...advice,
-        ...row,
-        kind: KIND_OF_RULE[advice.rule],
-      }));
+      const [rows, marks] = await Promise.all([
+        db
+          .select()
+          .from(recommendations)
+          .where(
+            and(eq(recommendations.ownerId, grower.id), isNull(recommendations.withdrawnAt), keyset.where),
+          )
+          .orderBy(keyset.orderBy),
+        readMarks(db, grower.id),
+      ]);
+      const items = rows
+        .map(({ advice, ...row }) => {
+          const scope = scopeOf(advice);
+          return { ...advice, ...row, kind: KIND_OF_RULE[advice.rule], scope, ...markedAs(scope, marks) };
+        })
+        .filter(({ dismissed }) => query.dismissed || !dismissed);
       return keyset.page(items, ({ createdAt, id }) => [createdAt, id]);
     },
   );
 
   app.put(
     '/recommendations/:id/dismissal',
+    { schema: { params: idParamsSchema, body: dismissalSchema.nullish() } },
+    async ({ grower, params, body }, reply) => {
+      await dismiss(db, { id: params.id, ownerId: grower.id }, body?.scope);
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    '/recommendations/:id/dismissal',
     { schema: { params: idParamsSchema } },
-    async (request, reply) => {
-      const dismissed = await db
-        .update(recommendations)
-        .set({ dismissed: true })
-        .where(and(eq(recommendations.id, request.params.id), eq(recommendations.ownerId, request.grower.id)))
-        .returning({ id: recommendations.id });
-      if (dismissed.length === 0) throw notFound();
+    async ({ grower, params }, reply) => {
+      await undoDismissal(db, { id: params.id, ownerId: grower.id });
+      return reply.code(204).send();
+    },
+  );
+
+  app.put(
+    '/recommendations/:id/plan',
+    { schema: { params: idParamsSchema, body: planSchema } },
+    async ({ grower, params, body }, reply) => {
+      await plan(db, { id: params.id, ownerId: grower.id }, body.taskId, body.scope);
       return reply.code(204).send();
     },
   );

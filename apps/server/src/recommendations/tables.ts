@@ -1,4 +1,5 @@
 import type { Advice } from '@farm/domain/advice/recommendation';
+import type { Scope } from '@farm/domain/advice/scope';
 import type { WeatherAdvice } from '@farm/domain/advice/weatherAdvice';
 import { boolean, index, json, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { profiles } from '../account/tables';
@@ -15,7 +16,11 @@ export const recommendations = pgTable(
       .references(() => profiles.id, { onDelete: 'cascade' }),
     advice: json().$type<StoredAdvice>().notNull(),
     createdAt: instant().notNull(),
-    dismissed: boolean().notNull(),
+    dismissed: boolean().notNull().default(false),
+    /** What the grower had seen when they dismissed it. */
+    dismissal: json().$type<Scope>(),
+    /** The task that they made of it, and what they had seen then. */
+    plan: json().$type<{ taskId: string; scope: Scope }>(),
     /** Withdrawn advice stays a while, so that it is still dismissed if the forecast brings it back. */
     withdrawnAt: instant(),
   },

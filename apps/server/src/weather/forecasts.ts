@@ -3,11 +3,10 @@ import { HOUR_MS, SECOND_MS } from '@farm/domain/durations';
 import { FRESH_MS, placeKey, USELESS_AFTER_MS, type Forecast } from '@farm/domain/weather/forecast';
 import { forecastQuery, parseForecast } from '@farm/domain/weather/openMeteo';
 import { sampleForecast } from '@farm/domain/weather/sample';
-import { getTableColumns, lt, sql } from 'drizzle-orm';
+import { eq, lt } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import pLimit from 'p-limit';
 import { isoAt } from '../database/columns';
-import { selector } from '../database/statements';
 import { spend, type RateLimit } from '../limits/rateLimits';
 import type { Services } from '../services';
 import { weatherCache } from './tables';
@@ -17,11 +16,6 @@ const SOURCE_TIMEOUT_MS = 5 * SECOND_MS;
 const CALLS_AT_ONCE = 32;
 /** Each place asked for is stored, so a grower may not sweep the map. */
 export const UNCACHED_FORECASTS: RateLimit = { name: 'forecasts', max: 3000, windowMs: HOUR_MS };
-
-const readCached = selector<typeof weatherCache.$inferSelect>(getTableColumns(weatherCache))(
-  sql`from ${weatherCache} where key = ${sql.placeholder('key')}`,
-  'cached forecast',
-);
 
 /**
  * A place's forecast: the last one, with its true age, when the source fails, and none when there is no last one.
@@ -37,7 +31,7 @@ function sourceReader(services: Services, url: string, log: FastifyBaseLogger): 
     !!forecast && now() - Date.parse(forecast.fetchedAt) < FRESH_MS;
 
   async function readCache(key: string): Promise<Forecast | undefined> {
-    const [row] = await readCached(db, { key });
+    const [row] = await db.select().from(weatherCache).where(eq(weatherCache.key, key));
     return row && parseForecast(row.payload, row.fetchedAt);
   }
 

@@ -23,6 +23,7 @@ export const editableProfileSchema = z.object({
   visibility: z.enum(VISIBILITIES),
   hourlyRateEur: euros.nullable(),
   language: z.enum(LANGUAGES),
+  alertsByMail: z.boolean().optional(),
 });
 
 export const profileEditSchema = editableProfileSchema.partial();
@@ -33,6 +34,7 @@ export const profileSchema = editableProfileSchema.extend({
   id,
   displayName: z.string().nullable(),
   region: z.string().nullable(),
+  alertsByMail: z.boolean().default(false),
   isModerator: z.boolean(),
   createdAt: instant,
 });

@@ -6,9 +6,10 @@ import { ownFigures } from '../insights/comparison';
 import { weatherFormats } from '../weather/formats';
 import { sampleForecast } from '../weather/sample';
 import { cheapestPractices, costAdvice } from './costAdvice';
-import { criticalC } from './frostDamage';
+import { harmedFromC } from './frostDamage';
 import { outlookOf } from './outlook';
-import { weatherAdvice } from './weatherAdvice';
+import { PLOT_RULES, WEATHER_RULES, weatherAdvice } from './weatherAdvice';
+import { isInGround } from './plotState';
 
 const formats = weatherFormats('en');
 const plain = (advice) => ({
@@ -17,10 +18,33 @@ const plain = (advice) => ({
   reason: advice.reason.replaceAll('\u00a0', ' '),
 });
 
+/** Only what a rule says that it reads, as the server gives it. */
+function readFor({ reads }, { crops, interventions, tasks }, now) {
+  const { type, withinMs, latestPerPlot = Infinity, withCrops } = reads.entries ?? {};
+  const entries = interventions
+    .filter((entry) => entry.type === type && Date.parse(entry.at) >= now - withinMs)
+    .sort((a, b) => b.at.localeCompare(a.at))
+    .filter(
+      (entry, at, all) =>
+        all.slice(0, at).filter(({ plotId }) => plotId === entry.plotId).length < latestPerPlot,
+    )
+    .map((entry) => (withCrops ? entry : { ...entry, cropIds: [] }));
+  const isNamed = ({ id }) => entries.some(({ cropIds }) => cropIds.includes(id));
+  return {
+    interventions: entries,
+    crops: crops.filter((crop) => (reads.crops && isInGround(crop)) || isNamed(crop)),
+    tasks: tasks.filter((task) => task.status === 'open' && reads.tasks?.includes(task.type)),
+  };
+}
+
 function advise(farm, fields, { earlier = [], now = NOW, tasks = [] } = {}) {
   const forecast = fields && (fields.source ? fields : aForecast(fields));
   const outlooks = new Map([['48.11,-1.68', forecast && outlookOf(forecast, now)]]);
-  return weatherAdvice({ ...farm.records(), tasks }, { outlooks, earlier, now, formats }).map(plain);
+  const records = { ...farm.records(), tasks };
+  const byRule = Object.fromEntries(
+    WEATHER_RULES.map((rule) => [rule, readFor(PLOT_RULES[rule], records, now)]),
+  );
+  return weatherAdvice({ plots: records.plots, byRule }, { outlooks, earlier, now, formats }).map(plain);
 }
 const rules = (...args) => advise(...args).map(({ rule }) => rule);
 
@@ -37,7 +61,8 @@ describe('cover crops', () => {
     expect(advise(aFarm(), FROST)).toMatchObject([
       {
         rule: 'cover_crops',
-        text: 'Cover crops in North bed.',
+        text: 'Frost: nothing you have logged should be harmed. Cover any other crops.',
+        plotIds: [],
         reason: 'Frost is forecast Thu 04:00 to 06:00, down to −2 °C.',
         expiresAt: hour(30),
         task: { dueOn: '2027-04-14' },
@@ -50,14 +75,40 @@ describe('cover crops', () => {
     const tunnel = farm.add('plots', aPlot({ name: 'Tunnel', type: 'greenhouse' }));
     ['lettuce', 'leek', 'Tomatoes'].forEach((species) => farm.crop({ species }));
     farm.crop({ species: 'basil', status: 'planned' });
-    farm.crop({ species: 'Oca', plotId: tunnel.id, status: 'harvesting' });
+    farm.crop({ species: 'Ulluco', plotId: tunnel.id, status: 'harvesting' });
     const [advice, ...others] = advise(farm, FROST);
     expect(others).toEqual([]);
     expect(advice.plotIds).toEqual([farm.plot.id, tunnel.id]);
     expect(advice.text).toBe(
-      'Cover crops in North bed. Close Tunnel and cover what grows inside it. Start with Oca, tomato and lettuce.',
+      'Cover your crops against frost: tomato, lettuce and 1 more in North bed and Tunnel.',
     );
-    expect(advise(farm, { temperature_2m: { 29: -1.9 } })[0].text).not.toContain('lettuce');
+    expect(advice.reason).toMatch(
+      /At risk: tomato \(from 0 °C\), lettuce.* and Ulluco \(not known: may be tender\)\. Close Tunnel too\.$/,
+    );
+    expect(advise(farm, { temperature_2m: { 29: -1.9 } })[0].reason).not.toContain('lettuce');
+  });
+
+  test('names the courgettes, and none of thirty empty beds', () => {
+    const farm = growing({ species: 'zucchini' }, { name: 'West bed' });
+    for (let nth = 0; nth < 30; nth++) farm.add('plots', aPlot({ name: `Bed ${nth}` }));
+    expect(advise(farm, FROST)).toMatchObject([
+      { text: 'Cover your crops against frost: zucchini in West bed.', plotIds: [farm.plot.id] },
+    ]);
+  });
+
+  test('a harmless night does not hide the harmful one after it', () => {
+    const farm = growing({ species: 'lettuce' });
+    expect(advise(farm, { temperature_2m: { 29: -0.5, 53: -6, 77: -7 } })).toMatchObject([
+      { event: '2027-04-14', plotIds: [] },
+      { event: '2027-04-15', plotIds: [farm.plot.id] },
+    ]);
+  });
+
+  test('gives the age of an old forecast', () => {
+    const forecast = aForecast({ temperature_2m: { 101: -2 } });
+    expect(advise(aFarm(), forecast, { now: Date.parse(hour(83)) })[0].reason).toMatch(
+      /From a forecast 3 days old\.$/,
+    );
   });
 
   test.each([
@@ -70,7 +121,7 @@ describe('cover crops', () => {
     ['apple', '2027-06-01', 48, null],
     ['apple', '2027-10-01', -21, -2.2],
   ])('%s on %s at latitude %i is harmed from %s', (species, date, latitude, limit) => {
-    expect(criticalC(species, date, latitude)).toBe(limit);
+    expect(harmedFromC(species, date, latitude)).toBe(limit);
   });
 
   test('comes once for a run of frosty nights, and again after a mild one', () => {
@@ -85,9 +136,9 @@ describe('cover crops', () => {
 
   test('says when the forecast is the sample, and keeps a plot’s name as text', () => {
     const name = '{{low}} $t(advice.sample) <b>';
-    const [advice] = advise(aFarm({ name }), sampleForecast({ lat: 48.11, lon: -1.68 }, NOW));
+    const [advice] = advise(growing({}, { name }), sampleForecast({ lat: 48.11, lon: -1.68 }, NOW));
     expect(advice).toMatchObject({
-      text: `Cover crops in ${name}.`,
+      text: `Cover your crops against frost: tomato in ${name}.`,
       reason: expect.stringMatching(/^Sample forecast/),
     });
   });
@@ -112,6 +163,16 @@ describe('skip watering', () => {
     expect(rules(aFarm(), { precipitation })).toEqual(expected);
   });
 
+  test('field case 25: is not for snow, and neither is “hold inputs”', () => {
+    const snow = { temperature_2m: -6, weather_code: 73 };
+    expect(rules(aFarm(), { ...snow, precipitation: (at) => (at >= 15 && at < 21 ? 1.5 : 0) })).toEqual([
+      'cover_crops',
+    ]);
+    expect(rules(aFarm(), { temperature_2m: -4, weather_code: 75, precipitation: { 15: 11 } })).toEqual([
+      'cover_crops',
+    ]);
+  });
+
   test('is never for a greenhouse', () => {
     expect(rules(aFarm({ type: 'greenhouse' }), { precipitation: { 15: 20 } })).toEqual([]);
   });
@@ -122,7 +183,7 @@ describe('skip watering', () => {
       [200, 3],
       [180, null],
       [900, 5],
-    ].forEach(([quantity, costEur]) => farm.log(farm.first, { quantity, costEur }));
+    ].forEach(([quantity, costEur]) => farm.log(farm.first, { quantity, costEur, at: hour(-200) }));
     expect(advise(farm, { precipitation: { 15: 8 } })[0].reason).toBe(
       '8 mm of rain is forecast within 24 h (Wed 14:00 to 15:00). That saves your usual 200 l and €4.00.',
     );
@@ -239,8 +300,8 @@ describe('cost', () => {
       farm.log(crop, { type: 'fertilising', costEur, product });
       farm.harvest(crop, kg);
     }
-    const { costPerKg } = ownFigures(farm.records()).get('tomato');
-    const cheapest = cheapestPractices(farm.records()).get('tomato') ?? null;
+    const { costPerKg } = ownFigures(farm.ledger()).get('tomato');
+    const cheapest = cheapestPractices(farm.ledger()).get('tomato') ?? null;
     return costAdvice([{ species: 'tomato', costPerKg, medianCostPerKg: median, cheapest }], formats);
   }
   const twoCrops = [

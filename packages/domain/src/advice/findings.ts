@@ -1,9 +1,12 @@
 import { fold } from '../input/fold';
-import { findSpecies, speciesName } from '../species';
+import { plainSpecies, speciesName } from '../species';
 import type { WeatherFormats } from '../weather/formats';
+import type { Span } from '../weather/hours';
 import type { Cause } from './outlook';
 import type { PlotState } from './plotState';
+import type { Reads } from './reads';
 import type { Advice } from './recommendation';
+import type { Scope } from './scope';
 
 /** A cause that falls on a plot. */
 export interface Finding extends PlotState {
@@ -11,11 +14,17 @@ export interface Finding extends PlotState {
 }
 
 /** The plots that share a rule and an event. */
-export interface Situation {
-  findings: Finding[];
-  today: string;
+export interface Occasion {
   /** The event's local night or day. */
   date: string;
+  findings: Finding[];
+}
+
+export interface Situation extends Occasion {
+  /** All of the rule's, this one included. */
+  occasions: readonly Occasion[];
+  today: string;
+  hours: Span;
   /** The plots' names as a list. */
   plots: string;
   /** "Thu 02:00 to 08:00" */
@@ -28,17 +37,22 @@ export interface Wording {
   reason: (string | false)[];
   task: Advice['task'];
   cropIds?: string[];
+  /** Where it is more, or other, than the findings' plots. */
+  scope?: Partial<Scope>;
 }
 
 export interface PlotRule {
+  reads: Reads;
   appliesTo(finding: Finding, others: readonly Cause[]): boolean;
+  /** The occasions that are worth advice now; without it, all. */
+  choose?(occasions: readonly Occasion[]): Occasion[];
   word(situation: Situation, formats: WeatherFormats): Wording;
 }
 
 /** A species' name inside a sentence. Free text stays as it was typed. */
 export function cropName(species: string, { t }: WeatherFormats): string {
   const name = speciesName(species, t);
-  return findSpecies(species) ? name.charAt(0).toLowerCase() + name.slice(1) : name;
+  return plainSpecies(species) ? name.charAt(0).toLowerCase() + name.slice(1) : name;
 }
 
 export function distinct(names: readonly string[]): string[] {
@@ -46,7 +60,7 @@ export function distinct(names: readonly string[]): string[] {
 }
 
 export function plotNames(findings: readonly Finding[], { list }: WeatherFormats): string {
-  return list(findings.map(({ plot }) => plot.name));
+  return list(findings, ({ plot }) => plot.name);
 }
 
 export function amounts(findings: readonly Finding[]): number[] {

@@ -4,7 +4,7 @@ const CLASS_CRITICAL_C = { tender: 0, 'half-hardy': -2, hardy: -5, blossom: 0 };
 const BLOSSOM_MONTHS = { north: ['03', '04', '05'], south: ['09', '10', '11'] };
 
 /** The temperature at which frost begins to harm a species on a date, or `null` for fruit that is not in blossom. */
-export function criticalC(species: string, date: string, latitude: number): number | null {
+export function harmedFromC(species: string, date: string, latitude: number): number | null {
   const known = findSpecies(species);
   const hardiness = known?.hardiness ?? 'tender';
   const isInBlossom = BLOSSOM_MONTHS[latitude < 0 ? 'south' : 'north'].includes(date.slice(5, 7));

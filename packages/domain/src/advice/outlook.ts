@@ -2,7 +2,7 @@ import { groupBy } from '../costs/sums';
 import { HOUR_MS } from '../durations';
 import type { Forecast } from '../weather/forecast';
 import { gapsIn, hoursFrom, known, overlaps, spanOf, total, type Span } from '../weather/hours';
-import { addDays, atLocalHour, localDay, toInstant, type Zoned } from '../weather/localTime';
+import { atLocalHour, localDay, toInstant, type Zoned } from '../weather/localTime';
 import { eventsAhead, frostRisks, type WeatherEvent } from '../weather/warnings';
 import type { Rule } from './recommendation';
 
@@ -20,8 +20,8 @@ export interface Cause extends Span, Zoned {
   /** The low in °C, the downpour in mm/h, the rain ahead in mm or, for `water`, the past ET0 in mm. */
   amount: number;
   isSample: boolean;
-  /** `cover_crops`: the frosty nights that follow this one without a break. */
-  nightsAfter?: { count: number; lowC: number };
+  /** When its forecast was made. Causes stored by earlier releases do not say. */
+  fetchedAt?: string;
   /** `water`: the rain of the same past hours. */
   pastRainMm?: number;
 }
@@ -43,21 +43,6 @@ const fromEvent = ({ date, startsAt, endsAt, peak }: WeatherEvent): Found => ({
   endsAt,
   amount: peak,
 });
-
-/** Of a run of cold nights, only the next. */
-function firstOfEachRun(nights: readonly WeatherEvent[]): Found[] {
-  const runs: [WeatherEvent, ...WeatherEvent[]][] = [];
-  for (const [index, night] of nights.entries()) {
-    if (nights[index - 1]?.date === addDays(night.date, -1)) runs[runs.length - 1]?.push(night);
-    else runs.push([night]);
-  }
-  return runs.map(([first, ...after]) => ({
-    ...fromEvent(first),
-    ...(after.length > 0 && {
-      nightsAfter: { count: after.length, lowC: Math.min(...after.map(({ peak }) => peak)) },
-    }),
-  }));
-}
 
 /** Dated by its wettest day, which changes less often than its first hour. */
 function rainAhead(forecast: Forecast, now: number): Found[] {
@@ -82,15 +67,16 @@ function pastWaterUse(forecast: Forecast, now: number): Found[] {
 export function outlookOf(forecast: Forecast, now: number): Outlook {
   const soon = toInstant(now + HOLD_INPUTS_HOURS * HOUR_MS);
   const found: Record<WeatherRule, Found[]> = {
-    cover_crops: firstOfEachRun(eventsAhead(forecast, 'frost', now)),
-    frost_risk: firstOfEachRun(frostRisks(forecast, now)),
+    cover_crops: eventsAhead(forecast, 'frost', now).map(fromEvent),
+    frost_risk: frostRisks(forecast, now).map(fromEvent),
     hold_inputs: eventsAhead(forecast, 'heavy_rain', now)
       .filter(({ startsAt }) => startsAt < soon)
       .map(fromEvent),
     skip_watering: rainAhead(forecast, now),
     water: pastWaterUse(forecast, now),
   };
-  const shared = { isSample: forecast.source === 'sample', utcOffsets: forecast.utcOffsets };
+  const { source, utcOffsets, fetchedAt } = forecast;
+  const shared = { isSample: source === 'sample', utcOffsets, fetchedAt };
   const [cold, wet] = [gapsIn(forecast.hours, 'tempC', now), gapsIn(forecast.hours, 'rainMm', now)];
   return {
     causes: (Object.keys(found) as WeatherRule[]).flatMap((rule) =>

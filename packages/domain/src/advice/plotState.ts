@@ -1,45 +1,40 @@
 import { plantingsOf, type Planting, type Plantings } from '../costs/items';
 import { groupBy } from '../costs/sums';
-import type { Intervention, Plot, Task } from '../logbook/records';
-import type { Records } from '../logbook/resources';
+import type { Crop, Intervention, Plot, Task } from '../logbook/records';
+import type { RuleRecords } from './reads';
 
-/** The rules read only recent waterings (newest first), their crops, unfinished crops and open tasks. */
-export type AdviceRecords = Pick<Records, 'plots' | 'crops' | 'interventions' | 'tasks'>;
+/** The statuses of the crops that weather can reach. */
+export const IN_GROUND: Crop['status'][] = ['growing', 'harvesting'];
 
-/** A plot as the weather rules see it. */
+/** A plot as a weather rule sees it, with only what that rule reads. */
 export interface PlotState {
   plot: Plot;
-  isOutdoors: boolean;
   /** Its crops that are growing or being harvested. */
   growing: Planting[];
-  waterings: Intervention[];
-  /** Open tasks on this plot, or on none. */
+  /** Newest first. */
+  entries: Intervention[];
+  /** Tasks on this plot, or on none. */
   tasks: Task[];
-  /** All the grower's crops, to share a watering between those it names. */
+  /** To share an entry between the crops that it names. */
   plantings: Plantings;
 }
 
-export function plotStates(records: AdviceRecords): PlotState[] {
-  const plantings = plantingsOf(records);
-  const inGround = [...plantings.values()].filter(({ crop }) =>
-    ['growing', 'harvesting'].includes(crop.status),
-  );
+export function isInGround({ status }: Pick<Crop, 'status'>): boolean {
+  return IN_GROUND.includes(status);
+}
+
+export function plotStates(plots: readonly Plot[], records: RuleRecords): PlotState[] {
+  const plantings = plantingsOf({ plots, crops: records.crops });
+  const inGround = [...plantings.values()].filter(({ crop }) => isInGround(crop));
   const growing = groupBy(inGround, ({ plot }) => plot.id);
-  const waterings = groupBy(
-    records.interventions.filter(({ type }) => type === 'watering'),
-    ({ plotId }) => plotId,
-  );
-  const tasks = groupBy(
-    records.tasks.filter(({ status }) => status === 'open'),
-    ({ plotId }) => plotId,
-  );
-  return [...records.plots]
+  const entries = groupBy(records.interventions, ({ plotId }) => plotId);
+  const tasks = groupBy(records.tasks, ({ plotId }) => plotId);
+  return [...plots]
     .sort((a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id))
     .map((plot) => ({
       plot,
-      isOutdoors: plot.type !== 'greenhouse',
       growing: growing.get(plot.id) ?? [],
-      waterings: waterings.get(plot.id) ?? [],
+      entries: entries.get(plot.id) ?? [],
       tasks: [...(tasks.get(plot.id) ?? []), ...(tasks.get(null) ?? [])],
       plantings,
     }));

@@ -1,6 +1,7 @@
 import { v5 } from 'uuid';
 import { z } from 'zod';
 import { INTERVENTION_TYPES } from '../logbook/interventionTypes';
+import { scopeSchema, type Scope } from './scope';
 
 /** Most urgent first, as they are listed. */
 export const RULES = ['cover_crops', 'hold_inputs', 'frost_risk', 'skip_watering', 'water', 'cost'] as const;
@@ -33,13 +34,26 @@ export const recommendationSchema = z.object({
   task: z.object({ title: z.string(), type: z.enum(INTERVENTION_TYPES), dueOn: z.string().nullable() }),
   createdAt: z.string(),
   dismissed: z.boolean(),
+  /** What it tells the grower, to be sent back with a dismissal or a plan. */
+  scope: scopeSchema.nullable().default(null) as z.ZodType<Scope | null, Scope | null>,
+  /** The task that was made from it, until it outgrows that task. */
+  taskId: z.string().nullable().default(null) as z.ZodType<string | null, string | null>,
 });
 export type Recommendation = z.infer<typeof recommendationSchema>;
 
 /** What a rule says about one event, before it is stored. */
-export interface Advice extends Omit<Recommendation, 'id' | 'ownerId' | 'kind' | 'createdAt' | 'dismissed'> {
+export interface Advice extends Omit<
+  Recommendation,
+  'id' | 'ownerId' | 'kind' | 'createdAt' | 'dismissed' | 'scope' | 'taskId'
+> {
   /** The local night or day of the weather; for `cost`, the species. */
   event: string;
+  /** Only weather advice can grow, and so needs one of its own. */
+  scope?: Scope;
+}
+
+export function scopeOf({ rule, event, scope }: Advice): Scope {
+  return scope ?? { rule, event, hours: null, lowC: null, plots: [] };
 }
 
 export function byUrgency(a: Recommendation, b: Recommendation): number {

@@ -1,13 +1,18 @@
 import { sumOf } from '../costs/sums';
+import { DAY_MS, HOUR_MS } from '../durations';
+import { isOutdoors } from '../weather/events';
 import { amounts, cropName, distinct, type PlotRule } from './findings';
-import { RAIN_THAT_WATERS } from './outlook';
+import { RAIN_THAT_WATERS, WATER_BALANCE_HOURS } from './outlook';
 import { thirstyCrops, usualWatering } from './watering';
 
+/** How many of a plot's latest waterings tell what is usual there. */
+const USUAL_WATERINGS = 5;
 const MAX_BALANCES_TOLD = 3;
 
 export const skipWatering: PlotRule = {
-  appliesTo: ({ isOutdoors }) => isOutdoors,
-  word({ findings, plots, period, date }, { t, millimetres, number, euros }) {
+  reads: { entries: { type: 'watering', withinMs: 366 * DAY_MS, latestPerPlot: USUAL_WATERINGS } },
+  appliesTo: ({ plot }) => isOutdoors(plot),
+  word({ findings, plots, period, hours, date }, { t, millimetres, number, euros }) {
     const usual = findings.map(usualWatering);
     const litres = sumOf(usual, (watering) => watering.litres ?? 0);
     const costEur = sumOf(usual, (watering) => watering.costEur ?? 0);
@@ -27,19 +32,18 @@ export const skipWatering: PlotRule = {
           t(costEur > 0 ? 'advice.skip_watering.savesBoth' : 'advice.skip_watering.savesWater', saving),
       ],
       task: { title: t('advice.skip_watering.task', { plots }), type: 'upkeep', dueOn: date },
+      scope: { hours },
     };
   },
 };
 
 export const holdInputs: PlotRule = {
-  appliesTo: ({ isOutdoors }) => isOutdoors,
-  word({ findings, plots, period, today, date }, { t, number, list }) {
+  reads: { tasks: ['fertilising', 'treatment'] },
+  appliesTo: ({ plot }) => isOutdoors(plot),
+  word({ findings, plots, period, hours, today, date }, { t, number, list }) {
     const washedOut = findings
       .flatMap(({ tasks }) => tasks)
-      .filter(
-        ({ type, dueOn }) =>
-          (type === 'fertilising' || type === 'treatment') && dueOn >= today && dueOn <= date,
-      );
+      .filter(({ dueOn }) => dueOn >= today && dueOn <= date);
     const titles = distinct(washedOut.map(({ title }) => t('advice.hold_inputs.quoted', { title }))).sort();
     return {
       text: [
@@ -48,13 +52,19 @@ export const holdInputs: PlotRule = {
       ],
       reason: [t('advice.hold_inputs.reason', { period, rate: number(Math.max(...amounts(findings))) })],
       task: { title: t('advice.hold_inputs.task', { plots }), type: 'upkeep', dueOn: today },
+      scope: { hours },
     };
   },
 };
 
 export const water: PlotRule = {
+  // The balance ends with the last whole hour.
+  reads: {
+    crops: true,
+    entries: { type: 'watering', withinMs: (WATER_BALANCE_HOURS + 1) * HOUR_MS, withCrops: true },
+  },
   appliesTo: (finding, others) =>
-    !(finding.isOutdoors && others.some(({ rule }) => rule === 'skip_watering')) &&
+    !(isOutdoors(finding.plot) && others.some(({ rule }) => rule === 'skip_watering')) &&
     thirstyCrops(finding, finding.cause).length > 0,
   word({ findings, plots, today }, formats) {
     const { t, number, millimetres } = formats;

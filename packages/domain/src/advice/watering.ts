@@ -1,13 +1,12 @@
 import { itemsOf, type Planting } from '../costs/items';
-import { median, sumOf } from '../costs/sums';
+import { groupBy, median, sumOf } from '../costs/sums';
 import { findSpecies } from '../species';
+import { isOutdoors } from '../weather/events';
 import { total } from '../weather/hours';
 import type { Cause } from './outlook';
 import type { PlotState } from './plotState';
 
 const THIRSTY_FROM_MM = 10;
-/** How many of a plot's latest waterings tell what is usual there. */
-export const USUAL_WATERINGS = 5;
 
 /** A crop's water balance over the past three days. 1 mm is 1 l/m². */
 export interface Thirst {
@@ -21,15 +20,15 @@ export interface Thirst {
 
 /** The crops that are 10 mm or more short: ET0 × crop coefficient − rain − logged watering. */
 export function thirstyCrops(state: PlotState, cause: Cause): Thirst[] {
-  const { plot, growing, waterings, plantings, isOutdoors } = state;
+  const { plot, growing, entries, plantings } = state;
   const claimedM2 = sumOf(growing, ({ areaM2 }) => areaM2);
   // Crops with no area each claim the whole plot, but together they cannot cover more than it.
   const fit = Math.min(1, plot.areaM2 / claimedM2);
-  const items = waterings
+  const items = entries
     .filter(({ at }) => at >= cause.startsAt)
     .flatMap((entry) => itemsOf(entry, plantings));
-  const litresOn = (id: string | undefined): number =>
-    sumOf(items, (item) => (item.planting?.id === id ? item.quantity : 0));
+  const byCrop = groupBy(items, ({ planting }) => planting?.id);
+  const litresOn = (id: string | undefined): number => sumOf(byCrop.get(id) ?? [], (item) => item.quantity);
   const wholePlotMm = litresOn(undefined) / (claimedM2 * fit);
 
   return growing.flatMap((planting) => {
@@ -37,7 +36,7 @@ export function thirstyCrops(state: PlotState, cause: Cause): Thirst[] {
     if (!coefficient) return [];
     const areaM2 = planting.areaM2 * fit;
     const usedMm = cause.amount * coefficient;
-    const rainMm = isOutdoors ? (cause.pastRainMm ?? 0) : 0;
+    const rainMm = isOutdoors(plot) ? (cause.pastRainMm ?? 0) : 0;
     const wateredMm = litresOn(planting.id) / areaM2 + wholePlotMm;
     const shortMm = total([usedMm, -rainMm, -wateredMm]);
     if (shortMm < THIRSTY_FROM_MM) return [];
@@ -45,11 +44,10 @@ export function thirstyCrops(state: PlotState, cause: Cause): Thirst[] {
   });
 }
 
-/** The median of the plot's latest waterings; `null` where none has that figure. */
-export function usualWatering({ waterings }: PlotState): { litres: number | null; costEur: number | null } {
-  const latest = waterings.slice(0, USUAL_WATERINGS);
+/** The median of the plot's waterings; `null` where none has that figure. */
+export function usualWatering({ entries }: PlotState): { litres: number | null; costEur: number | null } {
   return {
-    litres: median(latest.flatMap(({ quantity }) => quantity ?? [])),
-    costEur: median(latest.flatMap(({ costEur }) => costEur ?? [])),
+    litres: median(entries.flatMap(({ quantity }) => quantity ?? [])),
+    costEur: median(entries.flatMap(({ costEur }) => costEur ?? [])),
   };
 }

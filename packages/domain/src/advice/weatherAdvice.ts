@@ -1,17 +1,20 @@
 import { groupBy } from '../costs/sums';
-import { period } from '../weather/alerts';
+import type { Plot } from '../logbook/records';
+import { oldestOf } from '../weather/certainty';
 import { centreOf, placeKey } from '../weather/forecast';
 import type { WeatherFormats } from '../weather/formats';
 import { enclosing } from '../weather/hours';
 import { localDay, toInstant } from '../weather/localTime';
+import { oldNote, period } from '../weather/wording';
 import { coverCrops, frostRisk } from './coldRules';
-import { plotNames, type Finding, type PlotRule } from './findings';
+import { plotNames, type Finding, type Occasion, type PlotRule } from './findings';
 import { standingCauses, type Cause, type Outlook, type WeatherRule } from './outlook';
-import { plotStates, type AdviceRecords } from './plotState';
+import { plotStates } from './plotState';
+import type { RuleRecords } from './reads';
 import type { Advice } from './recommendation';
 import { holdInputs, skipWatering, water } from './waterRules';
 
-const PLOT_RULES: Record<WeatherRule, PlotRule> = {
+export const PLOT_RULES: Record<WeatherRule, PlotRule> = {
   cover_crops: coverCrops,
   frost_risk: frostRisk,
   hold_inputs: holdInputs,
@@ -19,9 +22,17 @@ const PLOT_RULES: Record<WeatherRule, PlotRule> = {
   water,
 };
 
+export const WEATHER_RULES = Object.keys(PLOT_RULES) as WeatherRule[];
+
 export interface WeatherAdvice extends Advice {
   /** By place key. They are kept with the advice, so that it outlasts a spell of unknown weather. */
   causes: Record<string, Cause>;
+}
+
+export interface AdviceRecords {
+  plots: readonly Plot[];
+  /** What each rule `reads`. One that is left out gives no advice. */
+  byRule: Partial<Record<WeatherRule, RuleRecords>>;
 }
 
 export interface AdviceContext {
@@ -34,51 +45,83 @@ export interface AdviceContext {
 }
 
 const placeOf = ({ plot }: Pick<Finding, 'plot'>): string => placeKey(centreOf(plot));
-const sentences = (list: (string | false)[]): string => list.filter(Boolean).join(' ');
+const sentences = (list: (string | false | null)[]): string => list.filter(Boolean).join(' ');
 
-function adviceAbout(findings: Finding[], now: number, formats: WeatherFormats): WeatherAdvice {
+function adviceAbout(
+  { date, findings }: Occasion,
+  occasions: readonly Occasion[],
+  { now, formats }: AdviceContext,
+): WeatherAdvice {
   const causes = findings.map(({ cause }) => cause);
   const whole = enclosing(causes);
-  const today = localDay(whole, toInstant(now));
-  const { text, reason, task, cropIds } = PLOT_RULES[whole.rule].word(
+  const { rule, startsAt, endsAt } = whole;
+  const { text, reason, task, cropIds, ...wording } = PLOT_RULES[rule].word(
     {
+      date,
       findings,
-      today,
-      date: whole.date,
+      occasions,
+      today: localDay(whole, toInstant(now)),
+      hours: { startsAt, endsAt },
       plots: plotNames(findings, formats),
       period: period(whole, now, formats),
     },
     formats,
   );
+  const plots = findings.map(({ plot }) => ({ id: plot.id, lowC: null }));
+  const scope = { rule, event: date, hours: null, lowC: null, plots, ...wording.scope };
+  const fetchedAt = oldestOf(causes.map((cause) => ({ fetchedAt: cause.fetchedAt ?? toInstant(now) })));
   return {
-    rule: whole.rule,
-    event: whole.date,
-    plotIds: findings.map(({ plot }) => plot.id),
+    rule,
+    event: date,
+    plotIds: scope.plots.map(({ id }) => id),
     cropId: (cropIds?.length === 1 && cropIds[0]) || null,
     text: sentences(text),
-    reason: sentences([whole.isSample && formats.t('advice.sample'), ...reason]),
-    expiresAt: whole.endsAt,
+    reason: sentences([
+      whole.isSample && formats.t('advice.sample'),
+      ...reason,
+      oldNote({ fetchedAt }, now, formats),
+    ]),
+    expiresAt: endsAt,
     task,
+    scope,
     causes: Object.fromEntries(findings.map((finding) => [placeOf(finding), finding.cause])),
   };
 }
 
+function causesByPlace(
+  plots: readonly Plot[],
+  { outlooks, earlier, now }: AdviceContext,
+): Map<string, Cause[]> {
+  const places = new Set(plots.map((plot) => placeOf({ plot })));
+  return new Map(
+    [...places].map((place) => {
+      const stood = earlier.flatMap((advice) => advice.causes?.[place] ?? []);
+      return [place, standingCauses(outlooks.get(place), stood, now)];
+    }),
+  );
+}
+
+/** The rules whose weather has come to these plots. Only their records need reading. */
+export function rulesInPlay(plots: readonly Plot[], context: AdviceContext): Set<WeatherRule> {
+  return new Set([...causesByPlace(plots, context).values()].flat().map(({ rule }) => rule));
+}
+
 /** One piece of advice for each rule and event, over all the plots that share them. */
-export function weatherAdvice(
-  records: AdviceRecords,
-  { outlooks, earlier, now, formats }: AdviceContext,
-): WeatherAdvice[] {
-  const findings = plotStates(records).flatMap((state) => {
-    const place = placeOf(state);
-    const causes = standingCauses(
-      outlooks.get(place),
-      earlier.flatMap((advice) => advice.causes?.[place] ?? []),
-      now,
-    );
-    return causes
-      .map((cause) => ({ ...state, cause }))
-      .filter((finding) => PLOT_RULES[finding.cause.rule].appliesTo(finding, causes));
+export function weatherAdvice({ plots, byRule }: AdviceRecords, context: AdviceContext): WeatherAdvice[] {
+  const byPlace = causesByPlace(plots, context);
+  return WEATHER_RULES.flatMap((name) => {
+    const [rule, records] = [PLOT_RULES[name], byRule[name]];
+    if (!records) return [];
+    const findings = plotStates(plots, records).flatMap((state) => {
+      const causes = byPlace.get(placeOf(state)) ?? [];
+      return causes
+        .filter((cause) => cause.rule === name)
+        .map((cause) => ({ ...state, cause }))
+        .filter((finding) => rule.appliesTo(finding, causes));
+    });
+    const byDate = groupBy(findings, ({ cause }) => cause.date);
+    const occasions = [...byDate].map(([date, same]) => ({ date, findings: same }));
+    const chosen = rule.choose?.(occasions) ?? occasions;
+    return chosen.map((occasion) => adviceAbout(occasion, occasions, context));
   });
-  const byEvent = groupBy(findings, ({ cause }) => `${cause.rule} ${cause.date}`);
-  return [...byEvent.values()].map((shared) => adviceAbout(shared, now, formats));
 }

@@ -11,10 +11,10 @@ const SHORTEST_DAY_HOURS = 23;
 const WET_DAY_MM = 1;
 
 /** A wet day is named after its worst hour, a dry one after its typical daytime sky. */
-function skyOfDay(hours: readonly Hour[], rainMm: number): Sky | null {
+function skyOfDay(hours: readonly Hour[], fallenMm: number): Sky | null {
   const ranks = (some: readonly Hour[]): number[] =>
     some.flatMap(({ sky }) => (sky ? [SKIES.indexOf(sky)] : [])).sort((a, b) => a - b);
-  if (rainMm >= WET_DAY_MM) return SKIES[Math.max(...ranks(hours))] ?? null;
+  if (fallenMm >= WET_DAY_MM) return SKIES[Math.max(...ranks(hours))] ?? null;
   const daytime = ranks(hours.slice(8, 19));
   return SKIES[daytime[Math.floor(daytime.length / 2)] ?? -1] ?? null;
 }
@@ -30,7 +30,7 @@ export function daysFrom(forecast: Forecast, now: number): Day[] {
     const [from, to] = [atLocalHour(forecast, date, 0), atLocalHour(forecast, date, 24)];
     const hours = forecast.hours.filter(({ at }) => at >= from && at < to);
     const temperatures = known(hours, 'tempC');
-    const rain = known(hours, 'rainMm');
+    const [rain, snow] = [known(hours, 'rainMm'), known(hours, 'snowMm')];
     // The rain of a forecast's very last hour is filed under the next one, so it is never known.
     const hasGap = (hour: Hour): boolean =>
       hour.tempC === null || (hour.rainMm === null && hour !== lastHour);
@@ -41,7 +41,8 @@ export function daysFrom(forecast: Forecast, now: number): Day[] {
       maxC: temperatures.length ? Math.max(...temperatures) : null,
       rainMm: rain.length ? total(rain) : null,
       maxRainMmH: rain.length ? Math.max(...rain) : null,
-      sky: skyOfDay(hours, total(rain)),
+      snowMm: snow.length ? total(snow) : null,
+      sky: skyOfDay(hours, total([...rain, ...snow])),
       partial: hours.length < SHORTEST_DAY_HOURS || hours.some(hasGap),
       smoothedRain: forecast.source === 'forecast' && to > hourlyRainUntil,
     };

@@ -14,35 +14,41 @@ export type WarningKind = (typeof WARNING_KINDS)[number];
 
 /** `null` is always "unknown", never zero. */
 const measure = z.number().nullable();
+/** A field that older servers do not send. */
+const added = measure.default(null) as unknown as typeof measure;
 const sky = z.enum(SKIES).nullable();
 
 /** The hour that starts at `at`: the temperature at that instant, and the rain that falls until the next. */
-const hourSchema = z.object({
+export const hourSchema = z.object({
   at: z.string(),
   tempC: measure,
   rainMm: measure,
+  /** As water. It is no part of `rainMm`. */
+  snowMm: added,
   rainChance: measure,
   windKmH: measure,
   humidity: measure,
   sky,
 });
 
-const currentSchema = z.object({
+export const currentSchema = z.object({
   at: z.string(),
   tempC: measure,
   rainMmH: measure,
+  snowMmH: added,
   windKmH: measure,
   humidity: measure,
   sky,
 });
 
-const daySchema = z.object({
+export const daySchema = z.object({
   date: z.string(),
   hourCount: z.number(),
   minC: measure,
   maxC: measure,
   rainMm: measure,
   maxRainMmH: measure,
+  snowMm: added,
   sky,
   /** Some hours are unknown, so the day may be colder or wetter than these figures. */
   partial: z.boolean(),
@@ -50,7 +56,7 @@ const daySchema = z.object({
   smoothedRain: z.boolean(),
 });
 
-const warningSchema = z.object({
+export const warningSchema = z.object({
   kind: z.enum(WARNING_KINDS),
   startsAt: z.string(),
   endsAt: z.string(),
@@ -62,6 +68,8 @@ const warningSchema = z.object({
 export const weatherSchema = z.object({
   source: z.enum(['sample', 'forecast']),
   fetchedAt: z.string(),
+  /** The height above the sea that the temperatures are for. */
+  elevationM: added,
   timeZone: z.string(),
   /** The zone's offsets, oldest first, so that a phone needs no time zone database. */
   utcOffsets: z.array(z.object({ from: z.string(), minutes: z.number() })).min(1),
@@ -71,6 +79,8 @@ export const weatherSchema = z.object({
   frost: z.boolean().nullable(),
   heavyRain: z.boolean().nullable(),
   warnings: z.array(warningSchema),
+  /** The last few nights that had frost, by the dates of their evenings. */
+  pastFrostNights: z.array(z.string()).default([]) as z.ZodType<string[], string[]>,
 });
 
 export type Hour = z.infer<typeof hourSchema>;
@@ -88,7 +98,7 @@ export interface SourceHour extends Hour {
 /** What a source knows about a place, from three days back. Nothing in it depends on the time of reading. */
 export interface Forecast extends Pick<
   Weather,
-  'source' | 'fetchedAt' | 'timeZone' | 'utcOffsets' | 'current'
+  'source' | 'fetchedAt' | 'elevationM' | 'timeZone' | 'utcOffsets' | 'current'
 > {
   hours: SourceHour[];
 }

@@ -23,8 +23,8 @@ export interface WeatherFormats {
   weekday(day: string): string;
   /** `Thursday 7 January` */
   date(day: string): string;
-  /** `A, B and C`, cut short when there are many. */
-  list(names: readonly string[]): string;
+  /** `A, B and C`, cut short when there are more than `max`. */
+  list<T>(items: readonly T[], nameOf?: (item: T) => string, max?: number): string;
 }
 
 function createFormats(language: Language): WeatherFormats {
@@ -51,12 +51,14 @@ function createFormats(language: Language): WeatherFormats {
     shortWeekday: dayAs({ weekday: 'short' }),
     weekday: dayAs({ weekday: 'long' }),
     date: dayAs({ weekday: 'long', day: 'numeric', month: 'long' }),
-    list: (names) => {
+    list: (items, nameOf = String, max = MAX_NAMES) => {
+      const names = items
+        .slice(0, items.length > max ? Math.max(2, max - 1) : max)
+        .map((item) => nameOf(item));
+      const count = items.length - names.length;
+      if (count > 0) return t('weather.list.more', { names: names.join(', '), count });
       if (names.length < 2) return names.join();
-      if (names.length <= MAX_NAMES)
-        return t('weather.list.and', { names: names.slice(0, -1).join(', '), last: names[names.length - 1] });
-      const shown = names.slice(0, MAX_NAMES - 1);
-      return t('weather.list.more', { names: shown.join(', '), count: names.length - shown.length });
+      return t('weather.list.and', { names: names.slice(0, -1).join(', '), last: names[names.length - 1] });
     },
   };
 }

@@ -167,7 +167,11 @@ test('a kept reply loses what is over, and its peak and current weather follow t
     warnings: [{ peak: -1 }],
     days: { length: 6 },
   });
-  expect(stillAhead(kept, at(30))).toMatchObject({ frost: false, warnings: [] });
+  expect(stillAhead(kept, at(30))).toMatchObject({
+    frost: null,
+    warnings: [],
+    pastFrostNights: ['2027-04-14'],
+  });
   expect(stillAhead(kept, at(130)).frost).toBeNull();
 });
 

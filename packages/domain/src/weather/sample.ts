@@ -62,10 +62,11 @@ function sampleHour(at: string, dayIndex: number, hour: number): SourceHour {
     at,
     tempC,
     rainMm,
+    snowMm: 0,
     rainChance: rainMm ? 90 : 0,
     windKmH,
     humidity: rainMm ? 96 : Math.round(88 - 2 * tempC),
-    sky: skyFrom(null, rainMm, cloudCover),
+    sky: skyFrom(null, { rainMm, snowMm: 0 }, cloudCover),
     cloudCover,
     et0Mm: hour >= 9 && hour < 17 ? 0.2 : 0,
   };
@@ -90,5 +91,5 @@ export function sampleForecast(place: Coordinates, now: number): Forecast {
       return sampleHour(at, dayIndex, Number(clock.slice(11, 13)));
     });
   const current = conditionsDuring(hoursFrom(hours, now, 1)[0], now);
-  return { source: 'sample', fetchedAt: toInstant(now), timeZone, ...zone, current, hours };
+  return { source: 'sample', fetchedAt: toInstant(now), elevationM: null, timeZone, ...zone, current, hours };
 }

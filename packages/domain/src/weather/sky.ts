@@ -26,8 +26,32 @@ const WMO_CODES: Record<Sky, number[]> = {
 };
 const byCode = new Map(SKIES.flatMap((sky) => WMO_CODES[sky].map((code) => [code, sky] as const)));
 
-/** From the WMO weather code or, where the source has none, from rain and cloud. */
-export function skyFrom(code: number | null, rainMmH: number | null, cloudCover: number | null): Sky | null {
+/** Open-Meteo counts 0.7 cm of snow to a millimetre of water. */
+const SNOW_CM_PER_MM = 0.7;
+
+/** An hour's precipitation, both parts as water. */
+export type Fall = Record<'rainMm' | 'snowMm', number | null>;
+
+type Reading = Record<'totalMm' | 'snowCm' | 'code' | 'tempC', number | null>;
+
+/** Parts snow from rain by the source's snowfall or, where it has none, by its weather code and then by the cold. */
+export function fallFrom({ totalMm, snowCm, code, tempC }: Reading): Fall {
+  if (!totalMm) return { rainMm: totalMm, snowMm: totalMm };
+  const coded = code === null ? undefined : byCode.get(code);
+  const isSnow = coded && coded !== 'thunder' ? coded === 'snow' : tempC !== null && tempC < 0;
+  const tenths = (mm: number): number => Math.round(mm * 10) / 10;
+  const snowMm =
+    snowCm === null ? Number(isSnow) * totalMm : Math.min(totalMm, tenths(snowCm / SNOW_CM_PER_MM));
+  return { rainMm: snowMm ? tenths(totalMm - snowMm) : totalMm, snowMm };
+}
+
+/** From the WMO weather code or, where the source has none, from what falls and the cloud. */
+export function skyFrom(
+  code: number | null,
+  { rainMm: rainMmH, snowMm }: Fall,
+  cloudCover: number | null,
+): Sky | null {
+  if (snowMm && !rainMmH) return 'snow';
   const coded = code === null ? undefined : byCode.get(code);
   if (coded) return coded;
   if (rainMmH) return rainMmH < 1 ? 'drizzle' : 'rain';

@@ -1,5 +1,6 @@
 import { groupBy } from '../costs/sums';
-import type { Forecast, Hour, SourceHour, Warning, WarningKind } from './forecast';
+import type { Forecast, Hour, SourceHour, Warning, WarningKind, Weather } from './forecast';
+import { isOld } from './certainty';
 import { hoursFrom, isKnown, known, spanOf, spells } from './hours';
 import { localDay, localNight, toInstant, type Zoned } from './localTime';
 
@@ -27,6 +28,10 @@ export const QUALIFIES: Record<Hazard, (hour: Hour) => boolean> = {
 
 export function worstOf(kind: WarningKind, peaks: readonly number[]): number {
   return kind === 'heavy_rain' ? Math.max(...peaks) : Math.min(...peaks);
+}
+
+export function byWorst(a: Warning, b: Warning): number {
+  return a.kind === 'heavy_rain' ? b.peak - a.peak : a.peak - b.peak;
 }
 
 function warningOver(kind: WarningKind, hours: readonly Hour[]): Warning {
@@ -66,10 +71,24 @@ export function bySoonest(a: Pick<Warning, 'startsAt'>, b: Pick<Warning, 'starts
   return Number(a.startsAt > b.startsAt) - Number(a.startsAt < b.startsAt);
 }
 
-/** `null` when nothing is forecast but the hours ahead are not all known. */
-export function flagAt(hours: readonly Hour[], kind: Hazard, now: number): boolean | null {
-  if (hoursFrom(hours, now).some(QUALIFIES[kind])) return true;
-  return isKnown(hours, MEASURE[kind], now, ALL_CLEAR_HOURS) ? false : null;
+/** `null` when nothing is forecast, but the forecast is old or the hours ahead are not all known. */
+export function flagAt(
+  weather: Pick<Weather, 'hours' | 'fetchedAt'>,
+  kind: Hazard,
+  now: number,
+): boolean | null {
+  if (hoursFrom(weather.hours, now).some(QUALIFIES[kind])) return true;
+  return !isOld(weather, now) && isKnown(weather.hours, MEASURE[kind], now, ALL_CLEAR_HOURS) ? false : null;
+}
+
+/** The nights that had frost before the hour under way. */
+export function frostNightsBefore(
+  weather: Zoned & Pick<Weather, 'hours'> & Partial<Pick<Weather, 'pastFrostNights'>>,
+  now: number,
+): string[] {
+  const { hours, pastFrostNights = [] } = weather;
+  const past = hours.slice(0, hours.length - hoursFrom(hours, now).length).filter(QUALIFIES.frost);
+  return [...new Set([...pastFrostNights, ...past.map(({ at }) => localNight(weather, at))])];
 }
 
 /** What is still to come of each frosty night, or of each day with heavy rain. */
