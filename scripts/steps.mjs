@@ -66,6 +66,7 @@ export function buildWeb() {
   console.log('Building the web app…');
   const startedAt = new Date();
   run('expo', ['export', '--platform', 'web', '--output-dir', 'dist'], { cwd: MOBILE, env: EXPO_ENV });
+  run('node', ['scripts/offlineWeb.mjs']);
   writeFileSync(stamp, '');
   utimesSync(stamp, startedAt, startedAt);
 }
