@@ -1,11 +1,22 @@
 import { anEntry, aPlot } from '../../packages/domain/test/builders';
+import { attachPhoto, storedText } from '../support/devices';
 import { expect, test } from '../support/fixtures';
-import { button, enterCode, entries, field, logEntry, openTile, shown, signIn, tap } from '../support/steps';
+import {
+  button,
+  enterCode,
+  entries,
+  field,
+  fillEntry,
+  logEntry,
+  openTile,
+  shown,
+  signIn,
+  tap,
+} from '../support/steps';
 
 /** How often the browser's stores name the account. Some keys escape the @. */
 async function keysOf(page, email) {
-  const { origins } = await page.context().storageState({ indexedDB: true });
-  return JSON.stringify(origins).split(email.split('@')[0]).length - 1;
+  return (await storedText(page)).split(email.split('@')[0]).length - 1;
 }
 
 test('signing out warns of pending changes, which are sent after the next sign-in', async ({
@@ -34,6 +45,51 @@ test('signing out warns of pending changes, which are sent after the next sign-i
   await expect.poll(stored).toBe(2);
 });
 
+test('signing out leaves on the device only what the server lacks', async ({ page, grower }) => {
+  await grower.save('plots', aPlot({ soilNotes: 'Synced soil' }));
+  await signIn(page, grower);
+  const photosHeld = () =>
+    page.evaluate(async () => {
+      const done = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+      const photos = await done(indexedDB.open('photos'));
+      return done(photos.transaction('photos').objectStore('photos').count());
+    });
+  const fillWithPhoto = async (Notes) => {
+    await fillEntry(page, 'Harvest', { Quantity: '5', Notes });
+    await attachPhoto(page);
+  };
+  await fillWithPhoto('Synced note');
+  await tap(page, 'Save');
+  await expect(entries(page)).toContainText([/Synced/]);
+  await expect(shown(page, 'Everything is synced')).toBeVisible();
+  await expect.poll(() => storedText(page)).toContain('|cache|');
+  await fillWithPhoto('Pending note');
+  await page.route(/\/(sync|interventions|media)\b/, (route) => route.abort());
+  await tap(page, 'Save');
+  await expect(entries(page)).toHaveCount(2);
+  await fillWithPhoto('Draft note');
+  await expect.poll(() => storedText(page)).toContain('Draft note');
+  await page.reload();
+  expect(await photosHeld()).toBe(3);
+
+  await openTile(page, 'Profile');
+  await tap(page, /^Sign out/);
+  await tap(page, 'Sign out anyway');
+  await expect.poll(photosHeld).toBe(2);
+  const left = await storedText(page);
+  expect(left).not.toMatch(/Synced soil|Synced note|\|cache\|/);
+  for (const text of ['Pending note', 'Draft note']) expect(left).toContain(text);
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  await page.unrouteAll();
+  await enterCode(page, grower.email);
+  await expect(entries(page)).toContainText([/Pending note.*Synced.*1 photo/, /Synced note/]);
+  await expect(shown(page, 'Everything is synced')).toBeVisible();
+  await tap(page, 'Continue');
+  await expect(field(page, 'Notes')).toHaveValue('Draft note');
+  await expect(button(page, 'Photo 1 of 1').locator('img')).toHaveJSProperty('naturalWidth', 400);
+});
+
 test('deleting the account wipes a second phone, and its queue cannot bring anything back', async ({
   page,
   newPhone,
@@ -57,7 +113,7 @@ test('deleting the account wipes a second phone, and its queue cannot bring anyt
 
   await second.context().setOffline(false);
   for (const phone of [page, second]) {
-    await expect(field(phone, 'E-mail')).toBeVisible();
+    await expect(shown(phone, 'Your account has been deleted')).toBeVisible();
     await expect.poll(() => keysOf(phone, grower.email)).toBe(0);
   }
   await enterCode(second, grower.email);

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { anEntry, aPlot } from '../../packages/domain/test/builders';
+import { attach, attachPhoto } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { button, entries, field, fillEntry, logEntry, shown, signIn, tap } from '../support/steps';
 
@@ -19,12 +20,6 @@ async function editQuantity(page, litres) {
   await expect(entries(page).first()).toContainText(`${litres} l`);
 }
 
-async function attach(page, name, mimeType, buffer) {
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'Library');
-  await (await chooser).setFiles({ name, mimeType, buffer });
-}
-
 test('field case 6: the phone whose edit lost says so, and can put it back', async ({
   page,
   context,
@@ -42,7 +37,7 @@ test('field case 6: the phone whose edit lost says so, and can put it back', asy
   await context.setOffline(false);
   await expect(entries(page).first()).toContainText('222 l');
   await tap(page, 'Review');
-  await expect(shown(page, /^Yours: Watering · 111 l/)).toBeVisible();
+  await expect(shown(page, 'Yours: 111 l')).toBeVisible();
   await tap(page, 'Put mine back');
   await expect.poll(async () => (await grower.call('GET', '/interventions')).items[0].quantity).toBe(111);
 });
@@ -64,8 +59,49 @@ test('field case 6: an edit that had synced is told when an offline phone overta
 
   await page.reload();
   await tap(page, 'Review');
-  await expect(shown(page, /^Yours: Watering · 111 l/)).toBeVisible();
+  await expect(shown(page, 'Yours: 111 l')).toBeVisible();
   await expect(button(other, 'Review')).toBeHidden();
+});
+
+test('the Replaced card shows versions that differ only in labour and photos', async ({
+  page,
+  context,
+  grower,
+}) => {
+  await openWithEntry(page, grower);
+  const [entry] = (await grower.call('GET', '/interventions')).items;
+  await context.setOffline(true);
+  await entries(page).first().click();
+  await field(page, 'Labour').fill('45');
+  await attachPhoto(page);
+  await tap(page, 'Save');
+  await expect(entries(page).first()).toContainText('Pending');
+  await grower.save('interventions', { ...entry, labourMin: 20, updatedAt: new Date().toISOString() });
+  await context.setOffline(false);
+  await tap(page, 'Review');
+  await expect(page.getByTestId('difference')).toHaveText([
+    /^Labour.*Yours: 45 min.*Now: 20 min$/,
+    /^Photos.*Yours: 1 photo.*Now: 0 photos$/,
+  ]);
+  await expect(button(page, 'Photo 1 of 1').locator('img')).toHaveJSProperty('naturalWidth', 400);
+});
+
+test('discarding a photo that the server refused leaves its entry with none', async ({ page, grower }) => {
+  await openWithEntry(page, grower);
+  const refusal = { status: 400, json: { code: 'invalid', message: 'That is not a picture.' } };
+  await page.route('**/media', (route) => route.fulfill(refusal));
+  await fillEntry(page, 'Harvest', { Quantity: '2' });
+  await attachPhoto(page);
+  await tap(page, 'Save');
+  await expect(entries(page).first()).toContainText('1 photo');
+  await tap(page, 'Review');
+  await tap(page, 'Discard');
+  await button(page.getByRole('alertdialog'), 'Discard').click();
+  await expect(shown(page, 'Everything is synced')).toBeVisible();
+  await tap(page, 'Back');
+  await expect(entries(page).first()).toContainText('Harvest');
+  await expect(entries(page).first()).not.toContainText('photo');
+  expect((await grower.call('GET', '/interventions')).items[0].photoKeys).toEqual([]);
 });
 
 test('field case 8: a refused entry says why, stays editable and blocks nothing', async ({
@@ -108,7 +144,8 @@ test('field case 10: an ended session asks for sign-in, and nothing fails', asyn
   });
   await logEntry(page, 'Watering', { Quantity: '5' });
   await expect(shown(page, 'Sign in again to sync')).toBeVisible();
-  await expect(entries(page).first()).toContainText('Pending');
+  await page.reload();
+  await expect(entries(page)).toContainText([/Pending/, /Synced/]);
   await tap(page, 'Sign in');
   await tap(page, 'Send me a code');
   await field(page, 'Code').fill('000000');

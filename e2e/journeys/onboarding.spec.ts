@@ -1,6 +1,7 @@
+import { comeBack, storedText } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { newEmail } from '../support/growers';
-import { button, choose, enterCode, field, openTab, pick, shown, tap } from '../support/steps';
+import { button, choose, enterCode, field, onboard, openTab, pick, shown, tap } from '../support/steps';
 
 test('a newcomer signs in, draws a first plot and adds a crop', async ({ page, server }) => {
   await page.goto(server.url);
@@ -26,9 +27,38 @@ test('a newcomer signs in, draws a first plot and adds a crop', async ({ page, s
   await openTab(page, 'Plots');
   await tap(page, /Long bed/);
   await tap(page, 'Add crop');
-  await pick(page, 'Species', 'Mâche');
+  await pick(page, 'Species', 'Mâche', 'Lamb’s lettuce');
   await tap(page, 'Save');
-  await expect(button(page, /Mâche/)).toContainText('Growing');
+  await expect(button(page, /Lamb’s lettuce/)).toContainText('Growing');
+});
+
+test('leaving the app during the first plot comes back to the same form', async ({ page, server }) => {
+  await onboard(page, server.url, newEmail());
+  await field(page, 'Name').fill('Long bed');
+  const profileFetched = page.waitForResponse('**/me');
+  await comeBack(page);
+  await profileFetched;
+  await field(page, 'Area').fill('12');
+  await expect.poll(() => storedText(page)).toContain('Long bed');
+
+  await page.reload();
+  await expect(shown(page, 'Your first plot')).toBeVisible();
+  await expect(field(page, 'Name')).toHaveValue('Long bed');
+  await tap(page, 'Skip for now');
+  await expect(button(page, 'Log intervention')).toBeVisible();
+  await expect.poll(() => storedText(page)).toMatch(/onboarding\W+false/);
+  await page.reload();
+  await expect(button(page, 'Log intervention')).toBeVisible();
+});
+
+test('a session that ends during onboarding is explained on Sign-in', async ({ page, server }) => {
+  const ended = { status: 401, json: { code: 'unauthorized', message: 'Sign in again.' } };
+  await page.route('**/me', (route) =>
+    route.request().method() === 'PUT' ? route.fulfill(ended) : route.continue(),
+  );
+  await onboard(page, server.url, newEmail());
+  await expect(shown(page, 'Your session has ended')).toBeVisible();
+  await expect(field(page, 'E-mail')).toBeVisible();
 });
 
 test('a wrong code and a server out of reach are explained under the field', async ({

@@ -91,6 +91,17 @@ async function plots({ page, t, look }) {
   await look('plots map', t('plots.add'));
 }
 
+async function recentlyDeleted({ page, t, look }) {
+  await openTab(page, t('tabs.Journal'));
+  await page.getByTestId('entry').first().click();
+  await tap(page, t('entry.delete'));
+  await openTab(page, t('tabs.More'));
+  await tap(page, t('deleted.title'));
+  await look('recently deleted', t('deleted.restore'));
+  await tap(page, t('deleted.restore'));
+  await goBack(page, t);
+}
+
 async function weather({ page, t, look }) {
   await openTab(page, t('tabs.Weather'));
   await look('weather', t('advice.makeTask'));
@@ -193,6 +204,7 @@ export async function tourTheDemo(tour) {
   await enterCode(tour, DEMO_EMAIL);
   for (const part of [
     journal,
+    recentlyDeleted,
     plots,
     weather,
     insights,

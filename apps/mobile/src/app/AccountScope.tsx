@@ -1,20 +1,23 @@
 import { MINUTE_MS } from '@farm/domain/durations';
-import type { Logbook } from '@farm/sync';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { NewerStoreError, type Logbook } from '@farm/sync';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { Button } from '@/components/Button';
-import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
+import { FreshCopyButton, FreshCopyContext } from '@/components/sync/FreshCopyButton';
+import { LedgerProvider } from '@/hooks/useLedger';
 import { LogbookContext, useLogbook, useLogbookPart } from '@/hooks/useLogbook';
 import { recheckConnection } from '@/services/connection';
 import { restoreDrafts } from '@/services/drafts';
-import { logbookOf } from '@/services/logbook';
+import { logbookOf, shrinkLogbook } from '@/services/logbook';
+import { recoverPhotos } from '@/services/photos/interruptedPhotos';
 import { forgetAccount, rememberProfile } from '@/services/session';
+import { webApp } from '@/services/webApp';
 import { ListSkeleton } from '@/skeletons/ListSkeleton';
 import { useProfileQuery } from '@/store/accountApi';
 import { tokenRefused } from '@/store/session';
 import { store, useAccount, useOnline, useToken } from '@/store/store';
+import { FaultScreen } from './FaultScreen';
 
 /** Syncs at start, on reconnect, after a new sign-in, on foreground and every minute. */
 function SyncTriggers(): null {
@@ -49,42 +52,47 @@ function SyncTriggers(): null {
   return null;
 }
 
+async function openAccount(email: string): Promise<Logbook> {
+  const [logbook] = await Promise.all([
+    logbookOf(email),
+    restoreDrafts(email).then(() => recoverPhotos(email)),
+  ]);
+  // A new device's first requests travel while the screens are being drawn.
+  if (logbook.status().lastSyncedAt === null && store.getState().session.token) void logbook.sync();
+  return logbook;
+}
+
 /** Opens the signed-in account's logbook for the screens inside. */
 export function AccountScope({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { email } = useAccount();
-  const [logbook, setLogbook] = useState<Logbook | 'opening' | 'failed'>('opening');
+  const [state, setState] = useState<Logbook | 'opening' | 'afresh' | { error: unknown }>('opening');
+  const startAfresh = useCallback(() => setState('afresh'), []);
+  useEffect(() => webApp.protectStorage(), []);
   useEffect(() => {
-    if (logbook !== 'opening') return;
-    Promise.all([logbookOf(email), restoreDrafts(email)]).then(
-      ([opened]) => {
-        // A new device's first requests travel while the screens are being drawn.
-        if (opened.status().lastSyncedAt === null && store.getState().session.token) void opened.sync();
-        setLogbook(opened);
-      },
-      () => setLogbook('failed'),
-    );
-  }, [email, logbook]);
+    const fail = (error: unknown): void => setState({ error });
+    if (state === 'afresh') shrinkLogbook(email).then(() => setState('opening'), fail);
+    if (state === 'opening') openAccount(email).then(setState, fail);
+  }, [email, state]);
 
-  if (logbook === 'opening')
+  if (typeof state === 'string')
     return (
       <Screen>
         <ListSkeleton />
       </Screen>
     );
-  if (logbook === 'failed') {
-    return (
-      <Screen>
-        <EmptyState icon="database-alert-outline" message={t('common.openFailed')}>
-          <Button label={t('common.retry')} onPress={() => setLogbook('opening')} />
-        </EmptyState>
-      </Screen>
-    );
-  }
   return (
-    <LogbookContext value={logbook}>
-      <SyncTriggers />
-      {children}
-    </LogbookContext>
+    <FreshCopyContext value={startAfresh}>
+      {'error' in state ? (
+        <FaultScreen error={state.error} message={t('common.openFailed')} onRetry={() => setState('opening')}>
+          {!(state.error instanceof NewerStoreError) && <FreshCopyButton />}
+        </FaultScreen>
+      ) : (
+        <LogbookContext value={state}>
+          <SyncTriggers />
+          <LedgerProvider>{children}</LedgerProvider>
+        </LogbookContext>
+      )}
+    </FreshCopyContext>
   );
 }

@@ -6,7 +6,9 @@ import { View } from 'react-native';
 import { TabBar } from '@/components/TabBar';
 import { SignInAgainScreen } from '@/screens/account/SignInScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
+import { ScreenBoundary } from './FaultScreen';
 import { FEATURES } from './features';
+import { Watchers } from './Watchers';
 import type { StackParams, TabParams } from '@/navigation/routes';
 
 const Stack = createStackNavigator<StackParams>();
@@ -24,7 +26,11 @@ const tiles = FEATURES.flatMap((feature) => feature.tiles ?? []);
 
 /** On the web a covered tab stays in the page, where the Tab key would still reach it. */
 function TabScene({ children }: { children: ReactNode }): ReactElement {
-  return <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>;
+  return (
+    <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </View>
+  );
 }
 
 function TabScreens(): ReactElement {
@@ -44,15 +50,17 @@ function TabScreens(): ReactElement {
 
 export function Navigator(): ReactElement {
   return (
-    <>
-      {FEATURES.map(({ Watcher }, index) => Watcher && <Watcher key={index} />)}
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+    <Watchers>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+        screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      >
         <Stack.Screen name="Tabs" component={TabScreens} />
         <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
         {screens.map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}
       </Stack.Navigator>
-    </>
+    </Watchers>
   );
 }

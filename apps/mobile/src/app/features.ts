@@ -17,7 +17,6 @@ import type { Feature } from '@/navigation/routes';
 export const FEATURES: Feature[] = [
   journalFeature,
   entryFeature,
-  syncFeature,
   plotsFeature,
   cropDetailFeature,
   weatherFeature,
@@ -27,5 +26,6 @@ export const FEATURES: Feature[] = [
   mapFeature,
   challengesFeature,
   profileFeature,
+  syncFeature,
   moderationFeature,
 ];

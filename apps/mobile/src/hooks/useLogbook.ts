@@ -1,7 +1,9 @@
-import type { Edit, Logbook, LogbookView, SyncStatus } from '@farm/sync';
+import { StorageFullError, type Edit, type Logbook, type LogbookView, type SyncStatus } from '@farm/sync';
+import type { TFunction } from 'i18next';
 import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ZodError } from 'zod';
+import { failedAction } from '@/i18n/faultWords';
 import { showToast } from '@/services/toast';
 
 export const LogbookContext = createContext<Logbook | null>(null);
@@ -27,22 +29,32 @@ export function useLogbookPart<Part>(read: (logbook: Logbook) => Part): Part {
   return useSyncExternalStore(subscribe, () => read(logbook));
 }
 
-/** Saves to the local store. If that fails it tells the grower and answers false, and the form stays open. */
-export function useSave(): (...edits: Edit[]) => Promise<boolean> {
+function whyNotSaved(error: unknown, t: TFunction): string {
+  if (error instanceof ZodError && error.issues[0]) return error.issues[0].message;
+  if (error instanceof StorageFullError) return t('common.saveFailed');
+  return failedAction(error, t);
+}
+
+/** Changes the local store. If that fails it tells the grower and answers false. */
+export function useWrite(): (change: (logbook: Logbook) => Promise<void>) => Promise<boolean> {
   const logbook = useLogbook();
   const { t } = useTranslation();
   return useCallback(
-    async (...edits) => {
+    async (change) => {
       try {
-        await logbook.save(...edits);
+        await change(logbook);
         return true;
       } catch (error) {
-        showToast((error instanceof ZodError && error.issues[0]?.message) || t('common.saveFailed'), {
-          failed: true,
-        });
+        showToast(whyNotSaved(error, t), { failed: true });
         return false;
       }
     },
     [logbook, t],
   );
+}
+
+/** On false, the form stays open. */
+export function useSave(): (...edits: Edit[]) => Promise<boolean> {
+  const write = useWrite();
+  return useCallback((...edits) => write((logbook) => logbook.save(...edits)), [write]);
 }

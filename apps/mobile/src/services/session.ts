@@ -1,13 +1,15 @@
 import type { Profile } from '@farm/domain/account/profile';
 import type { SignedIn } from '@farm/domain/account/signIn';
+import pLimit from 'p-limit';
 import { shallowEqual } from 'react-redux';
 import { SERVER_URL } from '@/config/server';
 import { i18n } from '@/i18n/i18n';
 import { api } from '@/store/api';
-import { sessionSet, type Account } from '@/store/session';
+import { isNewcomer, sessionSet, type Account, type SignOutCause } from '@/store/session';
 import { store } from '@/store/store';
 import { wipeAccountStorage } from '@/storage/accountStorage';
 import { callServer } from '@/store/http';
+import { dropServerCopies } from './dropServerCopies';
 import { closeLogbook, eraseLogbook } from './logbook';
 import { photoFiles } from './photos/photoFiles';
 import { storage } from '@/storage/storage';
@@ -15,62 +17,105 @@ import { tokenVault } from './tokenVault';
 
 const ACCOUNT_KEY = `${SERVER_URL}|account|v1`;
 
+/** A sign-in must not open what a sign-out is still clearing. */
+const inTurn = pLimit(1);
 const signOutListeners = new Set<() => Promise<void>>();
+/** A locked phone may refuse to give the token, which is not the same as having none. */
+let tokenUnread = false;
 
 /** For what must stop with the session, such as scheduled notifications. */
 export function onSignOut(listener: () => Promise<void>): void {
   signOutListeners.add(listener);
 }
 
-function enter(account: Account | null, token: string | null): void {
-  if (account?.profile.displayName && account.profile.language !== i18n.language) {
+function enter(account: Account, token: string | null): void {
+  if (account.profile.displayName && account.profile.language !== i18n.language) {
     void i18n.changeLanguage(account.profile.language);
   }
   store.dispatch(sessionSet({ account, token }));
 }
 
-/** Needs no network, so the app opens in a field. */
-export async function restoreSession(): Promise<void> {
-  if (store.getState().session.restored) return;
-  const [stored, token] = await Promise.all([
-    storage.getItem(ACCOUNT_KEY),
-    tokenVault.read().catch(() => null),
-  ]);
-  enter(stored ? JSON.parse(stored) : null, stored ? token : null);
+function leave(signedOutBy?: SignOutCause): void {
+  store.dispatch(sessionSet({ account: null, token: null, signedOutBy }));
 }
 
-export async function beginSession(email: string, { token, profile }: SignedIn): Promise<void> {
-  // The old token goes first: a kill between these writes must never pair it with another account's queue.
-  await tokenVault.clear();
-  await storage.setItem(ACCOUNT_KEY, JSON.stringify({ email, profile }));
-  await tokenVault.write(token);
-  enter({ email, profile }, token);
+function readAccount(stored: string): Account | undefined {
+  try {
+    const account: Account = JSON.parse(stored);
+    return account.email && account.profile.id ? account : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** Needs no network, so the app opens in a field. Rejects if storage cannot be read, and can be called again. */
+export function restoreSession(): Promise<void> {
+  return inTurn(async () => {
+    if (store.getState().session.restored && !tokenUnread) return;
+    const [stored, token] = await Promise.all([
+      storage.getItem(ACCOUNT_KEY),
+      tokenVault.read().catch(() => undefined),
+    ]);
+    const account = stored === null ? undefined : readAccount(stored);
+    tokenUnread = account !== undefined && token === undefined;
+    if (account) enter(account, token ?? null);
+    else leave(stored === null ? undefined : 'damaged');
+  });
+}
+
+export function beginSession(email: string, { token, profile }: SignedIn): Promise<void> {
+  return inTurn(async () => {
+    // The old token goes first: a kill between these writes must never pair it with another account's queue.
+    await tokenVault.clear();
+    await storage.setItem(ACCOUNT_KEY, JSON.stringify({ email, profile }));
+    await tokenVault.write(token);
+    tokenUnread = false;
+    enter({ email, profile }, token);
+  });
+}
+
+async function updateAccount(account: Account): Promise<void> {
+  enter(account, store.getState().session.token);
+  // The server holds the profile, so a full disk loses nothing here.
+  await storage.setItem(ACCOUNT_KEY, JSON.stringify(account)).catch(() => undefined);
 }
 
 export async function rememberProfile(profile: Profile): Promise<void> {
-  const { account, token } = store.getState().session;
+  const { account } = store.getState().session;
   if (account?.profile.id !== profile.id) return;
   // Each start fetches the profile, and a new account in the store draws every open screen again.
   if (shallowEqual(account.profile, profile)) return;
-  const updated = { ...account, profile };
-  enter(updated, token);
-  // The server holds the profile, so a full disk loses nothing here.
-  await storage.setItem(ACCOUNT_KEY, JSON.stringify(updated)).catch(() => undefined);
+  await updateAccount({ ...account, profile, onboarding: account.onboarding || isNewcomer(account.profile) });
 }
 
-/** The account's records and pending changes stay on the device, for that account alone. */
-export async function signOut(): Promise<void> {
+export async function finishOnboarding(): Promise<void> {
+  const { account } = store.getState().session;
+  if (account) await updateAccount({ ...account, onboarding: false });
+}
+
+async function endSession(cause?: SignOutCause): Promise<void> {
   void callServer({ method: 'POST', url: '/auth/sign-out' }, store.getState().session.token);
   await Promise.allSettled([...signOutListeners].map((listener) => listener()));
   await tokenVault.clear();
   await storage.removeItem(ACCOUNT_KEY);
-  enter(null, null);
+  leave(cause);
   await closeLogbook();
   store.dispatch(api.util.resetApiState());
 }
 
+/** What the server lacks stays on the device, for that account alone. */
+export function signOut(): Promise<void> {
+  return inTurn(async () => {
+    const { account } = store.getState().session;
+    await endSession();
+    if (account) await dropServerCopies(account.email);
+  });
+}
+
 /** After the server has deleted the account. */
-export async function forgetAccount(email: string): Promise<void> {
-  await signOut();
-  await Promise.all([eraseLogbook(email), wipeAccountStorage(email), photoFiles.wipe(email)]);
+export function forgetAccount(email: string): Promise<void> {
+  return inTurn(async () => {
+    await endSession('account_deleted');
+    await Promise.all([eraseLogbook(email), wipeAccountStorage(email), photoFiles.wipe(email)]);
+  });
 }

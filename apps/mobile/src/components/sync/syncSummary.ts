@@ -1,22 +1,28 @@
 import type { SyncStatus } from '@farm/sync';
 import type { TFunction } from 'i18next';
 
-export function countNeedingAttention({ pending, photos, replaced, unreadable = 0 }: SyncStatus): number {
+export function countNeedingAttention({
+  pending,
+  photos,
+  replaced,
+  stranded,
+  unreadable = 0,
+}: SyncStatus): number {
   return (
     [...pending.values(), ...photos].filter(({ state }) => state === 'failed').length +
     replaced.length +
+    stranded.length +
     unreadable
   );
 }
 
-/** The state of syncing in one line. */
-export function syncSummary(
-  { activity, pending, photos, lastSyncedAt }: SyncStatus,
-  online: boolean,
-  t: TFunction,
-): string {
+/** The state of syncing in one line. It is no all-clear while anything waits for the grower. */
+export function syncSummary(status: SyncStatus, online: boolean, t: TFunction): string {
+  const { activity, pending, photos, lastSyncedAt, needsUpdate } = status;
   const count = pending.size + photos.length;
   if (count > 0) return t('sync.pending', { count });
-  const state = activity === 'idle' && lastSyncedAt === null ? 'syncing' : activity;
-  return t(`sync.activities.${online ? state : 'offline'}`);
+  if (!online) return t('sync.activities.offline');
+  if (activity !== 'idle') return t(`sync.activities.${activity}`);
+  if (countNeedingAttention(status) + needsUpdate > 0) return t('sync.toReview');
+  return t(`sync.activities.${lastSyncedAt === null ? 'syncing' : 'idle'}`);
 }

@@ -1,21 +1,24 @@
-import { editableProfileSchema, type Profile } from '@farm/domain/account/profile';
-import { useState, type ReactElement } from 'react';
+import { editableProfileSchema } from '@farm/domain/account/profile';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { useLogbookPart } from '@/hooks/useLogbook';
 import { useTypedForm } from '@/hooks/useTypedForm';
 import { currentLanguage } from '@/i18n/i18n';
 import { PlotForm } from '@/components/plots/PlotForm';
 import { IdentityFields, PrivacyFields } from '@/components/profile/ProfileFields';
-import { rememberProfile, signOut } from '@/services/session';
+import { finishOnboarding, rememberProfile, signOut } from '@/services/session';
 import { useEditProfileMutation } from '@/store/accountApi';
+import { isNewcomer } from '@/store/session';
+import { useAccount } from '@/store/store';
 
 const schema = editableProfileSchema.omit({ hourlyRateEur: true });
 
-function AboutYou({ onSaved }: { onSaved(profile: Profile): void }): ReactElement {
+function AboutYou(): ReactElement {
   const { t } = useTranslation();
   const [editProfile] = useEditProfileMutation();
   const blank: z.input<typeof schema> = {
@@ -29,7 +32,9 @@ function AboutYou({ onSaved }: { onSaved(profile: Profile): void }): ReactElemen
     language: currentLanguage(),
   };
   const form = useTypedForm(schema, blank);
-  const submit = form.handleSubmit((edit) => editProfile(edit).unwrap().then(onSaved, form.showFailure));
+  const submit = form.handleSubmit((edit) =>
+    editProfile(edit).unwrap().then(rememberProfile, form.showFailure),
+  );
 
   return (
     <Screen
@@ -48,17 +53,24 @@ function AboutYou({ onSaved }: { onSaved(profile: Profile): void }): ReactElemen
   );
 }
 
-export function OnboardingScreen(): ReactElement {
+function FirstPlot(): ReactElement {
   const { t } = useTranslation();
-  const [saved, setSaved] = useState<Profile>();
-  if (!saved) return <AboutYou onSaved={setSaved} />;
-  const finish = (): Promise<void> => rememberProfile(saved);
+  const { profile } = useAccount();
+  // It may also have been saved just before the app was killed, or come from another device.
+  const hasPlot = useLogbookPart((logbook) => logbook.view().plots.length > 0);
+  useEffect(() => {
+    if (hasPlot) void finishOnboarding();
+  }, [hasPlot]);
   return (
     <PlotForm
       title={t('onboarding.firstPlot')}
-      profile={saved}
-      onSaved={finish}
-      secondAction={<Button kind="link" label={t('onboarding.skip')} onPress={finish} />}
+      profile={profile}
+      onSaved={finishOnboarding}
+      secondAction={<Button kind="link" label={t('onboarding.skip')} onPress={finishOnboarding} />}
     />
   );
+}
+
+export function OnboardingScreen(): ReactElement {
+  return isNewcomer(useAccount().profile) ? <AboutYou /> : <FirstPlot />;
 }

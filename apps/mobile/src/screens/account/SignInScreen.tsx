@@ -11,6 +11,7 @@ import { useRequestCodeMutation } from '@/store/accountApi';
 import { useAccount } from '@/store/store';
 import { CodeStep, type SentCode } from './CodeStep';
 import { FarmPicture } from './FarmPicture';
+import { SignedOutBanner } from './SignedOutBanner';
 import { isUnreachable, signInMessage } from './signInMessage';
 
 interface Props {
@@ -41,6 +42,7 @@ export function SignInScreen({ knownEmail, onSignedIn }: Props): ReactElement {
         />
       }
     >
+      <SignedOutBanner />
       <FarmPicture />
       <Text variant="display" role="heading" className="text-center">
         {t('signIn.title')}

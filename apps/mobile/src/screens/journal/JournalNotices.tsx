@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { useLogbookPart } from '@/hooks/useLogbook';
+import { useWatcherFault } from '@/hooks/useWatcherFault';
+import { faultCause } from '@/i18n/faultWords';
+import { NewReleaseBanner } from '@/components/sync/NewReleaseBanner';
 import { SyncBlockedBanner } from '@/components/sync/SyncBlockedBanner';
 import { countNeedingAttention } from '@/components/sync/syncSummary';
 import type { Draft } from '@/store/drafts';
@@ -26,6 +29,21 @@ function DraftBanner(): ReactElement | null {
   );
 }
 
+function WatcherFaultBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const fault = useWatcherFault();
+  if (!fault) return null;
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      title={t('fault.watcher')}
+      detail={faultCause(fault.error, t)}
+      action={{ label: t('common.retry'), onPress: fault.restart }}
+    />
+  );
+}
+
 /** What waits for the grower: a sign-in, a refused or replaced change, a form cut short. */
 export function JournalNotices(): ReactElement {
   const { t } = useTranslation();
@@ -42,7 +60,9 @@ export function JournalNotices(): ReactElement {
           action={{ label: t('sync.review'), onPress: () => navigation.navigate('Sync') }}
         />
       )}
+      <WatcherFaultBanner />
       <DraftBanner />
+      <NewReleaseBanner />
     </>
   );
 }

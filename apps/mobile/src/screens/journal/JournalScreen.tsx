@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
 import { SectionTitle } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { RecentlyDeletedRow } from '@/components/sync/RecentlyDeletedRow';
 import { Text } from '@/components/Text';
 import { useLogbook, useLogbookPart, useLogbookView } from '@/hooks/useLogbook';
 import { useFormats } from '@/i18n/formats';
@@ -90,6 +91,7 @@ export function JournalScreen(): ReactElement {
             <NoEntries complete={view.complete} />
           )
         }
+        footer={<RecentlyDeletedRow />}
         onRefresh={() => logbook.sync()}
       />
       <AddButton label={t('entry.log')} onPress={() => navigation.navigate('EntryForm')} />

@@ -7,11 +7,12 @@ import { showToast } from '@/services/toast';
 import type { ApiFailure } from '@/store/http';
 import { forgetAccount, signOut } from '@/services/session';
 import { useDeleteAccountMutation } from '@/store/accountApi';
-import { useAccount } from '@/store/store';
+import { useAccount, useToken } from '@/store/store';
 
 export function SignOutRow({ unsynced }: { unsynced: number }): ReactElement {
   const { t } = useTranslation();
   const { email } = useAccount();
+  const token = useToken();
   const confirm = useConfirm();
   const question =
     unsynced > 0
@@ -22,7 +23,7 @@ export function SignOutRow({ unsynced }: { unsynced: number }): ReactElement {
         }
       : {
           title: t('profile.signOutTitle'),
-          message: t('profile.signOutMessage'),
+          message: t(token ? 'profile.signOutMessage' : 'profile.signOutEnded'),
           confirmLabel: t('profile.signOut'),
         };
   const leave = async (): Promise<void> => {
@@ -47,7 +48,6 @@ export function DeleteAccountRow(): ReactElement {
     // An earlier try may have gone through with its reply lost.
     if (failure && failure.code !== 'account_deleted') return showToast(failure.message, { failed: true });
     await forgetAccount(email);
-    showToast(t('profile.deleted'));
   };
   return (
     <Row

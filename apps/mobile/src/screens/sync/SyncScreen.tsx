@@ -8,20 +8,28 @@ import { IconDisc } from '@/components/Icon';
 import { List } from '@/components/List';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { now } from '@/config/clock';
 import { useLogbook, useSyncStatus } from '@/hooks/useLogbook';
 import { useFormats } from '@/i18n/formats';
 import { useOnline } from '@/store/store';
 import { colors } from '@/theme/theme';
-import { PendingCard, PhotoCard, ReplacedCard } from './ChangeCards';
+import { FreshCopyButton } from '@/components/sync/FreshCopyButton';
+import { RecentlyDeletedRow } from '@/components/sync/RecentlyDeletedRow';
 import { SyncBlockedBanner } from '@/components/sync/SyncBlockedBanner';
 import { syncSummary } from '@/components/sync/syncSummary';
+import { PendingCard, PhotoCard } from './PendingCards';
+import { ReplacedCard } from './ReplacedCard';
+import { StrandedCard, type Stranded } from './StrandedCard';
 
-type Item = ReplacedChange | PendingChange | PendingPhoto;
+type Item = Stranded | ReplacedChange | PendingChange | PendingPhoto;
 
-const keyOf = (item: Item): string =>
-  !('record' in item) ? item.key : `${'state' in item}-${item.record.id}`;
+function keyOf(item: Item): string {
+  if ('work' in item) return `stranded-${item.id}`;
+  return 'record' in item ? `${'state' in item}-${item.record.id}` : item.key;
+}
 
 function renderItem(item: Item): ReactElement {
+  if ('work' in item) return <StrandedCard key={item.id} stranded={item} />;
   if (!('record' in item)) return <PhotoCard photo={item} />;
   return 'state' in item ? <PendingCard change={item} /> : <ReplacedCard change={item} />;
 }
@@ -35,6 +43,7 @@ export function SyncScreen(): ReactElement {
   const { activity, lastSyncedAt, unreadable = 0 } = status;
   const unsent = [...status.pending.values(), ...status.photos];
   const items = [
+    ...status.stranded,
     ...status.replaced,
     ...unsent.filter(({ state }) => state === 'failed'),
     ...unsent.filter(({ state }) => state === 'local'),
@@ -42,6 +51,7 @@ export function SyncScreen(): ReactElement {
   const header = (
     <>
       <SyncBlockedBanner />
+      {activity === 'broken' && <FreshCopyButton />}
       {activity === 'waiting' && (
         <Banner tone="caution" icon="timer-sand" title={t('sync.activities.waiting')} />
       )}
@@ -57,7 +67,7 @@ export function SyncScreen(): ReactElement {
         title={syncSummary(status, online, t)}
         detail={
           lastSyncedAt
-            ? t('sync.last', { ago: formats.ago(Math.min(lastSyncedAt, Date.now() - 1)) })
+            ? t('sync.last', { ago: formats.ago(Math.min(lastSyncedAt, now() - 1)) })
             : t('sync.never')
         }
       />
@@ -82,6 +92,7 @@ export function SyncScreen(): ReactElement {
         renderItem={renderItem}
         header={header}
         empty={<EmptyState message={t('sync.promise')} />}
+        footer={<RecentlyDeletedRow />}
         onRefresh={() => logbook.sync()}
       />
     </Screen>

@@ -48,14 +48,23 @@ function factsOf(
   }
 }
 
-/** Enough of a record to tell two versions of it apart. */
+/** Enough of a record to recognise it. */
+export function describeRecord(
+  change: StoredChange,
+  view: LogbookView,
+  t: TFunction,
+  formats: Formats,
+): string {
+  return factsOf(change, view, t, formats).filter(Boolean).join(' · ');
+}
+
 export function describeChange(
   change: StoredChange,
   view: LogbookView,
   t: TFunction,
   formats: Formats,
 ): string {
-  const name = factsOf(change, view, t, formats).filter(Boolean).join(' · ');
+  const name = describeRecord(change, view, t, formats);
   return change.record.deleted ? t('sync.deletion', { name }) : name;
 }
 
