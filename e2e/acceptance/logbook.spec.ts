@@ -25,8 +25,9 @@ test('check 2: 200 l on 100 m² tops the Journal and shows as 2 l/m²', async ({
   await onboard(page, server.url, newEmail());
   await field(page, 'Name').fill('North bed');
   await field(page, 'Area').fill('100');
+  await field(page, 'Latitude, longitude').fill('48.11, -1.68');
   await tap(page, 'Save');
-  await logEntry(page, 'Upkeep', { Quantity: '20' });
+  await logEntry(page, 'Upkeep', { Labour: '20' });
   await logEntry(page, 'Watering', { Quantity: '200', Cost: '3 €' });
   await expect(entries(page).first()).toContainText(/Watering · 200 l.*€3\.00.*North bed/);
   await openTab(page, 'Insights');

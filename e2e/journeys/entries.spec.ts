@@ -8,7 +8,6 @@ import {
   fillEntry,
   logEntry,
   openTab,
-  openTile,
   pick,
   shown,
   signIn,
@@ -17,7 +16,7 @@ import {
 
 async function openFarm(page, grower) {
   const [north, south] = [aPlot({ areaM2: 60 }), aPlot({ name: 'South bed', areaM2: 40 })];
-  const [tomato, mache] = [aCrop({ plotId: north.id }), aCrop({ plotId: south.id, species: 'Mâche' })];
+  const [tomato, epiaire] = [aCrop({ plotId: north.id }), aCrop({ plotId: south.id, species: 'Épiaire' })];
   await grower.save('plots', north, south);
   await grower.save('crops', tomato, mache);
   await grower.save(
@@ -31,7 +30,7 @@ async function openFarm(page, grower) {
       product: 'Compost',
       at: '2026-05-02T08:00:00Z',
     }),
-    anEntry({ plotId: south.id, cropIds: [mache.id], costEur: 3 }),
+    anEntry({ plotId: south.id, cropIds: [epiaire.id], costEur: 3 }),
   );
   await signIn(page, grower);
   await expect(entries(page)).toHaveCount(2);
@@ -42,7 +41,7 @@ test('"Log again" takes two taps, and a delete can be undone', async ({ page, gr
   await openFarm(page, grower);
   await button(page, 'Log again').last().click();
   await tap(page, 'Save');
-  await expect(entries(page).first()).toContainText(/Watering · 200 l.*€3\.00.*Mâche · South bed/);
+  await expect(entries(page).first()).toContainText(/Watering · 200 l.*€3\.00.*Épiaire · South bed/);
   await expect(shown(page, 'Today')).toBeVisible();
 
   await entries(page).first().click();
@@ -63,7 +62,7 @@ test('one form for two plots shares by area, at the last price', async ({ page, 
   await tap(page, '€2.00 at the last price');
   await tap(page, 'Save');
   await expect(entries(page).filter({ hasText: /1\.5 kg.*€1\.20.*Tomato · North bed/ })).toHaveCount(1);
-  await expect(entries(page).filter({ hasText: /1 kg.*€0\.80.*Mâche · South bed/ })).toHaveCount(1);
+  await expect(entries(page).filter({ hasText: /1 kg.*€0\.80.*Épiaire · South bed/ })).toHaveCount(1);
 });
 
 test('a form for two plots is shared as one post, which gives the whole quantity', async ({
@@ -133,7 +132,7 @@ test('field case 16: with 10,000 entries the Journal mounts one window, and an e
 
 test('search and filters show the cost of what they find', async ({ page, grower }) => {
   await openFarm(page, grower);
-  await field(page, 'Search entries').fill('MACHE');
+  await field(page, 'Search entries').fill('EPIAIRE');
   await expect(shown(page, '1 entry · €3.00')).toBeVisible();
   await tap(page, 'Clear');
   await tap(page, 'Type');
@@ -148,6 +147,7 @@ test('a plot and a crop can be added without leaving the form', async ({ page, g
   await tap(page, 'Add plot');
   await field(page, 'Name').fill('Tunnel');
   await field(page, 'Area').fill('7,5');
+  await page.getByRole('application').click();
   await tap(page, 'Save');
   await tap(page, 'Add crop');
   await pick(page, 'Species', 'Carrot');
@@ -200,24 +200,56 @@ test('deleting a plot asks first, and takes its entries with it', async ({ page,
   await expect.poll(async () => (await grower.call('GET', '/crops')).items.length).toBe(1);
 });
 
-test('a task is done only when its entry is saved', async ({ page, context, grower }) => {
-  await openFarm(page, grower);
-  await context.setOffline(true);
-  await openTile(page, 'Planner');
-  await tap(page, 'Add task');
-  await field(page, 'Title').fill('Hoe the paths');
-  await field(page, 'Planned time').fill('45');
+test('looking at another type or plot changes nothing in an entry', async ({ page, grower }) => {
+  const [north, south] = [aPlot(), aPlot({ name: 'South bed' })];
+  const leek = aCrop({ plotId: north.id, species: 'leek', status: 'finished' });
+  const entry = anEntry({
+    plotId: north.id,
+    cropIds: [leek.id],
+    type: 'sowing',
+    quantity: 40,
+    unit: 'plants',
+  });
+  await grower.save('plots', north, south);
+  await grower.save('crops', leek, aCrop({ plotId: north.id }), aCrop({ plotId: south.id }));
+  await grower.save('interventions', entry);
+  await signIn(page, grower);
+  await entries(page).first().click();
+  for (const type of ['Harvest', 'Upkeep', 'Sowing']) await choose(page, type);
+  for (const name of [/^South bed/, /^North bed/]) {
+    await tap(page, /^Plot,/);
+    await page.getByRole('dialog').getByRole('button', { name }).click();
+  }
+  await field(page, 'Notes').fill('Puddled in');
   await tap(page, 'Save');
-  const tick = page.getByRole('checkbox', { name: 'Done: Hoe the paths' });
-  await tick.click();
-  await tap(page, 'Back');
-  await expect(tick).not.toBeChecked();
-  await tick.click();
-  await field(page, 'Labour').fill('30');
+  await expect
+    .poll(async () => (await grower.call('GET', '/interventions')).items)
+    .toMatchObject([{ notes: 'Puddled in', quantity: 40, unit: 'plants', cropIds: [leek.id] }]);
+});
+
+test('"Log again" keeps the finished crop of a harvest, and asks for other work', async ({
+  page,
+  grower,
+}) => {
+  const plot = aPlot();
+  const leek = aCrop({ plotId: plot.id, species: 'leek', status: 'finished' });
+  const onLeek = (fields) => anEntry({ plotId: plot.id, cropIds: [leek.id], ...fields });
+  await grower.save('plots', plot);
+  await grower.save('crops', leek, aCrop({ plotId: plot.id }));
+  await grower.save(
+    'interventions',
+    onLeek({ type: 'harvest', quantity: 3 }),
+    onLeek({ at: '2026-04-01T08:00:00Z' }),
+  );
+  await signIn(page, grower);
+  await expect(entries(page)).toHaveCount(2);
+  await button(page, 'Log again').first().click();
   await tap(page, 'Save');
-  await expect(tick).toBeChecked();
-  await expect(shown(page, '30 min logged')).toBeVisible();
-  await expect(shown(page, '45 min planned')).toBeVisible();
+  await expect(entries(page).filter({ hasText: /Harvest · 3 kg.*Leek · North bed/ })).toHaveCount(2);
+
+  await button(page, 'Log again').last().click();
+  await tap(page, 'Save');
+  await expect(shown(page, /^Choose .*crop/)).toBeVisible();
 });
 
 for (const [timezoneId, date, at] of [

@@ -1,25 +1,35 @@
-import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { use, useEffect, useRef, useState } from 'react';
+import { changedFields, rebase, type Filled, type Linked, type Origin } from '@farm/domain/forms/rebase';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { useConfirm } from './useConfirm';
 import { keepDraft } from '@/services/drafts';
 import type { Draft } from '@/store/drafts';
 import { store, useAccount } from '@/store/store';
+import { useLeaveQuestion } from './useLeaveQuestion';
 import { useTypedForm, type TypedForm } from './useTypedForm';
 
 interface Options<Typed extends FieldValues, Read> {
   /** The same for each opening of the same form. */
   name: string;
   schema: z.ZodType<Read, Typed>;
+  /** What the form holds before anything is typed. With `edited`, it is called again for each version. */
   start(): Typed;
+  /** The record being edited, as it is stored now. Fields that the grower has not changed follow it. */
+  edited?: { id: string; lineage?: string | null; deleted?: boolean };
+  linked?: Linked<Typed>;
   /** True for a draft whose save went through just before the app was killed. */
   isSpent?(values: Typed): boolean;
+  /** Brings a kept draft up to date before it is shown. */
+  revive?(values: Typed): Typed;
   onDiscard?(values: Typed): void;
 }
 
 export interface DraftForm<Typed extends FieldValues, Read> extends TypedForm<Typed, Read> {
+  /** To save `edited` with: a device whose change this form overrules is then told. */
+  basedOn?: { lineage: string | null };
+  /** The form as it would be kept now. */
+  draft(): Draft;
   /** Set while the form shows a draft from an earlier run of the app. */
   discardRestored?(): void;
   /** Fills in defaults that became known after the form opened. They do not count as typed. */
@@ -28,73 +38,95 @@ export interface DraftForm<Typed extends FieldValues, Read> extends TypedForm<Ty
   close(): void;
 }
 
-/** A form whose contents survive the app being killed, and that asks before Back throws them away. */
-export function useDraftForm<Typed extends FieldValues, Read>({
-  name,
-  schema,
+function storedVersion<Typed extends FieldValues>({
   start,
-  isSpent,
-  onDiscard,
-}: Options<Typed, Read>): DraftForm<Typed, Read> {
-  const { t } = useTranslation();
+  edited,
+}: Options<Typed, unknown>): Origin<Typed> & { deleted?: boolean } {
+  return { values: start(), lineage: edited?.lineage ?? null, deleted: edited?.deleted };
+}
+
+function restoredDraft<Typed extends FieldValues>(
+  options: Options<Typed, unknown>,
+): Filled<Typed> | undefined {
+  const { name, edited, linked, isSpent, revive = (values) => values } = options;
+  const kept = store.getState().drafts[name] as Partial<Filled<Typed>> | undefined;
+  if (!kept?.values || isSpent?.(kept.values)) return undefined;
+  const stored = storedVersion(options);
+  // Another release may have kept more fields, or fewer.
+  const fitted = (values: Typed): Typed =>
+    Object.fromEntries(
+      Object.entries(stored.values).map(([field, blank]) => [field, field in values ? values[field] : blank]),
+    ) as Typed;
+  const origin = kept.origin ?? { values: stored.values, lineage: null, overrules: true };
+  const draft = { values: fitted(revive(kept.values)), origin: { ...origin, values: fitted(origin.values) } };
+  return edited ? rebase(draft, stored, linked) : draft;
+}
+
+/** A form whose contents survive the app being killed, and another device's edit of the same record. */
+export function useDraftForm<Typed extends FieldValues, Read>(
+  options: Options<Typed, Read>,
+): DraftForm<Typed, Read> {
+  const { name, schema, edited, linked, onDiscard } = options;
   const { email } = useAccount();
-  const confirm = useConfirm();
-  const navigation = use(NavigationContext);
   const route = use(NavigationRouteContext);
-  const [blank, setBlank] = useState(start);
-  const [restored, setRestored] = useState(() => {
-    const kept = store.getState().drafts[name]?.values as Typed | undefined;
-    return kept && !isSpent?.(kept) ? { ...blank, ...kept } : undefined;
-  });
-  const form = useTypedForm(schema, restored ?? blank);
-  const { values } = form;
-  const changed = Object.keys(blank).some(
-    (field) => JSON.stringify(values[field]) !== JSON.stringify(blank[field]),
-  );
+  const [restored, setRestored] = useState(() => restoredDraft(options));
+  const [origin, setOrigin] = useState(() => restored?.origin ?? storedVersion(options));
+  const form = useTypedForm(schema, restored?.values ?? origin.values);
+  const changed = changedFields(origin.values, form.values).length > 0;
   const closed = useRef(false);
 
-  const drop = (): void => {
+  const draft = (): Draft => ({
+    values: form.getValues(),
+    origin,
+    route: route && ({ name: route.name, params: route.params } as Draft['route']),
+  });
+  const show = (filled: Filled<Typed>): void => {
+    setOrigin(filled.origin);
+    for (const field of changedFields(form.getValues(), filled.values) as (keyof Typed & string)[])
+      form.field(field).onChange(filled.values[field]);
+  };
+  const close = (): void => {
     closed.current = true;
     keepDraft(email, name, undefined);
   };
 
-  useEffect(() => {
-    const opener = route && ({ name: route.name, params: route.params } as Draft['route']);
-    if (!closed.current) keepDraft(email, name, changed ? { values, route: opener } : undefined);
-  }, [email, name, changed, values, route]);
+  const followed = useRef(edited);
+  const follow = useEffectEvent(() => {
+    if (edited && edited !== followed.current)
+      show(rebase({ values: form.getValues(), origin }, storedVersion(options), linked));
+    followed.current = edited;
+  });
+  useEffect(() => follow(), [edited]);
 
-  useEffect(() =>
-    navigation?.addListener('beforeRemove', (event) => {
-      if (closed.current || !changed) return;
-      (event as unknown as { preventDefault(): void }).preventDefault();
-      const question = {
-        title: t('drafts.leaveTitle'),
-        message: t('drafts.leaveMessage'),
-        confirmLabel: t('drafts.discard'),
-        cancelLabel: t('drafts.keepEditing'),
-      };
-      void confirm(question).then((agreed) => {
-        if (!agreed) return;
-        drop();
-        onDiscard?.(values);
-        navigation.dispatch(event.data.action);
-      });
-    }),
+  const keep = useEffectEvent(() => keepDraft(email, name, changed ? draft() : undefined));
+  useEffect(() => void (closed.current || keep()), [form.values, origin, route]);
+
+  useLeaveQuestion(
+    () => changed && !closed.current,
+    () => {
+      close();
+      onDiscard?.(form.values);
+    },
   );
 
   return {
     ...form,
+    basedOn: edited && { lineage: origin.lineage },
+    draft,
     discardRestored:
       restored &&
       (() => {
-        onDiscard?.(values);
-        form.reset(blank);
+        onDiscard?.(form.values);
+        const stored = storedVersion(options);
+        form.reset(stored.values);
+        setOrigin(stored);
         setRestored(undefined);
       }),
-    suggest: (fields) => {
-      setBlank({ ...blank, ...fields });
-      for (const [field, value] of Object.entries(fields)) form.field(field).onChange(value);
-    },
-    close: drop,
+    suggest: (fields) =>
+      show({
+        values: { ...form.getValues(), ...fields },
+        origin: { ...origin, values: { ...origin.values, ...fields } },
+      }),
+    close,
   };
 }

@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   useForm,
   useWatch,
   type DefaultValues,
+  type FieldErrors,
   type FieldValues,
   type Path,
   type PathValue,
@@ -46,6 +47,7 @@ export function useTypedForm<Typed extends FieldValues, Read>(
   const values = useWatch({ control: form.control }) as Typed;
   const { errors, isSubmitted } = form.formState;
   const [inputs] = useState(() => new Map<string, Focusable | null>());
+  const submitting = useRef<Promise<unknown>>(undefined);
 
   const field = <Name extends keyof Typed & string>(name: Name): Bound<Typed[Name]> => ({
     value: values[name],
@@ -59,17 +61,24 @@ export function useTypedForm<Typed extends FieldValues, Read>(
     },
   });
 
+  const showProblems = (problems: FieldErrors<Typed>): void => {
+    [...inputs].find(([name, input]) => input && problems[name])?.[1]?.focus();
+    // On a small screen the field's own message can be out of view.
+    showToast(i18n.t('common.checkFields'), { failed: true });
+  };
+
   return {
     ...form,
     values,
     field,
     input: (name) => ({ ...field(name), ref: (input) => void inputs.set(name, input as Focusable | null) }),
-    handleSubmit: (onValid) =>
-      form.handleSubmit(onValid, (problems) => {
-        [...inputs].find(([name, input]) => input && problems[name])?.[1]?.focus();
-        // On a small screen the field's own message can be out of view.
-        showToast(i18n.t('common.checkFields'), { failed: true });
-      }),
+    // A second tap can come before the button is drawn as busy.
+    handleSubmit: (onValid) => async () => {
+      submitting.current ??= form
+        .handleSubmit(onValid, showProblems)()
+        .finally(() => (submitting.current = undefined));
+      await submitting.current;
+    },
     showFailure: (failure) => {
       const { fields = {}, message } = failure as ApiFailure;
       const shown = Object.entries(fields).filter(([name]) => name in values);

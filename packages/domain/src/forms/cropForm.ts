@@ -6,10 +6,13 @@ import { writeNumber, type DecimalMark } from '../input/typedNumber';
 import type { Crop, Plot } from '../logbook/records';
 import { writeSchemas, type Records } from '../logbook/resources';
 import { numberIn, type FormContext } from './formContext';
-import { readAs } from './readAs';
+import { laidOver, readAs } from './readAs';
+import type { Linked } from './rebase';
 
 export type TypedCrop = Pick<Crop, 'id' | 'plotId' | 'species' | 'sownOn' | 'status'> &
   Record<'variety' | 'areaM2' | 'expectedYieldKg', string> & { shareEqually: boolean };
+
+export const LINKED_CROP_FIELDS: Linked<TypedCrop> = [['areaM2', 'shareEqually']];
 
 const hundredths = (areaM2: number): number => Math.floor(areaM2 * 100 + 1e-6) / 100;
 
@@ -53,6 +56,7 @@ export function typedCrop(crop: Pick<Crop, 'id' | 'plotId'> & Partial<Crop>, mar
 export function cropFormSchema(
   { mark, now }: FormContext,
   records: Records,
+  edited?: Crop,
 ): z.ZodType<[Crop, ...Crop[]], TypedCrop> {
   const schema = writeSchemas(now).crops;
   return z.custom<TypedCrop>().transform((typed, context) => {
@@ -64,11 +68,7 @@ export function cropFormSchema(
     if (plot && areaM2 && areaM2 > plot.areaM2)
       report(context, ['areaM2'], 'largerThanPlot', { areaM2: plot.areaM2 });
     const expectedYieldKg = numberIn(context, 'expectedYieldKg', typed.expectedYieldKg, mark);
-    const crop = readAs(
-      schema,
-      { ...typed, areaM2, expectedYieldKg, updatedAt: new Date(now()).toISOString() },
-      context,
-    );
+    const crop = readAs(schema, laidOver(edited, { ...typed, areaM2, expectedYieldKg }, now()), context);
     return [crop, ...(shared?.neighbours ?? []).map((neighbour) => ({ ...neighbour, areaM2 }))];
   });
 }

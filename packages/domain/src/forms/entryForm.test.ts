@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { aPlot } from '../../test/builders';
+import { anEntry, aPlot } from '../../test/builders';
 import { context, NOW, submit } from '../../test/forms';
 import { aFarm } from '../../test/growerRecords';
 import { cropTotals } from '../costs/ledger';
 import { costPerKg } from '../costs/totals';
 import { DAY_MS } from '../durations';
-import { entryFormSchema, typedEntry } from './entryForm';
+import { entryFormSchema, repeatedCropIds, typedEntry } from './entryForm';
 
 const blank = () =>
   typedEntry({ id: randomUUID(), type: 'harvest', at: new Date(NOW).toISOString() }, false, '.');
@@ -24,7 +24,7 @@ test.each([
   ['harvest', '750 G', 'kg', 0.75, 'kg'],
   ['harvest', '1,25kg', 'g', 1.25, 'kg'],
   ['watering', '500 ml', 'l', 0.5, 'l'],
-  ['upkeep', '45 min', 'min', 45, 'min'],
+  ['watering', '750', 'g', 750, 'l'],
   ['sowing', '', 'plants', null, 'plants'],
 ])('%s typed as "%s" with %s chosen is %s %s', (type, typed, chosen, quantity, unit) => {
   expect(read(aFarm(), { type, quantity: typed, unit: chosen })).toMatchObject([{ quantity, unit }]);
@@ -92,4 +92,46 @@ test.each(['.', ',', null])('an entry opened and saved with the decimal mark %s 
   expect(
     submit(entryFormSchema({ ...context, mark }, farm.records(), entry), typedEntry(entry, true, mark)),
   ).toEqual([{ ...entry, updatedAt: expect.any(String) }]);
+});
+
+test("upkeep's one minutes field is stored as its labour and its quantity", () => {
+  expect(read(aFarm(), { type: 'upkeep', quantity: 'hidden', labourMin: '45 min' })).toMatchObject([
+    { quantity: 45, unit: 'min', labourMin: 45 },
+  ]);
+  expect(Object.keys(read(aFarm(), { type: 'upkeep', labourMin: '999999999' }))).toEqual(['labourMin']);
+});
+
+test.each([
+  [7.5, 0, '7.5'],
+  [null, 25, '25'],
+  [40, 25, '25'],
+])(
+  'upkeep stored with quantity %s and labour %s shows %s, and changes only when that does',
+  (quantity, labourMin, shown) => {
+    const farm = aFarm();
+    const entry = anEntry({ plotId: farm.plot.id, type: 'upkeep', quantity, labourMin });
+    const typed = typedEntry(entry, true, '.');
+    expect(typed.labourMin).toBe(shown);
+    expect(read(farm, { ...typed, notes: 'Hoed' }, entry)).toMatchObject([{ quantity, labourMin }]);
+    expect(read(farm, { ...typed, labourMin: '90' }, entry)).toMatchObject([{ quantity: 90, labourMin: 90 }]);
+  },
+);
+
+test('an entry keeps a deleted crop on its own plot, and takes no crop to another', () => {
+  const farm = aFarm();
+  const other = farm.add('plots', aPlot());
+  const entry = anEntry({ plotId: farm.plot.id, cropIds: [farm.crop().id, randomUUID()] });
+  const typed = typedEntry(entry, true, '.');
+  expect(read(farm, typed, entry)).toMatchObject([{ cropIds: entry.cropIds }]);
+  expect(read(farm, { ...typed, plotIds: [other.id] }, entry)).toMatchObject([{ cropIds: [] }]);
+});
+
+test('logged again, work keeps a finished crop until another grows there, and a harvest always does', () => {
+  const farm = aFarm();
+  const cropIds = [farm.crop({ status: 'finished' }).id];
+  const again = (type) =>
+    repeatedCropIds(anEntry({ plotId: farm.plot.id, type, cropIds }), farm.records().crops);
+  expect([again('harvest'), again('watering')]).toEqual([cropIds, cropIds]);
+  farm.crop();
+  expect([again('harvest'), again('watering')]).toEqual([cropIds, []]);
 });

@@ -18,3 +18,8 @@ export function readAs<Read>(
   }
   return z.NEVER;
 }
+
+/** What a form does not show stays as stored. Saving brings back a record that was deleted meanwhile. */
+export function laidOver(edited: object | undefined, fields: object, now: number): object {
+  return { ...edited, ...fields, deleted: false, updatedAt: new Date(now).toISOString() };
+}

@@ -4,7 +4,7 @@ import { context, submit } from '../../test/forms';
 import { taskFormSchema, typedTask } from './taskForm';
 
 const task = aTask({ plannedMin: 45, dueOn: '2030-01-01', status: 'skipped', fromRecommendation: true });
-const read = (fields) => submit(taskFormSchema(context), { ...typedTask(task), ...fields });
+const read = (fields) => submit(taskFormSchema(context, task), { ...typedTask(task), ...fields });
 
 test('a task opened and saved is unchanged, and a blank time is none', () => {
   expect(read({})).toEqual({ ...task, updatedAt: expect.any(String) });

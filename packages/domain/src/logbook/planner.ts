@@ -12,13 +12,17 @@ export interface PlannerWeek {
   loggedMin: number;
 }
 
-/** Upkeep is measured in minutes, which count as its labour unless labour was typed too. */
-function minutesOf(entry: Intervention): number {
+/** Upkeep's minutes may be stored as its labour, as its quantity or as both. Labour counts first. */
+export function minutesOf(entry: Partial<Intervention>): number {
   return entry.labourMin || (entry.unit === 'min' ? (entry.quantity ?? 0) : 0);
 }
 
 /** A week from Monday in the device's time zone, `offset` weeks from the current one. */
-export function plannerWeek(records: Records, now: number, offset: number): PlannerWeek {
+export function plannerWeek(
+  records: Pick<Records, 'tasks' | 'interventions'>,
+  now: number,
+  offset: number,
+): PlannerWeek {
   const start = addWeeks(startOfISOWeek(now), offset);
   const end = addWeeks(start, 1);
   const [firstDay, endDay] = [format(start, 'yyyy-MM-dd'), format(end, 'yyyy-MM-dd')];

@@ -1,9 +1,8 @@
 import type { Profile } from '@farm/domain/account/profile';
-import type { Coordinates } from '@farm/domain/coordinates';
-import { blankPlot, plotFormSchema, typedPlot } from '@farm/domain/forms/plotForm';
+import { blankPlot, LINKED_PLOT_FIELDS, plotFormSchema, typedPlot } from '@farm/domain/forms/plotForm';
+import { latestPlacedPlot } from '@farm/domain/forms/plotPosition';
 import { PLOT_TYPES, type Plot } from '@farm/domain/logbook/records';
-import { findRegion } from '@farm/domain/regions';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { useConfirm } from '@/hooks/useConfirm';
@@ -19,23 +18,16 @@ import { useLogbook, useSave } from '@/hooks/useLogbook';
 import { newId } from '@/services/ids';
 import { PLOT_LOOKS } from '@/theme/looks';
 import { PlacementFields } from './PlacementFields';
+import { roughView } from './PositionField';
 
 interface Props {
   title: string;
   profile: Profile;
+  /** The plot being edited, as it is stored now. */
   plot?: Plot;
   onSaved(plot: Plot): void;
   onDeleted?(): void;
   secondAction?: ReactNode;
-}
-
-function likelyPlace(
-  nearest: Plot | undefined,
-  { lat, lon, region }: Profile,
-): { at: Coordinates; spanM: number } {
-  if (nearest) return { at: { lat: nearest.centerLat, lon: nearest.centerLon }, spanM: 100 };
-  if (lat !== null && lon !== null) return { at: { lat, lon }, spanM: 2000 };
-  return { at: findRegion(region) ?? { lat: 0, lon: 0 }, spanM: 100_000 };
 }
 
 export function PlotForm({ title, profile, plot, onSaved, onDeleted, secondAction }: Props): ReactElement {
@@ -45,16 +37,18 @@ export function PlotForm({ title, profile, plot, onSaved, onDeleted, secondActio
   const save = useSave();
   const remove = useDelete();
   const confirm = useConfirm();
-  const place = likelyPlace(plot ?? logbook.view().plots[0], profile);
+  const [beside] = useState(() => (plot ? undefined : latestPlacedPlot(logbook.view().plots)));
   const form = useDraftForm({
     name: `plot:${plot?.id ?? 'new'}`,
-    schema: plotFormSchema(context),
-    start: () => (plot ? typedPlot(plot, context.mark) : blankPlot(newId(), place.at)),
+    schema: plotFormSchema(context, plot),
+    edited: plot,
+    linked: LINKED_PLOT_FIELDS,
+    start: () => (plot ? typedPlot(plot, context.mark) : blankPlot(newId(), beside)),
     isSpent: ({ id }) => !plot && Boolean(logbook.find('plots', id)),
   });
 
   const submit = form.handleSubmit(async (record) => {
-    if (!(await save({ resource: 'plots', record, basedOn: plot }))) return;
+    if (!(await save({ resource: 'plots', record, basedOn: form.basedOn }))) return;
     form.close();
     onSaved(record);
   });
@@ -93,7 +87,7 @@ export function PlotForm({ title, profile, plot, onSaved, onDeleted, secondActio
           icon: PLOT_LOOKS[value].icon,
         }))}
       />
-      <PlacementFields form={form} spanM={place.spanM} />
+      <PlacementFields form={form} beside={beside} start={roughView(profile)} />
       <TextField label={t('plots.soilNotes')} {...form.input('soilNotes')} multiline />
       {plot && (
         <Button

@@ -1,4 +1,11 @@
-import { quantityOf, storedUnit, unitsFor, type TypedEntry } from '@farm/domain/forms/entryForm';
+import {
+  isMeasuredInTime,
+  quantityOf,
+  storedUnit,
+  unitOf,
+  unitsFor,
+  type TypedEntry,
+} from '@farm/domain/forms/entryForm';
 import { lastUnitPrice, recentProducts } from '@farm/domain/forms/suggestions';
 import { writeNumber } from '@farm/domain/input/typedNumber';
 import type { Intervention } from '@farm/domain/logbook/records';
@@ -16,10 +23,23 @@ interface Props {
   history: readonly Intervention[];
 }
 
+export function LabourField({ form }: Pick<Props, 'form'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <NumberField
+      label={t('entry.labour')}
+      {...form.input('labourMin')}
+      inputMode="numeric"
+      suffix={t('units.min')}
+    />
+  );
+}
+
 export function AmountFields({ form, history }: Props): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
-  const { type, unit, product, costEur } = form.values;
+  const { type, product, costEur } = form.values;
+  const unit = unitOf(form.values);
   const units = unitsFor(type);
   const products = useMemo(() => recentProducts(history, type), [history, type]);
   const price = useMemo(
@@ -44,11 +64,15 @@ export function AmountFields({ form, history }: Props): ReactElement {
   );
   return (
     <>
-      <NumberField
-        label={t('entry.quantity')}
-        {...form.input('quantity')}
-        suffix={units.length > 1 ? unitChips : t(`units.${unit}`)}
-      />
+      {isMeasuredInTime(type) ? (
+        <LabourField form={form} />
+      ) : (
+        <NumberField
+          label={t('entry.quantity')}
+          {...form.input('quantity')}
+          suffix={units.length > 1 ? unitChips : t(`units.${unit}`)}
+        />
+      )}
       <View className="gap-1">
         <NumberField label={t('entry.cost')} {...form.input('costEur')} suffix="€" />
         {likelyCost > 0 && !costEur && (

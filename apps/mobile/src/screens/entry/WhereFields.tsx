@@ -23,10 +23,11 @@ export function WhereFields({ form, view, added: { addedPlotId, addedCropId } = 
   const cropsField = form.field('cropIds');
   const plots = byName(plotsField.value.flatMap((id) => view.plotsById.get(id) ?? []));
 
+  const hasCrop = (plotId: string): boolean =>
+    cropsField.value.some((id) => view.cropsById.get(id)?.plotId === plotId);
   const choosePlots = (plotIds: string[]): void => {
-    const kept = cropsField.value.filter((id) => plotIds.includes(view.cropsById.get(id)?.plotId ?? ''));
-    const joined = plotIds.filter((id) => !plotsField.value.includes(id));
-    cropsField.onChange([...kept, ...joined.flatMap((id) => obviousCropIds(view.crops, id))]);
+    const joined = plotIds.filter((id) => !plotsField.value.includes(id) && !hasCrop(id));
+    cropsField.onChange([...cropsField.value, ...joined.flatMap((id) => obviousCropIds(view.crops, id))]);
     plotsField.onChange(plotIds);
   };
   const takePlot = useEffectEvent((id: string) => choosePlots([id]));
@@ -36,10 +37,8 @@ export function WhereFields({ form, view, added: { addedPlotId, addedCropId } = 
   useEffect(() => void (addedPlotId && takePlot(addedPlotId)), [addedPlotId]);
   useEffect(() => void (addedCropId && takeCrop(addedCropId)), [addedCropId]);
 
-  const lacksCrop = (plotId: string): boolean =>
-    unfinishedCrops(view.crops, plotId).length > 0 &&
-    !cropsField.value.some((id) => view.cropsById.get(id)?.plotId === plotId);
-  const wrongPlot = plots.find((plot) => lacksCrop(plot.id)) ?? plots[0];
+  const wrongPlot =
+    plots.find(({ id }) => !hasCrop(id) && unfinishedCrops(view.crops, id).length > 0) ?? plots[0];
   return (
     <>
       <PlotsField

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { aCrop, anEntry, aPlot } from '../../../../../packages/domain/test/builders';
 import { openApp, press, type } from '../../../test/openApp';
 
@@ -39,6 +39,16 @@ test('a form opened before the plots have arrived takes the last-used one, and B
   expect(screen.getByRole('checkbox', { name: 'Tomato' })).toBeChecked();
   await press('Back');
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Save' })).toBeNull());
+});
+
+test('two taps on Save, before it is drawn as busy, save once', async () => {
+  const logbook = await openApp({ records: { plots: [aPlot()] } });
+  await press('Log intervention');
+  const save = jest.spyOn(logbook, 'save');
+  const button = await screen.findByRole('button', { name: 'Save' });
+  await act(async () => [1, 2].forEach(() => fireEvent.press(button)));
+  await screen.findByText('Entry saved');
+  expect(save).toHaveBeenCalledTimes(1);
 });
 
 test('field case 16: of 2,000 entries the Journal mounts one window of rows', async () => {

@@ -1,19 +1,14 @@
 import { unfinishedCrops } from '@farm/domain/forms/cropForm';
-import { typedEntry, type TypedEntry } from '@farm/domain/forms/entryForm';
-import type { DecimalMark } from '@farm/domain/input/typedNumber';
-import { derivedId } from '@farm/domain/logbook/derivedId';
-import type { Crop, Intervention, Task } from '@farm/domain/logbook/records';
+import type { FormContext } from '@farm/domain/forms/formContext';
+import { repeatedCropIds, typedEntry, type TypedEntry } from '@farm/domain/forms/entryForm';
+import type { Crop } from '@farm/domain/logbook/records';
+import { entryIdOf, nextEntryId, statusOf } from '@farm/domain/logbook/taskEntries';
 import type { Logbook } from '@farm/sync';
 import type { ScreenParams } from '@/navigation/routes';
 import { newId } from '@/services/ids';
+import { entryStates } from '@/services/taskEntries';
 
-export interface EntryStart {
-  draftName: string;
-  typed: TypedEntry;
-  edited?: Intervention;
-  /** Becomes done when the entry is saved. */
-  task?: Task;
-}
+type Opening = NonNullable<ScreenParams['EntryForm']>;
 
 /** A plot's only unfinished crop needs no tap. */
 export function obviousCropIds(crops: readonly Crop[], plotId: string | undefined): string[] {
@@ -21,31 +16,37 @@ export function obviousCropIds(crops: readonly Crop[], plotId: string | undefine
   return unfinished.length === 1 ? unfinished.map((crop) => crop.id) : [];
 }
 
+export function draftNameOf({ entryId = '', repeatId = '', taskId = '', plotId, cropId }: Opening): string {
+  return `entry:${entryId}:${repeatId}:${taskId}:${cropId ?? plotId ?? ''}`;
+}
+
+/** The id to save under, where the opening settles it. A done task opens its entry, and an open one a new entry. */
+export function ownEntryId({ entryId, taskId = '' }: Opening, logbook: Logbook): string | undefined {
+  const task = logbook.find('tasks', taskId);
+  if (!task) return entryId;
+  const stateOf = entryStates(logbook);
+  return statusOf(task, stateOf) === 'done' ? entryIdOf(task) : nextEntryId(task, stateOf);
+}
+
 /** What the form holds when it opens, for each way of opening it. */
 export function startEntry(
-  params: ScreenParams['EntryForm'],
+  { repeatId = '', taskId = '', plotId: givenPlotId, cropId }: Opening,
+  ownId: string | undefined,
   logbook: Logbook,
-  mark: DecimalMark,
-): EntryStart {
-  const { entryId = '', repeatId = '', taskId = '', plotId: givenPlotId, cropId } = params ?? {};
-  const { interventions, plots, plotsById, crops, cropsById } = logbook.view();
-  const draftName = `entry:${entryId}:${repeatId}:${taskId}:${cropId ?? givenPlotId ?? ''}`;
-  const task = logbook.find('tasks', taskId);
-  const ownId = task ? derivedId('intervention-from-task', task.id) : entryId;
-  const edited = logbook.find('interventions', ownId);
-  if (edited && !edited.deleted) return { draftName, edited, task, typed: typedEntry(edited, true, mark) };
+  { mark, now }: FormContext,
+): TypedEntry {
+  const edited = logbook.find('interventions', ownId ?? '');
+  if (edited) return typedEntry(edited, true, mark);
 
-  const fresh = { id: task ? ownId : newId(), at: new Date().toISOString() };
+  const { interventions, plots, plotsById, crops, cropsById } = logbook.view();
+  const fresh = { id: ownId ?? newId(), at: new Date(now()).toISOString() };
   const repeated = logbook.find('interventions', repeatId);
   if (repeated) {
-    const growing = unfinishedCrops(crops, repeated.plotId).map((crop) => crop.id);
-    const cropIds = repeated.cropIds.filter((id) => growing.includes(id));
-    return {
-      draftName,
-      typed: typedEntry({ ...repeated, ...fresh, cropIds, photoKeys: [], notes: null }, false, mark),
-    };
+    const cropIds = repeatedCropIds(repeated, crops);
+    return typedEntry({ ...repeated, ...fresh, cropIds, photoKeys: [], notes: null }, false, mark);
   }
 
+  const task = logbook.find('tasks', taskId);
   const crop = cropsById.get(cropId ?? task?.cropId ?? '');
   const last = interventions[0];
   const plotId =
@@ -54,12 +55,11 @@ export function startEntry(
     ) ?? undefined;
   const entry = {
     ...fresh,
-    lineage: edited?.lineage,
     type: task?.type ?? last?.type ?? 'sowing',
     plotId,
     cropIds: crop ? [crop.id] : obviousCropIds(crops, plotId),
     labourMin: task?.plannedMin,
     notes: task?.title,
   };
-  return { draftName, task, typed: typedEntry(entry, Boolean(task), mark) };
+  return typedEntry(entry, Boolean(ownId), mark);
 }

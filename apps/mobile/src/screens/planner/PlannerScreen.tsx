@@ -1,4 +1,5 @@
 import { plannerWeek } from '@farm/domain/logbook/planner';
+import { statusOf } from '@farm/domain/logbook/taskEntries';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +12,9 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useLogbook, useLogbookView } from '@/hooks/useLogbook';
+import { useNow } from '@/hooks/useNow';
 import { localDay, useFormats } from '@/i18n/formats';
+import { entryStates } from '@/services/taskEntries';
 import { TaskCard } from './TaskCard';
 
 export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElement {
@@ -20,9 +23,14 @@ export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElem
   const logbook = useLogbook();
   const view = useLogbookView();
   const [offset, setOffset] = useState(0);
-  const week = useMemo(() => plannerWeek(view, Date.now(), offset), [view, offset]);
+  const now = useNow();
+  const week = useMemo(() => {
+    const stateOf = entryStates(logbook);
+    const tasks = view.tasks.map((task) => ({ ...task, status: statusOf(task, stateOf) }));
+    return plannerWeek({ ...view, tasks }, now, offset);
+  }, [logbook, view, now, offset]);
   const addTask = (): void =>
-    navigation.navigate('TaskForm', { dueOn: localDay(offset === 0 ? Date.now() : week.start) });
+    navigation.navigate('TaskForm', { dueOn: localDay(offset === 0 ? now : week.start) });
 
   const header = (
     <>
@@ -64,7 +72,7 @@ export function PlannerScreen({ navigation }: ScreenProps<'Planner'>): ReactElem
       <List
         items={[...week.overdue, ...week.tasks]}
         keyOf={(task) => task.id}
-        renderItem={(task) => <TaskCard task={task} />}
+        renderItem={(task) => <TaskCard task={task} today={localDay(now)} />}
         header={header}
         empty={<EmptyState message={t('planner.empty')} />}
         onRefresh={() => logbook.sync()}

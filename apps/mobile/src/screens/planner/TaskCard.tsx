@@ -9,10 +9,10 @@ import { SyncTag } from '@/components/SyncTag';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { useLogbookPart } from '@/hooks/useLogbook';
-import { localDay, useFormats } from '@/i18n/formats';
+import { useFormats } from '@/i18n/formats';
 import { colors } from '@/theme/theme';
 
-export function TaskCard({ task }: { task: Task }): ReactElement {
+export function TaskCard({ task, today }: { task: Task; today: string }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   const navigation = useNavigation();
@@ -34,7 +34,7 @@ export function TaskCard({ task }: { task: Task }): ReactElement {
           {task.status !== 'open' && (
             <Tag label={t(`planner.statuses.${task.status}`)} tone={done ? 'accent' : 'neutral'} />
           )}
-          {task.status === 'open' && task.dueOn < localDay(Date.now()) && (
+          {task.status === 'open' && task.dueOn < today && (
             <Tag label={t('planner.overdue')} tone="caution" />
           )}
           {task.fromRecommendation && <Tag label={t('planner.fromAdvice')} tone="cold" />}

@@ -1,6 +1,7 @@
-import { taskFormSchema, typedTask } from '@farm/domain/forms/taskForm';
+import { LINKED_TASK_FIELDS, taskFormSchema, typedTask } from '@farm/domain/forms/taskForm';
 import type { Task } from '@farm/domain/logbook/records';
-import { useState, type ReactElement } from 'react';
+import { statusOf } from '@farm/domain/logbook/taskEntries';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button, IconButton } from '@/components/Button';
@@ -14,27 +15,32 @@ import { showToast } from '@/services/toast';
 import { useDelete } from '@/hooks/useDelete';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFormContext } from '@/hooks/useFormContext';
-import { useLogbook, useLogbookView, useSave } from '@/hooks/useLogbook';
+import { useLogbook, useLogbookPart, useLogbookView, useSave } from '@/hooks/useLogbook';
 import { localDay } from '@/i18n/formats';
 import { byName, cropName } from '@/i18n/names';
 import { TypeField } from '@/components/form/TypeField';
 import { newId } from '@/services/ids';
+import { entryStates } from '@/services/taskEntries';
 import { colors } from '@/theme/theme';
 
 export function TaskFormScreen({ navigation, route: { params } }: ScreenProps<'TaskForm'>): ReactElement {
   const { t } = useTranslation();
   const logbook = useLogbook();
   const view = useLogbookView();
+  const context = useFormContext();
   const save = useSave();
   const remove = useDelete();
-  const [task] = useState(() => logbook.find('tasks', params.taskId ?? ''));
+  const task = useLogbookPart(() => logbook.find('tasks', params.taskId ?? ''));
   const form = useDraftForm({
     name: `task:${task?.id ?? 'new'}`,
-    schema: taskFormSchema(useFormContext()),
-    start: () => typedTask(task ?? { id: newId(), dueOn: params.dueOn ?? localDay(Date.now()) }),
+    schema: taskFormSchema(context, task),
+    edited: task,
+    linked: LINKED_TASK_FIELDS,
+    start: () => typedTask(task ?? { id: newId(), dueOn: params.dueOn ?? localDay(context.now()) }),
     isSpent: ({ id }) => !task && Boolean(logbook.find('tasks', id)),
   });
-  const { plotId, cropId, status } = form.values;
+  const { plotId, cropId } = form.values;
+  const isOpen = task && statusOf(task, entryStates(logbook)) === 'open';
   const crops = view.crops.filter(
     (crop) => crop.plotId === plotId && (crop.status !== 'finished' || crop.id === cropId),
   );
@@ -43,9 +49,10 @@ export function TaskFormScreen({ navigation, route: { params } }: ScreenProps<'T
     navigation.goBack();
   };
 
-  const submitAs = (next: Task['status']): (() => Promise<void>) =>
-    form.handleSubmit(async (record) => {
-      if (!(await save({ resource: 'tasks', record: { ...record, status: next }, basedOn: task }))) return;
+  const submitAs = (status?: Task['status']): (() => Promise<void>) =>
+    form.handleSubmit(async (read) => {
+      const record = { ...read, status: status ?? read.status };
+      if (!(await save({ resource: 'tasks', record, basedOn: form.basedOn }))) return;
       leave();
       showToast(t('planner.saved'));
     });
@@ -70,9 +77,7 @@ export function TaskFormScreen({ navigation, route: { params } }: ScreenProps<'T
           />
         )
       }
-      footer={
-        <Button label={t('common.save')} busy={form.formState.isSubmitting} onPress={submitAs(status)} />
-      }
+      footer={<Button label={t('common.save')} busy={form.formState.isSubmitting} onPress={submitAs()} />}
     >
       <RestoredDraftBanner onDiscard={form.discardRestored} />
       <SyncProblemBanner id={task?.id} />
@@ -108,8 +113,8 @@ export function TaskFormScreen({ navigation, route: { params } }: ScreenProps<'T
       {task && (
         <Button
           kind="secondary"
-          label={t(status === 'open' ? 'planner.skip' : 'planner.reopen')}
-          onPress={submitAs(status === 'open' ? 'skipped' : 'open')}
+          label={t(isOpen ? 'planner.skip' : 'planner.reopen')}
+          onPress={submitAs(isOpen ? 'skipped' : 'open')}
         />
       )}
     </Screen>

@@ -1,6 +1,6 @@
-import { cropFormSchema, roomOn, typedCrop } from '@farm/domain/forms/cropForm';
+import { cropFormSchema, LINKED_CROP_FIELDS, roomOn, typedCrop } from '@farm/domain/forms/cropForm';
 import { CROP_STATUSES, type Crop } from '@farm/domain/logbook/records';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/components/Button';
@@ -17,7 +17,7 @@ import { showToast } from '@/services/toast';
 import { useDelete } from '@/hooks/useDelete';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFormContext } from '@/hooks/useFormContext';
-import { useLogbook, useLogbookView, useSave } from '@/hooks/useLogbook';
+import { useLogbook, useLogbookPart, useLogbookView, useSave } from '@/hooks/useLogbook';
 import { useFormats } from '@/i18n/formats';
 import { cropName } from '@/i18n/names';
 import { newId } from '@/services/ids';
@@ -33,12 +33,14 @@ export function CropFormScreen({ navigation, route }: ScreenProps<'CropForm'>): 
   const save = useSave();
   const remove = useDelete();
   const confirm = useConfirm();
-  const [crop] = useState(() => logbook.find('crops', cropId));
+  const crop = useLogbookPart(() => logbook.find('crops', cropId));
   const plot = view.plotsById.get(plotId);
   const room = plot && roomOn(plot, view.crops, cropId);
   const form = useDraftForm({
     name: `crop:${cropId || plotId}`,
-    schema: cropFormSchema(context, view),
+    schema: cropFormSchema(context, view, crop),
+    edited: crop,
+    linked: LINKED_CROP_FIELDS,
     start: () => typedCrop(crop ?? { id: newId(), plotId, areaM2: room?.freeM2 || null }, context.mark),
     isSpent: ({ id }) => !crop && Boolean(logbook.find('crops', id)),
   });
@@ -47,7 +49,7 @@ export function CropFormScreen({ navigation, route }: ScreenProps<'CropForm'>): 
     const edits = crops.map((record) => ({
       resource: 'crops' as const,
       record,
-      basedOn: record.id === cropId ? crop : undefined,
+      basedOn: record.id === cropId ? form.basedOn : undefined,
     }));
     if (!(await save(...edits))) return;
     form.close();
@@ -87,7 +89,7 @@ export function CropFormScreen({ navigation, route }: ScreenProps<'CropForm'>): 
         options={CROP_STATUSES.map((value) => ({ value, label: t(`cropStatuses.${value}`) }))}
       />
       <DayField label={t('crops.sownOn')} {...form.field('sownOn')} clearable />
-      {room?.freeM2 === 0 && !isFinished && (
+      {room && (room.freeM2 === 0 || form.values.shareEqually) && !isFinished && (
         <SwitchRow
           title={t('crops.shareEqually')}
           detail={t('crops.shareEquallyHint', {

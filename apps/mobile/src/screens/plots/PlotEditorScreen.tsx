@@ -1,17 +1,16 @@
 import type { Plot } from '@farm/domain/logbook/records';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/navigation/routes';
 import { showToast } from '@/services/toast';
-import { useLogbook } from '@/hooks/useLogbook';
+import { useLogbookPart } from '@/hooks/useLogbook';
 import { useAccount } from '@/store/store';
 import { PlotForm } from '@/components/plots/PlotForm';
 
 export function PlotEditorScreen({ navigation, route: { params } }: ScreenProps<'PlotEditor'>): ReactElement {
   const { t } = useTranslation();
   const { profile } = useAccount();
-  const logbook = useLogbook();
-  const [plot] = useState(() => logbook.find('plots', params?.plotId ?? ''));
+  const plot = useLogbookPart((logbook) => logbook.find('plots', params?.plotId ?? ''));
   const leave = ({ id }: Plot): void => {
     showToast(t('plots.saved'));
     if (params?.forEntry) navigation.popTo('EntryForm', { addedPlotId: id }, { merge: true });

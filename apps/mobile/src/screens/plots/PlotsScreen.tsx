@@ -11,8 +11,10 @@ import { Tag } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon, IconDisc } from '@/components/Icon';
 import { List } from '@/components/List';
+import { RegionCentreQuestion } from '@/components/plots/RegionCentreQuestion';
 import { Screen } from '@/components/Screen';
 import { SyncTag } from '@/components/SyncTag';
+import { RecentlyDeletedRow } from '@/components/sync/RecentlyDeletedRow';
 import { Text } from '@/components/Text';
 import { UnderlineTabs } from '@/components/UnderlineTabs';
 import { useLogbook, useLogbookPart } from '@/hooks/useLogbook';
@@ -84,6 +86,8 @@ export function PlotsScreen(): ReactElement {
           renderItem={(plot) => (
             <PlotCard plot={plot} crops={unfinishedCrops(crops, plot.id)} onPress={() => open(plot)} />
           )}
+          header={<RegionCentreQuestion />}
+          footer={<RecentlyDeletedRow />}
           empty={<EmptyState message={t('plots.empty')} />}
           onRefresh={() => logbook.sync()}
         />

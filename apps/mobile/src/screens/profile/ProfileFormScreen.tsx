@@ -22,6 +22,7 @@ export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>): R
   const form = useDraftForm({
     name: 'profile',
     schema: profileFormSchema(mark),
+    edited: profile,
     start: () => typedProfile(profile, mark),
   });
 

@@ -5,7 +5,7 @@ import { INTERVENTION_TYPES } from '@farm/domain/logbook/interventionTypes';
 import type { Baseline } from '@farm/domain/logbook/records';
 import { findSpecies, speciesKey } from '@farm/domain/species';
 import type { Edit } from '@farm/sync';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/components/Button';
 import { Choice } from '@/components/form/Choice';
@@ -14,6 +14,7 @@ import { NumberField } from '@/components/form/TextField';
 import { SectionTitle } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
+import { now } from '@/config/clock';
 import { showToast } from '@/services/toast';
 import { useDelete } from '@/hooks/useDelete';
 import { useDraftForm } from '@/hooks/useDraftForm';
@@ -41,11 +42,12 @@ export function BaselineEditorScreen({
   const save = useSave();
   const deleteWithUndo = useDelete();
   const storedAs = (key: string): string => (findSpecies(key) ? key : nameOf(key));
-  const [edited] = useState(() => params && manualBaselines(view.baselines, params)[0]);
+  const edited = params && manualBaselines(view.baselines, params)[0];
 
   const form = useDraftForm({
     name: `baseline ${params?.species} ${params?.type}`,
     schema: baselineFormSchema(formats.decimalMark),
+    edited,
     start: (): TypedBaseline => ({
       cropSpecies: params ? storedAs(params.species) : '',
       type: params?.type ?? 'watering',
@@ -67,9 +69,10 @@ export function BaselineEditorScreen({
       ...fields,
       id: manual?.id ?? newId(),
       source: 'manual' as const,
-      setAt: new Date().toISOString(),
+      setAt: new Date(now()).toISOString(),
     };
-    const basedOn = edited?.id === record.id ? edited : undefined;
+    // A new baseline replaces one for the same pair without having shown its figures.
+    const basedOn = form.basedOn ?? (manual && { lineage: null });
     if (!(await save({ resource: 'baselines', record, basedOn }, ...duplicates.map(deletion)))) return;
     showToast(t('common.saved'));
     leave();
