@@ -18,7 +18,7 @@ async function openFarm(page, grower) {
   const [north, south] = [aPlot({ areaM2: 60 }), aPlot({ name: 'South bed', areaM2: 40 })];
   const [tomato, epiaire] = [aCrop({ plotId: north.id }), aCrop({ plotId: south.id, species: 'Épiaire' })];
   await grower.save('plots', north, south);
-  await grower.save('crops', tomato, mache);
+  await grower.save('crops', tomato, epiaire);
   await grower.save(
     'interventions',
     anEntry({

@@ -102,7 +102,7 @@ test("30 beds at the region's centre are moved in one step", async ({ page, grow
   await grower.save('plots', ...beds);
   await signIn(page, grower);
   await openTab(page, 'Plots');
-  await expect(shown(page, 'Are 30 of your plots really here?')).toBeVisible();
+  await expect(shown(page, 'Are 30 of your plots in the right place?')).toBeVisible();
   await tap(page, 'Set the position');
   await tap(page, 'Move 30 plots here');
   await expect(shown(page, /^Show where the plot is/)).toBeVisible();
@@ -116,12 +116,12 @@ test("a plot at the region's centre is asked about once", async ({ page, grower 
   await grower.save('plots', atRegionCentre('Old bed'), aPlot());
   await signIn(page, grower);
   await openTab(page, 'Plots');
-  await expect(shown(page, 'Is Old bed really here?')).toBeVisible();
+  await expect(shown(page, 'Is Old bed in the right place?')).toBeVisible();
   await tap(page, 'It is right');
   await expect(button(page, 'It is right')).toBeHidden();
 
   await grower.save('plots', atRegionCentre('Other bed'));
   await page.reload();
   await openTab(page, 'Plots');
-  await expect(shown(page, 'Is Other bed really here?')).toBeVisible();
+  await expect(shown(page, 'Is Other bed in the right place?')).toBeVisible();
 });

@@ -91,14 +91,14 @@ test('editing a baseline keeps one record for its species and type', async () =>
   await waitFor(() => expect(logbook.view().baselines).toMatchObject([{ costPerM2: 0.02, waterLPerM2: 8 }]));
 });
 
-test('a baseline edit does not claim to build on a version that came while its form was open', async () => {
+test('a baseline edit does not claim to build on a figure that it overrules', async () => {
   const logbook = await openInsights();
   await press(/^Baselines/);
   await press(/Set by you/);
   const held = () => logbook.view().baselines[0];
-  await act(() => logbook.save({ resource: 'baselines', record: { ...held(), waterLPerM2: 5 } }));
-  const [unseenEdit] = held().lineage.split(' ');
   await type('Cost per m²', '0,02');
+  await act(() => logbook.save({ resource: 'baselines', record: { ...held(), costPerM2: 5 } }));
+  const [unseenEdit] = held().lineage.split(' ');
   await press('Save');
   await waitFor(() => expect(held().costPerM2).toBe(0.02));
   expect(held().lineage).not.toContain(unseenEdit);

@@ -23,6 +23,7 @@ export function ProfileFormScreen({ navigation }: ScreenProps<'ProfileForm'>): R
     name: 'profile',
     schema: profileFormSchema(mark),
     edited: profile,
+    linked: [['region', 'lat', 'lon']],
     start: () => typedProfile(profile, mark),
   });
 
