@@ -13,10 +13,10 @@ test('check 8: −2 °C tomorrow at a plot shows a frost warning and a “cover 
   await openTab(page, 'Weather');
 
   const warning = page.getByTestId('warning-frost');
-  await expect(warning).toContainText('Frost tonight');
+  await expect(warning).toContainText(/Frost (tonight|\w+ night into)/);
   await expect(warning).toContainText('Down to −2 °C');
   await expect(warning).toContainText('North bed');
   const advice = page.getByTestId('recommendation').first();
-  await expect(advice).toContainText('Cover crops in North bed. Start with tomato.');
+  await expect(advice).toContainText('Cover your crops against frost: tomato in North bed.');
   await expect(advice).toContainText('down to −2 °C');
 });

@@ -6,11 +6,26 @@ import { test as base } from './fixtures';
 import { createGrower } from './growers';
 import { PHONE } from './phone';
 import { startServer } from './server';
+import { openTab, signIn } from './steps';
 
 /** `aReply`, with its hours counted from today's midnight. */
-export function thisWeek(variables = {}) {
+export function thisWeek({ elevation = 35, ...variables } = {}) {
   const midnight = TZDate.tz(PHONE.timezoneId).setHours(0, 0, 0, 0);
-  return aReply({ midnight, now: Date.now(), timezone: PHONE.timezoneId, ...variables });
+  return { ...aReply({ midnight, now: Date.now(), timezone: PHONE.timezoneId, ...variables }), elevation };
+}
+
+export async function openWeather(page, grower, ...plots) {
+  await grower.save('plots', ...plots);
+  await signIn(page, grower);
+  await openTab(page, 'Weather');
+}
+
+/** Opens the app again with no server to answer it, as in a field. */
+export async function reopenOffline(page) {
+  await page.route('**', (route) =>
+    route.request().resourceType() === 'xhr' ? route.abort() : route.fallback(),
+  );
+  await page.reload();
 }
 
 /** A server with a forecast source behind it, in place of the sample. */

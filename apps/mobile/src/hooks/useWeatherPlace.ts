@@ -1,11 +1,13 @@
 import { approximate, type Coordinates } from '@farm/domain/coordinates';
 import { findRegion, type Region } from '@farm/domain/regions';
 import { centreOf, placeKey } from '@farm/domain/weather/forecast';
-import { useEffect, useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '@/services/toast';
 import { byName } from '@/i18n/names';
 import { currentPosition } from '@/services/location';
+import type { PushSubject } from '@/services/push/PushService';
 import { store, useAccount, useAppSelector } from '@/store/store';
 import { weatherChanged, type PlaceChoice } from '@/store/weather';
 import { usePlots } from './useWeather';
@@ -18,6 +20,19 @@ export interface Place extends Coordinates {
 
 export function choosePlace(choice: PlaceChoice): void {
   store.dispatch(weatherChanged({ choice }));
+}
+
+/** Frost leads to its night's checklist, and anything else to a plot's weather. */
+export function useOpenWarning(): (warning: PushSubject) => void {
+  const navigation = useNavigation();
+  return useCallback(
+    ({ kind, date, plotId }) => {
+      if (kind === 'frost' && date) return navigation.navigate('FrostChecklist', { night: date });
+      if (plotId) choosePlace({ plotId });
+      navigation.navigate('Tabs', { screen: 'Weather' }, { pop: true });
+    },
+    [navigation],
+  );
 }
 
 async function chooseMyLocation(ask: boolean): Promise<boolean> {

@@ -10,10 +10,8 @@ import { communityApi } from '@/store/communityApi';
 import { store } from '@/store/store';
 import type { ApiFailure } from '@/store/http';
 import type { WaitingShare } from '@/store/outbox';
-import { addToOutbox } from './outbox/outbox';
+import { addToOutbox, isFinal } from './outbox/outbox';
 import { postPosition } from './postPosition';
-
-const FINAL_REFUSALS = [400, 403, 404];
 
 /** One form makes one post. It links one entry, so with several plots its text gives the whole quantity. */
 function textFor(entries: readonly Intervention[]): string | undefined {
@@ -67,8 +65,8 @@ export async function sendShare(
   };
   const { error } = await store.dispatch(communityApi.endpoints.publishPost.initiate(post, { track: false }));
   if (!error) return true;
-  const { status, fields, message } = error as ApiFailure;
-  if (!FINAL_REFUSALS.includes(status)) return false;
+  if (!isFinal(error as ApiFailure)) return false;
+  const { fields, message } = error as ApiFailure;
   showToast(i18n.t('share.refused', { message: fields?.groupId ?? message }), { failed: true });
   return true;
 }

@@ -65,7 +65,7 @@ export async function restoreReads(
   const email = getState().session.account?.email;
   if (!email) return;
   const copies = await Promise.all(entries.map((entry) => cacheShelf(email).read(copyName(entry) ?? '')));
-  if (getState().session.account?.email !== email) return;
+  if (getState().session.account?.email !== email || !copies.some(Boolean)) return;
   const identify = ({ endpointName, originalArgs }: Entry): string =>
     JSON.stringify([endpointName, originalArgs]);
   const answered = new Set(answers(getState()).map(identify));

@@ -1,3 +1,4 @@
+import type { Scope } from '@farm/domain/advice/scope';
 import type { Share } from '@farm/domain/community/posts';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { api } from './api';
@@ -9,15 +10,13 @@ export interface WaitingShare {
   share: NonNullable<Share> & { text?: string };
 }
 
-/** The grower's last word on the recommendation `id`. */
-export interface WaitingDismissal {
-  kind: 'dismissal';
-  id: string;
-  dismissed: boolean;
-}
+/** What the grower did with the recommendation `id`, and the `scope` that it had on screen. */
+export type WaitingMark = { id: string; scope?: Scope | null } & (
+  { kind: 'dismissal'; dismissed: boolean } | { kind: 'plan'; taskId: string }
+);
 
 /** What the server has yet to hear, beside the logbook. Sending one twice does no harm. */
-export type Waiting = WaitingShare | WaitingDismissal;
+export type Waiting = WaitingShare | WaitingMark;
 
 export const outboxSlice = createSlice({
   name: 'outbox',

@@ -1,25 +1,30 @@
-import { groupBy } from '../costs/sums';
+import { alertsToGive, type Alert } from '../advice/alerting';
+import { covers, isSameEvent, widest, type Scope } from '../advice/scope';
 import { DAY_MS } from '../durations';
-import { headline, period, severity, type PlaceWeather } from './alerts';
+import type { Crop } from '../logbook/records';
+import type { PlaceWeather } from './events';
 import type { WeatherFormats } from './formats';
-import { enclosing, gapsIn, overlaps } from './hours';
-import { addDays, atLocalHour, toInstant, type Zoned } from './localTime';
-import { eventsAhead, MEASURE, worstOf, type Hazard, type WeatherEvent } from './warnings';
+import { gapsIn, overlaps } from './hours';
+import { toInstant } from './localTime';
+import { MEASURE, type Hazard } from './warnings';
+import { headline, oldNote, period, plotLows, severity } from './wording';
 
-const NOTICE_HOUR = 17;
 /** A forecast can drop an event and bring it back, so a notice is remembered until its night or day is surely over. */
 const REMEMBER_MS = 2 * DAY_MS;
 
-/** The one notification about an event. */
+/** A notification about an event. Those that release 91917e5 stored have no `date` or `scope`. */
 export interface Notice {
   id: string;
   notifyAt: string;
   title: string;
   body: string;
   kind: Hazard;
+  date?: string;
   startsAt: string;
   endsAt: string;
+  /** The coldest or wettest first. */
   plotIds: string[];
+  scope?: Scope;
 }
 
 export interface NotificationPlan {
@@ -30,58 +35,50 @@ export interface NotificationPlan {
   shown: Notice[];
 }
 
-/** `weather` is missing for a place whose forecast the phone does not have. */
-export type WatchedPlace = Pick<PlaceWeather, 'plots'> & Partial<PlaceWeather>;
-
-type PlaceEvent = WeatherEvent & Zoned & Pick<Notice, 'kind' | 'notifyAt'> & Pick<PlaceWeather, 'plots'>;
-
-function eventsAt({ plots, weather }: WatchedPlace, now: number): PlaceEvent[] {
-  if (weather?.source !== 'forecast') return [];
-  return (['frost', 'heavy_rain'] as const).flatMap((kind) =>
-    eventsAhead(weather, kind, now).map((event, index, events) => {
-      const dayBefore = addDays(event.date, -1);
-      const evening = atLocalHour(weather, event.date, NOTICE_HOUR);
-      // A night bears its evening's date, which is early enough unless a first frost sets in before then.
-      const isEveningInTime =
-        kind === 'frost' && (event.startsAt > evening || events[index - 1]?.date === dayBefore);
-      const notifyAt = isEveningInTime ? evening : atLocalHour(weather, dayBefore, NOTICE_HOUR);
-      return { ...event, kind, notifyAt, plots, utcOffsets: weather.utcOffsets };
-    }),
-  );
+function bodyOf(alert: Alert, shownAt: number, formats: WeatherFormats): string {
+  const { t, list, celsius } = formats;
+  const { kind, rows } = alert;
+  const plots =
+    kind === 'frost'
+      ? list(rows, ({ plot, lowC }) => t('weather.plotPeak', { plot: plot.name, peak: celsius(lowC) }))
+      : plotLows(alert, formats);
+  const message = t(`warningAlerts.message.${kind === 'frost' && rows.length === 0 ? 'harmless' : kind}`, {
+    severity: severity(alert, formats),
+    period: period(alert, shownAt, formats),
+    plots,
+  });
+  return [message, oldNote(alert, shownAt, formats)].filter(Boolean).join(' ');
 }
 
-function noticeOf(id: string, events: PlaceEvent[], now: number, formats: WeatherFormats): Notice {
-  const first = enclosing(events);
-  const { kind, startsAt, endsAt } = first;
-  const merged = {
-    ...first,
-    peak: worstOf(
-      kind,
-      events.map(({ peak }) => peak),
-    ),
-  };
-  const plots = events.flatMap((event) => event.plots);
+function noticeOf(alert: Alert, now: number, formats: WeatherFormats): Notice {
+  const { id, kind, date, startsAt, endsAt, scope } = alert;
   // "Tonight" has to be true when the notification is read, not when it is planned.
-  const shownAt = Math.max(now, Date.parse(first.notifyAt));
+  const shownAt = Math.max(now, Date.parse(alert.notifyAt));
   return {
     id,
     notifyAt: toInstant(shownAt),
-    title: headline(merged, shownAt, formats),
-    body: formats.t(`warningAlerts.body.${kind}`, {
-      severity: severity(merged, formats),
-      period: period(merged, shownAt, formats),
-      plots: formats.list(plots.map(({ name }) => name)),
-    }),
+    title: headline(alert, shownAt, formats),
+    body: bodyOf(alert, shownAt, formats),
     kind,
+    date,
     startsAt,
     endsAt,
-    plotIds: plots.map((plot) => plot.id),
+    plotIds: alert.plots.map(({ plot }) => plot.id),
+    scope,
   };
 }
 
-/** One notification for each frosty night and each day of heavy rain, at 17:00 the day before or else at once. */
+function isNews(alert: Alert, shown: readonly Notice[]): boolean {
+  if (shown.some(({ id, scope }) => id === alert.id && !scope)) return false;
+  const [first, ...others] = shown.flatMap(({ scope }) =>
+    scope && isSameEvent(scope, alert.scope) ? scope : [],
+  );
+  return !first || !covers(others.reduce(widest, first), alert.scope);
+}
+
+/** A notification for each alert, and another only when a plot joins or a low falls. */
 export function planNotifications(
-  places: readonly WatchedPlace[],
+  { places, crops }: { places: readonly PlaceWeather[]; crops: readonly Crop[] },
   earlier: readonly Notice[],
   now: number,
   formats: WeatherFormats,
@@ -90,14 +87,9 @@ export function planNotifications(
   const shown = earlier.filter(
     ({ notifyAt, endsAt }) => notifyAt <= instant && Date.parse(endsAt) + REMEMBER_MS > now,
   );
-  const waiting = earlier.filter(({ notifyAt }) => notifyAt > instant);
-
-  const events = places
-    .flatMap((place) => eventsAt(place, now))
-    .filter(({ notifyAt, endsAt }) => notifyAt < endsAt);
-  const wanted = [...groupBy(events, ({ kind, date }) => `${kind}-${date}`)]
-    .filter(([id]) => !shown.some((notice) => notice.id === id))
-    .map(([id, sameEvent]) => noticeOf(id, sameEvent, now, formats));
+  const wanted = alertsToGive(places, crops, now)
+    .filter((alert) => isNews(alert, shown))
+    .map((alert) => noticeOf(alert, now, formats));
 
   const isInDoubt = (notice: Notice): boolean =>
     places.some(
@@ -105,7 +97,9 @@ export function planNotifications(
         plots.some(({ id }) => notice.plotIds.includes(id)) &&
         gapsIn(weather?.hours ?? [], MEASURE[notice.kind], now).some((gap) => overlaps(gap, notice)),
     );
-  const unwanted = waiting.filter(({ id }) => !wanted.some((notice) => notice.id === id));
+  const unwanted = earlier.filter(
+    ({ id, notifyAt }) => notifyAt > instant && !wanted.some((notice) => notice.id === id),
+  );
 
   return {
     schedule: [...unwanted.filter(isInDoubt), ...wanted],

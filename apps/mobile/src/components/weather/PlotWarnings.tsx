@@ -1,67 +1,66 @@
-import { alertsFor, headline, severity } from '@farm/domain/weather/alerts';
-import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { farmEvents, nextOfEachKind, type NextEvent } from '@farm/domain/weather/events';
+import { headline, laterLine, oldNote, peakOf, plotLows } from '@farm/domain/weather/wording';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
-import { colors, TONES } from '@/theme/theme';
 import { useNow } from '@/hooks/useNow';
 import { usePlotWeather, useWeatherFormats } from '@/hooks/useWeather';
+import { useOpenWarning } from '@/hooks/useWeatherPlace';
+import { colors, TONES } from '@/theme/theme';
 import { WARNING_LOOKS } from '@/theme/weatherLooks';
-import { choosePlace } from '@/hooks/useWeatherPlace';
 
-interface Props {
-  /** The key of a place whose warnings are already on screen. */
-  except?: string;
-  className?: string;
+function Segment({ event, now, isAlone }: { event: NextEvent; now: number; isAlone: boolean }): ReactElement {
+  const formats = useWeatherFormats();
+  const open = useOpenWarning();
+  const { icon, tone } = WARNING_LOOKS[event.kind];
+  const { text, ground } = TONES[tone];
+  const [worst, ...others] = event.plots;
+  // What casts doubt on the figures comes first, where it is never cut off.
+  const doubt = event.isSample ? formats.t('advice.sample') : oldNote(event, now, formats);
+  const details = [
+    others.length > 0 ? plotLows(event, formats) : worst?.plot.name,
+    laterLine(event.later, formats),
+  ];
+  return (
+    <Touch
+      testID={`strip-${event.kind}`}
+      onPress={() => open({ ...event, plotId: worst?.plot.id })}
+      className={`flex-1 flex-row items-center py-1 ${isAlone ? 'gap-3 pl-3 pr-1' : 'gap-1.5 px-2'}`}
+      style={{ backgroundColor: colors[ground] }}
+    >
+      <Icon name={icon} size={isAlone ? 22 : 18} color={colors[text]} />
+      <View className="flex-1">
+        <Text variant={isAlone ? 'label' : 'caption'} color={text} className="font-semibold">
+          {formats.t('weather.stripTitle', {
+            headline: headline(event, now, formats),
+            peak: peakOf(event, formats),
+          })}
+        </Text>
+        <Text variant="caption" color="ink" numberOfLines={2} testID="excerpt">
+          {[doubt, details.filter(Boolean).join(' · ')].filter(Boolean).join(' ')}
+        </Text>
+      </View>
+      {isAlone && <Icon name="chevron-right" color={colors[text]} />}
+    </Touch>
+  );
 }
 
-/** One short row for frost and one for heavy rain at any plot, each leading to that plot's weather. */
-export function PlotWarnings({ except, className = '' }: Props): ReactElement | null {
-  const formats = useWeatherFormats();
-  const navigation = useNavigation();
+/** The next frost and the next heavy rain at any plot, side by side. `except` is a place that is on screen already. */
+export function PlotWarnings({ except }: { except?: string }): ReactElement | null {
   const now = useNow();
-  const places = usePlotWeather(now).filter(({ key }) => key !== except);
-  const alerts = alertsFor(places).filter(({ kind }) => kind !== 'frost_risk');
-  if (alerts.length === 0) return null;
-
-  function open(plotId: string | undefined): void {
-    if (plotId) choosePlace({ plotId });
-    navigation.navigate('Tabs', { screen: 'Weather' });
-  }
-
+  const places = usePlotWeather();
+  const events = useMemo(() => {
+    const shown = places.filter(({ key }) => key !== except);
+    return nextOfEachKind(farmEvents(shown, now)).filter(({ kind }) => kind !== 'frost_risk');
+  }, [places, except, now]);
+  if (events.length === 0) return null;
   return (
-    <View className={`gap-2 ${className}`}>
-      {alerts.map((alert) => {
-        const { icon, tone } = WARNING_LOOKS[alert.kind];
-        const { text, ground } = TONES[tone];
-        const details = [
-          alert.isSample && formats.t('weather.sample'),
-          severity(alert, formats),
-          formats.list(alert.plots.map(({ name }) => name)),
-          alert.later.length > 0 && formats.t('weather.laterCount', { count: alert.later.length }),
-        ];
-        return (
-          <Touch
-            key={alert.kind}
-            onPress={() => open(alert.plots[0]?.id)}
-            className="flex-row items-center gap-3 rounded-xl py-1 pl-3 pr-1"
-            style={{ backgroundColor: colors[ground] }}
-          >
-            <Icon name={icon} color={colors[text]} />
-            <View className="flex-1">
-              <Text variant="label" color={text} className="font-semibold">
-                {headline(alert, now, formats)}
-              </Text>
-              <Text variant="caption" color="ink" numberOfLines={2} testID="excerpt">
-                {details.filter(Boolean).join(' · ')}
-              </Text>
-            </View>
-            <Icon name="chevron-right" color={colors[text]} />
-          </Touch>
-        );
-      })}
+    <View testID="warning-strip" className="flex-row overflow-hidden rounded-xl">
+      {events.map((event) => (
+        <Segment key={event.kind} event={event} now={now} isAlone={events.length === 1} />
+      ))}
     </View>
   );
 }

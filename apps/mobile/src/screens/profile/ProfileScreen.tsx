@@ -13,7 +13,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { showToast } from '@/services/toast';
 import { useSyncStatus } from '@/hooks/useLogbook';
-import { WarningAlertsRow } from '@/components/weather/WarningAlertsRow';
+import { AlertChoices } from '@/components/weather/AlertChoices';
 import type { ApiFailure } from '@/store/http';
 import { rememberProfile } from '@/services/session';
 import { useEditProfileMutation } from '@/store/accountApi';
@@ -109,7 +109,11 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
       </Section>
       <Section title={t('profile.preferences')}>
         <LanguageRow value={profile.language} onChange={(language) => change({ language })} />
-        <WarningAlertsRow />
+      </Section>
+      <Section title={t('warningAlerts.title')}>
+        <AlertChoices
+          byMail={{ value: profile.alertsByMail, onChange: (alertsByMail) => change({ alertsByMail }) }}
+        />
       </Section>
       <Section title={t('profile.data')}>
         <Row

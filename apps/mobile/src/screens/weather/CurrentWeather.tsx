@@ -16,7 +16,7 @@ import { SkyIcon } from './SkyIcon';
 const TEMPERATURE = { fontSize: 68, lineHeight: 74, letterSpacing: -2 };
 
 interface MeasureProps {
-  name: 'wind' | 'humidity' | 'rain';
+  name: 'wind' | 'humidity' | 'rain' | 'snowAsWater';
   unit: 'wind' | 'percent' | 'rate';
   value: number | null;
   icon: IconName;
@@ -32,9 +32,9 @@ function Measure({ name, unit, value, icon, color }: MeasureProps): ReactElement
         <Text variant="heading" className="text-center" maxFontSizeMultiplier={1.3}>
           {value === null
             ? '—'
-            : t(`weather.units.${unit}`, { value: number(name === 'rain' ? value : Math.round(value)) })}
+            : t(`weather.units.${unit}`, { value: number(unit === 'rate' ? value : Math.round(value)) })}
         </Text>
-        <Text variant="caption" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" className="text-center" maxFontSizeMultiplier={1.3}>
           {t(`weather.${name}`)}
         </Text>
       </Card>
@@ -51,8 +51,9 @@ interface Props {
 }
 
 export function CurrentWeather({ weather, place, now, age }: Props): ReactElement {
-  const { t, degrees, date } = useWeatherFormats();
-  const { tempC, sky, windKmH, humidity, rainMmH } = weather.current;
+  const { t, degrees, date, number } = useWeatherFormats();
+  const { tempC, sky, windKmH, humidity, rainMmH, snowMmH } = weather.current;
+  const { elevationM, source } = weather;
   const { minC = null, maxC = null } = weather.days[0] ?? {};
   const summary = [
     sky ? t(`weather.sky.${sky}`) : tempC === null && t('weather.unknown'),
@@ -78,6 +79,13 @@ export function CurrentWeather({ weather, place, now, age }: Props): ReactElemen
         <Text variant="caption" className="text-center">
           {`${date(localDay(weather, toInstant(now)))} · ${age}`}
         </Text>
+        {source === 'forecast' && (
+          <Text variant="caption" className="text-center">
+            {elevationM === null
+              ? t('weather.noHeight')
+              : t('weather.height', { metres: number(Math.round(elevationM)) })}
+          </Text>
+        )}
       </View>
       <View className="flex-row gap-3">
         <Measure name="wind" unit="wind" value={windKmH} icon="weather-windy" color={colors.accent} />
@@ -88,7 +96,17 @@ export function CurrentWeather({ weather, place, now, age }: Props): ReactElemen
           icon="water-percent"
           color={WEATHER_COLORS.snow}
         />
-        <Measure name="rain" unit="rate" value={rainMmH} icon="umbrella" color={WEATHER_COLORS.rain} />
+        {snowMmH && !rainMmH ? (
+          <Measure
+            name="snowAsWater"
+            unit="rate"
+            value={snowMmH}
+            icon="snowflake"
+            color={WEATHER_COLORS.snow}
+          />
+        ) : (
+          <Measure name="rain" unit="rate" value={rainMmH} icon="umbrella" color={WEATHER_COLORS.rain} />
+        )}
       </View>
     </View>
   );

@@ -52,7 +52,7 @@ interface RowProps {
 
 function DayRow({ day, name, week, isOpen, onPress }: RowProps): ReactElement {
   const { t, date, degrees, celsius, millimetres } = useWeatherFormats();
-  const { sky, minC, maxC, rainMm, maxRainMmH, partial } = day;
+  const { sky, minC, maxC, rainMm, maxRainMmH, snowMm, partial } = day;
   const isFrosty = minC !== null && minC < FROST_BELOW_C;
   const isHeavy = (maxRainMmH ?? 0) >= HEAVY_RAIN_MM_H;
   const orUnknown = (value: number | null, format: (value: number) => string): string =>
@@ -66,7 +66,7 @@ function DayRow({ day, name, week, isOpen, onPress }: RowProps): ReactElement {
   });
   return (
     <Touch
-      aria-label={label}
+      aria-label={snowMm ? t('weather.withSnow', { label, snow: millimetres(snowMm) }) : label}
       aria-expanded={isOpen}
       onPress={onPress}
       className="min-h-14 flex-row items-center gap-2"
@@ -83,6 +83,11 @@ function DayRow({ day, name, week, isOpen, onPress }: RowProps): ReactElement {
             maxFontSizeMultiplier={1.4}
           >
             {millimetres(rainMm)}
+          </Text>
+        ) : null}
+        {snowMm ? (
+          <Text variant="caption" maxFontSizeMultiplier={1.4}>
+            {t('weather.snow')}
           </Text>
         ) : null}
         {partial && !rainMm && (

@@ -23,7 +23,7 @@ export function HourStrip({ weather, place }: { weather: Weather; place: Coordin
   const hours = weather.hours
     .slice(0, HOURS)
     .map((hour, index) => (index ? hour : { ...hour, tempC: currentC, sky: currentSky }));
-  const isWet = hours.some(({ rainMm }) => rainMm);
+  const isWet = hours.some(({ rainMm, snowMm }) => rainMm || snowMm);
   const unknown = t('weather.unknown');
   return (
     <ScrollView
@@ -34,7 +34,7 @@ export function HourStrip({ weather, place }: { weather: Weather; place: Coordin
       contentContainerClassName="gap-2 px-4"
     >
       {hours.map((hour, index) => {
-        const { at, sky, tempC, rainMm } = hour;
+        const { at, sky, tempC, rainMm, snowMm } = hour;
         const time = index === 0 ? t('weather.now') : clock(weather, at);
         const label = t('weather.hourLabel', {
           time,
@@ -47,7 +47,7 @@ export function HourStrip({ weather, place }: { weather: Weather; place: Coordin
             key={at}
             accessible
             role="img"
-            aria-label={label}
+            aria-label={snowMm ? t('weather.withSnow', { label, snow: millimetres(snowMm) }) : label}
             className={`min-w-[58px] items-center gap-0.5 rounded-2xl px-1.5 py-2 ${groundOf(hour)}`}
           >
             <Text variant="caption">{time}</Text>
@@ -57,7 +57,7 @@ export function HourStrip({ weather, place }: { weather: Weather; place: Coordin
             </Text>
             {isWet && (
               <Text variant="caption" className="!text-xs">
-                {rainMm ? millimetres(rainMm) : ' '}
+                {rainMm ? millimetres(rainMm) : snowMm ? t('weather.snow') : ' '}
               </Text>
             )}
           </View>

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@farm/domain/durations';
+import { MINUTE_MS } from '@farm/domain/durations';
 import type { Weather } from '@farm/domain/weather/forecast';
 import { stillAhead } from '@farm/domain/weather/report';
 import { ALL_CLEAR_HOURS } from '@farm/domain/weather/warnings';
@@ -26,10 +26,8 @@ import { PlaceBar } from './PlaceBar';
 import { PlotWarnings } from '@/components/weather/PlotWarnings';
 import { RecommendationList } from '@/components/weather/RecommendationList';
 import { usePlace, type Place } from '@/hooks/useWeatherPlace';
-import { AlertsOffer } from '@/components/weather/WarningAlertsRow';
+import { AlertsOffer } from '@/components/weather/AlertChoices';
 import { Warnings } from './Warnings';
-
-const STALE_AFTER_MS = 2 * HOUR_MS;
 
 const Ahead = memo(function Ahead({
   weather,
@@ -100,15 +98,7 @@ export function WeatherScreen(): ReactElement {
             detail={t('weather.sampleDetail')}
           />
         )}
-        {weather && !isOffline && ageMs > STALE_AFTER_MS && (
-          <Banner
-            tone="neutral"
-            icon="clock-alert-outline"
-            title={t('weather.stale')}
-            detail={t('weather.staleDetail', { ago: ago(weather.fetchedAt) })}
-          />
-        )}
-        {weather && <Warnings weather={weather} placeKey={place.key} now={now} />}
+        {weather && <Warnings weather={weather} place={place} now={now} />}
         <PlotWarnings except={place.key} />
       </View>
       {weather ? (

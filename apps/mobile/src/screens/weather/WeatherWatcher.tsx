@@ -1,20 +1,23 @@
 import { MINUTE_MS } from '@farm/domain/durations';
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 import { useLogbookPart } from '@/hooks/useLogbook';
 import { pushService } from '@/services/push/localPush';
 import { refreshWeather } from '@/services/weather/refresh';
+import { clockAheadMs } from '@/services/weather/warningAlerts';
 import { useAppSelector, useOnline, useToken } from '@/store/store';
 import { usePlots } from '@/hooks/useWeather';
+import { useOpenWarning } from '@/hooks/useWeatherPlace';
 
 const EVERY_MS = 15 * MINUTE_MS;
 
 /** Keeps every plot's forecast, the advice and the alerts up to date, whichever screen is open. */
 export function WeatherWatcher(): null {
-  const navigation = useNavigation();
+  const open = useOpenWarning();
   const plots = usePlots();
+  const crops = useLogbookPart((logbook) => logbook.view().crops);
+  const clockErrorMin = useLogbookPart(() => Math.round(clockAheadMs() / MINUTE_MS));
   const online = useOnline();
   const token = useToken();
   const { language } = useTranslation().i18n;
@@ -34,13 +37,9 @@ export function WeatherWatcher(): null {
       clearInterval(timer);
       waking.remove();
     };
-  }, [plots, synced, online, token, language, alertsOn]);
+  }, [plots, crops, clockErrorMin, synced, online, token, language, alertsOn]);
 
-  useEffect(() => {
-    // When a tap starts the app, the navigator mounts just after this.
-    const openWeather = (): void =>
-      void setTimeout(() => navigation.navigate('Tabs', { screen: 'Weather' }, { pop: true }));
-    return pushService.onNotification(openWeather);
-  }, [navigation]);
+  // When a tap starts the app, the navigator mounts just after this.
+  useEffect(() => pushService.onNotification((about) => void setTimeout(() => open(about))), [open]);
   return null;
 }

@@ -1,5 +1,17 @@
 import type { Feature } from '@/navigation/routes';
+import { FrostChecklistScreen } from './checklist/FrostChecklistScreen';
 import { WeatherScreen } from './WeatherScreen';
 import { WeatherWatcher } from './WeatherWatcher';
 
-export const weatherFeature: Feature = { tabs: { Weather: WeatherScreen }, Watcher: WeatherWatcher };
+declare module '@/navigation/routes' {
+  interface ScreenParams {
+    /** `night` is the date of its evening. */
+    FrostChecklist: { night: string };
+  }
+}
+
+export const weatherFeature: Feature = {
+  tabs: { Weather: WeatherScreen },
+  screens: { FrostChecklist: FrostChecklistScreen },
+  Watcher: WeatherWatcher,
+};

@@ -20,7 +20,11 @@ test('shares and dismissals that the first release left waiting are sent, once',
   const logbook = await openApp({ records: { plots: [plot], interventions: [entry] } });
   await waitFor(() => expect(store.getState().outbox).toHaveLength(2));
 
-  answer({ 'POST /posts': post, 'PUT /recommendations/advice/dismissal': dismiss });
+  answer({
+    'POST /posts': post,
+    'PUT /recommendations/advice/dismissal': dismiss,
+    'GET /recommendations': { items: [], next: null },
+  });
   await waitFor(() => sendOutbox().then(() => expect(dismiss).toHaveBeenCalled()));
   expect(post).not.toHaveBeenCalled();
 

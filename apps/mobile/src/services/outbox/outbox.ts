@@ -1,15 +1,21 @@
 import pLimit from 'p-limit';
 import { keptShelf } from '@/storage/accountStorage';
+import type { ApiFailure } from '@/store/http';
 import { outboxSet, type Waiting, type WaitingShare } from '@/store/outbox';
 import { store } from '@/store/store';
 
 const OUTBOX = 'outbox';
-/** Where release 0.1 kept each kind. */
+/** Where release 91917e5 kept each kind. */
 const EARLIER = { shares: 'shares', dismissals: 'recommendation-dismissals' };
 
 const inTurn = pLimit(1);
 
 const isAboutSame = (a: Waiting, b: Waiting): boolean => a.kind === b.kind && a.id === b.id;
+
+/** A refusal that no later try would change. */
+export function isFinal({ status }: ApiFailure): boolean {
+  return [400, 403, 404].includes(status);
+}
 
 async function readOutbox(email: string): Promise<Waiting[]> {
   const shelf = keptShelf(email);

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { store } from '@/store/store';
 import { openAccount } from '../openAccount';
 import { sendShare } from '../shares';
-import { sendDismissal } from '../weather/advice';
+import { sendMark } from '../weather/advice';
 import { removeFromOutbox } from './outbox';
 
 const inTurn = pLimit(1);
@@ -12,7 +12,7 @@ async function sendEach(): Promise<void> {
   for (const item of store.getState().outbox) {
     const { session, connection } = store.getState();
     if (!account?.isOpen() || !session.token || !connection.online) return;
-    const isSettled = await (item.kind === 'share' ? sendShare(item, account) : sendDismissal(item, account));
+    const isSettled = await (item.kind === 'share' ? sendShare(item, account) : sendMark(item, account));
     if (isSettled) await removeFromOutbox(account.email, item);
   }
 }

@@ -1,10 +1,18 @@
+/** The warning that a tap leads to. */
+export interface PushSubject {
+  kind?: string;
+  date?: string;
+  plotId?: string;
+}
+
 export interface PushMessage {
   /** Scheduling the same id again replaces the message. */
   id: string;
   title: string;
   body: string;
-  /** An instant; one that has passed means at once. */
-  notifyAt: string;
+  /** By the device's own clock. A time that has passed means at once. */
+  showAt: number;
+  about: PushSubject;
 }
 
 /** Notifications with no vendor: the device schedules them itself. */
@@ -13,8 +21,10 @@ export interface PushService {
   register(): Promise<boolean>;
   isAllowed(): Promise<boolean>;
   /** Calls back when a notification is tapped, even the one that started the app. Returns how to stop. */
-  onNotification(callback: () => void): () => void;
+  onNotification(callback: (about: PushSubject) => void): () => void;
   schedule(message: PushMessage): Promise<void>;
+  /** Of a message whose time has passed: true unless there is a sign that it was shown. */
+  mayHaveDropped(id: string): Promise<boolean>;
   cancel(id: string): Promise<void>;
   cancelAll(): Promise<void>;
 }

@@ -1,7 +1,7 @@
-import type { PushService } from './PushService';
+import type { PushService, PushSubject } from './PushService';
 
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
-const listeners = new Set<() => void>();
+const listeners = new Set<(about: PushSubject) => void>();
 const isSupported = 'Notification' in window;
 
 /** A browser can notify only while the app is open in it. */
@@ -12,13 +12,16 @@ export const pushService: PushService = {
     listeners.add(callback);
     return () => listeners.delete(callback);
   },
-  async schedule({ id, title, body, notifyAt }) {
+  async schedule({ id, title, body, showAt, about }) {
     const show = (): void => {
-      new Notification(title, { body, tag: id }).onclick = () => listeners.forEach((listener) => listener());
+      new Notification(title, { body, tag: id }).onclick = () =>
+        listeners.forEach((listener) => listener(about));
     };
     clearTimeout(timers.get(id));
-    timers.set(id, setTimeout(show, Date.parse(notifyAt) - Date.now()));
+    timers.set(id, setTimeout(show, showAt - Date.now()));
   },
+  // A timer ends with its page.
+  mayHaveDropped: async (id) => !timers.has(id),
   cancel: async (id) => clearTimeout(timers.get(id)),
   cancelAll: async () => timers.forEach(clearTimeout),
 };

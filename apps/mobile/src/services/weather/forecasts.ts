@@ -1,10 +1,10 @@
 import { approximate, type Coordinates } from '@farm/domain/coordinates';
 import { groupBy } from '@farm/domain/costs/sums';
 import type { Plot } from '@farm/domain/logbook/records';
-import { centreOf, FRESH_MS, placeKey } from '@farm/domain/weather/forecast';
+import type { PlaceWeather } from '@farm/domain/weather/events';
+import { centreOf, FRESH_MS, placeKey, type Weather } from '@farm/domain/weather/forecast';
 import pLimit from 'p-limit';
 import { now } from '@/config/clock';
-import { byName } from '@/i18n/names';
 import { store } from '@/store/store';
 import { ASK_NOW, weatherApi } from '@/store/weatherApi';
 import { openAccount } from '../openAccount';
@@ -12,8 +12,11 @@ import { openAccount } from '../openAccount';
 /** So that a farm with many fields does not run into its own time-outs on a weak link. */
 const fewAtOnce = pLimit(4);
 
-export function plotsByPlace(plots: readonly Plot[]): Map<string, Plot[]> {
-  return groupBy(byName(plots), (plot) => placeKey(centreOf(plot)));
+export type PlotsPlace = PlaceWeather & { key: string };
+
+export function placesOf(plots: readonly Plot[], forecasts: Record<string, Weather>): PlotsPlace[] {
+  const byPlace = groupBy(plots, (plot) => placeKey(centreOf(plot)));
+  return [...byPlace].map(([key, here]) => ({ key, plots: here, weather: forecasts[key] }));
 }
 
 /** Unless forced, asks only when the server could have a newer forecast than the one that it last sent. */

@@ -5,7 +5,7 @@ import { SwitchRow } from '@/components/Row';
 import { showToast } from '@/services/toast';
 import { i18n } from '@/i18n/i18n';
 import { setAlerts } from '@/services/weather/warningAlerts';
-import { useAppSelector } from '@/store/store';
+import { useAccount, useAppSelector } from '@/store/store';
 import { usePlots } from '@/hooks/useWeather';
 
 async function turnAlerts(wanted: boolean): Promise<void> {
@@ -18,26 +18,40 @@ async function turnAlerts(wanted: boolean): Promise<void> {
   }
 }
 
-/** The setting, for Profile. */
-export function WarningAlertsRow(): ReactElement {
+/** Both kinds of alert. Mail is a field of the profile, and notifications are a setting of this device. */
+export function AlertChoices({
+  byMail,
+}: {
+  byMail: { value: boolean; onChange(value: boolean): void };
+}): ReactElement {
   const { t } = useTranslation();
-  const isOn = useAppSelector((state) => state.weather.alertsOn === true);
+  const isOnPhone = useAppSelector((state) => state.weather.alertsOn === true);
   return (
-    <SwitchRow
-      icon="bell-outline"
-      title={t('warningAlerts.title')}
-      detail={t('warningAlerts.detail')}
-      value={isOn}
-      onChange={(wanted) => void turnAlerts(wanted)}
-    />
+    <>
+      <SwitchRow
+        icon="email-outline"
+        title={t('warningAlerts.byMail')}
+        detail={t('warningAlerts.byMailDetail')}
+        value={byMail.value}
+        onChange={byMail.onChange}
+      />
+      <SwitchRow
+        icon="bell-outline"
+        title={t('warningAlerts.onPhone')}
+        detail={t('warningAlerts.onPhoneDetail')}
+        value={isOnPhone}
+        onChange={(wanted) => void turnAlerts(wanted)}
+      />
+    </>
   );
 }
 
-/** Shown on Weather until the grower has answered once. */
+/** Shown on Weather until the grower has chosen either kind, or said no. */
 export function AlertsOffer(): ReactElement | null {
   const { t } = useTranslation();
   const isUndecided = useAppSelector((state) => state.weather.alertsOn === null);
-  if (usePlots().length === 0 || !isUndecided) return null;
+  const { alertsByMail } = useAccount().profile;
+  if (usePlots().length === 0 || !isUndecided || alertsByMail) return null;
   return (
     <Banner
       tone="accent"
