@@ -9,9 +9,9 @@ import { startServer } from './server';
 import { openTab, signIn } from './steps';
 
 /** `aReply`, with its hours counted from today's midnight. */
-export function thisWeek({ elevation = 35, ...variables } = {}) {
+export function thisWeek(variables = {}) {
   const midnight = TZDate.tz(PHONE.timezoneId).setHours(0, 0, 0, 0);
-  return { ...aReply({ midnight, now: Date.now(), timezone: PHONE.timezoneId, ...variables }), elevation };
+  return aReply({ midnight, now: Date.now(), timezone: PHONE.timezoneId, ...variables });
 }
 
 export async function openWeather(page, grower, ...plots) {

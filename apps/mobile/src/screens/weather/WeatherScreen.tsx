@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { NotLoaded } from '@/components/EmptyState';
+import { RegionCentreQuestion } from '@/components/plots/RegionCentreQuestion';
 import { SectionTitle } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -90,6 +91,7 @@ export function WeatherScreen(): ReactElement {
       onRefresh={() => reload().then(refreshWeather)}
     >
       <View className="gap-2">
+        <RegionCentreQuestion />
         {weather?.source === 'sample' && (
           <Banner
             tone="neutral"
