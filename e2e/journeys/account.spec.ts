@@ -90,6 +90,22 @@ test('signing out leaves on the device only what the server lacks', async ({ pag
   await expect(button(page, 'Photo 1 of 1').locator('img')).toHaveJSProperty('naturalWidth', 400);
 });
 
+test('a tap that throws is told, and the form keeps what was typed', async ({ page, grower, faults }) => {
+  await grower.save('plots', aPlot());
+  await signIn(page, grower);
+  await fillEntry(page, 'Watering', { Quantity: '10' });
+  await page.evaluate(() => {
+    addEventListener('click', () => Promise.reject(new Error('Out of string')), {
+      once: true,
+      capture: true,
+    });
+  });
+  await field(page, 'Notes').click();
+  await expect(shown(page, 'That did not work. Cause: Out of string')).toBeVisible();
+  await expect(field(page, 'Quantity')).toHaveValue('10');
+  expect(faults.splice(0)).toEqual([expect.stringContaining('Out of string')]);
+});
+
 test('deleting the account wipes a second phone, and its queue cannot bring anything back', async ({
   page,
   newPhone,

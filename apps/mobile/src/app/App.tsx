@@ -2,7 +2,6 @@ import '@/theme/tailwind.css';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
@@ -18,7 +17,7 @@ import { onUncaught } from '@/services/uncaught';
 import { webApp } from '@/services/webApp';
 import { store } from '@/store/store';
 import { paperTheme } from '@/theme/theme';
-import { AppFault } from './FaultScreen';
+import { AppBoundary } from './Boundaries';
 import { Stage } from './Stage';
 
 void SplashScreen.preventAutoHideAsync();
@@ -35,9 +34,9 @@ export function App(): ReactElement {
             <PaperProvider theme={paperTheme}>
               <ConfirmProvider>
                 <StatusBar style="dark" />
-                <ErrorBoundary FallbackComponent={AppFault}>
+                <AppBoundary>
                   <Stage />
-                </ErrorBoundary>
+                </AppBoundary>
                 <ToastHost />
               </ConfirmProvider>
             </PaperProvider>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { TabBar } from '@/components/TabBar';
 import { SignInAgainScreen } from '@/screens/account/SignInScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
-import { ScreenBoundary } from './FaultScreen';
+import { ScreenBoundary } from './Boundaries';
 import { FEATURES } from './features';
 import { Watchers } from './Watchers';
 import type { StackParams, TabParams } from '@/navigation/routes';
@@ -55,7 +55,8 @@ export function Navigator(): ReactElement {
         screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
         screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       >
-        <Stack.Screen name="Tabs" component={TabScreens} />
+        {/* It has nothing to go back to, so its faults are the whole app’s. */}
+        <Stack.Screen name="Tabs" component={TabScreens} layout={({ children }) => children} />
         <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
         {screens.map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

@@ -1,9 +1,10 @@
 import { anEntry, aPlot } from '../../../../packages/domain/test/builders';
-import { act, cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { EMAIL, openApp, press } from '../../test/openApp';
+import { EMAIL, openApp, press, PROFILE } from '../../test/openApp';
 import { keepDraft } from '@/services/drafts';
 import { closeLogbook } from '@/services/logbook';
+import { beginSession } from '@/services/session';
 import { tokenVault } from '@/services/tokenVault';
 import { storage } from '@/storage/storage';
 import { store } from '@/store/store';
@@ -31,6 +32,9 @@ jest.mock('./features', () => {
     ],
   };
 });
+jest.mock('@/components/TabBar', () => ({
+  TabBar: mockFailing('TabBar', jest.requireActual('@/components/TabBar').TabBar),
+}));
 // A new start of the app has an empty Redux store.
 jest.mock('@reduxjs/toolkit', () => {
   const toolkit = jest.requireActual('@reduxjs/toolkit');
@@ -115,6 +119,32 @@ test('a watcher that throws is told in the Journal, and starts again', async () 
   await press('Try again');
   expect(screen.queryByText('Cause: Watcher broke')).toBeNull();
   await expectPendingWork();
+});
+
+test('what throws outside any screen leaves signing out as a way on, with pending work kept', async () => {
+  await restartAfter(() => mockFaults.add('TabBar'));
+  expect(await screen.findByText('Cause: TabBar broke')).toBeTruthy();
+  await press('Sign out');
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)));
+  expect(await screen.findByLabelText('E-mail')).toBeTruthy();
+  mockFaults.clear();
+  await act(() => beginSession(EMAIL, { token: 'token', profile: PROFILE }));
+  await expectPendingWork();
+});
+
+test('an exception in the engine is shown, and a fresh copy keeps pending work', async () => {
+  const logbook = await openApp({ records });
+  const failing = jest.spyOn(storage, 'getAllKeys').mockRejectedValue(new Error('disk asleep'));
+  await act(() => logbook.sync());
+  expect(screen.getByText('Syncing has stopped on an error')).toBeTruthy();
+  await press('Review');
+  expect(screen.getByText(/Cause: .*disk asleep/)).toBeTruthy();
+  failing.mockRestore();
+  await press('Download the logbook again');
+  await press('Download');
+  await screen.findByRole('button', { name: 'Log intervention' });
+  await expectPendingWork();
+  expect(screen.queryByText('Syncing has stopped on an error')).toBeNull();
 });
 
 test.each([

@@ -2,34 +2,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useConfirm } from '@/hooks/useConfirm';
+import { useSignOut } from '@/hooks/useSignOut';
 import { Row } from '@/components/Row';
 import { showToast } from '@/services/toast';
 import type { ApiFailure } from '@/store/http';
-import { forgetAccount, signOut } from '@/services/session';
+import { forgetAccount } from '@/services/session';
 import { useDeleteAccountMutation } from '@/store/accountApi';
-import { useAccount, useToken } from '@/store/store';
+import { useAccount } from '@/store/store';
 
 export function SignOutRow({ unsynced }: { unsynced: number }): ReactElement {
   const { t } = useTranslation();
   const { email } = useAccount();
-  const token = useToken();
-  const confirm = useConfirm();
-  const question =
-    unsynced > 0
-      ? {
-          title: t('profile.pending', { count: unsynced }),
-          message: t('profile.signOutPending', { count: unsynced, email }),
-          confirmLabel: t('profile.signOutAnyway'),
-        }
-      : {
-          title: t('profile.signOutTitle'),
-          message: t(token ? 'profile.signOutMessage' : 'profile.signOutEnded'),
-          confirmLabel: t('profile.signOut'),
-        };
-  const leave = async (): Promise<void> => {
-    if (await confirm(question)) await signOut();
-  };
-  return <Row icon="logout" title={t('profile.signOut')} detail={email} onPress={() => void leave()} />;
+  const signOut = useSignOut();
+  return (
+    <Row icon="logout" title={t('profile.signOut')} detail={email} onPress={() => void signOut(unsynced)} />
+  );
 }
 
 export function DeleteAccountRow(): ReactElement {
