@@ -86,6 +86,30 @@ test('a plot deleted after an unseen harvest is told on both phones, and is rest
   await expectMended([deleter, harvester], [/12 kg.*North bed/, /3 kg.*North bed/]);
 });
 
+test('work logged on a crop that was deleted elsewhere is told, and the crop is restored', async ({
+  page,
+  context,
+  grower,
+}) => {
+  const plot = aPlot();
+  const crop = aCrop({ plotId: plot.id, species: 'leek' });
+  await grower.save('plots', plot);
+  await grower.save('crops', crop);
+  await grower.save('interventions', anEntry({ plotId: plot.id, cropIds: [crop.id] }));
+  await signIn(page, grower);
+  await expect(entries(page)).toContainText([/Leek/]);
+  await context.setOffline(true);
+  await grower.save('crops', { ...crop, deleted: true, updatedAt: new Date().toISOString() });
+  await tap(page, 'Log again');
+  await tap(page, 'Save');
+  await expect(entries(page)).toHaveCount(2);
+  await context.setOffline(false);
+  await tap(page, 'Review');
+  await expect(shown(page, /^This crop was deleted on another device/)).toBeVisible();
+  await tap(page, 'Restore the crop');
+  await expectMended([page], [/Leek/, /Leek/]);
+});
+
 test('Recently deleted restores a plot with its work, a crop and an entry', async ({ page, grower }) => {
   const [north, south] = [aPlot({ name: 'North bed' }), aPlot({ name: 'South bed' })];
   await grower.save('plots', north, south);

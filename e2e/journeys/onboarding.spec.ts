@@ -14,6 +14,7 @@ test('a newcomer signs in, draws a first plot and adds a crop', async ({ page, s
   await tap(page, 'Continue');
 
   await field(page, 'Name').fill('Long bed');
+  await field(page, 'Latitude, longitude').fill('46.6, 13.8');
   await openTab(page, 'Draw outline');
   const corner = (x, y) => page.getByRole('application').click({ position: { x, y } });
   for (const x of [80, 160, 240]) await corner(x, 120);
