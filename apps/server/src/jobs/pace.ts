@@ -10,3 +10,11 @@ export function rest(since: number): Promise<void> {
   const took = performance.now() - since;
   return took > LONG_STEP_MS ? setTimeout(took) : setImmediate();
 }
+
+/** Does one step of long work, and then rests. */
+export async function step<Result>(work: () => Result): Promise<Result> {
+  const began = performance.now();
+  const result = work();
+  await rest(began);
+  return result;
+}

@@ -3,7 +3,6 @@ import { RESOURCES, type RecordOf, type Resource } from '@farm/domain/logbook/re
 import { getTableColumns, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from '../database/database';
-import { selector } from '../database/statements';
 import { TABLES } from './tables';
 
 export type Table = (typeof TABLES)[Resource];
@@ -42,8 +41,6 @@ export async function readOwned<R extends Resource>(
   if (limit) query.limit(limit);
   return (await query) as unknown as Owned<R>[];
 }
-
-export const selectOwned = perResource((table) => selector<Owned>(ownedColumns(table)));
 
 /** The instant by which a resource's lists are ordered. */
 export function listedBy(table: Table): PgColumn {

@@ -4,7 +4,7 @@ import { sumOf } from '@farm/domain/costs/sums';
 import type { Baseline, Crop, Plot } from '@farm/domain/logbook/records';
 import { and, eq, gt } from 'drizzle-orm';
 import type { Db } from '../database/database';
-import { rest } from '../jobs/pace';
+import { rest, step } from '../jobs/pace';
 import { isLive } from '../logbook/liveRecords';
 import { ownedColumns, type Table } from '../logbook/rows';
 import { baselines, crops, interventions, plots } from '../logbook/tables';
@@ -17,7 +17,7 @@ export const MAX_READ = { rows: 300_000, items: 2_000_000 };
 
 type Row = { id: string; revision: number; at?: string; createdAt?: string; cropIds?: string[] };
 
-const itemsIn = ({ cropIds }: Pick<Row, 'cropIds'>): number => cropIds?.length || 1;
+const itemsIn = (row: Pick<Row, 'cropIds'>): number => row.cropIds?.length || 1;
 
 function newestFirst(a: Row, b: Row): number {
   const [first, second] = [a.at ?? a.createdAt ?? '', b.at ?? b.createdAt ?? ''];
@@ -85,10 +85,10 @@ export async function readLedger(db: Db, ownerId: string): Promise<Ledger> {
   for (let from = records.interventions.length - 1; from > 0; from--) {
     items += itemsIn(records.interventions[from] as Work);
     if (items < ITEMS_PER_STEP) continue;
-    const began = performance.now();
-    ledger = ledgerOf({ ...records, interventions: records.interventions.slice(from) }, ledger);
+    ledger = await step(() =>
+      ledgerOf({ ...records, interventions: records.interventions.slice(from) }, ledger),
+    );
     items = 0;
-    await rest(began);
   }
-  return ledgerOf(records, ledger);
+  return step(() => ledgerOf(records, ledger));
 }

@@ -1,5 +1,5 @@
 import { cheapestPractices } from '@farm/domain/advice/costAdvice';
-import { scoreOf } from '@farm/domain/challenges/score';
+import { attemptAt, isOpenTo, scoreOf, type Attempt } from '@farm/domain/challenges/score';
 import { ownFigures } from '@farm/domain/insights/comparison';
 import { and, eq, lte, sql } from 'drizzle-orm';
 import { profiles, type Grower } from '../account/tables';
@@ -7,7 +7,7 @@ import { monthsAround, readScoredChallenges, timeZoneOf } from '../challenges/ca
 import { completions } from '../challenges/tables';
 import { columnNames, insertMany } from '../database/bulk';
 import type { Db } from '../database/database';
-import { rest } from '../jobs/pace';
+import { step } from '../jobs/pace';
 import { readLedger } from './readLedger';
 import { results } from './tables';
 
@@ -28,16 +28,17 @@ export async function recompute(db: Db, basis: Basis, now: number): Promise<void
     readScoredChallenges(db, now),
     db.select().from(completions).where(eq(completions.profileId, profileId)),
   ]);
-  const began = performance.now();
-  const cheapest = cheapestPractices(ledger);
+  const cheapest = await step(() => cheapestPractices(ledger));
   const figures = [...ownFigures(ledger)].map(([species, own]) => ({
     species,
     ...own,
     cheapest: cheapest.get(species) ?? null,
   }));
-  await rest(began);
-  const contest = { challenges, months: monthsAround(now) };
-  const score = scoreOf({ level, ledger, completed }, contest, { now, timeZone: timeZoneOf(basis) });
+  const clock = { now, timeZone: timeZoneOf(basis) };
+  const attempts: Attempt[] = [];
+  for (const challenge of challenges)
+    if (isOpenTo(challenge, level)) attempts.push(await step(() => attemptAt(challenge, ledger, clock)));
+  const score = scoreOf({ ledger, attempts, completed }, monthsAround(now), clock);
 
   // The account may have been deleted meanwhile, and another server may have stored later results.
   const isPresent = sql`exists (select from ${profiles} where ${profiles.id} = ${profileId} for key share)`;

@@ -7,7 +7,7 @@ import { aCrop, anEntry, aPlot } from '../../../../packages/domain/test/builders
 import { seededRandom } from '../../../../packages/sync/test/random';
 import { startTestServer } from '../../test/server';
 import { profiles } from '../account/tables';
-import { rest } from '../jobs/pace';
+import { rest, step } from '../jobs/pace';
 import { MAX_READ, readLedger } from './readLedger';
 import { SMALL_LOGBOOK } from './refresh';
 import { results } from './tables';
@@ -143,8 +143,9 @@ test('entries that are edited between two pages count once each', async () => {
 test("another grower is answered in the middle of one's recomputation, and an account can be deleted then", async () => {
   const [busy, other] = [await growerWithHarvest('tomato'), await growerWithHarvest('leek')];
   const meanwhile = [];
-  vi.mocked(rest).mockImplementationOnce(async () => {
+  vi.mocked(step).mockImplementationOnce(async (work) => {
     meanwhile.push((await other.get('/progress')).status, (await busy.delete('/me')).status);
+    return work();
   });
   expect((await busy.get('/progress')).status).toBe(200);
   expect([meanwhile, await resultsOf(busy)]).toEqual([[200, 204], undefined]);

@@ -41,7 +41,8 @@ function changeBetween<T>(before: readonly T[], after: readonly T[]): Change<T> 
 }
 
 function changed(items: readonly Item[] | undefined, { gone, added }: Change<Item>): readonly Item[] {
-  return items ? added.concat(items.slice(gone.length)) : added;
+  if (!items) return added;
+  return added.concat(gone.length > 0 ? items.slice(gone.length) : items);
 }
 
 /** Redoes the groups that a change touches, each with its own part of the change. */

@@ -91,18 +91,20 @@ export function monthsOf(items: readonly Item[], timeZone?: string): CalendarPer
   return spanning(items, 1, timeZone);
 }
 
-function firstBefore(items: readonly Item[], instant: string): number {
-  let low = 0;
-  let high = items.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if ((items[middle] as Item).entry.at < instant) high = middle;
-    else low = middle + 1;
+/** The period's part of a newest-first list. */
+export function partIn<T>(list: readonly T[], { from, to }: Period, atOf: (element: T) => string): T[] {
+  function firstBefore(instant: string): number {
+    let [low, high] = [0, list.length];
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      if (atOf(list[middle] as T) < instant) high = middle;
+      else low = middle + 1;
+    }
+    return low;
   }
-  return low;
+  return list.slice(firstBefore(to), firstBefore(from));
 }
 
-/** The period's part of a newest-first list. */
-export function itemsIn(items: readonly Item[], { from, to }: Period): Item[] {
-  return items.slice(firstBefore(items, to), firstBefore(items, from));
+export function itemsIn(items: readonly Item[], period: Period): Item[] {
+  return partIn(items, period, (item) => item.entry.at);
 }

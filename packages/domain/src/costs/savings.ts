@@ -16,7 +16,8 @@ export interface Savings {
   saved: number | null;
   expected: number;
   used: number;
-  lines: readonly SavingLine[];
+  /** One for each item that has a baseline. Only what explains the sum needs them. */
+  lines(): SavingLine[];
   withoutBaseline: readonly Item[];
   /** When the next automatic baseline starts to apply. */
   nextBaselineAt: string | null;
@@ -25,21 +26,22 @@ export interface Savings {
 export function savingsOver(ledger: Ledger, measure: Measure, period: Period, clock: Clock): Savings {
   const { usedBy } = MEASURES[measure];
   const rates = baselineRates(ledger, measure, clock);
-  const lines: SavingLine[] = [];
+  const rateOf = ({ planting, type }: Item): number | null =>
+    (planting && rates.get(planting.species)?.[type]?.perM2) ?? null;
+  const measured: Item[] = [];
   const withoutBaseline: Item[] = [];
   let expected = 0;
   let used = 0;
   for (const item of itemsIn(ledger.items, period)) {
     const amount = usedBy(item);
     if (amount === null) continue;
-    const baselinePerM2 = (item.planting && rates.get(item.planting.species)?.[item.type]?.perM2) ?? null;
+    const baselinePerM2 = rateOf(item);
     if (baselinePerM2 === null) {
       withoutBaseline.push(item);
       continue;
     }
-    const line = { item, baselinePerM2, expected: baselinePerM2 * item.areaM2, used: amount };
-    lines.push(line);
-    expected += line.expected;
+    measured.push(item);
+    expected += baselinePerM2 * item.areaM2;
     used += amount;
   }
   const pairs = listPairs(rates);
@@ -48,5 +50,10 @@ export function savingsOver(ledger: Ledger, measure: Measure, period: Period, cl
   );
   // Adding 0 turns the -0 of a rounded-away loss into 0.
   const saved = pairs.length > awaited.length ? Math.round((expected - used) * 100) / 100 + 0 : null;
+  const lines = (): SavingLine[] =>
+    measured.map((item) => {
+      const baselinePerM2 = rateOf(item) ?? 0;
+      return { item, baselinePerM2, expected: baselinePerM2 * item.areaM2, used: usedBy(item) ?? 0 };
+    });
   return { saved, expected, used, lines, withoutBaseline, nextBaselineAt: awaited.sort()[0] ?? null };
 }

@@ -41,7 +41,7 @@ function ratioOf(uses: readonly Use[]): InputRatio {
 export function impactOf(crops: readonly CropTotals[], water: Savings, medians: FiguresBySpecies): Impact {
   const ratios = {
     water: ratioOf([
-      ...water.lines,
+      ...water.lines(),
       ...water.withoutBaseline.map((item) => ({ used: item.quantity, expected: null })),
     ]),
     fertiliser: ratioOf(

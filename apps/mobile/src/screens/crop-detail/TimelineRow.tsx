@@ -6,6 +6,7 @@ import { IconDisc } from '@/components/Icon';
 import { SyncTag } from '@/components/SyncTag';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
+import { useLogbookPart } from '@/hooks/useLogbook';
 import { TYPE_LOOKS } from '@/theme/looks';
 import { Amount } from '@/components/figures/parts';
 import { dotted, useWording } from '@/i18n/figureWords';
@@ -15,6 +16,7 @@ export function TimelineRow({ item, isLast }: { item: Item; isLast: boolean }): 
   const words = useWording();
   const navigation = useNavigation();
   const { entry, quantity, costCents } = item;
+  const notes = useLogbookPart((logbook) => logbook.find('interventions', entry.id)?.notes);
   const unit = entry.quantity === null ? null : entry.unit;
   const amount =
     unit && words.formats.quantity(unit === 'kg' || unit === 'l' ? quantity : Math.round(quantity), unit);
@@ -27,9 +29,9 @@ export function TimelineRow({ item, isLast }: { item: Item; isLast: boolean }): 
       <View className="flex-1 items-start pb-3">
         <Text>{words.practice(entry)}</Text>
         <Text variant="caption">{dotted(words.formats.day(entry.at), amount, words.share(item))}</Text>
-        {entry.notes ? (
+        {notes ? (
           <Text variant="caption" numberOfLines={2} className="italic">
-            {entry.notes}
+            {notes}
           </Text>
         ) : null}
         <SyncTag id={entry.id} quiet />

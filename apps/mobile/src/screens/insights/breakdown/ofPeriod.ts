@@ -77,7 +77,7 @@ export function saved({ measure }: FigureOf<'saved'>, { figures, periodName, wor
   const { t } = words;
   const savings = measure === 'cost' ? figures().moneySaved : figures().waterSaved;
   const write = words.amount[measure];
-  const counted = savings.lines.map(({ item, baselinePerM2, expected, used }): Line => ({
+  const counted = savings.lines().map(({ item, baselinePerM2, expected, used }): Line => ({
     item,
     amount: () => {
       const gain = Number((expected - used).toFixed(2));
