@@ -49,3 +49,19 @@ test('more than ten changes travel in one gzipped request, which also pulls', as
   expect(other.entries).toHaveLength(600);
   expect(other.logbook.view()).toEqual(phone.logbook.view());
 });
+
+test('an exception shows with its cause, keeps the pending work, and ends when its cause does', async () => {
+  const { phones } = await growerWithPhones(server);
+  const [phone] = phones;
+  const plot = aPlot();
+  await phone.save('plots', plot);
+  phone.beforeWrite = (_key, value) => {
+    if (value === undefined) throw new Error('The database is locked.');
+  };
+  await phone.settle(60_000);
+  expect(phone.status).toMatchObject({ activity: 'broken', fault: 'Error: The database is locked.' });
+  expect([...phone.status.pending.keys()]).toEqual([plot.id]);
+  phone.beforeWrite = () => {};
+  await phone.sync();
+  expect(phone.status).toMatchObject({ activity: 'idle', fault: null, pending: { size: 0 } });
+});

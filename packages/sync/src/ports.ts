@@ -12,9 +12,12 @@ export interface HttpRequest {
   method: 'GET' | 'PUT' | 'POST';
   path: string;
   headers: Record<string, string>;
-  body?: string | Uint8Array;
-  /** Grows after each timeout, so that a very slow link still gets through. */
+  /** Always plain text. With the header `content-encoding: gzip`, the port sees that it travels gzipped. */
+  body?: string;
+  /** When the engine will give up. It grows after each timeout, so that a very slow link still gets through. */
   timeoutMs: number;
+  /** Aborted once the engine no longer waits for the reply. */
+  signal: AbortSignal;
 }
 
 export interface HttpReply {
@@ -30,9 +33,9 @@ export type HttpOutcome = HttpReply | 'unreachable' | 'timed_out';
 export interface PhotoFiles {
   /** Whether this device holds the file. */
   has(key: string): Promise<boolean>;
-  /** Sends the file to `POST /media` under its key. */
+  /** Sends the file to `POST /media` under its key, with a timeout of its own. */
   upload(key: string): Promise<HttpOutcome>;
-  /** Called for the photos of purged entries, held here or not. */
+  /** Called for a discarded photo and for those of purged entries, held here or not. */
   remove?(key: string): Promise<void>;
 }
 

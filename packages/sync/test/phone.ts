@@ -1,6 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { gunzipSync } from 'node:zlib';
-import { openLogbook, type HttpOutcome, type HttpRequest, type Logbook, type LogbookOptions } from '../src';
+import { keepOnlyUnsent, openLogbook, type HttpOutcome, type HttpRequest, type Logbook, type LogbookOptions } from '../src';
 import { memoryStorage } from './memoryStorage';
 
 export type Deliver = (request: HttpRequest) => Promise<HttpOutcome>;
@@ -13,8 +12,7 @@ export const json = (status: number, body: unknown, headers = {}) => ({
   text: JSON.stringify(body),
 });
 
-export const bodyOf = ({ body }: HttpRequest) =>
-  JSON.parse(typeof body === 'string' ? body : gunzipSync(body).toString());
+export const bodyOf = ({ body }: HttpRequest) => JSON.parse(body);
 
 /** The real engine on a device whose storage, network and timers a test controls. */
 export class Phone {
@@ -28,12 +26,16 @@ export class Phone {
   skewMs = 0;
   network: (request: HttpRequest, deliver: Deliver) => Promise<HttpOutcome> = (request, deliver) =>
     deliver(request);
+  /** How long a request takes to reach the network, in the time of this phone's timers. */
+  latencyMs: (request: HttpRequest) => number = () => 0;
   beforeWrite: (key: string, value?: string) => void | Promise<void> = () => {};
   freeSpace = async () => {};
-  open = openLogbook;
+  engine = { openLogbook, keepOnlyUnsent };
+
+  /** The time that its timers have been through. */
+  elapsedMs = 0;
 
   private timers = new Set<{ dueAt: number; task: () => void }>();
-  private elapsedMs = 0;
   private inFlight = new Set<Promise<unknown>>();
   private life = { ended: false };
 
@@ -46,8 +48,17 @@ export class Phone {
   async start() {
     this.kill();
     this.life = { ended: false };
-    this.logbook = await this.open(this.ports(this.life));
+    this.logbook = await this.engine.openLogbook(this.ports(this.life));
     return this;
+  }
+
+  /** Signs out as the app does, and in again. */
+  async signOut() {
+    this.kill();
+    this.life = { ended: false };
+    const kept = await this.engine.keepOnlyUnsent(this.ports(this.life));
+    for (const key of this.photoFiles) if (kept !== 'all' && !kept.has(key)) this.photoFiles.delete(key);
+    return this.start();
   }
 
   /** Nothing that the running app has begun will finish, apart from requests already on their way. */
@@ -103,9 +114,16 @@ export class Phone {
   }
 
   private ports(life: { ended: boolean }): LogbookOptions {
+    const after = (ms: number, task: () => void) => {
+      const timer = { dueAt: this.elapsedMs + ms, task };
+      if (!life.ended) this.timers.add(timer);
+      return () => this.timers.delete(timer);
+    };
     const http = async (request: HttpRequest) => {
       if (life.ended) return never<HttpOutcome>();
       this.requests.push(request);
+      const latencyMs = this.latencyMs(request);
+      if (latencyMs > 0) await new Promise<void>((arrive) => after(latencyMs, arrive));
       const call = this.network(request, this.deliver).finally(() => this.inFlight.delete(call));
       this.inFlight.add(call);
       const outcome = await call;
@@ -120,17 +138,13 @@ export class Phone {
       http,
       photos: {
         has: async (key) => this.photoFiles.has(key),
-        upload: (key) => http({ method: 'POST', path: '/media', headers: {}, body: key, timeoutMs: 0 }),
+        upload: (key) => http({ method: 'POST', path: '/media', headers: {}, body: key } as HttpRequest),
         remove: async (key) => void this.photoFiles.delete(key),
       },
       freeSpace: () => this.freeSpace(),
       clock: {
         now: () => this.now() + this.skewMs,
-        after: (ms, task) => {
-          const timer = { dueAt: this.elapsedMs + ms, task };
-          if (!life.ended) this.timers.add(timer);
-          return () => this.timers.delete(timer);
-        },
+        after,
       },
     };
   }

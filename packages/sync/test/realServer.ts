@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import type { TestServer } from '../../../apps/server/test/server';
+import { asAndroidSends } from './androidRequest';
 import { Phone, type Deliver } from './phone';
 
 const picture = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'green' } })
@@ -13,15 +14,16 @@ function photoForm(key: string) {
   return form;
 }
 
-/** Hands a phone's requests to the real server's handlers, with no socket in between. */
+/** Hands an Android phone's requests to the real server's handlers, with no socket in between. */
 export function deliverTo(server: TestServer, token: string): Deliver {
-  return async ({ method, path, headers, body }) => {
-    const bytes = body instanceof Uint8Array ? Buffer.from(body) : body;
+  return async (request) => {
+    const { method, path } = request;
+    const { headers, body } = asAndroidSends(request);
     const reply = await server.app.inject({
       method,
       url: path,
       headers: { ...headers, authorization: `Bearer ${token}` },
-      payload: path === '/media' ? photoForm(String(body)) : bytes,
+      payload: path === '/media' ? photoForm(String(body)) : body,
     });
     return { status: reply.statusCode, headers: reply.headers as Record<string, string>, text: reply.body };
   };

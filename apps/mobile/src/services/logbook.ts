@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@farm/domain/durations';
 import {
   keepOnlyUnsent,
   openLogbook,
@@ -11,6 +12,7 @@ import { followClock } from '@/config/clock';
 import { store } from '@/store/store';
 import { accountPrefix, dropCaches } from '@/storage/accountStorage';
 import { bearer, http } from '@/store/http';
+import { gzipBody } from './gzipBody';
 import { photoFiles } from './photos/photoFiles';
 import { storage } from '@/storage/storage';
 
@@ -23,7 +25,7 @@ async function asAccount(email: string, send: Send): Promise<HttpOutcome> {
 }
 
 async function request(
-  { method, path, headers, body, timeoutMs }: HttpRequest,
+  { method, path, headers, body, timeoutMs, signal }: HttpRequest,
   token: string | null,
 ): Promise<HttpOutcome> {
   try {
@@ -31,10 +33,12 @@ async function request(
       method,
       url: path,
       headers: { ...headers, ...bearer(token) },
-      data: body,
-      timeout: timeoutMs,
+      data: body && headers['content-encoding'] === 'gzip' ? await gzipBody(body) : body,
+      signal,
+      // The engine's timer comes first, except in the background, where Android holds timers back.
+      timeout: timeoutMs + 5 * SECOND_MS,
       responseType: 'text',
-      // Left to itself, axios would send the whole buffer behind a view of bytes.
+      // Left to itself, axios would parse the JSON to check it.
       transformRequest: [],
     });
     return {

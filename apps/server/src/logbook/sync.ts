@@ -46,7 +46,8 @@ export async function sync(
   const { outcomes, before, after } = await push(grower, request.ops);
   const reset = isOtherEpoch || (request.cursor ?? 0) > before;
   const from = reset ? 0 : (request.cursor ?? 0);
-  const page = request.pull ? await pull(db, { ownerId: grower.id, after: from, upTo: before }) : undefined;
+  const span = { ownerId: grower.id, after: from, upTo: before, limit: request.limit };
+  const page = request.pull ? await pull(db, span) : undefined;
   const more = page !== undefined && page.reached < before;
   return {
     results: outcomes.map((outcome, at) => toResult(outcome, request.ops[at], grower)),

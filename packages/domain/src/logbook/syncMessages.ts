@@ -4,6 +4,8 @@ import { MINUTE_MS } from '../durations';
 import { id, instant } from '../input/fields';
 
 export const MAX_OPS_PER_SYNC = 1000;
+// About half a second on a weak link, and a short pause for a phone that stores it.
+export const MAX_CHANGES_PER_SYNC = 2000;
 /** The server refuses a stamp further ahead of its own clock. */
 export const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
 
@@ -13,6 +15,8 @@ export const syncRequestSchema = z.object({
   cursor: z.number().int().min(0).nullish(),
   /** False pushes without pulling; the reply then keeps the cursor. */
   pull: z.boolean().default(true),
+  /** The most records that the reply's page may hold. */
+  limit: z.number().int().min(1).max(MAX_CHANGES_PER_SYNC).default(MAX_CHANGES_PER_SYNC),
   // Each op is checked on its own, so that a bad one fails alone.
   ops: z.array(z.unknown()).max(MAX_OPS_PER_SYNC).default([]),
 });

@@ -1,4 +1,3 @@
-import { SECOND_MS } from '@farm/domain/durations';
 import { unpackChanges, type Changes } from '@farm/domain/logbook/changePages';
 import type { Resource } from '@farm/domain/logbook/resources';
 import { readServerRecord } from '@farm/domain/logbook/storedRecords';
@@ -8,16 +7,14 @@ import {
   type SyncRequest,
   type SyncResult,
 } from '@farm/domain/logbook/syncMessages';
-import { gzipSync, strToU8 } from 'fflate';
 import { z } from 'zod';
 import { LogbookClosedError } from '../errors';
-import type { Clock, HttpRequest, LogbookOptions } from '../ports';
+import type { Clock, LogbookOptions } from '../ports';
 import { isPurged, sameFields, type Row, type RowChange } from '../store/rows';
 import type { ServerClock } from '../store/serverClock';
 import { failureOf, interpret, Interruption, type Answer } from './answers';
+import { Link, type Message } from './link';
 
-const FIRST_TIMEOUT_MS = 20 * SECOND_MS;
-const LONGEST_TIMEOUT_MS = 160 * SECOND_MS;
 const JSON_BODY = { 'content-type': 'application/json' };
 
 export interface Acknowledgement {
@@ -56,14 +53,16 @@ function answerTo(op: RowChange, result: SyncResult | undefined): OpAnswer | und
 export class Api {
   /** Whether `POST /sync` has been answered since the logbook was opened or sign-in was asked for. */
   hasExchanged = false;
-  private timeoutMs = FIRST_TIMEOUT_MS;
+  private readonly link: Link;
   private closed = false;
 
   constructor(
     private readonly options: Pick<LogbookOptions, 'http' | 'photos'>,
     private readonly clock: Clock,
     private readonly serverClock: ServerClock,
-  ) {}
+  ) {
+    this.link = new Link(options, clock);
+  }
 
   put(op: RowChange): Promise<OpAnswer> {
     const path = `/${op.resource}/${op.record.id}`;
@@ -84,12 +83,9 @@ export class Api {
       ...position,
       ops: ops.map(({ resource, record }) => ({ resource, record })),
     });
-    const content =
-      ops.length === 0
-        ? { headers: JSON_BODY, body: text }
-        : { headers: { ...JSON_BODY, 'content-encoding': 'gzip' }, body: gzipSync(strToU8(text)) };
+    const headers = ops.length === 0 ? JSON_BODY : { ...JSON_BODY, 'content-encoding': 'gzip' };
     const sentAt = this.clock.now();
-    return this.call({ method: 'POST', path: '/sync', ...content }, (body) => {
+    return this.call({ method: 'POST', path: '/sync', headers, body: text }, (body) => {
       const reply = syncReplySchema.safeParse(body).data;
       if (!reply) return undefined;
       const answers = ops.flatMap((op, at) => answerTo(op, reply.results[at]) ?? []);
@@ -110,23 +106,15 @@ export class Api {
 
   close(): void {
     this.closed = true;
+    this.link.close();
   }
 
-  private async call<Value>(
-    request: Omit<HttpRequest, 'timeoutMs'>,
-    read: (body: unknown) => Value | undefined,
-  ): Promise<Answer<Value>> {
+  private async call<Value>(message: Message, read: (body: unknown) => Value | undefined): Promise<Answer<Value>> {
     this.assertOpen();
-    const startedAt = this.clock.now();
-    const call = this.options.http({ ...request, timeoutMs: this.timeoutMs });
-    const answer = await interpret(call, read, () => this.serverClock.now()).catch((error: unknown) => {
+    return interpret(this.link.send(message), read, () => this.serverClock.now()).catch((error: unknown) => {
       if (error instanceof Interruption && error.reason === 'needs_sign_in') this.hasExchanged = false;
       throw error;
     });
-    // After a timeout this doubles the wait; after a quick answer it returns to the first.
-    const tookMs = answer.kind === 'timed_out' ? this.timeoutMs : this.clock.now() - startedAt;
-    this.timeoutMs = Math.min(Math.max(2 * tookMs, FIRST_TIMEOUT_MS), LONGEST_TIMEOUT_MS);
-    return answer;
   }
 
   private assertOpen(): void {

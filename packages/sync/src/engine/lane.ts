@@ -71,13 +71,16 @@ export class Lane {
     this.cancelTimer?.();
     // A banner that says what is wrong should not flicker with every try.
     if (this.activity === 'idle' || this.activity === 'waiting') this.show('syncing');
+    const startedAt = this.options.clock.now();
     const outcome = await this.options.work().catch((error: unknown) => this.outcomeOf(error));
     if (outcome !== 'broken') this.fault = null;
     if (outcome === 'idle') this.delayMs = FIRST_DELAY_MS;
     if (outcome === 'account_deleted') this.close();
     const isStuck = outcome === 'offline' || outcome === 'storage_full' || outcome === 'broken';
     if (!this.paused && (outcome === 'waiting' || (isStuck && this.options.hasWork()))) {
-      this.runAfter(this.delayMs);
+      // A run that waited for a timeout has had its pause.
+      const hasWaited = this.options.clock.now() - startedAt >= LONGEST_DELAY_MS / 2;
+      this.runAfter(hasWaited ? FIRST_DELAY_MS : this.delayMs);
       this.delayMs = Math.min(2 * this.delayMs, LONGEST_DELAY_MS);
     }
     this.show(outcome);

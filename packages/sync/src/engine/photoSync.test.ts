@@ -80,3 +80,13 @@ test('a photo fails after five server errors, and sync tries it again', async ()
   await phone.sync();
   expect(await isServed()).toBe(true);
 });
+
+test('a discarded photo leaves its entry, on the server too', async () => {
+  const { phone, key } = await phoneWithPhoto(json(413, { code: 'too_large', message: 'Too large.' }));
+  await phone.settle();
+  await phone.logbook.discard(key);
+  await phone.settle();
+  expect(phone.entries).toMatchObject([{ photoKeys: [] }]);
+  expect(phone.status).toMatchObject({ pending: { size: 0 }, photos: [] });
+  expect(phone.photoFiles.has(key)).toBe(false);
+});

@@ -1,9 +1,5 @@
-import { readFile } from 'node:fs/promises';
-import { fileURLToPath } from 'node:url';
-import { build } from 'esbuild';
-import type { openLogbook } from '../../src';
-
-type Cut = [file: string, from: string, to: string];
+import { engineWith, WITHOUT_ENTRY_ID, type Cut } from '../editedEngine';
+import type { Releases } from './world';
 
 /** Rules of the protocol, each with the edit to the engine's source that takes it out. */
 export const BROKEN_RULES: Record<string, Cut> = {
@@ -63,33 +59,34 @@ export const BROKEN_RULES: Record<string, Cut> = {
     'const answers =',
     'for (const part of [reply, ...reply.results]) delete part.missingPhotos; const answers =',
   ],
+  'a gzipped body is handed over as text': [
+    'engine/api.ts',
+    'body: text }',
+    "body: ops.length > 0 ? process.getBuiltinModule('zlib').gzipSync(text) : text }",
+  ],
+  'a pull reads every page': [
+    'engine/pageReader.ts',
+    'afterNext.position.cursor! <= cursor;',
+    'true; if (nextCursor) cursor = nextCursor;',
+  ],
+  'a deletion notes the work that it had seen': ['store/saveEdits.ts', 'noteSeenWork(resource, work)', "'9'"],
+  'work that a deletion had seen is not told': ['store/deletions.ts', ' || deletion.saw(record)', ''],
+  'work on a purged plot is told': ['engine/intake.ts', 'await this.tell(mine,', 'if (!isPurged(theirs)) await this.tell(mine,'],
+  'an edit carries the fields that the phone does not know': [
+    '../../domain/src/logbook/storedRecords.ts',
+    '{ ...held, ...edited }',
+    '{ ...held, ...edited, entryId: null }',
+  ],
+  'a stored row gains defaults': ['store/readRows.ts', 'withDefaults(resource, row)', 'row'],
+  'a sign-out keeps the queue': ['store/keepOnlyUnsent.ts', 'key === CLOCK_KEY', "key.startsWith('queue/')"],
+  'a sign-out keeps the photos still to upload': ['store/keepOnlyUnsent.ts', 'new Set([...uploads,', 'new Set() ?? new Set(['],
 };
 
-const pathTo = (relative: string) => fileURLToPath(new URL(relative, import.meta.url));
-
-/** Bundles the engine with one rule taken out. The source on disk stays as it is. */
-export async function engineWithout(rule: string): Promise<typeof openLogbook> {
-  const [file, from, to] = BROKEN_RULES[rule];
-  const target = pathTo(`../../src/${file}`);
-  const source = await readFile(target, 'utf8');
-  if (!source.includes(from)) throw new Error(`${file} no longer holds: ${from}`);
-  const outfile = pathTo(`../../../../node_modules/.cache/broken-rules/${rule.replace(/\W+/g, '-')}.mjs`);
-  await build({
-    entryPoints: [pathTo('../../src/index.ts')],
-    outfile,
-    bundle: true,
-    format: 'esm',
-    platform: 'node',
-    external: ['zod', 'fflate'],
-    plugins: [
-      {
-        name: 'break-rule',
-        setup: ({ onLoad }) =>
-          onLoad({ filter: /\.ts$/ }, ({ path }) =>
-            path === target ? { contents: source.replace(from, to), loader: 'ts' } : undefined,
-          ),
-      },
-    ],
-  });
-  return (await import(outfile)).openLogbook;
+/** This release's engine and an earlier one's, both with one rule taken out. */
+export async function engineWithout(rule: string): Promise<Releases> {
+  const cut = BROKEN_RULES[rule];
+  return {
+    current: await engineWith(rule, [cut]),
+    earlier: await engineWith(`${rule}, earlier`, [cut, WITHOUT_ENTRY_ID]),
+  };
 }

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import { photos } from '../../../../apps/server/src/media/tables';
 import type { Phone } from '../phone';
 import { descendsFrom, type Version } from './history';
+import { checkStranded, checkToldOfPurge } from './strandedChecks';
 import type { World } from './world';
 
 const contentsOf = ({ history }: World, { logbook }: Phone) => ({
@@ -36,7 +37,8 @@ function checkNothingLost(world: World, fresh: Phone, { resource, id }: Version)
       (version) =>
         version.deleted && (version.id === id || versions.some(({ plotId }) => plotId === version.id)),
     );
-  if (!record && mayBePurged) return;
+  if (!record && mayBePurged) return checkToldOfPurge(world, versions);
+  if (winner?.entryId) assert.equal(record.entryId, winner.entryId, `${winner.label} blanked a newer field`);
 
   for (const version of versions.filter((version) => version.saved && version !== winner)) {
     assert.ok(winner, `${version.label} was lost`);
@@ -71,9 +73,11 @@ function checkNoFalseNotice({ history }: World, { status }: Phone) {
 }
 
 /** Asks the database, since a rollback here leaves the files on disk. */
-async function checkPhotos({ server }: World, fresh: Phone) {
+async function checkPhotos({ server, phones, hasPurged }: World, fresh: Phone) {
   const uploaded = await server.db.select().from(photos).where(eq(photos.uploaded, true));
-  for (const key of fresh.entries.flatMap(({ photoKeys }) => photoKeys))
+  // A photo that a purge has dropped cannot come again from a phone that has signed out since its upload.
+  const canBeSent = (key: string) => !hasPurged || phones.some(({ photoFiles }) => photoFiles.has(key));
+  for (const key of fresh.entries.flatMap(({ photoKeys }) => photoKeys).filter(canBeSent))
     assert.ok(
       uploaded.some((photo) => photo.key === key),
       `the server lacks photo ${key}`,
@@ -87,6 +91,7 @@ export async function check(world: World) {
   await fresh.sync();
   await checkConvergence(world, fresh);
   for (const record of world.history.records) checkNothingLost(world, fresh, record);
+  for (const record of world.history.records) checkStranded(world, fresh, record);
   for (const phone of world.phones) checkNoFalseNotice(world, phone);
   await checkPhotos(world, fresh);
 }

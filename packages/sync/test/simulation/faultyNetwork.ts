@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { HttpOutcome, HttpRequest } from '../../src';
-import { json, type Deliver, type Phone } from '../phone';
+import { bodyOf, json, type Deliver, type Phone } from '../phone';
 import { edit } from './growerActions';
 import type { World } from './world';
 
@@ -35,9 +35,11 @@ export function faultyNetwork(world: World, phone: Phone): Phone['network'] {
 
   async function reachServer(request: HttpRequest, deliver: Deliver) {
     world.server.clock.advance(20);
-    const reply = await deliver(request);
+    const isPaged = request.path === '/sync' && typeof request.body === 'string';
+    const body = isPaged ? JSON.stringify({ ...bodyOf(request), limit: world.pageSize }) : request.body;
+    const reply = await deliver({ ...request, body });
     world.history.observe(request, reply);
-    if (typeof reply !== 'string' && reply.status >= 500)
+    if (typeof reply !== 'string' && (reply.status >= 500 || (request.path === '/sync' && reply.status !== 200)))
       world.problems.push(`${request.path} answered ${reply.text}`);
     return reply;
   }

@@ -53,11 +53,18 @@ function save(world: World, phone: Phone, { resource, record }) {
     saved: false,
     accepted: false,
   };
+  if (version.deleted) version.held = [history.heldBy(phone)];
+  // A form leaves out the field unless it sets it, and one of the earlier release always does.
+  const { entryId, ...fields } = record;
+  if (resource === 'tasks' && world.knowsEntryId(phone) && (!basedOn || world.random.chance(0.3)))
+    fields.entryId = world.random.uuid();
+  version.entryId = fields.entryId ?? version.basedOn?.entryId;
   history.versions.push(version);
   world.log(phone, `saves ${version.label} of ${resource} ${record.id}${record.deleted ? ', deleted' : ''}`);
-  logbook.save({ resource, record: { ...record, [LABEL_FIELDS[resource]]: version.label }, basedOn }).then(
+  logbook.save({ resource, record: { ...fields, [LABEL_FIELDS[resource]]: version.label }, basedOn }).then(
     () => {
       version.saved = true;
+      version.held?.push(history.heldBy({ logbook }));
       const shown = logbook.find(resource, record.id);
       if (history.versionOf(resource, shown) === version) version.stamp = shown.updatedAt;
       else world.problems.push(`${version.label} did not show after Save`);
@@ -72,6 +79,7 @@ export function create(world: World, phone: Phone) {
     'interventions',
     'interventions',
     'crops',
+    'tasks',
   ]);
   save(world, phone, newRecord(world, phone, resource));
 }
@@ -79,6 +87,13 @@ export function create(world: World, phone: Phone) {
 /** Enough entries for the batch route. */
 export function createMany(world: World, phone: Phone) {
   for (let count = 0; count < 12; count++) save(world, phone, newRecord(world, phone, 'interventions'));
+}
+
+/** Others may be working on it. */
+export function deletePlotOrCrop(world: World, phone: Phone) {
+  const resource = world.random.pick(['plots', 'crops']);
+  const record = world.random.pick(phone.logbook.view()[resource]);
+  if (record) save(world, phone, { resource, record: { ...record, deleted: true } });
 }
 
 /** Edits, moves, deletes or restores a record, mostly one of the first few, so that devices collide. */

@@ -19,6 +19,10 @@ export interface Version {
   deleted: boolean;
   /** The version that the grower had in front of them. */
   basedOn: Version | undefined;
+  /** Of a deletion: the versions that its phone held when Save was tapped, and when it resolved. */
+  held?: Version[][];
+  /** Of a task: what a phone that knows this field last set it to. */
+  entryId?: string;
   /** By the true clock. */
   madeAt: number;
   /** Save resolved. Otherwise the app was killed or the disk was full, and the edit may or may not exist. */
@@ -40,6 +44,13 @@ export class History {
   /** The first version of each record. */
   get records(): Version[] {
     return this.versions.filter((version) => this.versions.find(({ id }) => id === version.id) === version);
+  }
+
+  heldBy({ logbook }: Pick<Phone, 'logbook'>): Version[] {
+    return this.records.flatMap(({ resource, id }) => {
+      const record = logbook.find(resource, id);
+      return record && !record.deleted ? this.versionOf(resource, record) : [];
+    });
   }
 
   observe(request: HttpRequest, reply: HttpOutcome) {

@@ -9,6 +9,7 @@ const { values: options } = parseArgs({
     from: { type: 'string', default: '1' },
     trace: { type: 'boolean' },
     'break-rules': { type: 'boolean' },
+    rule: { type: 'string', default: '' },
   },
 });
 const seeds = Array.from({ length: Number(options.seeds) }, (_, at) => Number(options.from) + at);
@@ -44,7 +45,7 @@ async function isCaught(rule: string) {
 
 async function breakEachRule() {
   const caught = [];
-  for (const rule of Object.keys(BROKEN_RULES)) caught.push(await isCaught(rule));
+  for (const rule of Object.keys(BROKEN_RULES).filter((name) => new RegExp(options.rule).test(name))) caught.push(await isCaught(rule));
   return caught.every(Boolean);
 }
 

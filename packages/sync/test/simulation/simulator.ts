@@ -1,8 +1,9 @@
 import { sql } from 'drizzle-orm';
 import { startTestServer } from '../../../../apps/server/test/server';
-import { openLogbook } from '../../src';
+import * as current from '../../src';
+import { engineWith, WITHOUT_ENTRY_ID } from '../editedEngine';
 import { check } from './checks';
-import { World } from './world';
+import { World, type Releases } from './world';
 
 const STEPS = 20;
 const START = '2027-03-01T06:00:00.000Z';
@@ -14,15 +15,16 @@ export async function startSimulator() {
   server.clock.set(START);
   const grower = await server.signIn();
   const reset = await server.snapshot();
+  const intact: Releases = { current, earlier: await engineWith('earlier', [WITHOUT_ENTRY_ID]) };
   let played = 0;
 
   return {
     /** `failure` says which promise was broken, and `trace` what led to it. */
-    async play(seed: number, open = openLogbook) {
+    async play(seed: number, releases = intact) {
       await reset();
       if (++played % SEEDS_BETWEEN_VACUUMS === 0) await server.db.execute(sql`vacuum`);
       server.clock.set(START);
-      const world = new World(server, grower, seed, open);
+      const world = new World(server, grower, seed, releases);
       await world.begin();
       for (let step = 0; step < STEPS; step++) await world.step();
       await world.calmDown();

@@ -1,11 +1,11 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@farm/domain/durations';
 import type { TestGrower, TestServer } from '../../../../apps/server/test/server';
-import type { openLogbook } from '../../src';
+import type { Engine } from '../editedEngine';
 import { Phone } from '../phone';
 import { seededRandom, type Random } from '../random';
 import { deliverTo } from '../realServer';
 import { faultyNetwork } from './faultyNetwork';
-import { create, createMany, edit } from './growerActions';
+import { create, createMany, deletePlotOrCrop, edit } from './growerActions';
 import { History } from './history';
 
 const SKEWS_MS = [
@@ -19,6 +19,12 @@ const SKEWS_MS = [
   -DAY_MS / 2,
 ];
 const PAUSES_MS = [50, 50, SECOND_MS, 20 * SECOND_MS, 3 * MINUTE_MS, HOUR_MS];
+
+export interface Releases {
+  current: Engine;
+  /** It does not know a task's `entryId`. */
+  earlier: Engine;
+}
 
 /** Three devices of one grower, the real server, and everything that can go wrong between them. */
 export class World {
@@ -35,6 +41,8 @@ export class World {
   readonly hasTabs: boolean;
   /** A record can outlive the loss of the server's copy or the phone's, not both, so a seed has one kind. */
   readonly loses: 'server' | 'pages';
+  /** Left out, a pull is one page. */
+  readonly pageSize: number | undefined;
   faultRate: number;
   hasPurged = false;
   private rollBack: (() => Promise<void>) | undefined;
@@ -44,7 +52,7 @@ export class World {
     readonly server: TestServer,
     readonly grower: TestGrower,
     seed: number,
-    private readonly open: typeof openLogbook,
+    private readonly releases: Releases,
   ) {
     const random = (this.random = seededRandom(seed));
     this.startedAt = server.clock.now();
@@ -53,6 +61,8 @@ export class World {
     this.hasWrongClocks = !this.hasTabs && random.chance(0.5);
     this.loses = random.chance(0.7) ? 'server' : 'pages';
     this.phones = [this.newPhone(), this.newPhone(), this.newPhone()];
+    this.pageSize = random.pick([undefined, 2, 5]);
+    if (random.chance(0.4)) this.phones[this.hasTabs ? 0 : random.below(3)].engine = releases.earlier;
     if (this.hasTabs)
       Object.assign(this.phones[2], { values: this.phones[1].values, photoFiles: this.phones[1].photoFiles });
     for (const phone of this.phones) phone.network = faultyNetwork(this, phone);
@@ -60,7 +70,11 @@ export class World {
 
   newPhone() {
     const phone = new Phone(deliverTo(this.server, this.grower.token), this.server.clock.now);
-    return Object.assign(phone, { open: this.open });
+    return Object.assign(phone, { engine: this.releases.current });
+  }
+
+  knowsEntryId(phone: Phone) {
+    return phone.engine === this.releases.current;
   }
 
   log(phone: Phone | undefined, what: string) {
@@ -95,7 +109,9 @@ export class World {
       [1, () => createMany(this, phone)],
       [3, () => void phone.logbook.sync()],
       [3, () => this.offline.delete(phone) || this.offline.add(phone)],
+      [1, () => deletePlotOrCrop(this, phone)],
       [1, () => phone.kill()],
+      [1, () => (this.knowsEntryId(phone) ? this.signOut(phone) : this.update(phone))],
       [2, () => this.hasWrongClocks && this.setClock(phone)],
       [3, () => (this.loses === 'server' ? this.backUpOrRestore() : this.damageStorage(phone))],
     ];
@@ -103,6 +119,8 @@ export class World {
     if (random.chance(0.02)) await this.purge();
     await phone.settle(random.pick([0, 0, 0, 4 * SECOND_MS]));
     await this.restartKilled();
+    if (this.knowsEntryId(phone) && phone.logbook.view().tasks.some((task) => task.entryId === undefined))
+      this.problems.push('A task is shown without a newer field');
   }
 
   /** Another device works while this one waits for a reply. */
@@ -121,6 +139,8 @@ export class World {
     this.faultRate = 0;
     this.offline.clear();
     this.log(undefined, 'has no more faults');
+    for (const phone of this.phones) if (!this.knowsEntryId(phone)) this.update(phone);
+    await this.restartKilled();
     for (let round = 0, isBusy = true; isBusy && round < 6; round++) {
       isBusy = false;
       for (const phone of this.phones) {
@@ -128,7 +148,7 @@ export class World {
         // A pause that the server asked for has to run out first.
         await phone.settle(MINUTE_MS);
         await phone.sync();
-        isBusy ||= phone.requests.length > 1 || phone.requests.some(({ body }) => typeof body !== 'string');
+        isBusy ||= phone.requests.length > 1 || phone.requests.some(({ headers }) => headers['content-encoding']);
       }
     }
   }
@@ -156,6 +176,22 @@ export class World {
       await phone.start();
       await phone.settle();
     }
+  }
+
+  private update(phone: Phone) {
+    this.log(phone, 'is updated');
+    phone.engine = this.releases.current;
+    phone.kill();
+  }
+
+  /** The phone gives up its synced records, as it would by damage. */
+  private async signOut(phone: Phone) {
+    if (this.loses === 'server' || this.hasTabs) return;
+    this.log(phone, 'signs out and in');
+    this.damaged.add(phone);
+    phone.beforeWrite = () => {};
+    await phone.signOut();
+    void phone.logbook.sync();
   }
 
   private setClock(phone: Phone) {
