@@ -64,6 +64,8 @@ export interface SyncStatus {
   lastSyncedAt: number | null;
   /** By record id, in queue order. A record that is not here is synced. */
   pending: ReadonlyMap<string, PendingChange>;
+  /** How many of them have failed. */
+  failed: number;
   replaced: readonly ReplacedChange[];
   stranded: readonly StrandedWork[];
   photos: readonly PendingPhoto[];

@@ -58,6 +58,7 @@ export async function openLogbook(options: LogbookOptions): Promise<Logbook> {
       fault: shownLane().fault,
       lastSyncedAt: serverClock.lastSyncedAt,
       pending: queue.pending(),
+      failed: queue.failed.size,
       ...notices.shown(),
       photos: photos.pending(),
       needsUpdate: store.view.needsUpdate,

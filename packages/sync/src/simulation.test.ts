@@ -18,7 +18,8 @@ test('a seed always plays out the same way', async () => {
 });
 
 test('every rule that the simulation can take out is still in the source', async () => {
-  for (const rule of Object.keys(BROKEN_RULES)) expect((await engineWithout(rule)).current.openLogbook).toBeTypeOf('function');
+  for (const rule of Object.keys(BROKEN_RULES))
+    expect((await engineWithout(rule)).current.openLogbook).toBeTypeOf('function');
 });
 
 test.each([

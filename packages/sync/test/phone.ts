@@ -1,5 +1,12 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { keepOnlyUnsent, openLogbook, type HttpOutcome, type HttpRequest, type Logbook, type LogbookOptions } from '../src';
+import {
+  keepOnlyUnsent,
+  openLogbook,
+  type HttpOutcome,
+  type HttpRequest,
+  type Logbook,
+  type LogbookOptions,
+} from '../src';
 import { memoryStorage } from './memoryStorage';
 
 export type Deliver = (request: HttpRequest) => Promise<HttpOutcome>;

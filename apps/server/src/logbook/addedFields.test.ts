@@ -17,11 +17,14 @@ async function put(resource: string, record) {
   return (await grower.put(`/${resource}/${record.id}`, { ...record, updatedAt: server.clock.iso() })).body;
 }
 
-test.each(RESOURCES)('each field of %s has a column, and is from the first release or listed as added', (name) => {
-  const fields = Object.keys(RECORD_SCHEMAS[name].shape);
-  expect(fields).toEqual([...released[name], ...Object.keys(ADDED_FIELDS[name])]);
-  expect(Object.keys(getTableColumns(TABLES[name]))).toEqual(expect.arrayContaining(fields));
-});
+test.each(RESOURCES)(
+  'each field of %s has a column, and is from the first release or listed as added',
+  (name) => {
+    const fields = Object.keys(RECORD_SCHEMAS[name].shape);
+    expect(fields).toEqual([...released[name], ...Object.keys(ADDED_FIELDS[name])]);
+    expect(Object.keys(getTableColumns(TABLES[name]))).toEqual(expect.arrayContaining(fields));
+  },
+);
 
 test('a write that leaves out an added field keeps it, null clears it, and a first field is still reset', async () => {
   const { entryId: _, plannedMin, ...task } = aTask();

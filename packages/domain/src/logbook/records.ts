@@ -153,6 +153,6 @@ export const purgedSchema = z.object({
 export type Plot = z.infer<typeof plotSchema>;
 export type Crop = z.infer<typeof cropSchema>;
 export type Intervention = z.infer<typeof interventionSchema>;
-export type Task = Omit<z.infer<typeof taskSchema>, 'entryId'> & { entryId?: string | null };
+export type Task = z.infer<typeof taskSchema>;
 export type Baseline = z.infer<typeof baselineSchema>;
 export type Purged = z.infer<typeof purgedSchema>;

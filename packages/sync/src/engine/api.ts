@@ -109,7 +109,10 @@ export class Api {
     this.link.close();
   }
 
-  private async call<Value>(message: Message, read: (body: unknown) => Value | undefined): Promise<Answer<Value>> {
+  private async call<Value>(
+    message: Message,
+    read: (body: unknown) => Value | undefined,
+  ): Promise<Answer<Value>> {
     this.assertOpen();
     return interpret(this.link.send(message), read, () => this.serverClock.now()).catch((error: unknown) => {
       if (error instanceof Interruption && error.reason === 'needs_sign_in') this.hasExchanged = false;

@@ -44,7 +44,7 @@ test('so it is when a long time with no network comes first', async () => {
     phone.latencyMs = () => 0;
     return Infinity;
   };
-  for (phone.requests = []; phone.requests.length === 0; ) await phone.settle(SECOND_MS);
+  for (phone.requests = []; phone.requests.length === 0;) await phone.settle(SECOND_MS);
   await phone.settle(29 * SECOND_MS);
   expect(statesOn(phone)).toEqual([]);
 });

@@ -74,12 +74,12 @@ test.each([3, 30])('of %i entries the first is refused, stays editable and block
   expect([...phone.status.pending.values()]).toMatchObject([
     { state: 'failed', record: { id: first.id }, problem: { code: 'refused', message: expect.any(String) } },
   ]);
-  expect(phone.entries).toHaveLength(count);
+  expect([phone.entries.length, phone.status.failed]).toEqual([count, 1]);
   expect(idsOf(await stored())).toEqual(idsOf(rest));
 
   await phone.save('interventions', first);
   await phone.settle();
-  expect(await stored()).toHaveLength(count);
+  expect([(await stored()).length, phone.status.failed]).toEqual([count, 0]);
 });
 
 test('a refused change can be retried or given up', async () => {

@@ -72,7 +72,11 @@ test('a kind that a phone lacks is skipped, and arrives after the update with th
     ['../../domain/src/logbook/resources.ts', "'tasks', 'baselines'", "'baselines'"],
     ['store/rows.ts', ", 'tasks']", ']'],
   );
-  expect([phone.status.activity, phone.entries.length, phone.logbook.view().tasks]).toEqual(['idle', 1, undefined]);
+  expect([phone.status.activity, phone.entries.length, phone.logbook.view().tasks]).toEqual([
+    'idle',
+    1,
+    undefined,
+  ]);
   await update();
   expect(phone.logbook.view()).toMatchObject({ complete: true, interventions: [{}], tasks: [] });
   await phone.sync();
@@ -86,10 +90,19 @@ test('a kind that a phone lacks is skipped, and arrives after the update with th
 test('a record with a value that a phone lacks is counted and kept, and shows after the update', async () => {
   const { grower, phone, entry } = await aGrower();
   const edited = await grower.save('interventions', entry());
-  const update = await runningEarlier(phone, ['../../domain/src/logbook/interventionTypes.ts', "  'upkeep',\n", '']);
+  const update = await runningEarlier(phone, [
+    '../../domain/src/logbook/interventionTypes.ts',
+    "  'upkeep',\n",
+    '',
+  ]);
   await phone.save('interventions', { ...edited, notes: 'Earlier' });
   server.clock.advance(MINUTE_MS);
-  await grower.save('interventions', { ...edited, type: 'upkeep', unit: 'min', updatedAt: server.clock.iso() });
+  await grower.save('interventions', {
+    ...edited,
+    type: 'upkeep',
+    unit: 'min',
+    updatedAt: server.clock.iso(),
+  });
   await grower.save('interventions', entry());
   await phone.sync();
   expect([phone.entries.length, phone.status.needsUpdate, statesOn(phone)]).toEqual([1, 1, []]);

@@ -51,7 +51,8 @@ test('everything stays while a restored server is still owed it', async () => {
   await phone.save('interventions', entry());
   await phone.settle();
   await restore();
-  phone.network = async (request, deliver) => (bodyOf(request).ops.length > 0 ? 'unreachable' : deliver(request));
+  phone.network = async (request, deliver) =>
+    bodyOf(request).ops.length > 0 ? 'unreachable' : deliver(request);
   await phone.sync();
   await phone.signOut();
   phone.goOnline();

@@ -40,33 +40,39 @@ async function twoPhonesOffline() {
 }
 
 const strandedOn = (phone) =>
-  phone.status.stranded.map(({ work, ...notice }) => ({ ...notice, work: work.map(({ record }) => record.id) }));
+  phone.status.stranded.map(({ work, ...notice }) => ({
+    ...notice,
+    work: work.map(({ record }) => record.id),
+  }));
 
 async function purgeAMonthLater() {
   server.clock.advance(31 * DAY_MS);
   await server.services.jobs.run('purge');
 }
 
-test.each(['deleter', 'worker'])('the %s syncs first: both are told, until the plot is restored', async (first) => {
-  const { plot, deleter, worker, work, syncInTurn, newPhone } = await twoPhonesOffline();
-  const made = await work();
-  await deleter.logbook.setDeleted('plots', plot.id, true);
-  await syncInTurn(...(first === 'deleter' ? [deleter, worker, deleter] : [worker, deleter, worker]));
-  const third = await newPhone();
-  await third.sync();
-  for (const phone of [deleter, worker]) await phone.start();
-  const notice = { id: plot.id, kind: 'plot', name: plot.name, work: made.map(({ id }) => id) };
-  expect([deleter, worker, third].map(strandedOn)).toEqual([
-    [{ ...notice, deletedHere: true }],
-    [{ ...notice, deletedHere: false }],
-    [],
-  ]);
+test.each(['deleter', 'worker'])(
+  'the %s syncs first: both are told, until the plot is restored',
+  async (first) => {
+    const { plot, deleter, worker, work, syncInTurn, newPhone } = await twoPhonesOffline();
+    const made = await work();
+    await deleter.logbook.setDeleted('plots', plot.id, true);
+    await syncInTurn(...(first === 'deleter' ? [deleter, worker, deleter] : [worker, deleter, worker]));
+    const third = await newPhone();
+    await third.sync();
+    for (const phone of [deleter, worker]) await phone.start();
+    const notice = { id: plot.id, kind: 'plot', name: plot.name, work: made.map(({ id }) => id) };
+    expect([deleter, worker, third].map(strandedOn)).toEqual([
+      [{ ...notice, deletedHere: true }],
+      [{ ...notice, deletedHere: false }],
+      [],
+    ]);
 
-  await worker.logbook.setDeleted('plots', plot.id, false);
-  await syncInTurn(worker, deleter);
-  expect([deleter, worker].map(strandedOn)).toEqual([[], []]);
-  expect(deleter.entries).toHaveLength(2);
-});
+    await worker.logbook.setDeleted('plots', plot.id, false);
+    await syncInTurn(worker, deleter);
+    expect([deleter, worker].map(strandedOn)).toEqual([[], []]);
+    expect(deleter.entries).toHaveLength(2);
+  },
+);
 
 test('a deletion that had seen all the work tells nobody', async () => {
   const { plot, deleter, worker, work, syncInTurn } = await twoPhonesOffline();
@@ -127,26 +133,31 @@ test('new work for a crop deleted elsewhere stays in the Journal and is told; an
   }
 });
 
-test.each(['pending', 'synced'])('%s work on a plot that is purged comes back on another, once', async (state) => {
-  const { plot, spare, deleter, worker, work, syncInTurn, stored } = await twoPhonesOffline();
-  await deleter.logbook.setDeleted('plots', plot.id, true);
-  await syncInTurn(deleter);
-  const made = await work();
-  if (state === 'synced') await syncInTurn(worker, deleter);
-  await purgeAMonthLater();
-  await syncInTurn(worker, deleter);
-  await worker.start();
-  expect(strandedOn(worker)).toMatchObject([{ kind: 'purged_plot', name: plot.name, work: made.map(({ id }) => id) }]);
-  expect([worker.status.replaced, worker.logbook.isPurged('plots', plot.id)]).toEqual([[], true]);
+test.each(['pending', 'synced'])(
+  '%s work on a plot that is purged comes back on another, once',
+  async (state) => {
+    const { plot, spare, deleter, worker, work, syncInTurn, stored } = await twoPhonesOffline();
+    await deleter.logbook.setDeleted('plots', plot.id, true);
+    await syncInTurn(deleter);
+    const made = await work();
+    if (state === 'synced') await syncInTurn(worker, deleter);
+    await purgeAMonthLater();
+    await syncInTurn(worker, deleter);
+    await worker.start();
+    expect(strandedOn(worker)).toMatchObject([
+      { kind: 'purged_plot', name: plot.name, work: made.map(({ id }) => id) },
+    ]);
+    expect([worker.status.replaced, worker.logbook.isPurged('plots', plot.id)]).toEqual([[], true]);
 
-  for (const phone of [worker, deleter]) await phone.logbook.moveStranded(plot.id, spare.id);
-  await syncInTurn(worker, deleter, worker);
-  const { crops, tasks } = worker.logbook.view();
-  const entries = await stored();
-  expect(entries).toMatchObject([{ plotId: spare.id, quantity: 5, cropIds: idsOf(crops) }]);
-  expect(tasks).toMatchObject([{ cropId: crops[0].id, entryId: entries[0].id }]);
-  expect([deleter, worker].map(strandedOn)).toEqual([[], []]);
-});
+    for (const phone of [worker, deleter]) await phone.logbook.moveStranded(plot.id, spare.id);
+    await syncInTurn(worker, deleter, worker);
+    const { crops, tasks } = worker.logbook.view();
+    const entries = await stored();
+    expect(entries).toMatchObject([{ plotId: spare.id, quantity: 5, cropIds: idsOf(crops) }]);
+    expect(tasks).toMatchObject([{ cropId: crops[0].id, entryId: entries[0].id }]);
+    expect([deleter, worker].map(strandedOn)).toEqual([[], []]);
+  },
+);
 
 test('deleted records are listed, latest first, until they are restored or purged', async () => {
   const { plot, leek, seen, deleter, syncInTurn } = await twoPhonesOffline();

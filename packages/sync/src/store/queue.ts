@@ -31,6 +31,7 @@ export const storedChangeSchema = z.custom<StoredChange>((value) => changeShape.
  */
 export class Queue {
   unreadable = 0;
+  readonly failed = new Set<string>();
   private readonly byId = new Map<string, Queued>();
   /** As screens see them, in queue order. */
   private readonly shown = new Map<string, Queued>();
@@ -156,6 +157,8 @@ export class Queue {
     const current = this.get(record.id);
     if (this.withNewPhotos.delete(record.id) || current?.newPhotos.length) this.listedPhotos = undefined;
     if (current?.newPhotos.length) this.withNewPhotos.set(record.id, current);
+    if (current?.state === 'failed') this.failed.add(record.id);
+    else this.failed.delete(record.id);
     this.listed = undefined;
     this.onRows(resource, [record]);
   }

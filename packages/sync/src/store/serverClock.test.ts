@@ -22,13 +22,16 @@ test.each([365 * DAY_MS, -365 * DAY_MS, 2 * HOUR_MS, -2 * HOUR_MS])(
   },
 );
 
-test.each([365 * DAY_MS, -365 * DAY_MS])('so does one %i ms ahead that is put right offline', async (skewMs) => {
-  const phone = await offlineWithAClock(skewMs);
-  phone.skewMs = 0;
-  expect(phone.logbook.now()).toBe(server.clock.now());
-  await phone.start();
-  expect(phone.logbook.now()).toBe(server.clock.now());
-});
+test.each([365 * DAY_MS, -365 * DAY_MS])(
+  'so does one %i ms ahead that is put right offline',
+  async (skewMs) => {
+    const phone = await offlineWithAClock(skewMs);
+    phone.skewMs = 0;
+    expect(phone.logbook.now()).toBe(server.clock.now());
+    await phone.start();
+    expect(phone.logbook.now()).toBe(server.clock.now());
+  },
+);
 
 test('a clock that a flat battery has set back gives no time before the last sync', async () => {
   const phone = await offlineWithAClock(0);

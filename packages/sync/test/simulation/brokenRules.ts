@@ -71,7 +71,11 @@ export const BROKEN_RULES: Record<string, Cut> = {
   ],
   'a deletion notes the work that it had seen': ['store/saveEdits.ts', 'noteSeenWork(resource, work)', "'9'"],
   'work that a deletion had seen is not told': ['store/deletions.ts', ' || deletion.saw(record)', ''],
-  'work on a purged plot is told': ['engine/intake.ts', 'await this.tell(mine,', 'if (!isPurged(theirs)) await this.tell(mine,'],
+  'work on a purged plot is told': [
+    'engine/intake.ts',
+    'await this.tell(mine,',
+    'if (!isPurged(theirs)) await this.tell(mine,',
+  ],
   'an edit carries the fields that the phone does not know': [
     '../../domain/src/logbook/storedRecords.ts',
     '{ ...held, ...edited }',
@@ -79,7 +83,11 @@ export const BROKEN_RULES: Record<string, Cut> = {
   ],
   'a stored row gains defaults': ['store/readRows.ts', 'withDefaults(resource, row)', 'row'],
   'a sign-out keeps the queue': ['store/keepOnlyUnsent.ts', 'key === CLOCK_KEY', "key.startsWith('queue/')"],
-  'a sign-out keeps the photos still to upload': ['store/keepOnlyUnsent.ts', 'new Set([...uploads,', 'new Set() ?? new Set(['],
+  'a sign-out keeps the photos still to upload': [
+    'store/keepOnlyUnsent.ts',
+    'new Set([...uploads,',
+    'new Set() ?? new Set([',
+  ],
 };
 
 /** This release's engine and an earlier one's, both with one rule taken out. */

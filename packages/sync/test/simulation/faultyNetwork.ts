@@ -39,7 +39,10 @@ export function faultyNetwork(world: World, phone: Phone): Phone['network'] {
     const body = isPaged ? JSON.stringify({ ...bodyOf(request), limit: world.pageSize }) : request.body;
     const reply = await deliver({ ...request, body });
     world.history.observe(request, reply);
-    if (typeof reply !== 'string' && (reply.status >= 500 || (request.path === '/sync' && reply.status !== 200)))
+    if (
+      typeof reply !== 'string' &&
+      (reply.status >= 500 || (request.path === '/sync' && reply.status !== 200))
+    )
       world.problems.push(`${request.path} answered ${reply.text}`);
     return reply;
   }

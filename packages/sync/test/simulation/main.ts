@@ -45,7 +45,8 @@ async function isCaught(rule: string) {
 
 async function breakEachRule() {
   const caught = [];
-  for (const rule of Object.keys(BROKEN_RULES).filter((name) => new RegExp(options.rule).test(name))) caught.push(await isCaught(rule));
+  for (const rule of Object.keys(BROKEN_RULES).filter((name) => new RegExp(options.rule).test(name)))
+    caught.push(await isCaught(rule));
   return caught.every(Boolean);
 }
 

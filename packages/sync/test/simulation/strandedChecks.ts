@@ -4,7 +4,9 @@ import type { Version } from './history';
 import type { World } from './world';
 
 const lists = ({ status }: Phone, parentId: string, id: string) =>
-  status.stranded.some((notice) => notice.id === parentId && notice.work.some(({ record }) => record.id === id));
+  status.stranded.some(
+    (notice) => notice.id === parentId && notice.work.some(({ record }) => record.id === id),
+  );
 
 /** Work on a deleted plot or crop is told to both phones if the deletion had not seen it, and otherwise to none. */
 export function checkStranded({ history, phones }: World, fresh: Phone, { resource, id }: Version) {
@@ -17,13 +19,20 @@ export function checkStranded({ history, phones }: World, fresh: Phone, { resour
   const deletion = parent?.deleted && history.versionOf(kind, parent);
   if (!deletion?.saved) return;
 
-  const hasIt = (held: Version[]) => held.some((other) => (kind === 'plots' ? other === work : other.id === id));
+  const hasIt = (held: Version[]) =>
+    held.some((other) => (kind === 'plots' ? other === work : other.id === id));
   if (!deletion.held.some(hasIt))
     for (const phone of [work.phone, deletion.phone])
-      assert.ok(lists(phone, parent.id, id), `${work.label} went with ${deletion.label}, and a phone does not say so`);
+      assert.ok(
+        lists(phone, parent.id, id),
+        `${work.label} went with ${deletion.label}, and a phone does not say so`,
+      );
   if (deletion.held.every(hasIt))
     for (const phone of phones)
-      assert.ok(!lists(phone, parent.id, id), `${work.label} is listed, though ${deletion.label} had seen it`);
+      assert.ok(
+        !lists(phone, parent.id, id),
+        `${work.label} is listed, though ${deletion.label} had seen it`,
+      );
 }
 
 /** An edit that reaches the server only after its record or plot was purged lives on as a notice. */

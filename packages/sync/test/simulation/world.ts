@@ -148,7 +148,8 @@ export class World {
         // A pause that the server asked for has to run out first.
         await phone.settle(MINUTE_MS);
         await phone.sync();
-        isBusy ||= phone.requests.length > 1 || phone.requests.some(({ headers }) => headers['content-encoding']);
+        isBusy ||=
+          phone.requests.length > 1 || phone.requests.some(({ headers }) => headers['content-encoding']);
       }
     }
   }
