@@ -79,7 +79,7 @@ export const BROKEN_RULES: Record<string, Cut> = {
   'an edit carries the fields that the phone does not know': [
     '../../domain/src/logbook/storedRecords.ts',
     '{ ...held, ...edited }',
-    '{ ...held, ...edited, entryId: null }',
+    "{ ...held, ...(resource === 'tasks' && { entryId: null }), ...edited }",
   ],
   'a stored row gains defaults': ['store/readRows.ts', 'withDefaults(resource, row)', 'row'],
   'a sign-out keeps the queue': ['store/keepOnlyUnsent.ts', 'key === CLOCK_KEY', "key.startsWith('queue/')"],

@@ -119,8 +119,6 @@ export class World {
     if (random.chance(0.02)) await this.purge();
     await phone.settle(random.pick([0, 0, 0, 4 * SECOND_MS]));
     await this.restartKilled();
-    if (this.knowsEntryId(phone) && phone.logbook.view().tasks.some((task) => task.entryId === undefined))
-      this.problems.push('A task is shown without a newer field');
   }
 
   /** Another device works while this one waits for a reply. */
@@ -175,6 +173,8 @@ export class World {
       if (!phone.isKilled) continue;
       this.log(phone, 'starts again');
       await phone.start();
+      if (this.knowsEntryId(phone) && phone.logbook.view().tasks.some((task) => task.entryId === undefined))
+        this.problems.push('A task is shown without a newer field');
       await phone.settle();
     }
   }
@@ -188,9 +188,11 @@ export class World {
   /** The phone gives up its synced records, as it would by damage. */
   private async signOut(phone: Phone) {
     if (this.loses === 'server' || this.hasTabs) return;
+    phone.beforeWrite = () => {};
+    if (this.random.chance(0.5)) createMany(this, phone);
+    await phone.settle();
     this.log(phone, 'signs out and in');
     this.damaged.add(phone);
-    phone.beforeWrite = () => {};
     await phone.signOut();
     void phone.logbook.sync();
   }
