@@ -32,7 +32,10 @@ export async function bundleServer() {
   await rm(outdir, { recursive: true, force: true });
   const { metafile } = await build({
     absWorkingDir: root,
-    entryPoints: { 'farming-community': 'apps/server/src/installed.ts' },
+    entryPoints: {
+      'farming-community': 'apps/server/src/installed.ts',
+      convertPicture: 'apps/server/src/convertPicture.mjs',
+    },
     outdir,
     outExtension: { '.js': '.mjs' },
     bundle: true,

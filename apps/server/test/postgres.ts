@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { once } from 'node:events';
 import { existsSync, readdirSync } from 'node:fs';
-import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { chown, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -43,10 +43,26 @@ export async function startPostgres(settings: Record<string, string> = {}) {
   const crash = () => pg('pg_ctl', 'stop', '-m', 'immediate');
   await pg('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   await start();
+
+  let frozen: number[] = [];
+  const thaw = () => frozen.splice(0).forEach((pid) => process.kill(pid, 'SIGCONT'));
+  /** Stops each of the cluster's processes, and returns `thaw`. */
+  async function freeze() {
+    const leader = parseInt(await readFile(join(folder, 'data/postmaster.pid'), 'utf8'));
+    process.kill(leader, 'SIGSTOP');
+    const { stdout } = await run('pgrep', ['-P', String(leader)]);
+    frozen = [...stdout.trim().split('\n').map(Number), leader];
+    for (const pid of frozen) process.kill(pid, 'SIGSTOP');
+    return thaw;
+  }
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     start,
     crash,
-    stop: () => crash().finally(() => rm(folder, { recursive: true, force: true })),
+    freeze,
+    stop() {
+      thaw();
+      return crash().finally(() => rm(folder, { recursive: true, force: true }));
+    },
   };
 }

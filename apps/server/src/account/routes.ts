@@ -6,6 +6,7 @@ import {
   verifyRequestSchema,
 } from '@farm/domain/account/signIn';
 import { eq } from 'drizzle-orm';
+import { isoAt } from '../database/columns';
 import { languageOf } from '../http/errorReplies';
 import { accountDeleted, ApiError } from '../http/errors';
 import type { Subject } from '../services';
@@ -51,7 +52,7 @@ export const accountRoutes: Subject = (app, services) => {
       if (Object.keys(body).length === 0) return grower;
       const [edited] = await services.db
         .update(profiles)
-        .set(body)
+        .set({ ...body, editedAt: isoAt(services.now()) })
         .where(eq(profiles.id, grower.id))
         .returning();
       if (!edited) throw accountDeleted();

@@ -12,10 +12,8 @@ test('a restore brings back records and photos, and phones send what the backup 
   const backup = join(site.folder, 'backups', 'monday');
   expect((await site.command('moderator', ' Ana@Example.org')).code).toBe(0);
   let server = await site.serve();
-  const [ana, leaver] = [
-    await standInToken(server.url, 'ana@example.org'),
-    await standInToken(server.url, 'bo@example.org'),
-  ];
+  let ana = await standInToken(server.url, 'ana@example.org');
+  const leaver = await standInToken(server.url, 'bo@example.org');
   const call = (...request) => callAt(server.url, ana, ...request);
   const jpeg = await aPicture().jpeg().toBuffer();
   const plot = aPlot();
@@ -52,6 +50,8 @@ test('a restore brings back records and photos, and phones send what the backup 
   expect(await readdir(photos)).toEqual([id]);
 
   server = await site.serve();
+  expect((await call('GET', '/me')).body.code).toBe('not_signed_in');
+  ana = await standInToken(server.url, 'ana@example.org');
   expect((await call('GET', '/me')).body.isModerator).toBe(true);
   expect((await call('GET', '/interventions')).body.items).toMatchObject([before]);
   expect((await call('GET', `/media/${before.photoKeys[0]}`)).status).toBe(200);

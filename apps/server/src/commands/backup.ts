@@ -1,21 +1,14 @@
 import { existsSync } from 'node:fs';
-import { cp, mkdir, mkdtemp, readdir, rename, rm } from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
-import { id as idSchema } from '@farm/domain/input/fields';
-import { eq } from 'drizzle-orm';
-import { eraseAccount } from '../account/deletion';
-import { deletedAccounts, profiles } from '../account/tables';
-import { isAmong } from '../database/columns';
-import type { Db } from '../database/database';
-import { dumpEmbedded, hasEmbedded, loadEmbedded } from '../database/embedded';
-import { withDatabase } from '../database/open';
-import { dumpPostgres, loadPostgres } from '../database/postgresDump';
-import { PhotoFiles, photoFolderIn } from '../media/photoFiles';
-import { photos } from '../media/tables';
+import { dumpEmbedded, hasEmbedded } from '../database/embedded';
+import { dumpPostgres } from '../database/postgresDump';
+import { publishFolder } from '../disk';
+import { photoFolderIn } from '../media/photoFiles';
 import { OperatorError } from '../operatorError';
 import type { Settings } from '../settings';
 
-const dumpIn = (backup: string, { databaseUrl }: Settings): string =>
+export const dumpIn = (backup: string, { databaseUrl }: Settings): string =>
   join(backup, databaseUrl ? 'database.sql' : 'database');
 
 async function copyPhotos(from: string, to: string): Promise<void> {
@@ -39,56 +32,9 @@ export async function backUp(settings: Settings, folder: string): Promise<string
     const dump = dumpIn(draft, settings);
     await (databaseUrl ? dumpPostgres(databaseUrl, dump) : dumpEmbedded(dataDir, dump));
     await copyPhotos(dataDir, draft);
-    await rename(draft, folder);
+    await publishFolder(draft, folder);
   } finally {
     await rm(draft, { recursive: true, force: true });
   }
   return `Backed up the database and photos to ${folder}.`;
-}
-
-/** Phones upload again the photos that the server says it lacks. */
-async function markLostPhotos(db: Db, files: PhotoFiles): Promise<void> {
-  const uploaded = await db.select().from(photos).where(eq(photos.uploaded, true));
-  const lost = uploaded.filter((photo) => !existsSync(files.pathOf(photo))).map(({ key }) => key);
-  await db.update(photos).set({ uploaded: false, bytes: null }).where(isAmong(photos.key, lost));
-}
-
-/** A grower who joined after the backup gets a new profile, so nobody could reach or delete these photos again. */
-async function removeOwnerlessPhotos(db: Db, files: PhotoFiles): Promise<void> {
-  const known = new Set((await db.select({ id: profiles.id }).from(profiles)).map(({ id }) => id));
-  for (const folder of await files.owners())
-    if (idSchema.safeParse(folder).success && !known.has(folder)) await files.removeAllOf(folder);
-}
-
-export async function restore(
-  settings: Settings,
-  folder: string,
-  { replace }: { replace: boolean },
-): Promise<string> {
-  const { databaseUrl, dataDir } = settings;
-  const dump = dumpIn(folder, settings);
-  if (!existsSync(dump))
-    throw new OperatorError(
-      `${folder} holds no backup of ${databaseUrl ? 'a PostgreSQL' : 'an embedded'} database.`,
-    );
-
-  const deletedSince = await withDatabase(settings, async (db) => {
-    if (!replace && (await db.$count(profiles)) > 0)
-      throw new OperatorError('The database already holds accounts. Add --replace to overwrite it.');
-    return db.select().from(deletedAccounts);
-  }).catch((error: unknown) => {
-    // A database too damaged to read is what a restore is for.
-    if (error instanceof OperatorError || !replace) throw error;
-    return [];
-  });
-
-  await (databaseUrl ? loadPostgres(databaseUrl, dump) : loadEmbedded(dataDir, dump));
-  const photoFiles = new PhotoFiles(dataDir);
-  await copyPhotos(folder, dataDir);
-  await withDatabase(settings, async (db) => {
-    for (const { id } of deletedSince) await eraseAccount({ db, photoFiles }, id);
-    await removeOwnerlessPhotos(db, photoFiles);
-    await markLostPhotos(db, photoFiles);
-  });
-  return `Restored ${folder}. Phones will send back what it lacks.`;
 }

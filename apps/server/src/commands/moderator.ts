@@ -2,9 +2,9 @@ import { codeRequestSchema } from '@farm/domain/account/signIn';
 import { eq } from 'drizzle-orm';
 import { profiles } from '../account/tables';
 import { isoAt } from '../database/columns';
-import { withDatabase } from '../database/open';
 import { OperatorError } from '../operatorError';
 import type { Settings } from '../settings';
+import { withDatabase } from './opening';
 
 /** The only way to become a moderator. An address with no account gets one, to sign in to later. */
 export async function setModerator(settings: Settings, typed: string, isModerator: boolean): Promise<string> {
@@ -13,7 +13,7 @@ export async function setModerator(settings: Settings, typed: string, isModerato
   return withDatabase(settings, async (db) => {
     const changed = await db
       .update(profiles)
-      .set({ isModerator })
+      .set({ isModerator, editedAt: isoAt(Date.now()) })
       .where(eq(profiles.email, email))
       .returning();
     if (changed.length > 0) return `${email} is ${isModerator ? 'now' : 'no longer'} a moderator.`;

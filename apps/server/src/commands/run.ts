@@ -55,7 +55,7 @@ async function dispatch(installed: boolean): Promise<string | void> {
     case 'backup':
       return (await import('./backup')).backUp(settings, target);
     case 'restore':
-      return (await import('./backup')).restore(settings, target, values);
+      return (await import('./restore')).restore(settings, target, values);
     default:
       throw new OperatorError(USAGE);
   }

@@ -1,23 +1,22 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@farm/domain/durations';
 import { buildServer } from '../app';
-import { openDatabase } from '../database/open';
+import { CHECK_PHOTOS } from '../media/stocktaking';
 import { OperatorError } from '../operatorError';
 import type { Settings } from '../settings';
+import { openSite } from './opening';
 
-const GRACE_MS = 8 * SECOND_MS;
+const GRACE_MS = 7 * SECOND_MS;
+const LAST_MOMENT_MS = 7.5 * SECOND_MS;
 
-/** Serves until a signal comes, then lets the requests and jobs under way finish. */
-export async function serve(settings: Settings): Promise<void> {
-  // The listeners stay, since npm and a terminal may each pass on the same Ctrl-C.
-  const signalled = new Promise((resolve) =>
-    process.on('SIGINT', resolve).on('SIGTERM', resolve).on('SIGHUP', resolve),
-  );
+async function serveUntil(signalled: Promise<unknown>, settings: Settings): Promise<void> {
   const { host, port, production, mail } = settings;
-  const database = await openDatabase(settings);
+  const database = await openSite(settings);
   try {
     const { app, services } = await buildServer(settings, database);
     await app.ready();
     try {
+      await services.jobs.run(CHECK_PHOTOS).catch((err: unknown) => app.log.error({ err }, 'job failed'));
       const address = await app.listen({ host, port }).catch((cause: Error) => {
         throw new OperatorError(`Cannot listen there; set another HOST or PORT. ${cause.message}`, { cause });
       });
@@ -36,4 +35,14 @@ export async function serve(settings: Settings): Promise<void> {
   } finally {
     await database.close();
   }
+}
+
+/** Serves until a signal comes, then lets the requests and jobs under way finish. */
+export async function serve(settings: Settings): Promise<void> {
+  // The listeners stay, since npm and a terminal may each pass on the same Ctrl-C.
+  const signalled = new Promise((resolve) =>
+    process.on('SIGINT', resolve).on('SIGTERM', resolve).on('SIGHUP', resolve),
+  );
+  // Whatever was acknowledged is on the disk, so nothing is lost by leaving a job or a database that hangs.
+  await Promise.race([serveUntil(signalled, settings), signalled.then(() => sleep(LAST_MOMENT_MS))]);
 }

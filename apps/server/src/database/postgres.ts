@@ -5,6 +5,7 @@ import { OperatorError } from '../operatorError';
 import { MIGRATIONS_FOLDER } from '../paths';
 import type { Database } from './database';
 import { ensureEpoch } from './epoch';
+import { startWatchdog } from './watchdog';
 
 /** Drizzle's own never returns a connection on which `begin` fails, so each outage would shrink the pool for good. */
 function transactionsOn(pool: pg.Pool): NodePgDatabase['transaction'] {
@@ -18,17 +19,21 @@ function transactionsOn(pool: pg.Pool): NodePgDatabase['transaction'] {
 }
 
 export async function openPostgres(url: string): Promise<Database> {
+  const watchdog = startWatchdog(url);
   const pool = new pg.Pool({
     connectionString: url,
     options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
-    max: 16,
+    stream: watchdog.watchedSocket,
+    max: 15,
     idleTimeoutMillis: 300_000,
-    connectionTimeoutMillis: 10_000,
+    connectionTimeoutMillis: 8000,
   });
   // Unheard, a dropped connection would end the process. Its query fails and is reported, and the pool reconnects.
   pool.on('error', () => {}).on('connect', (client) => client.on('error', () => {}));
   const db = drizzle(pool, { casing: 'snake_case' });
   db.transaction = transactionsOn(pool);
+
+  const close = (): Promise<void> => pool.end().finally(watchdog.stop);
 
   async function withLock(name: string, wait: boolean, work: () => Promise<void>): Promise<void> {
     const client = await pool.connect();
@@ -45,7 +50,7 @@ export async function openPostgres(url: string): Promise<Database> {
   try {
     await pool.query('select 1');
   } catch (cause) {
-    await pool.end();
+    await close();
     const { message, code } = cause as NodeJS.ErrnoException;
     throw new OperatorError(`Cannot connect to DATABASE_URL: ${message || code}`, { cause });
   }
@@ -53,5 +58,5 @@ export async function openPostgres(url: string): Promise<Database> {
     await migrate(db, { migrationsFolder: MIGRATIONS_FOLDER });
     await ensureEpoch(db);
   });
-  return { db, pool, unlessBusy: (name, work) => withLock(name, false, work), close: () => pool.end() };
+  return { db, pool, unlessBusy: (name, work) => withLock(name, false, work), close };
 }

@@ -7,8 +7,9 @@ import { ApiError, conflict, tooLarge } from './errors';
 
 // SQLSTATEs of a race with another request: a row that was just deleted or just made, or a deadlock.
 const RACE = /^(23503|23505|40P01)$/;
-// Socket errors, and the SQLSTATE classes of a server that is unreachable, full or shutting down.
+// Socket errors, and the SQLSTATE classes of a server that is unreachable, short of resources or shutting down.
 const OUTAGE = /^(ECONN.*|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|08...|53...|57P..)$/;
+const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
 // The pg driver gives these no code.
 const LOST_CONNECTION = /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
 
@@ -40,6 +41,7 @@ export function refusalOf(error: unknown, log: FastifyBaseLogger): ApiError {
   const cause = (error instanceof DrizzleQueryError ? error.cause : error) as NodeJS.ErrnoException;
   if (RACE.test(cause.code ?? '')) return conflict();
   log.error(error);
+  if (DISK_FULL.test(cause.code ?? '')) return new ApiError(503, 'disk_full', 'refusals.diskFull');
   return OUTAGE.test(cause.code ?? '') || LOST_CONNECTION.test(cause.message)
     ? new ApiError(503, 'unavailable', 'refusals.unavailable')
     : new ApiError(500, 'internal', 'refusals.internal');

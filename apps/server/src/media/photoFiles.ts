@@ -1,8 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
+import { basename, join } from 'node:path';
+import { HOUR_MS } from '@farm/domain/durations';
+import { draftOf, ifAbsent, writeWhole } from '../disk';
 import { IN_MEMORY } from '../settings';
 
 export interface PhotoName {
@@ -11,11 +12,8 @@ export interface PhotoName {
 }
 
 export const photoFolderIn = (dataDir: string): string => join(dataDir, 'photos');
-
-function ifAbsent(error: NodeJS.ErrnoException): undefined {
-  if (error.code !== 'ENOENT') throw error;
-  return undefined;
-}
+export const photoPathIn = (folder: string, { ownerId, key }: PhotoName): string =>
+  join(folder, ownerId, `${key}.jpg`);
 
 /** One folder per grower, so that an account's photos go together, whatever the database remembers of them. */
 export class PhotoFiles {
@@ -27,8 +25,8 @@ export class PhotoFiles {
     mkdirSync(this.folder, { recursive: true, mode: 0o700 });
   }
 
-  pathOf({ ownerId, key }: PhotoName): string {
-    return join(this.folder, ownerId, `${key}.jpg`);
+  pathOf(photo: PhotoName): string {
+    return photoPathIn(this.folder, photo);
   }
 
   async read(photo: PhotoName): Promise<Buffer | undefined> {
@@ -39,16 +37,23 @@ export class PhotoFiles {
     return (await stat(this.pathOf(photo)).catch(ifAbsent))?.size;
   }
 
-  /** The file gets its name only when it is whole and on the disk. */
-  async write(photo: PhotoName, jpeg: Buffer): Promise<void> {
-    const path = this.pathOf(photo);
-    const draft = `${path}.${randomUUID()}.draft`;
-    await mkdir(dirname(path), { recursive: true });
-    try {
-      await writeFile(draft, jpeg, { flush: true });
-      await rename(draft, path);
-    } finally {
-      await rm(draft, { force: true });
+  write(photo: PhotoName, jpeg: Buffer): Promise<void> {
+    return writeWhole(this.pathOf(photo), jpeg);
+  }
+
+  /** Lends a path for an upload as it was sent. */
+  async withSpool<Result>(work: (spool: string) => Promise<Result>): Promise<Result> {
+    await mkdir(this.folder, { recursive: true, mode: 0o700 });
+    const spool = draftOf(join(this.folder, 'upload'));
+    return work(spool).finally(() => rm(spool, { force: true }));
+  }
+
+  /** Those that a kill left behind. A newer one may be another server's. */
+  async removeOldSpools(): Promise<void> {
+    for (const name of (await this.owners()).filter((name) => name.endsWith('.draft'))) {
+      const path = join(this.folder, name);
+      const written = (await stat(path).catch(ifAbsent))?.mtimeMs;
+      if (written && written < Date.now() - HOUR_MS) await rm(path, { force: true });
     }
   }
 
@@ -56,8 +61,13 @@ export class PhotoFiles {
     return rm(this.pathOf(photo), { force: true });
   }
 
-  owners(): Promise<string[]> {
-    return readdir(this.folder);
+  async owners(): Promise<string[]> {
+    return (await readdir(this.folder).catch(ifAbsent)) ?? [];
+  }
+
+  async keysOf(ownerId: string): Promise<Set<string>> {
+    const names = await readdir(join(this.folder, ownerId)).catch(ifAbsent);
+    return new Set(names?.map((name) => basename(name, '.jpg')));
   }
 
   removeAllOf(ownerId: string): Promise<void> {

@@ -35,6 +35,6 @@ test('photos stored with no size are measured, and then count', async () => {
   await upload(grower);
   await upload(grower);
   await server.db.update(photos).set({ bytes: null });
-  await server.services.jobs.run('measure photos');
+  await server.services.jobs.run('check photos');
   expect((await upload(grower)).status).toBe(413);
 });

@@ -1,4 +1,4 @@
-import { and, eq, isNull, sum } from 'drizzle-orm';
+import { eq, sum } from 'drizzle-orm';
 import { ApiError } from '../http/errors';
 import type { Services } from '../services';
 import { photos } from './tables';
@@ -12,14 +12,4 @@ export async function requirePhotoRoom({ db, settings }: Services, ownerId: stri
   const megabytes = settings.photoLimitMb;
   if (Number(used?.bytes) >= megabytes * 2 ** 20)
     throw new ApiError(413, 'photos_full', 'refusals.photosFull', { values: { megabytes } });
-}
-
-/** Counts in the photos whose size the database lacks, which a migration cannot read from the disk. */
-export async function measurePhotos({ db, photoFiles }: Services, stopping: AbortSignal): Promise<void> {
-  const isUnmeasured = and(eq(photos.uploaded, true), isNull(photos.bytes));
-  for (const photo of await db.select().from(photos).where(isUnmeasured)) {
-    if (stopping.aborted) return;
-    const bytes = await photoFiles.bytesOf(photo);
-    if (bytes !== undefined) await db.update(photos).set({ bytes }).where(eq(photos.key, photo.key));
-  }
 }

@@ -47,6 +47,17 @@ test.each([
   ],
   ['too many bytes', async () => Buffer.alloc(MAX_PHOTO_BYTES + 1), 413, /10 MB/],
   ['too many pixels', () => aPicture(8000, 6300).png().toBuffer(), 413, /50 megapixels/],
+  [
+    'a picture that must be opened whole',
+    () =>
+      aPicture(5000, 4000)
+        .ensureAlpha()
+        .toColourspace('rgb16')
+        .png({ progressive: true, compressionLevel: 1 })
+        .toBuffer(),
+    413,
+    /too much memory/,
+  ],
 ])('%s is refused', async (_name, make, status, message) => {
   const reply = await grower.post('/media', photoForm(await make()));
   expect(reply).toMatchObject({ status, body: { message: expect.stringMatching(message) } });

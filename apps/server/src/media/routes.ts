@@ -6,13 +6,15 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Grower } from '../account/tables';
 import { isoAt } from '../database/columns';
+import { isDiskError } from '../disk';
 import { notFound } from '../http/errors';
 import { spend, type RateLimit } from '../limits/rateLimits';
 import type { Subject } from '../services';
+import { PictureConverter } from './converter';
 import type { PhotoName } from './photoFiles';
-import { measurePhotos, requirePhotoRoom } from './room';
-import { reencode } from './reencode';
+import { requirePhotoRoom } from './room';
 import { reservePhotoKeys } from './reservations';
+import { CHECK_PHOTOS, checkPhotos, checkPhotosOf } from './stocktaking';
 import { photos } from './tables';
 import { readUpload } from './upload';
 
@@ -22,11 +24,24 @@ const keySchema = z.object({ key: id });
 export const mediaRoutes: Subject = async (app, services) => {
   const { db, now, photoFiles, photoHolders } = services;
   await app.register(multipart);
+  const converter = new PictureConverter();
+  app.addHook('onClose', async () => converter.close());
   services.jobs.add({
-    name: 'measure photos',
-    schedule: '50 2 * * *',
-    run: (stopping) => measurePhotos(services, stopping),
+    name: CHECK_PHOTOS,
+    schedule: '50 * * * *',
+    run: (stopping) => checkPhotos(services, stopping),
   });
+
+  async function keep(photo: PhotoName, spool: string): Promise<void> {
+    const { foreign, missing } = await reservePhotoKeys(db, photo.ownerId, [photo.key], isoAt(now()));
+    if (foreign.size > 0) throw notFound();
+    // A key's picture never changes, so one that others have seen in a post cannot be swapped.
+    if (missing.size === 0 && (await photoFiles.bytesOf(photo))) return;
+    await requirePhotoRoom(services, photo.ownerId);
+    const jpeg = await converter.toJpeg(spool);
+    await photoFiles.write(photo, jpeg);
+    await db.update(photos).set({ uploaded: true, bytes: jpeg.length }).where(eq(photos.key, photo.key));
+  }
 
   async function isVisible(photo: PhotoName, viewer: Grower): Promise<boolean> {
     if (photo.ownerId === viewer.id) return true;
@@ -44,24 +59,25 @@ export const mediaRoutes: Subject = async (app, services) => {
     },
     async (request) => {
       const ownerId = request.grower.id;
-      await spend(services, UPLOADS, ownerId);
-      const { key = randomUUID(), file } = await readUpload(request);
-      const { foreign, missing } = await reservePhotoKeys(db, ownerId, [key], isoAt(now()));
-      if (foreign.size > 0) throw notFound();
-      // A key's picture never changes, so one that others have seen in a post cannot be swapped.
-      if (missing.size > 0 || !(await photoFiles.bytesOf({ ownerId, key }))) {
-        await requirePhotoRoom(services, ownerId);
-        const jpeg = await reencode(file);
-        await photoFiles.write({ ownerId, key }, jpeg);
-        await db.update(photos).set({ uploaded: true, bytes: jpeg.length }).where(eq(photos.key, key));
+      const refund = await spend(services, UPLOADS, ownerId);
+      try {
+        return await photoFiles.withSpool(async (spool) => {
+          const { key = randomUUID() } = await readUpload(request, spool);
+          await keep({ ownerId, key }, spool);
+          return { key };
+        });
+      } catch (error) {
+        if (isDiskError(error)) await refund();
+        throw error;
       }
-      return { key };
     },
   );
 
   app.get('/media/:key', { schema: { params: keySchema } }, async ({ grower, params }, reply) => {
     const [photo] = await db.select().from(photos).where(eq(photos.key, params.key));
-    const jpeg = photo && (await isVisible(photo, grower)) && (await photoFiles.read(photo));
+    if (!photo || !(await isVisible(photo, grower))) throw notFound();
+    const jpeg = await photoFiles.read(photo);
+    if (!jpeg && photo.uploaded) await checkPhotosOf(services, photo.ownerId);
     if (!jpeg) throw notFound();
     return reply
       .type('image/jpeg')

@@ -9,7 +9,7 @@ import { seesPost } from '../posts/visibility';
 import { reports } from './tables';
 
 type Target = Pick<NewReport, 'targetType' | 'targetId'>;
-type Report = typeof reports.$inferSelect;
+export type Report = typeof reports.$inferSelect;
 
 const TABLES = { post: posts, comment: comments, place: places };
 
@@ -24,9 +24,10 @@ async function sees(db: Db, viewer: Grower, { targetType, targetId }: Target): P
   return seesPost(db, viewer, targetType === 'post' ? eq(posts.id, targetId) : holdsComment);
 }
 
-async function setHidden(tx: Db, { targetType, targetId }: Target, hidden: boolean): Promise<void> {
+/** False if the target is not there. */
+export async function setHidden(tx: Db, { targetType, targetId }: Target, hidden: boolean): Promise<boolean> {
   const table = TABLES[targetType];
-  await tx.update(table).set({ hidden }).where(eq(table.id, targetId));
+  return (await tx.update(table).set({ hidden }).where(eq(table.id, targetId)).returning()).length > 0;
 }
 
 /** Makes reports and decisions on one target take turns, so that the third report sees the other two. */

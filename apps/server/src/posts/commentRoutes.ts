@@ -5,10 +5,11 @@ import { and, eq, getTableColumns } from 'drizzle-orm';
 import { profiles } from '../account/tables';
 import { isoAt } from '../database/columns';
 import { newestFirst } from '../database/paging';
-import { conflict, notFound } from '../http/errors';
+import { conflict } from '../http/errors';
 import { spend, type RateLimit } from '../limits/rateLimits';
 import type { App, Services } from '../services';
 import { authorName } from './authorName';
+import { withdraw } from './deletion';
 import { comments } from './tables';
 import { requireVisible } from './visibility';
 
@@ -62,8 +63,7 @@ export function commentRoutes(app: App, services: Services): void {
   );
 
   app.delete('/comments/:id', { schema: { params: idParamsSchema } }, async ({ grower, params }, reply) => {
-    const own = and(eq(comments.id, params.id), eq(comments.authorId, grower.id));
-    if ((await db.delete(comments).where(own).returning()).length === 0) throw notFound();
+    await withdraw(db, comments, params.id, grower.id);
     return reply.code(204).send();
   });
 }

@@ -9,6 +9,7 @@ import { requireGroup } from '../groups/catalogue';
 import { notFound } from '../http/errors';
 import type { Subject } from '../services';
 import { commentRoutes } from './commentRoutes';
+import { withdraw } from './deletion';
 import { publish } from './publishing';
 import { around, feedSources, meeting, readPage, readPost } from './reading';
 import { likes, posts } from './tables';
@@ -72,8 +73,7 @@ export const postRoutes: Subject = (app, services) => {
   app.get('/posts/:id', onePost, ({ grower, params }) => visiblePost(grower, params.id));
 
   app.delete('/posts/:id', { schema: { params: idParamsSchema } }, async ({ grower, params }, reply) => {
-    const own = and(eq(posts.id, params.id), eq(posts.authorId, grower.id));
-    if ((await db.delete(posts).where(own).returning()).length === 0) throw notFound();
+    await withdraw(db, posts, params.id, grower.id);
     return reply.code(204).send();
   });
 

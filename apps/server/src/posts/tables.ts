@@ -56,3 +56,6 @@ export const likes = pgTable(
   },
   (table) => [primaryKey({ columns: [table.postId, table.profileId] }), index().on(table.profileId)],
 );
+
+/** The ids of the posts and comments that their authors deleted, so that no restore brings them back. */
+export const withdrawals = pgTable('withdrawals', { id: uuid().primaryKey() });

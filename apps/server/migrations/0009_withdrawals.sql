@@ -1,0 +1,3 @@
+CREATE TABLE "withdrawals" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
