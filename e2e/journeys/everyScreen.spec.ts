@@ -8,7 +8,8 @@ import { createGrower } from '../support/growers';
 import { screenFaults } from '../support/layout';
 import { startServer } from '../support/server';
 import { shown } from '../support/steps';
-import { tourAsNewGrower, tourTheDemo } from '../support/tour';
+import { tourTheDemo } from '../tour/demo';
+import { tourAsNewGrower } from '../tour/newGrower';
 
 const LOCALES = { en: 'en-IE', fr: 'fr-FR' };
 const SIZES = [

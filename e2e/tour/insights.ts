@@ -1,0 +1,23 @@
+import { openTab, tap } from '../support/steps';
+import { goBack, tapStart } from './steps';
+
+export async function insights({ page, t, look }) {
+  await openTab(page, t('tabs.Insights'));
+  await look('costs', t('insights.costByType'));
+  await tapStart(page, t('insights.saved.cost'));
+  await look('breakdown', t('breakdown.atBaseline'));
+  await goBack(page, t);
+  await tapStart(page, t('baselines.title'));
+  await look('baselines', t('baselines.intro'));
+  await tap(page, t('baselines.add'));
+  await look('baseline editor', t('baselines.hint'));
+  await goBack(page, t, 2);
+  const cards = { harvest: 'harvestByCrop', compare: 'median', advice: 'practices' };
+  for (const [tab, text] of Object.entries(cards)) {
+    await openTab(page, t(`insights.tabs.${tab}`));
+    await look(tab, t(`insights.${text}`));
+  }
+  await tap(page, t('export.title'));
+  await look('export', t('export.intro'));
+  await goBack(page, t);
+}

@@ -1,0 +1,31 @@
+import sharp from 'sharp';
+import { button, choose, tap } from '../support/steps';
+import { goBack } from './steps';
+
+export async function journal({ page, t, look }) {
+  await look('journal', t('sync.activities.idle'));
+  await tap(page, t('entry.log'));
+  await choose(page, t('types.harvest'));
+  await tap(page, t('common.save'));
+  await look('entry form', t('problems.harvestNeedsKg'));
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, t('photos.library'));
+  const picture = sharp({ create: { width: 800, height: 600, channels: 3, background: '#2AAD7A' } });
+  await (
+    await chooser
+  ).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await picture.jpeg().toBuffer() });
+  await tap(page, t('photos.numbered', { number: 1, total: 1 }));
+  await look('photo', t('photos.remove'));
+  await goBack(page, t, 2);
+  await look('leaving a form', t('drafts.leaveTitle'));
+  await tap(page, t('drafts.discard'));
+
+  await page.context().setOffline(true);
+  await button(page, t('journal.logAgain')).first().click();
+  await tap(page, t('common.save'));
+  await look('journal offline', t('sync.states.local'));
+  await button(page, /Demo grower/).click();
+  await look('sync', t('sync.title'));
+  await page.context().setOffline(false);
+  await goBack(page, t);
+}
