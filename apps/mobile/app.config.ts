@@ -1,6 +1,6 @@
 // Adds to app.json what an operator sets (docs/phone.md) and what the translations hold.
 import { readdirSync, readFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { join } from 'node:path';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 function setting(name: string, pattern: RegExp, example: string): string | undefined {
@@ -12,11 +12,11 @@ function setting(name: string, pattern: RegExp, example: string): string | undef
 /** The sentences in iOS's permission prompts, by language. Android words its own. */
 function permissionTexts(projectRoot: string): Record<string, { ios: Record<string, string> }> {
   const folder = join(projectRoot, '../../packages/domain/src/texts');
-  const files = readdirSync(folder).filter((file) => file.endsWith('.json'));
+  const languages = readdirSync(folder, { withFileTypes: true }).filter((entry) => entry.isDirectory());
   return Object.fromEntries(
-    files.map((file) => {
+    languages.map(({ name }) => {
       const { camera, photos, location, motion } = JSON.parse(
-        readFileSync(join(folder, file), 'utf8'),
+        readFileSync(join(folder, name, 'account.json'), 'utf8'),
       ).phonePermissions;
       const ios = {
         NSCameraUsageDescription: camera,
@@ -25,7 +25,7 @@ function permissionTexts(projectRoot: string): Record<string, { ios: Record<stri
         // Never shown, but the App Store refuses a build with expo-location that lacks it.
         NSMotionUsageDescription: motion,
       };
-      return [basename(file, '.json'), { ios }];
+      return [name, { ios }];
     }),
   );
 }

@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import fr from '../../../packages/domain/src/texts/fr.json';
+import fr from '../../../packages/domain/src/texts/fr/account.json';
 import { Platform } from 'react-native';
 import withOwnSigningKey from '../plugins/withOwnSigningKey';
 import withServerAddress from '../plugins/withServerAddress';

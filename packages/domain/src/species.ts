@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import species from './data/species.json' with { type: 'json' };
 import { fold } from './input/fold';
-import type en from './texts/en.json';
+import type { en } from './texts/en';
 import { translations } from './texts/translations';
 
 export type SpeciesKey = keyof typeof en.species;

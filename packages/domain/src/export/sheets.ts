@@ -8,7 +8,7 @@ import { INTERVENTION_TYPES, UNITS } from '../logbook/interventionTypes';
 import type { Intervention, Plot } from '../logbook/records';
 import type { Records } from '../logbook/resources';
 import { speciesName } from '../species';
-import type en from '../texts/en.json';
+import type { en } from '../texts/en';
 import type { Language } from '../texts/translations';
 import { writeCsv, type Cell } from './csv';
 

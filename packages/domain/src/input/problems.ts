@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
-import type en from '../texts/en.json';
+import type { en } from '../texts/en';
 
 export type Problem = keyof typeof en.problems;
 export type FieldProblems = Record<string, string>;

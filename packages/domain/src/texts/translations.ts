@@ -1,6 +1,6 @@
 import { createInstance, type InitOptions, type TFunction } from 'i18next';
-import en from './en.json' with { type: 'json' };
-import fr from './fr.json' with { type: 'json' };
+import { en } from './en';
+import { fr } from './fr';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
