@@ -1,6 +1,6 @@
 import { INTERVENTION_TYPES, UNITS } from '@farm/domain/logbook/interventionTypes';
 import type { Outline } from '@farm/domain/logbook/outline';
-import { CROP_STATUSES, PLOT_TYPES, TASK_STATUSES } from '@farm/domain/logbook/records';
+import { CROP_STATUSES, PLOT_TYPES, TASK_STATUSES, type Crop, type Plot } from '@farm/domain/logbook/records';
 import { RESOURCES } from '@farm/domain/logbook/resources';
 import { sql } from 'drizzle-orm';
 import {
@@ -62,6 +62,10 @@ export const plots = pgTable(
     areaM2: doublePrecision().notNull(),
     soilNotes: text(),
     seenWork: text(),
+    block: text(),
+    archivedOn: date(),
+    earlierAreas: jsonb().$type<Plot['earlierAreas']>(),
+    importId: uuid(),
   },
   syncIndexes,
 );
@@ -80,6 +84,10 @@ export const crops = pgTable(
     expectedYieldKg: doublePrecision(),
     areaM2: doublePrecision(),
     seenWork: text(),
+    finishedOn: date(),
+    earlierPlaces: jsonb().$type<Crop['earlierPlaces']>(),
+    eppoCode: text(),
+    importId: uuid(),
   },
   syncIndexes,
 );
@@ -99,6 +107,15 @@ export const interventions = pgTable(
     product: text(),
     photoKeys: uuid().array().notNull(),
     notes: text(),
+    count: doublePrecision(),
+    measure: text(),
+    valueEur: numeric({ precision: 9, scale: 2, mode: 'number' }),
+    jobId: uuid(),
+    authorisationNumber: text(),
+    target: text(),
+    waitDays: integer(),
+    growthStage: text(),
+    importId: uuid(),
   },
   (table) => [...syncIndexes(table), index().on(table.ownerId, table.at, table.id)],
 );

@@ -27,6 +27,8 @@ const LINEAGE = new RegExp(String.raw`^[\w.]{1,16}( [\w.]{1,16}){0,${MAX_LINEAGE
 const MAX_CROPS_PER_ENTRY = 200;
 const MAX_QUANTITY = 100_000_000;
 const MAX_MINUTES = 100_000;
+export const MAX_HISTORY = 100;
+const MAX_WAIT_DAYS = 1000;
 
 const synced = {
   id,
@@ -44,14 +46,51 @@ const speciesText = text(1, 80);
 /** Of a deletion: the work that it had seen, by which phones tell the work that it had not. */
 const seenWork = optional(seenWorkSchema);
 
+/** The import that made the record, by which it can be undone. */
+const importId = optional(id);
+
 /**
  * The fields added since the first release, each with a default. Rows stored before gain it on reading, and a write
  * that leaves one out keeps the stored value.
  */
 export const ADDED_FIELDS = {
-  plots: { seenWork },
-  crops: { seenWork },
-  interventions: {},
+  plots: {
+    seenWork,
+    /** The name that a group of plots shares. */
+    block: optionalText(80),
+    archivedOn: optional(day),
+    /** The areas that it had before its present one, oldest first. */
+    earlierAreas: optional(z.array(z.object({ until: instant, areaM2 })).max(MAX_HISTORY)),
+    importId,
+  },
+  crops: {
+    seenWork,
+    finishedOn: optional(day),
+    /** Where it grew, and on how much ground, before its present plot and area. Oldest first. */
+    earlierPlaces: optional(
+      z.array(z.object({ until: instant, plotId: id, areaM2: optional(areaM2) })).max(MAX_HISTORY),
+    ),
+    /** Typed by the grower, where the species has none. */
+    eppoCode: optionalText(6),
+    importId,
+  },
+  interventions: {
+    /** How many of `measure`: the 40 of "40 bunches". */
+    count: optional(quantity),
+    /** A key such as `bunch`, or the grower's own word. */
+    measure: optionalText(40),
+    /** What a harvest sold for, or would have cost to buy. */
+    valueEur: optional(euros),
+    /** Shared by the entries of one piece of work on several plots. */
+    jobId: optional(id),
+    authorisationNumber: optionalText(40),
+    /** The pest, disease or weed that a treatment is against. */
+    target: optionalText(120),
+    /** From a treatment until the crop may be harvested. */
+    waitDays: optional(z.number().int().min(0).max(MAX_WAIT_DAYS)),
+    growthStage: optionalText(40),
+    importId,
+  },
   tasks: {
     /** The entry that completed it. */
     entryId: optional(id),

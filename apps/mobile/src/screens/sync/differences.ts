@@ -21,13 +21,16 @@ export interface Difference {
 
 /** A field's label, and its value in words, or `null` when blank. */
 type Words<Version> = [label: ParseKeys, say: (version: Version, wording: Wording) => string | null];
-type Stamp = 'id' | 'createdAt' | 'updatedAt' | 'lineage' | 'seenWork';
+type Stamp = 'id' | 'createdAt' | 'updatedAt' | 'lineage' | 'seenWork' | 'importId';
 /** A field added to a record does not compile until it has its words here. */
 type FieldWords = { [R in Resource]: Record<Exclude<keyof RecordOf[R], Stamp>, Words<RecordOf[R]>> };
 
 const unlessBlank = <Value>(value: Value | null, say: (value: Value) => string): string | null =>
   value === null ? null : say(value);
 const yesOrNo = (value: boolean, t: TFunction): string => t(value ? 'versions.yes' : 'versions.no');
+
+const nameOfPlot = (id: string, { t, logbook }: Wording): string =>
+  logbook.find('plots', id)?.name ?? t('versions.gone');
 
 function nameOfCrop(id: string, { t, logbook }: Wording): string {
   const crop = logbook.find('crops', id);
@@ -37,8 +40,7 @@ function nameOfCrop(id: string, { t, logbook }: Wording): string {
 const deleted: Words<{ deleted: boolean }> = ['versions.deleted', (it, { t }) => yesOrNo(it.deleted, t)];
 const plotId: Words<{ plotId: string | null }> = [
   'entry.plot',
-  (it, { t, logbook }) =>
-    unlessBlank(it.plotId, (id) => logbook.find('plots', id)?.name ?? t('versions.gone')),
+  (it, wording) => unlessBlank(it.plotId, (id) => nameOfPlot(id, wording)),
 ];
 const type: Words<Pick<Intervention, 'type'>> = ['entry.type', (it, { t }) => t(`types.${it.type}`)];
 const areaM2: Words<Pick<Crop, 'areaM2'>> = [
@@ -73,6 +75,13 @@ const FIELD_WORDS: FieldWords = {
     centerLon: centre,
     areaM2,
     soilNotes: ['plots.soilNotes', (it) => it.soilNotes],
+    block: ['versions.block', (it) => it.block],
+    archivedOn: ['versions.archivedOn', (it, { formats }) => unlessBlank(it.archivedOn, formats.date)],
+    earlierAreas: [
+      'versions.earlierAreas',
+      (it, { formats }) =>
+        (it.earlierAreas ?? []).map((area) => formats.quantity(area.areaM2, 'm2')).join(', '),
+    ],
   },
   crops: {
     deleted,
@@ -86,6 +95,12 @@ const FIELD_WORDS: FieldWords = {
       (it, { formats }) => unlessBlank(it.expectedYieldKg, (kg) => formats.quantity(kg, 'kg')),
     ],
     areaM2,
+    finishedOn: ['versions.finishedOn', (it, { formats }) => unlessBlank(it.finishedOn, formats.date)],
+    earlierPlaces: [
+      'versions.earlierPlaces',
+      (it, wording) => (it.earlierPlaces ?? []).map((place) => nameOfPlot(place.plotId, wording)).join(', '),
+    ],
+    eppoCode: ['versions.eppoCode', (it) => it.eppoCode],
   },
   interventions: {
     deleted,
@@ -100,6 +115,17 @@ const FIELD_WORDS: FieldWords = {
     product: ['entry.product', (it) => it.product],
     photoKeys: ['versions.photos', (it, { t }) => t('journal.hasPhotos', { count: it.photoKeys.length })],
     notes: ['entry.notes', (it) => it.notes],
+    count: [
+      'versions.counted',
+      (it, { formats }) => unlessBlank(it.count, (count) => formats.number(count, 3)),
+    ],
+    measure: ['versions.measure', (it) => it.measure],
+    valueEur: ['versions.value', (it, { formats }) => unlessBlank(it.valueEur, formats.money)],
+    jobId: ['versions.job', (it, { t }) => unlessBlank(it.jobId, () => t('versions.linked'))],
+    authorisationNumber: ['versions.authorisationNumber', (it) => it.authorisationNumber],
+    target: ['versions.target', (it) => it.target],
+    waitDays: ['versions.waitDays', (it) => unlessBlank(it.waitDays, String)],
+    growthStage: ['versions.growthStage', (it) => it.growthStage],
   },
   tasks: {
     deleted,
