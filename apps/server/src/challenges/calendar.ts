@@ -39,8 +39,9 @@ export async function addMonthlyChallenges(db: Db, now: number): Promise<void> {
 }
 
 export function readScoredChallenges(db: Db, now: number): Promise<ChallengeTerms[]> {
+  const { id, title, metric, target, level, startsOn, endsOn } = challenges;
   return db
-    .select()
+    .select({ id, title, metric, target, level, startsOn, endsOn })
     .from(challenges)
     .where(and(not(challenges.deleted), gte(challenges.endsOn, isoAt(now - LATE_SYNC_MS).slice(0, 10))));
 }

@@ -58,21 +58,26 @@ export async function listProgress(
     .orderBy(keyset.orderBy)
     .limit(keyset.limit);
   const { items, next } = keyset.page(rows, ({ challenge }) => [challenge.createdAt, challenge.id]);
-  return { items: items.map(({ challenge, ...own }) => ({ ...wordedFor(grower, challenge), ...own })), next };
+  const progress = items.map(({ challenge, value, completedAt }) => ({
+    ...wordedFor(grower, challenge),
+    value,
+    // A badge that was earned on easier terms does not fill today's bar.
+    completedAt: value >= challenge.target ? completedAt : null,
+  }));
+  return { items: progress, next };
 }
 
 export async function listBadges(db: Db, grower: Grower, query: PageQuery): Promise<Page<Badge>> {
   const keyset = newestFirst(completions.completedAt, completions.challengeId, query);
   const rows = await db
-    .select({ challenge: challenges, earnedAt: completions.completedAt })
+    .select()
     .from(completions)
-    .innerJoin(challenges, eq(challenges.id, completions.challengeId))
     .where(and(eq(completions.profileId, grower.id), keyset.where))
     .orderBy(keyset.orderBy)
     .limit(keyset.limit);
-  const badges = rows.map(({ challenge, earnedAt }) => {
-    const { id, metric, title } = wordedFor(grower, challenge);
-    return { id, code: metric, title, earnedAt };
+  const badges = rows.map(({ challengeId: id, terms, completedAt }) => {
+    const { metric, title } = wordedFor(grower, { ...terms, id });
+    return { id, code: metric, title, earnedAt: completedAt };
   });
   return keyset.page(badges, ({ earnedAt, id }) => [earnedAt, id]);
 }

@@ -1,10 +1,11 @@
-import { CHALLENGE_LEVELS, METRICS } from '@farm/domain/challenges/challenge';
+import { CHALLENGE_LEVELS, METRICS, type ChallengeEdit } from '@farm/domain/challenges/challenge';
 import {
   boolean,
   date,
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -32,7 +33,7 @@ export const challenges = pgTable(
   (table) => [index().on(table.endsOn), index().on(table.createdAt, table.id)],
 );
 
-/** Each is a badge, and is kept. */
+/** Each is a badge. */
 export const completions = pgTable(
   'completions',
   {
@@ -43,6 +44,8 @@ export const completions = pgTable(
       .notNull()
       .references(() => challenges.id),
     completedAt: instant().notNull(),
+    /** The challenge as it then was. */
+    terms: jsonb().$type<ChallengeEdit>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.profileId, table.challengeId] })],
 );

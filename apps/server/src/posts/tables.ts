@@ -19,8 +19,15 @@ export const posts = pgTable(
   {
     ...written(),
     groupId: uuid(),
+    /** With the region: its author's when it was written, so that no later change of theirs widens its audience. */
+    groupsOnly: boolean().notNull().default(false),
+    region: text(),
     photoKeys: uuid().array().notNull(),
+    /** Those of `photoKeys` that show only while the linked work holds them. */
+    workPhotoKeys: uuid().array().notNull().default([]),
     interventionId: uuid().references(() => interventions.id, { onDelete: 'set null' }),
+    /** The linked entry's `workIdOf`, which outlasts that entry when its plot is dropped from a job. */
+    workId: uuid(),
     lat: doublePrecision(),
     lon: doublePrecision(),
   },
@@ -28,6 +35,7 @@ export const posts = pgTable(
     index().on(table.createdAt, table.id),
     index().on(table.authorId, table.createdAt, table.id),
     index().on(table.groupId, table.createdAt, table.id),
+    index().on(table.region, table.createdAt, table.id),
     index().on(table.lat, table.lon),
     index()
       .on(table.interventionId)
@@ -57,5 +65,5 @@ export const likes = pgTable(
   (table) => [primaryKey({ columns: [table.postId, table.profileId] }), index().on(table.profileId)],
 );
 
-/** The ids of the posts and comments that their authors deleted, so that no restore brings them back. */
+/** The ids of the posts, comments and places that their authors deleted, so that no restore brings them back. */
 export const withdrawals = pgTable('withdrawals', { id: uuid().primaryKey() });

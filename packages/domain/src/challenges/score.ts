@@ -5,12 +5,15 @@ import type { Ledger } from '../costs/ledger';
 import { daysBetween, partIn, type Clock, type Period } from '../costs/periods';
 import { savingsOver } from '../costs/savings';
 import { sumOf } from '../costs/sums';
-import { POINTS_PER_CHALLENGE, type ChallengeTerms, type Metric } from './challenge';
+import { workIdOf } from '../logbook/workId';
+import { POINTS_PER_CHALLENGE, type ChallengeEdit, type ChallengeTerms, type Metric } from './challenge';
 import { daysOfMonth, type Days } from './monthly';
 
 export interface Completion {
   challengeId: string;
   completedAt: string;
+  /** What it was earned for, whatever moderators have made of the challenge since. */
+  terms: ChallengeEdit;
 }
 
 export interface Score {
@@ -33,6 +36,9 @@ const periodOf = ({ startsOn, endsOn }: Days, { timeZone }: Clock): Period =>
 const entriesIn = ({ records }: Ledger, period: Period): Work[] =>
   partIn(records.interventions, period, ({ at }) => at);
 
+/** A job counts once, however many plots it was done on. */
+const countWork = (entries: Work[]): number => new Set(entries.map(workIdOf)).size;
+
 /** How far a grower has come in one challenge. */
 export interface Attempt {
   challenge: ChallengeTerms;
@@ -40,7 +46,7 @@ export interface Attempt {
   expiresAt?: string | null;
 }
 
-export function isOpenTo(challenge: ChallengeTerms, level: Level): boolean {
+export function isOpenTo(challenge: ChallengeEdit, level: Level): boolean {
   return challenge.level === 'any' || challenge.level === level;
 }
 
@@ -48,7 +54,7 @@ export function attemptAt(challenge: ChallengeTerms, ledger: Ledger, clock: Cloc
   const period = periodOf(challenge, clock);
   const entries = entriesIn(ledger, period);
   if (entries.length === 0 || challenge.metric === 'interventions_count')
-    return { challenge, value: entries.length };
+    return { challenge, value: countWork(entries) };
   const saving = SAVED[challenge.metric];
   if (saving) {
     const { saved, nextBaselineAt } = savingsOver(ledger, saving, period, clock);
@@ -64,7 +70,27 @@ function completionTime({ from, to }: Period, now: number): string {
   return new Date(Math.min(Math.max(now, Date.parse(from)), Date.parse(to) - 1)).toISOString();
 }
 
-/** A challenge that is among `completed` stays so, whatever becomes of its entries. */
+/** Until its last day a completion follows the entries and the grower's level, on the terms that it was earned on. */
+export function isLost(
+  { challengeId, terms }: Completion,
+  { ledger, level }: { ledger: Ledger; level: Level },
+  clock: Clock,
+): boolean {
+  if (clock.now >= Date.parse(periodOf(terms, clock).to)) return false;
+  return (
+    !isOpenTo(terms, level) || attemptAt({ ...terms, id: challengeId }, ledger, clock).value < terms.target
+  );
+}
+
+/** The other level's challenge for the same work is the same prize. */
+function paysFor({ challengeId, terms }: Completion, challenge: ChallengeTerms): boolean {
+  if (challengeId === challenge.id) return true;
+  const isOtherLevel = challenge.level !== 'any' && !isOpenTo(terms, challenge.level);
+  const overlaps = terms.startsOn <= challenge.endsOn && challenge.startsOn <= terms.endsOn;
+  return isOtherLevel && overlaps && terms.metric === challenge.metric;
+}
+
+/** `completed` holds the earlier completions that are not lost. */
 export function scoreOf(
   { ledger, attempts, completed }: { ledger: Ledger; attempts: Attempt[]; completed: Completion[] },
   months: readonly string[],
@@ -72,11 +98,13 @@ export function scoreOf(
 ): Score {
   const score: Score = { progress: {}, points: {}, newlyCompleted: [], expiresAt: null };
   for (const { challenge, value, expiresAt } of attempts) {
-    if (value > 0) score.progress[challenge.id] = value;
+    const { id, ...terms } = challenge;
+    if (value > 0) score.progress[id] = value;
     if (expiresAt && (!score.expiresAt || expiresAt < score.expiresAt)) score.expiresAt = expiresAt;
-    if (value >= challenge.target && !completed.some(({ challengeId }) => challengeId === challenge.id))
+    if (value >= challenge.target && !completed.some((earlier) => paysFor(earlier, challenge)))
       score.newlyCompleted.push({
-        challengeId: challenge.id,
+        challengeId: id,
+        terms,
         completedAt: completionTime(periodOf(challenge, clock), clock.now),
       });
   }
@@ -84,7 +112,7 @@ export function scoreOf(
   for (const month of months) {
     const period = periodOf(daysOfMonth(month), clock);
     const completedThen = completions.filter(({ completedAt }) => holds(period, completedAt));
-    score.points[month] = entriesIn(ledger, period).length + completedThen.length * POINTS_PER_CHALLENGE;
+    score.points[month] = countWork(entriesIn(ledger, period)) + completedThen.length * POINTS_PER_CHALLENGE;
   }
   return score;
 }
