@@ -117,7 +117,13 @@ export const interventions = pgTable(
     growthStage: text(),
     importId: uuid(),
   },
-  (table) => [...syncIndexes(table), index().on(table.ownerId, table.at, table.id)],
+  (table) => [
+    ...syncIndexes(table),
+    index().on(table.ownerId, table.at, table.id),
+    index()
+      .on(table.jobId)
+      .where(sql`job_id is not null`),
+  ],
 );
 
 export const tasks = pgTable(
