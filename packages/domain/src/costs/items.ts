@@ -1,8 +1,10 @@
 import type { InterventionType } from '../logbook/interventionTypes';
-import type { Crop, Intervention, Plot } from '../logbook/records';
+import type { Intervention } from '../logbook/records';
 import type { Records } from '../logbook/resources';
 import { speciesKey } from '../species';
+import { cropAreaAt, plotAreaAt, plotAt, type Placed } from './ground';
 import { toCents } from './money';
+import { ALL_TIME } from './periods';
 import { splitWhole } from './split';
 import { sumOf } from './sums';
 
@@ -11,12 +13,11 @@ export const UNREAD_FIELDS = ['createdAt', 'updatedAt', 'deleted', 'lineage', 'p
 export type Work = Omit<Intervention, (typeof UNREAD_FIELDS)[number]>;
 
 /** A crop with what every formula needs to know about it. */
-export interface Planting {
+export interface Planting extends Placed {
   id: string;
-  crop: Crop;
-  plot: Plot;
   /** The crop's `speciesKey`. */
   species: string;
+  /** What it covers today, or covered when it was finished. */
   areaM2: number;
 }
 
@@ -28,6 +29,7 @@ export interface Item {
   planting: Planting | null;
   /** The part of the entry that this is, from 0 to 1. */
   share: number;
+  /** The crop's area at the time, less where the entry's crops claim more than their plot. */
   areaM2: number;
   /** `null` when the cost was left blank. */
   costCents: number | null;
@@ -37,9 +39,7 @@ export interface Item {
 
 export type Plantings = ReadonlyMap<string, Planting>;
 
-export function cropAreaM2(crop: Pick<Crop, 'areaM2'>, plot: Pick<Plot, 'areaM2'>): number {
-  return Math.min(crop.areaM2 ?? plot.areaM2, plot.areaM2);
-}
+export { cropAreaM2 } from './ground';
 
 export function plantingsOf({ plots, crops }: Pick<Records, 'plots' | 'crops'>): Plantings {
   const plotsById = new Map(plots.map((plot) => [plot.id, plot]));
@@ -51,32 +51,33 @@ export function plantingsOf({ plots, crops }: Pick<Records, 'plots' | 'crops'>):
     const plot = plotsById.get(crop.plotId);
     if (!plot) continue;
     const species = keys.get(crop.species) ?? crop.species;
-    plantings.set(crop.id, { id: crop.id, crop, plot, species, areaM2: cropAreaM2(crop, plot) });
+    const areaM2 = cropAreaAt({ crop, plot, plots: plotsById }, ALL_TIME.to);
+    plantings.set(crop.id, { id: crop.id, crop, plot, plots: plotsById, species, areaM2 });
   }
   return plantings;
 }
 
-/** Splits an entry between its live crops by their areas. */
+/** Splits an entry between its live crops, by the areas that they had at its time. */
 export function itemsOf(entry: Work, plantings: Plantings): Item[] {
-  const { type, cropIds, labourMin } = entry;
+  const { type, at, cropIds, labourMin } = entry;
   const costCents = entry.costEur === null ? null : toCents(entry.costEur);
   const quantity = entry.quantity ?? 0;
-  const sharers: Planting[] = [];
+  const sharers = [];
   for (const id of cropIds) {
     const planting = plantings.get(id);
-    if (planting) sharers.push(planting);
+    if (planting) sharers.push({ id, planting, areaM2: cropAreaAt(planting, at) });
   }
-  const first = sharers[0] ?? null;
-  if (!first || sharers.length === 1)
-    return [
-      { entry, type, planting: first, share: 1, areaM2: first?.areaM2 ?? 0, costCents, quantity, labourMin },
-    ];
+  const first = sharers[0];
+  if (!first || sharers.length === 1) {
+    const { planting = null, areaM2 = 0 } = first ?? {};
+    return [{ entry, type, planting, share: 1, areaM2, costCents, quantity, labourMin }];
+  }
 
-  const claimedM2 = sumOf(sharers, (planting) => planting.areaM2);
-  const coveredM2 = Math.min(claimedM2, first.plot.areaM2);
+  const claimedM2 = sumOf(sharers, ({ areaM2 }) => areaM2);
+  const coveredM2 = Math.min(claimedM2, plotAreaAt(plotAt(first.planting, at), at));
   const cents = costCents === null ? [] : splitWhole(costCents, sharers);
-  return sharers.map((planting, index) => {
-    const share = planting.areaM2 / claimedM2;
+  return sharers.map(({ planting, areaM2 }, index) => {
+    const share = areaM2 / claimedM2;
     return {
       entry,
       type,
