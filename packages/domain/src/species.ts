@@ -115,3 +115,8 @@ export function speciesName(text: string, t: TFunction): string {
   const known = plainSpecies(text);
   return known ? t(`species.${known.key}`) : text;
 }
+
+/** The species of which the whole text is a name: "Swiss chard", but not "Roma tomato". */
+export function namedSpecies(text: string): Species | undefined {
+  return byName(wordsOf(text));
+}
