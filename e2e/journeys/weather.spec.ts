@@ -72,8 +72,8 @@ test('the Journal has one strip, with each plot’s own figure, and a tap leads 
     forecasts.plotWith({ temperature_2m: { 50: -7 }, precipitation: { 42: 19 } }, { name: 'Hill' }),
   );
   await signIn(page, grower);
-  await expect(strip(page, 'frost')).toContainText('Hill −7 °C and Coast −0.4 °C');
-  await expect(strip(page, 'heavy_rain')).toContainText('Hill 19 mm/h and Coast 11 mm/h');
+  await expect(strip(page, 'frost')).toContainText('−7 °C at Hill and −0.4 °C at Coast');
+  await expect(strip(page, 'heavy_rain')).toContainText('19 mm/h at Hill and 11 mm/h at Coast');
   expect((await page.getByTestId('warning-strip').boundingBox()).height).toBeLessThan(90);
 
   await strip(page, 'frost').click();
@@ -169,7 +169,7 @@ for (const days of [365, -365])
     await expect(page.getByTestId('warning-frost')).toContainText('Down to −3 °C');
     await reopenOffline(page);
     await expect(strip(page, 'frost')).toHaveText(
-      /^\W*Frost (tonight|\w+ night into \w+) · −3\s°CNorth bed\W*$/,
+      /^\W*Frost (tonight|\w+ night into \w+)−3\s°C at North bed\W*$/,
     );
   });
 

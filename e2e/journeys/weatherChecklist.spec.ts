@@ -35,13 +35,15 @@ test('offline, the checklist lists the crops at risk, keeps its ticks, and logs 
   const salads = forecasts.plotWith(frost(-2), { name: 'Salads' });
   await plant(grower, [coast, 'Zorblax', 'zucchini', 'Mâche'], [hill, 'haricots verts'], [salads, 'Mâche']);
   await signIn(page, grower);
-  await expect(page.getByTestId('strip-frost')).toContainText('Hill −7 °C, Coast −2 °C and Salads −2 °C');
+  await expect(page.getByTestId('strip-frost')).toContainText(
+    '−7 °C at Hill, −2 °C at Coast and −2 °C at Salads',
+  );
   await reopenOffline(page);
 
   await openChecklist(page);
   await expect(beds(page)).toHaveText([
-    /Hill.*bean.*−7/,
-    /Coast.*courgette.*, Zorblax \(not known: may be tender\).*−2/,
+    /Hill.*haricots verts.*−7/,
+    /Coast.*zucchini.*, Zorblax \(not known: may be tender\).*−2/,
   ]);
   await expect(beds(page).filter({ hasText: /mâche|lamb/i })).toHaveCount(0);
   await expect(page.getByTestId('bed-not-at-risk')).toHaveText([/Salads/]);

@@ -6,9 +6,11 @@ import { createServer } from 'node:http';
  * send as JSON, or nothing if it deals with the response itself.
  */
 export async function startForecastServer(answer) {
-  const source = { answer, calls: [] as URL[], url: '', close };
+  const source = { answer, calls: [] as URL[], hasElevationModel: true, url: '', close };
   const server = createServer(async (request, response) => {
     const url = new URL(request.url, source.url);
+    if (url.pathname === '/v1/elevation')
+      return void response.end(`{"elevation":[${source.hasElevationModel ? '412.0' : 'nan'}]}`);
     source.calls.push(url);
     const body = await source.answer(url.searchParams, response);
     if (body) response.setHeader('content-type', 'application/json').end(JSON.stringify(body));

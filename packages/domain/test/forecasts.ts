@@ -4,6 +4,7 @@ import { parseForecast } from '../src/weather/openMeteo';
 const MILD = {
   temperature_2m: ['°C', 12],
   precipitation: ['mm', 0],
+  snowfall: ['cm', null],
   precipitation_probability: ['%', 0],
   weather_code: ['wmo code', 2],
   wind_speed_10m: ['km/h', 8],

@@ -21,13 +21,13 @@ async function ownersView() {
   );
 }
 
-test('a guest reaches only the health check and sign-in', async () => {
+test('a guest reaches only the health check, sign-in and the link that stops alert mails', async () => {
   const open = [];
   for (const route of routes) {
     const { body } = await server.guest.call(route.method, urlOf(route, ids.plots));
     if (body.code !== 'not_signed_in') open.push(route.path);
   }
-  expect(open.sort()).toEqual(['/auth/code', '/auth/verify', '/health']);
+  expect(open.sort()).toEqual(['/alerts/off', '/alerts/off', '/auth/code', '/auth/verify', '/health']);
 });
 
 test.for(routes)(

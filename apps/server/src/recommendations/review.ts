@@ -63,7 +63,7 @@ async function store(
   const before = new Map(earlier.map(({ id, advice }) => [id, JSON.stringify(advice)]));
   const changed = current
     .filter(({ id, advice }) => before.get(id) !== JSON.stringify(advice))
-    .map((row) => ({ ...row, createdAt: at, dismissed: false }));
+    .map((row) => ({ ...row, createdAt: at }));
   // An account can be deleted in mid-review. One order of rows keeps two reviews from deadlocking.
   if (changed.length > 0)
     await db.execute(sql`${insertMany(recommendations, changed)}

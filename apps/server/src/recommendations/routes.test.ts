@@ -6,6 +6,7 @@ import { aReply, hour, NOW } from '../../../../packages/domain/test/forecasts';
 import { startForecastServer } from '../../test/forecastServer';
 import { startTestServer } from '../../test/server';
 import { weatherCache } from '../weather/tables';
+import { MAX_CROP_MENTIONS } from './inputs';
 import { recommendations } from './tables';
 
 const source = await startForecastServer(() => aReply());
@@ -108,6 +109,81 @@ test('a dismissal lasts for its event, even if that leaves the forecast and retu
   }
   await forecast({ temperature_2m: { 53: -1 } });
   expect(await grower.advice()).toHaveLength(1);
+});
+
+async function aGrowerOfTomatoes() {
+  const grower = await aGrower();
+  await grower.save('crops', aCrop(grower.on()));
+  async function addBed() {
+    const bed = await grower.save('plots', aPlot({ ...stamp(), name: 'New bed' }));
+    await grower.save('crops', aCrop(grower.on({ plotId: bed.id })));
+  }
+  const dismiss = ({ id, scope }) => grower.put(`/recommendations/${id}/dismissal`, { scope });
+  return { ...grower, addBed, dismiss };
+}
+const lowOf = (low) => forecast({ temperature_2m: { 29: low } });
+
+test('dismissed advice returns when the low falls by 2 °C, or another plot joins', async () => {
+  await lowOf(-0.3);
+  const grower = await aGrowerOfTomatoes();
+  await grower.dismiss((await grower.advice())[0]);
+  await lowOf(-2.2);
+  expect(await grower.advice()).toEqual([]);
+  await lowOf(-2.3);
+  await grower.dismiss((await grower.advice())[0]);
+  expect(await grower.advice()).toEqual([]);
+  await grower.addBed();
+  expect(await grower.advice()).toMatchObject([{ plotIds: { length: 2 }, dismissed: false }]);
+});
+
+test('a dismissal that comes late covers only what was seen, and takes back no later one', async () => {
+  await lowOf(-0.3);
+  const grower = await aGrowerOfTomatoes();
+  const [seenOffline] = await grower.advice();
+  await lowOf(-8);
+  const [colder] = await grower.advice();
+  await grower.dismiss(seenOffline);
+  expect(await grower.advice()).toEqual([colder]);
+  await grower.dismiss(colder);
+  await grower.dismiss(seenOffline);
+  expect(await grower.advice()).toEqual([]);
+});
+
+test('rain that moves past midnight stays dismissed, until that is undone', async () => {
+  await forecast({ precipitation: { 24: 12 } });
+  const grower = await aGrowerOfTomatoes();
+  for (const item of await grower.advice()) await grower.dismiss(item);
+  await forecast({ precipitation: { 26: 12 } });
+  expect(await grower.advice()).toEqual([]);
+
+  const { items } = (await grower.get('/recommendations?dismissed=true')).body;
+  expect(items).toMatchObject([{ dismissed: true }, { dismissed: true }]);
+  expect((await grower.delete(`/recommendations/${items[0].id}/dismissal`)).status).toBe(204);
+  expect(await grower.advice()).toMatchObject([{ id: items[0].id }]);
+});
+
+test('a task covers the plots that the grower saw', async () => {
+  await lowOf(-1);
+  const grower = await aGrowerOfTomatoes();
+  const [{ id, scope }] = await grower.advice();
+  const taskId = aTask().id;
+  expect((await grower.put(`/recommendations/${id}/plan`, { taskId, scope })).status).toBe(204);
+  expect(await grower.advice()).toMatchObject([{ id, taskId }]);
+  await grower.addBed();
+  expect(await grower.advice()).toMatchObject([{ id, taskId: null }]);
+});
+
+test('waterings that name more crops than can be read give no estimate, and spoil no other advice', async () => {
+  await forecast({ ...FROST, et0_fao_evapotranspiration: 0.5 });
+  const grower = await aGrower();
+  const crops = Array.from({ length: 200 }, () => aCrop(grower.on()));
+  await grower.save('crops', ...crops);
+  const watering = () => anEntry(grower.on({ cropIds: crops.map(({ id }) => id), at: hour(0), quantity: 1 }));
+  const rules = async () => (await grower.advice()).map(({ rule }) => rule).sort();
+  await grower.save('interventions', ...Array.from({ length: MAX_CROP_MENTIONS / 200 }, watering));
+  expect(await rules()).toEqual(['cover_crops', 'water']);
+  await grower.save('interventions', watering());
+  expect(await rules()).toEqual(['cover_crops']);
 });
 
 test('unknown weather withdraws nothing, but time does', async () => {

@@ -1,21 +1,25 @@
 import { setTimeout } from 'node:timers/promises';
-import { DAY_MS, MINUTE_MS } from '@farm/domain/durations';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@farm/domain/durations';
+import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { aPlot } from '../../../../packages/domain/test/builders';
 import { aReply, hour, NOW } from '../../../../packages/domain/test/forecasts';
 import { startForecastServer } from '../../test/forecastServer';
 import { startTestServer } from '../../test/server';
 import { spend } from '../limits/rateLimits';
+import { rateWindows } from '../limits/tables';
 import { UNCACHED_FORECASTS } from './forecasts';
 import { weatherCache } from './tables';
 
 const frosty = () => aReply({ temperature_2m: { 29: -2 } });
 const source = await startForecastServer(frosty);
-const server = await startTestServer({ env: { WEATHER_URL: `${source.url}/`, LOG_LEVEL: 'silent' } });
+const env = { WEATHER_URL: `${source.url}/`, LOG_LEVEL: 'silent' };
+const server = await startTestServer({ env });
+const warn = vi.spyOn(server.app.log, 'warn');
 server.clock.set(NOW);
 const grower = await server.signIn();
 afterAll(() => (source.close(), server.close()));
 
+const health = async () => (await server.guest.get('/health')).body.weather;
 const HERE = '/weather?lat=48.1149&lon=-1.6751';
 
 beforeEach(async () => {
@@ -101,6 +105,89 @@ test("a grower's uncached places are limited, for advice too", async () => {
   for (const path of [HERE, '/recommendations']) expect((await sweeper.get(path)).status).toBe(429);
   await grower.get(HERE);
   expect((await sweeper.get(HERE)).status).toBe(200);
+  server.clock.advance(40 * MINUTE_MS);
+  expect((await sweeper.get(HERE)).body).toMatchObject({
+    frost: true,
+    fetchedAt: new Date(NOW).toISOString(),
+  });
+});
+
+test('a source that is down uses no allowance', async () => {
+  const patient = await server.signIn();
+  await server.db.delete(rateWindows);
+  await spend(server.services, UNCACHED_FORECASTS, patient.id);
+  await server.db.update(rateWindows).set({ used: UNCACHED_FORECASTS.max - 1 });
+  source.answer = (_, response) => void response.writeHead(503).end();
+  for (let nth = 0; nth < 3; nth++) expect((await patient.get(HERE)).status).toBe(503);
+  expect(await health()).toMatchObject({ source: 'unreachable' });
+  source.answer = frosty;
+  expect((await patient.get(HERE)).status).toBe(200);
+  expect(await health()).toMatchObject({ source: 'ok' });
+});
+
+test('a reply of nulls does not replace a good forecast, and the operator is told', async () => {
+  const { fetchedAt } = (await grower.get(HERE)).body;
+  source.answer = () => aReply({ temperature_2m: null, precipitation: null });
+  server.clock.advance(HOUR_MS);
+  expect((await grower.get(HERE)).body).toMatchObject({ fetchedAt, frost: true });
+  expect(await health()).toMatchObject({ source: 'empty' });
+  expect(warn).toHaveBeenLastCalledWith({}, expect.stringContaining('no temperatures'));
+});
+
+test('a source whose downloads have stopped gives no all-clear, and its run keeps its age', async () => {
+  // As Open-Meteo answers: a week from today, with the last run's figures and then nulls.
+  const stoppedOn = (day) => () => {
+    const ofRun = (figure) => (at) => (at + 24 * day <= 182 ? figure(at + 24 * day) : null);
+    return aReply({
+      midnight: Date.parse(hour(24 * day)),
+      now: server.clock.now(),
+      temperature_2m: ofRun((at) => 8 + (at % 7)),
+      precipitation: ofRun(() => 0),
+    });
+  };
+  async function readAt(count, path = HERE) {
+    server.clock.set(hour(count));
+    source.answer = stoppedOn(Math.floor(count / 24));
+    const { fetchedAt, frost } = (await grower.get(path)).body;
+    return [fetchedAt, frost, (await health()).source];
+  }
+  expect(await readAt(10)).toEqual([hour(10), false, 'ok']);
+  expect(await readAt(16)).toEqual([hour(16), false, 'ok']);
+  expect(await readAt(23)).toEqual([hour(10), null, 'stopped']);
+  expect(await readAt(82)).toEqual([hour(10), null, 'stopped']);
+  expect(await readAt(83, '/weather?lat=43&lon=5')).toEqual([hour(2), null, 'stopped']);
+  expect(warn).toHaveBeenLastCalledWith({}, expect.stringContaining('old model run'));
+
+  const calls = source.calls.length;
+  await readAt(83.25, '/weather?lat=43&lon=5');
+  expect(source.calls).toHaveLength(calls);
+});
+
+test.each([
+  [412, true, 'ok'],
+  [38, false, 'missing'],
+  [null, true, 'missing'],
+])(
+  'field case 30: a height of %s, with an elevation model %s, is “%s”',
+  async (elevation, hasElevationModel, heights) => {
+    Object.assign(source, { answer: () => aReply({ elevation }), hasElevationModel });
+    const fresh = await startTestServer({ database: server.database, now: server.clock.now, env });
+    const told = vi.spyOn(fresh.app.log, 'warn');
+    const { body } = await fresh.clientWith(grower.token).get(HERE);
+    expect(body.elevationM).toBe(elevation);
+    expect((await fresh.guest.get('/health')).body.weather).toEqual({ source: 'ok', heights });
+    expect(told.mock.calls).toEqual(
+      heights === 'ok' ? [] : [[expect.stringContaining('no elevation model')]],
+    );
+    await fresh.close();
+  },
+);
+
+test('a forecast that an earlier release kept still opens', async () => {
+  const payload = frosty();
+  await server.db.insert(weatherCache).values({ key: '48.11,-1.68', fetchedAt: hour(10), payload });
+  expect((await grower.get(HERE)).body).toMatchObject({ fetchedAt: hour(10), frost: true, elevationM: null });
+  expect(source.calls).toEqual([]);
 });
 
 test('nulls give unknown flags', async () => {

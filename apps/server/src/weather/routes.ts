@@ -4,8 +4,11 @@ import { weatherSchema } from '@farm/domain/weather/forecast';
 import { weatherAt } from '@farm/domain/weather/report';
 import { z } from 'zod';
 import { ApiError } from '../http/errors';
-import type { Subject } from '../services';
+import type { App, Subject } from '../services';
 import { forecastReader, forgetOldForecasts } from './forecasts';
+import { alertMailJob } from './mail/job';
+import { forgetOldMails } from './mail/sentMails';
+import { turnOffRoutes } from './mail/turnOff';
 
 // Coercion alone would read a blank as 0.
 const degrees = z.string().trim().min(1).transform(Number);
@@ -16,8 +19,11 @@ export const weatherRoutes: Subject = (app, services) => {
   services.jobs.add({
     name: 'forget old forecasts',
     schedule: '40 3 * * *',
-    run: () => forgetOldForecasts(services),
+    run: () => Promise.all([forgetOldForecasts(services), forgetOldMails(services)]),
   });
+  const { mail, weatherUrl } = services.settings;
+  if (mail && weatherUrl) services.jobs.add(alertMailJob(services, mail, readForecast, app.log));
+  app.register(async (scope: App) => turnOffRoutes(scope, services));
 
   app.get(
     '/weather',

@@ -45,10 +45,11 @@ function scopeOf({ kind, date, startsAt, endsAt, peak, plots }: FarmEvent, rows:
       };
 }
 
-/** `alertsToGive`, for a caller that keeps each place's events. */
+/** `alertsToGive`, for a caller that keeps each place's events, and may want only the alerts due by an instant. */
 export function alertsAmong(
   places: readonly (Pick<PlaceWeather, 'plots'> & PlaceEvents)[],
   crops: readonly Crop[],
+  dueBy?: string,
 ): Alert[] {
   const watched = places.filter(({ plots }) => plots.length > 0);
   const events = acrossPlots(watched).filter(({ isSample }) => !isSample);
@@ -58,12 +59,13 @@ export function alertsAmong(
   ]);
   return events.flatMap((event) => {
     const { kind } = event;
-    if (kind === 'frost_risk') return [];
-    const rows = kind === 'frost' ? coverRows(event, crops) : [];
     const followsFrost = kind === 'frost' && frostyNights.has(addDays(event.date, -1));
-    if (followsFrost && rows.length === 0) return [];
     const notifyAt = noticeTime(event, followsFrost);
-    return notifyAt < event.endsAt ? { ...event, kind, notifyAt, rows, scope: scopeOf(event, rows) } : [];
+    if (kind === 'frost_risk' || notifyAt >= event.endsAt || (dueBy && notifyAt > dueBy)) return [];
+    const rows = kind === 'frost' ? coverRows(event, crops) : [];
+    return followsFrost && rows.length === 0
+      ? []
+      : { ...event, kind, notifyAt, rows, scope: scopeOf(event, rows) };
   });
 }
 

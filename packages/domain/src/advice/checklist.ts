@@ -2,7 +2,7 @@ import { groupBy } from '../costs/sums';
 import { fold } from '../input/fold';
 import type { Crop, Plot } from '../logbook/records';
 import { findSpecies, plainSpecies } from '../species';
-import { isOutdoors } from '../weather/events';
+import { byName, isOutdoors } from '../weather/events';
 import type { WeatherFormats } from '../weather/formats';
 import { cropName } from './findings';
 import { harmedFromC } from './frostDamage';
@@ -38,8 +38,8 @@ export function byThreat(a: Threat | undefined, b: Threat | undefined): number {
 }
 
 function threatsTo(crops: readonly Crop[], plot: Plot, lowC: number, date: string): Threat[] {
-  const byName = groupBy(crops, ({ species }) => plainSpecies(species)?.key ?? fold(species));
-  return [...byName.values()]
+  const alike = groupBy(crops, ({ species }) => plainSpecies(species)?.key ?? fold(species));
+  return [...alike.values()]
     .flatMap((same) => {
       const species = same[0]?.species ?? '';
       const limitC = harmedFromC(species, date, plot.centerLat);
@@ -71,7 +71,7 @@ export function coverRows({ date, plots }: FrostyNight, crops: readonly Crop[]):
       (a, b) =>
         byThreat(a.crops[0], b.crops[0]) ||
         Number(isOutdoors(b.plot)) - Number(isOutdoors(a.plot)) ||
-        a.plot.name.localeCompare(b.plot.name),
+        byName(a.plot, b.plot),
     );
 }
 

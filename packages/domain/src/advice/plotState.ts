@@ -1,6 +1,7 @@
 import { plantingsOf, type Planting, type Plantings } from '../costs/items';
 import { groupBy } from '../costs/sums';
 import type { Crop, Intervention, Plot, Task } from '../logbook/records';
+import { byName } from '../weather/events';
 import type { RuleRecords } from './reads';
 
 /** The statuses of the crops that weather can reach. */
@@ -29,13 +30,11 @@ export function plotStates(plots: readonly Plot[], records: RuleRecords): PlotSt
   const growing = groupBy(inGround, ({ plot }) => plot.id);
   const entries = groupBy(records.interventions, ({ plotId }) => plotId);
   const tasks = groupBy(records.tasks, ({ plotId }) => plotId);
-  return [...plots]
-    .sort((a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id))
-    .map((plot) => ({
-      plot,
-      growing: growing.get(plot.id) ?? [],
-      entries: entries.get(plot.id) ?? [],
-      tasks: [...(tasks.get(plot.id) ?? []), ...(tasks.get(null) ?? [])],
-      plantings,
-    }));
+  return [...plots].sort(byName).map((plot) => ({
+    plot,
+    growing: growing.get(plot.id) ?? [],
+    entries: entries.get(plot.id) ?? [],
+    tasks: [...(tasks.get(plot.id) ?? []), ...(tasks.get(null) ?? [])],
+    plantings,
+  }));
 }

@@ -5,7 +5,7 @@ import { enclosing, total } from '../weather/hours';
 
 /** Advice comes back when a low falls this far below what the grower saw. */
 const RETURNS_AFTER_FALL_C = 2;
-/** Rain this close to the hours that the grower saw is the same rain, on whichever side of midnight. */
+/** Rain that stays this close to the hours that the grower saw is the same rain, on whichever side of midnight. */
 const SAME_RAIN_WITHIN_MS = 6 * HOUR_MS;
 
 const lowC = z.number().nullable();
@@ -27,11 +27,11 @@ export function isSameEvent(seen: Scope, current: Scope): boolean {
   if (seen.rule !== current.rule) return false;
   if (seen.event === current.event) return true;
   if (!seen.hours || !current.hours) return false;
-  const apart = Math.max(
-    Date.parse(current.hours.startsAt) - Date.parse(seen.hours.endsAt),
-    Date.parse(seen.hours.startsAt) - Date.parse(current.hours.endsAt),
+  const beyond = Math.max(
+    Date.parse(current.hours.endsAt) - Date.parse(seen.hours.endsAt),
+    Date.parse(seen.hours.startsAt) - Date.parse(current.hours.startsAt),
   );
-  return apart <= SAME_RAIN_WITHIN_MS;
+  return beyond <= SAME_RAIN_WITHIN_MS;
 }
 
 function hasFallen(seen: number | null, current: number | null): boolean {

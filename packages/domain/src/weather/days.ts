@@ -1,10 +1,9 @@
 import { HOUR_MS } from '../durations';
-import type { Day, Forecast, Hour } from './forecast';
+import { FORECAST_DAYS, type Day, type Forecast, type Hour } from './forecast';
 import { known, total } from './hours';
 import { addDays, atLocalHour, localDay, toInstant } from './localTime';
 import { SKIES, type Sky } from './sky';
 
-const FORECAST_DAYS = 7;
 /** ICON has hourly steps this far ahead, and three-hourly ones after. */
 const HOURLY_RAIN_HOURS = 78;
 const SHORTEST_DAY_HOURS = 23;

@@ -1,7 +1,7 @@
 import { groupBy } from '../costs/sums';
 import type { Plot } from '../logbook/records';
 import { oldestOf, type Dated } from './certainty';
-import { WARNING_KINDS, type WarningKind, type Weather } from './forecast';
+import { WARNING_KINDS, type Forecast, type WarningKind, type Weather } from './forecast';
 import { enclosing } from './hours';
 import { localNight, toInstant, type Zoned } from './localTime';
 import { bySoonest, byWorst, eventsAhead, frostNightsBefore, worstOf, type WeatherEvent } from './warnings';
@@ -34,6 +34,13 @@ export interface FarmEvent extends PlaceEvent {
   plots: PlotEvent[];
 }
 
+const collator = new Intl.Collator(undefined, { numeric: true });
+
+/** "Bed 2" comes before "Bed 10". */
+export function byName(a: Plot, b: Plot): number {
+  return collator.compare(a.name, b.name) || collator.compare(a.id, b.id);
+}
+
 export function isOutdoors({ type }: Pick<Plot, 'type'>): boolean {
   return type !== 'greenhouse';
 }
@@ -47,11 +54,12 @@ function eventId({ kind, date }: Pick<WeatherEvent, 'kind' | 'date'>): string {
   return `${kind}-${date}`;
 }
 
-export function placeEvents(weather: Weather | undefined, now: number): PlaceEvents {
+/** A source's own forecast serves too, where ground frost is of no interest. */
+export function placeEvents(weather: Weather | Forecast | undefined, now: number): PlaceEvents {
   if (!weather) return { events: [], pastFrostNights: [] };
-  const { utcOffsets, fetchedAt, source, warnings } = weather;
+  const { utcOffsets, fetchedAt, source } = weather;
   // A reply's hours have no cloud cover, so these cannot be worked out from them.
-  const risks = warnings
+  const risks = ('warnings' in weather ? weather.warnings : [])
     .filter(({ kind, endsAt }) => kind === 'frost_risk' && endsAt > toInstant(now))
     .map((risk) => ({ ...risk, date: localNight(weather, risk.startsAt) }));
   const events = [
@@ -86,7 +94,7 @@ export function acrossPlots(places: readonly (Pick<PlaceWeather, 'plots'> & Plac
       id,
       plots: same
         .flatMap(({ event, reached }) => reached.map((plot) => ({ ...event, plot })))
-        .sort((a, b) => byWorst(a, b) || a.plot.name.localeCompare(b.plot.name)),
+        .sort((a, b) => byWorst(a, b) || byName(a.plot, b.plot)),
     }))
     .sort(bySoonest);
 }

@@ -4,10 +4,11 @@ import { DAY_MS, MINUTE_MS } from '../durations';
 import type { Plot } from '../logbook/records';
 import { SKIES } from './sky';
 
+export const FORECAST_DAYS = 7;
 /** How long the server answers from its cache. */
 export const FRESH_MS = 30 * MINUTE_MS;
 /** By this age a forecast has no hour left. */
-export const USELESS_AFTER_MS = 7 * DAY_MS;
+export const USELESS_AFTER_MS = FORECAST_DAYS * DAY_MS;
 
 export const WARNING_KINDS = ['frost', 'heavy_rain', 'frost_risk'] as const;
 export type WarningKind = (typeof WARNING_KINDS)[number];

@@ -40,7 +40,7 @@ test('heavy rain is announced at 17:00 the day before, or at once when that has 
 
 test('a first frost that sets in before 17:00 is announced a day earlier', () => {
   expect(plan({ temperature_2m: { 39: -1 } }).schedule).toMatchObject([
-    { notifyAt: hour(17), title: 'Frost Thursday night into Friday' },
+    { notifyAt: hour(17), title: 'Frost tomorrow' },
   ]);
 });
 

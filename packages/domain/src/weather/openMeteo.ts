@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { approximate, type Coordinates } from '../coordinates';
 import { SECOND_MS } from '../durations';
-import type { Forecast } from './forecast';
+import { FORECAST_DAYS, type Forecast } from './forecast';
 import { toInstant } from './localTime';
 import { fallFrom, skyFrom } from './sky';
 import { utcOffsetsOver } from './utcOffsets';
@@ -38,7 +38,7 @@ export function forecastQuery(place: Coordinates, model: string): Record<string,
     timeformat: 'unixtime',
     timezone: 'auto',
     past_days: '3',
-    forecast_days: '7',
+    forecast_days: String(FORECAST_DAYS),
     current: CURRENT.join(','),
     hourly: HOURLY.join(','),
   };

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { aForecast, aReply, hour, NOW } from '../../test/forecasts';
 import { HOUR_MS } from '../durations';
+import { certainty, leastCertain } from './certainty';
 import { weatherSchema } from './forecast';
 import { parseForecast } from './openMeteo';
 import { stillAhead, weatherAt } from './report';
@@ -51,6 +52,35 @@ describe('heavy rain', () => {
 
   test('now is the last quarter of an hour, as a rate', () => {
     expect(weather({ precipitation: { 10: 0.6 } }).current.rainMmH).toBe(2.4);
+  });
+});
+
+describe('snow', () => {
+  const at14 = (fields) => weather(fields).hours.find(({ at }) => at === hour(14));
+
+  test('field case 25: is called snow, and is no rain', () => {
+    const snowy = weather({ temperature_2m: -4, weather_code: 75, precipitation: { 10: 1, 15: 11 } });
+    expect(snowy).toMatchObject({ heavyRain: false, current: { rainMmH: 0, snowMmH: 4 } });
+    expect(snowy.days[0]).toMatchObject({ rainMm: 0, snowMm: 12, sky: 'snow' });
+  });
+
+  test.each([
+    ['freezing rain', 67, -1, 11],
+    ['a snowstorm with thunder', 95, -4, 0],
+    ['a cold hour with no code', null, -4, 0],
+    ['a mild hour with no code', null, 4, 11],
+  ])('%s', (_, weather_code, temperature_2m, rainMm) => {
+    expect(at14({ weather_code, temperature_2m, precipitation: 11 })).toMatchObject({
+      rainMm,
+      snowMm: 11 - rainMm,
+    });
+  });
+
+  test('a few flakes do not hide a downpour', () => {
+    expect(at14({ weather_code: 71, precipitation: 12, snowfall: 0.14 })).toMatchObject({
+      rainMm: 11.8,
+      snowMm: 0.2,
+    });
   });
 });
 
@@ -173,6 +203,16 @@ test('a kept reply loses what is over, and its peak and current weather follow t
     pastFrostNights: ['2027-04-14'],
   });
   expect(stillAhead(kept, at(130)).frost).toBeNull();
+});
+
+test('an all-clear needs a whole forecast of at most six hours, and survives a slow clock', () => {
+  const mild = weatherAt(aForecast({ now: at(10) }), at(10));
+  const when = (now) => certainty(stillAhead(mild, now), now);
+  expect([9.9, 16, 16.1, 82].map((count) => when(at(count)))).toEqual(['sure', 'sure', 'old', 'old']);
+  expect(weatherAt(aForecast(), at(82))).toMatchObject({ frost: null, heavyRain: null });
+  const withGaps = weather({ temperature_2m: { 30: null } });
+  expect(leastCertain([{ weather: mild }, { weather: withGaps }], NOW)).toBe('gaps');
+  expect(leastCertain([{ weather: mild }, {}], NOW)).toBe('missing');
 });
 
 describe('a reply', () => {

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS } from '../durations';
 import { isOld, type Dated } from './certainty';
-import type { FarmEvent } from './events';
+import type { PlotEvent } from './events';
 import type { Warning } from './forecast';
 import type { WeatherFormats } from './formats';
 import type { Span } from './hours';
@@ -56,7 +56,10 @@ export function peakOf({ kind, peak }: Pick<Warning, 'kind' | 'peak'>, formats: 
 }
 
 /** "Hill −7 °C and Coast −0.4 °C", cut short when there are many. */
-export function plotLows({ plots }: Pick<FarmEvent, 'plots'>, formats: WeatherFormats): string {
+export function plotLows(
+  { plots }: { plots: readonly Pick<PlotEvent, 'plot' | 'kind' | 'peak'>[] },
+  formats: WeatherFormats,
+): string {
   return formats.list(plots, (event) =>
     formats.t('weather.plotPeak', { plot: event.plot.name, peak: peakOf(event, formats) }),
   );

@@ -1,5 +1,5 @@
 import { farmEvents, nextOfEachKind, type NextEvent } from '@farm/domain/weather/events';
-import { headline, laterLine, oldNote, peakOf, plotLows } from '@farm/domain/weather/wording';
+import { headline, laterLine, oldNote, peakOf } from '@farm/domain/weather/wording';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
@@ -16,27 +16,23 @@ function Segment({ event, now, isAlone }: { event: NextEvent; now: number; isAlo
   const open = useOpenWarning();
   const { icon, tone } = WARNING_LOOKS[event.kind];
   const { text, ground } = TONES[tone];
-  const [worst, ...others] = event.plots;
-  // What casts doubt on the figures comes first, where it is never cut off.
+  // What casts doubt on the figures comes first, and each figure before its plot, so that neither is cut off.
   const doubt = event.isSample ? formats.t('advice.sample') : oldNote(event, now, formats);
-  const details = [
-    others.length > 0 ? plotLows(event, formats) : worst?.plot.name,
-    laterLine(event.later, formats),
-  ];
+  const peaks = formats.list(event.plots, (at) =>
+    formats.t('weather.peakAt', { peak: peakOf(at, formats), plot: at.plot.name }),
+  );
+  const details = [peaks, laterLine(event.later, formats)];
   return (
     <Touch
       testID={`strip-${event.kind}`}
-      onPress={() => open({ ...event, plotId: worst?.plot.id })}
+      onPress={() => open({ ...event, plotId: event.plots[0]?.plot.id })}
       className={`flex-1 flex-row items-center py-1 ${isAlone ? 'gap-3 pl-3 pr-1' : 'gap-1.5 px-2'}`}
       style={{ backgroundColor: colors[ground] }}
     >
       <Icon name={icon} size={isAlone ? 22 : 18} color={colors[text]} />
       <View className="flex-1">
         <Text variant={isAlone ? 'label' : 'caption'} color={text} className="font-semibold">
-          {formats.t('weather.stripTitle', {
-            headline: headline(event, now, formats),
-            peak: peakOf(event, formats),
-          })}
+          {headline(event, now, formats)}
         </Text>
         <Text variant="caption" color="ink" numberOfLines={2} testID="excerpt">
           {[doubt, details.filter(Boolean).join(' · ')].filter(Boolean).join(' ')}
@@ -48,7 +44,7 @@ function Segment({ event, now, isAlone }: { event: NextEvent; now: number; isAlo
 }
 
 /** The next frost and the next heavy rain at any plot, side by side. `except` is a place that is on screen already. */
-export function PlotWarnings({ except }: { except?: string }): ReactElement | null {
+export function PlotWarnings({ except, title }: { except?: string; title?: string }): ReactElement | null {
   const now = useNow();
   const places = usePlotWeather();
   const events = useMemo(() => {
@@ -57,10 +53,13 @@ export function PlotWarnings({ except }: { except?: string }): ReactElement | nu
   }, [places, except, now]);
   if (events.length === 0) return null;
   return (
-    <View testID="warning-strip" className="flex-row overflow-hidden rounded-xl">
-      {events.map((event) => (
-        <Segment key={event.kind} event={event} now={now} isAlone={events.length === 1} />
-      ))}
+    <View className="gap-1">
+      {title && <Text variant="caption">{title}</Text>}
+      <View testID="warning-strip" className="flex-row overflow-hidden rounded-xl">
+        {events.map((event) => (
+          <Segment key={event.kind} event={event} now={now} isAlone={events.length === 1} />
+        ))}
+      </View>
     </View>
   );
 }

@@ -101,7 +101,7 @@ export function WeatherScreen(): ReactElement {
           />
         )}
         {weather && <Warnings weather={weather} place={place} now={now} />}
-        <PlotWarnings except={place.key} />
+        <PlotWarnings except={place.key} title={place.plotId && t('weather.otherPlots')} />
       </View>
       {weather ? (
         <CurrentWeather weather={weather} place={place} now={now} age={age} />

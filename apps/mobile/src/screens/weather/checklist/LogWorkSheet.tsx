@@ -55,7 +55,7 @@ export function LogWorkSheet({ rows, onLogged, onClose }: Props): ReactElement {
       <Text>{t('frostChecklist.logDetail', { plots: list(rows, ({ plot }) => plot.name) })}</Text>
       <NumberField
         label={t('entry.labour')}
-        hint={t('frostChecklist.minutesHint')}
+        hint={rows.length > 1 ? t('frostChecklist.minutesHint') : undefined}
         {...form.input('labourMin')}
         inputMode="numeric"
         suffix={t('units.min')}
