@@ -104,6 +104,31 @@ test('discarding a photo that the server refused leaves its entry with none', as
   expect((await grower.call('GET', '/interventions')).items[0].photoKeys).toEqual([]);
 });
 
+test('an entry syncs within 30 s of the return of a link that answered nothing', async ({ page, grower }) => {
+  await page.clock.install();
+  await openWithEntry(page, grower);
+  let silent = true;
+  await page.route('**/*', (route) => (silent ? undefined : route.continue()));
+  const sent = page.waitForRequest('**/interventions/*');
+  await logEntry(page, 'Harvest', { Quantity: '5' });
+  await sent;
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5_000);
+  for (let second = 0; second < 61; second++) await page.clock.runFor(1000);
+  await expect(entries(page).first()).toContainText('Pending');
+  await expect(shown(page, 'Offline')).toBeVisible();
+
+  // The page's clock stands still while a request that the link carries is on its way.
+  silent = false;
+  const travelling = [];
+  page.on('request', (request) => travelling.push(request.response()));
+  for (let second = 0; second < 30; second++) {
+    await page.clock.runFor(1000);
+    await Promise.all(travelling);
+  }
+  await expect(entries(page).first()).toContainText('Synced');
+  await expect(shown(page, 'Offline')).toBeHidden();
+});
+
 test('field case 8: a refused entry says why, stays editable and blocks nothing', async ({
   page,
   grower,

@@ -1,7 +1,18 @@
 import { comeBack, storedText } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { newEmail } from '../support/growers';
-import { button, choose, enterCode, field, onboard, openTab, pick, shown, tap } from '../support/steps';
+import {
+  button,
+  choose,
+  enterCode,
+  field,
+  onboard,
+  openTab,
+  openTile,
+  pick,
+  shown,
+  tap,
+} from '../support/steps';
 
 test('a newcomer signs in, draws a first plot and adds a crop', async ({ page, server }) => {
   await page.goto(server.url);
@@ -31,6 +42,25 @@ test('a newcomer signs in, draws a first plot and adds a crop', async ({ page, s
   await pick(page, 'Species', 'Mâche', 'Lamb’s lettuce');
   await tap(page, 'Save');
   await expect(button(page, /Lamb’s lettuce/)).toContainText('Growing');
+});
+
+test('onboarding offers both kinds of weather alert', async ({ page, context, server }) => {
+  await context.grantPermissions(['notifications']);
+  await page.goto(server.url);
+  await enterCode(page, newEmail());
+  await field(page, 'Display name').fill('Test grower');
+  await pick(page, 'Region', 'Bretagne');
+  const switches = ['Alerts by e-mail', 'Alerts on this phone'].map((name) =>
+    page.getByRole('switch', { name }),
+  );
+  for (const alerts of switches) {
+    await alerts.click();
+    await expect(alerts).toBeChecked();
+  }
+  await tap(page, 'Continue');
+  await tap(page, 'Skip for now');
+  await openTile(page, 'Profile');
+  for (const alerts of switches) await expect(alerts).toBeChecked();
 });
 
 test('leaving the app during the first plot comes back to the same form', async ({ page, server }) => {

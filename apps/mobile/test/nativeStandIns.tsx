@@ -1,7 +1,11 @@
 // Stand-ins for the native halves of libraries, so that the app's own phone code runs under Jest.
-import { configure } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Animations, lists and Redux's batches update the screen from timers, which React must be told of in a test.
+const startTimer = setTimeout;
+globalThis.setTimeout = (task, ms, ...args) => startTimer(() => void act(() => void task(...args)), ms);
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -59,7 +63,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 jest.mock('expo-secure-store', () => {
   const held = new Map();
   return {
-    getItemAsync: async (key) => held.get(key) ?? null,
+    getItemAsync: jest.fn(async (key) => held.get(key) ?? null),
     setItemAsync: async (key, value) => void held.set(key, value),
     deleteItemAsync: async (key) => void held.delete(key),
   };

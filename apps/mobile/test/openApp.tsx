@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 import SqliteStore from 'expo-sqlite/kv-store';
 import { App } from '@/app/App';
 import { logbookOf } from '@/services/logbook';
@@ -48,7 +48,7 @@ export async function type(label, text) {
 }
 
 afterEach(async () => {
-  cleanup();
+  await cleanupAsync();
   disconnect();
   await signOut();
   await Promise.all([AsyncStorage.clear(), SqliteStore.clear()]);

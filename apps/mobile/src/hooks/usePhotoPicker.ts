@@ -1,6 +1,5 @@
 import { MAX_PHOTOS } from '@farm/domain/logbook/records';
-import { NavigationRouteContext } from '@react-navigation/native';
-import { use, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { whileDraftAwaitsPhotos } from '@/services/photos/interruptedPhotos';
 import { photoFiles } from '@/services/photos/photoFiles';
 import { takePhotos, type PhotoRefusal, type PhotoSource } from '@/services/photos/takePhotos';
@@ -8,6 +7,7 @@ import type { Draft } from '@/store/drafts';
 import { useAccount } from '@/store/store';
 
 interface FormWithPhotos {
+  draft(): Draft;
   getValues(): { photoKeys: string[] };
   field(name: 'photoKeys'): { onChange(keys: string[]): void };
 }
@@ -26,7 +26,6 @@ export interface PhotoPicker {
 /** Adds photos to a form's `photoKeys`, or to its draft if Android stops the app behind the camera. */
 export function usePhotoPicker(form: FormWithPhotos, draftName: string): PhotoPicker {
   const { email } = useAccount();
-  const route = use(NavigationRouteContext);
   const [state, setState] = useState<Pick<PhotoPicker, 'source' | 'refusal'>>({});
   const [isAwaited, setAwaited] = useState(false);
   const adding = useRef<Promise<boolean>>(undefined);
@@ -38,10 +37,8 @@ export function usePhotoPicker(form: FormWithPhotos, draftName: string): PhotoPi
 
   const add = async (source: PhotoSource): Promise<boolean> => {
     setState({ source });
-    const values = form.getValues();
-    const draft = { values, route: route && ({ name: route.name, params: route.params } as Draft['route']) };
-    const { keys, refusal } = await whileDraftAwaitsPhotos(email, { draftName, draft }, () =>
-      takePhotos(email, source, MAX_PHOTOS - values.photoKeys.length),
+    const { keys, refusal } = await whileDraftAwaitsPhotos(email, { draftName, draft: form.draft() }, () =>
+      takePhotos(email, source, MAX_PHOTOS - form.getValues().photoKeys.length),
     );
     if (!isOpen.current) {
       await Promise.allSettled(keys.map((key) => photoFiles.remove(email, key)));

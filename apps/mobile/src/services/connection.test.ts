@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
+import { http } from '@/store/http';
 import { store } from '@/store/store';
 import { answer } from '../../test/openApp';
 import { recheckConnection, watchConnection } from './connection';
@@ -54,6 +55,18 @@ test('a silent server is asked less and less often, until the network changes', 
   await report({ type: 'cellular' });
   await wait(2100);
   expect(health).toHaveBeenCalledTimes(9);
+});
+
+test('a link that answers nothing is offline, and is found back within 15 s', async () => {
+  serverIs('up');
+  const answering = http.defaults.adapter;
+  http.defaults.adapter = () => new Promise(() => undefined);
+  await report();
+  await wait(61_000);
+  expect(isOnline()).toBe(false);
+  http.defaults.adapter = answering;
+  await wait(15_000);
+  expect(isOnline()).toBe(true);
 });
 
 test('nothing is asked in the background, and the server is asked on waking', async () => {

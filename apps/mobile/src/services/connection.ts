@@ -20,18 +20,27 @@ function stopAsking(): void {
   asking = undefined;
 }
 
-async function askServer(retryMs = FIRST_RETRY_MS): Promise<void> {
-  stopAsking();
-  const { signal } = (asking = new AbortController());
-  const online = 'data' in (await callServer({ url: '/health', signal }, null));
-  if (signal.aborted) return;
-  asking = undefined;
-  next = online
-    ? setTimeout(() => askServer(), MINUTE_MS)
-    : setTimeout(() => askServer(Math.min(2 * retryMs, LONGEST_RETRY_MS)), retryMs);
+function report(online: boolean): void {
   if (online === store.getState().connection.online) return;
   store.dispatch(connectionChanged(online));
   store.dispatch(online ? onOnline() : onOffline());
+}
+
+async function askServer(retryMs = FIRST_RETRY_MS): Promise<void> {
+  stopAsking();
+  const { signal } = (asking = new AbortController());
+  // Waiting on a link that answers nothing has been pause enough.
+  next = setTimeout(() => {
+    void askServer(retryMs);
+    report(false);
+  }, LONGEST_RETRY_MS);
+  const online = 'data' in (await callServer({ url: '/health', signal, timeout: 0 }, null));
+  if (signal.aborted) return;
+  stopAsking();
+  next = online
+    ? setTimeout(() => askServer(), MINUTE_MS)
+    : setTimeout(() => askServer(Math.min(2 * retryMs, LONGEST_RETRY_MS)), retryMs);
+  report(online);
 }
 
 /**

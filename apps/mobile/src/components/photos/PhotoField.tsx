@@ -2,7 +2,7 @@ import { MAX_PHOTOS } from '@farm/domain/logbook/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePhotoPicker, type PhotoPicker } from '@/hooks/usePhotoPicker';
+import type { PhotoPicker } from '@/hooks/usePhotoPicker';
 import { MAX_PICKED_MB } from '@/services/photos/takePhotos';
 import { Button } from '../Button';
 import { Labelled, type FieldProps } from '../form/Labelled';
@@ -11,14 +11,12 @@ import { PhotoStrip } from './PhotoStrip';
 const SOURCE_ICONS = { camera: 'camera-outline', library: 'image-multiple-outline' } as const;
 
 interface Props extends Omit<FieldProps<string[]>, 'label'> {
-  picker?: PhotoPicker;
+  picker: PhotoPicker;
 }
 
 /** Its value is the keys of photos kept on this device; whoever saves them uploads them. */
-export function PhotoField({ value, onChange, error, picker: given }: Props): ReactElement {
+export function PhotoField({ value, onChange, error, picker }: Props): ReactElement {
   const { t } = useTranslation();
-  const own = usePhotoPicker({ getValues: () => ({ photoKeys: value }), field: () => ({ onChange }) }, '');
-  const picker = given ?? own;
   const refused = picker.refusal && t(`photos.${picker.refusal}`, { megabytes: MAX_PICKED_MB });
   return (
     <Labelled label={t('photos.label', { most: MAX_PHOTOS })} error={refused ?? error}>

@@ -2,18 +2,14 @@ import type { SyncStatus } from '@farm/sync';
 import type { TFunction } from 'i18next';
 
 export function countNeedingAttention({
-  pending,
+  failed,
   photos,
   replaced,
   stranded,
   unreadable = 0,
 }: SyncStatus): number {
-  return (
-    [...pending.values(), ...photos].filter(({ state }) => state === 'failed').length +
-    replaced.length +
-    stranded.length +
-    unreadable
-  );
+  const failedPhotos = photos.filter(({ state }) => state === 'failed').length;
+  return failed + failedPhotos + replaced.length + stranded.length + unreadable;
 }
 
 /** The state of syncing in one line. It is no all-clear while anything waits for the grower. */

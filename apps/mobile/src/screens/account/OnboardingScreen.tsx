@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { Button } from '@/components/Button';
-import { Row } from '@/components/Row';
+import { Row, SectionTitle } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useLogbookPart } from '@/hooks/useLogbook';
@@ -11,12 +11,13 @@ import { useTypedForm } from '@/hooks/useTypedForm';
 import { currentLanguage } from '@/i18n/i18n';
 import { PlotForm } from '@/components/plots/PlotForm';
 import { IdentityFields, PrivacyFields } from '@/components/profile/ProfileFields';
+import { AlertChoices } from '@/components/weather/AlertChoices';
 import { finishOnboarding, rememberProfile, signOut } from '@/services/session';
 import { useEditProfileMutation } from '@/store/accountApi';
 import { isNewcomer } from '@/store/session';
 import { useAccount } from '@/store/store';
 
-const schema = editableProfileSchema.omit({ hourlyRateEur: true });
+const schema = editableProfileSchema.omit({ hourlyRateEur: true }).required({ alertsByMail: true });
 
 function AboutYou(): ReactElement {
   const { t } = useTranslation();
@@ -29,6 +30,7 @@ function AboutYou(): ReactElement {
     lon: null,
     shareLocation: false,
     visibility: 'public',
+    alertsByMail: false,
     language: currentLanguage(),
   };
   const form = useTypedForm(schema, blank);
@@ -49,6 +51,8 @@ function AboutYou(): ReactElement {
         title={t('onboarding.currency')}
         right={<Text color="muted">{t('onboarding.euro')}</Text>}
       />
+      <SectionTitle title={t('warningAlerts.title')} />
+      <AlertChoices byMail={form.field('alertsByMail')} />
     </Screen>
   );
 }
