@@ -1,17 +1,33 @@
+import { measureName, metricSize } from '@farm/domain/logbook/measures';
 import type { Intervention } from '@farm/domain/logbook/records';
 import { speciesName } from '@farm/domain/species';
 import type { LogbookView } from '@farm/sync';
 import type { TFunction } from 'i18next';
 import type { Formats } from './formats';
 
-export function entryTitle(
-  { type, quantity, unit }: Pick<Intervention, 'type' | 'quantity' | 'unit'>,
+type Amount = Pick<Intervention, 'quantity' | 'unit'> & Partial<Pick<Intervention, 'count' | 'measure'>>;
+
+/** As it was typed: "12 kg", "750 g", "40 bunches · 12 kg". Empty when there is no amount. */
+export function amountWords(
+  { quantity, unit, count, measure }: Amount,
   t: TFunction,
   formats: Formats,
 ): string {
-  return [t(`types.${type}`), quantity !== null && unit && formats.quantity(quantity, unit)]
-    .filter(Boolean)
-    .join(' · ');
+  const stored = quantity !== null && unit ? formats.quantity(quantity, unit) : '';
+  if (!count || !measure) return stored;
+  const counted = t('units.quantity', {
+    value: formats.number(count, 3),
+    unit: measureName(measure, count, t),
+  });
+  return stored && !metricSize(measure, unit) ? `${counted} · ${stored}` : counted;
+}
+
+export function entryTitle(
+  entry: Amount & Pick<Intervention, 'type'>,
+  t: TFunction,
+  formats: Formats,
+): string {
+  return [t(`types.${entry.type}`), amountWords(entry, t, formats)].filter(Boolean).join(' · ');
 }
 
 export function entryPlace(

@@ -36,6 +36,16 @@ const DATE_LOCALES: Record<Language, Locale> = { en: enGB, fr };
 
 const toDate = (when: When): Date => (typeof when === 'string' ? parseISO(when) : new Date(when));
 
+type ShownUnit = Unit | 'm2' | 'g' | 'ml' | 'ha';
+
+/** A pinch of saffron is not "0 kg", nor a field "250,000 m²". */
+function inFittingUnit(value: number, unit: Unit | 'm2'): [value: number, unit: ShownUnit, decimals: number] {
+  if (unit === 'm2') return value >= 10_000 ? [value / 10_000, 'ha', 4] : [value, unit, value < 10 ? 2 : 1];
+  const isTiny = value > 0 && value < 0.1;
+  if (isTiny && (unit === 'kg' || unit === 'l')) return [value * 1000, unit === 'kg' ? 'g' : 'ml', 2];
+  return [value, unit, 3];
+}
+
 function createFormats(language: Language): Formats {
   const t = i18n.getFixedT(language);
   const [device] = getLocales();
@@ -54,8 +64,10 @@ function createFormats(language: Language): Formats {
     decimalMark: shownMark === device.decimalSeparator ? shownMark : null,
     number,
     money: (euros) => money.format(euros),
-    quantity: (value, unit) =>
-      t('units.quantity', { value: number(value, unit === 'm2' ? 1 : 3), unit: t(`units.${unit}`) }),
+    quantity: (stored, storedUnit) => {
+      const [value, unit, decimals] = inFittingUnit(stored, storedUnit);
+      return t('units.quantity', { value: number(value, decimals), unit: t(`units.${unit}`) });
+    },
     date,
     day: (when) => {
       const day = toDate(when);

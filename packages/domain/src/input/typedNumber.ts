@@ -4,7 +4,7 @@ import { report, type Problem } from './problems';
 /** The decimal mark that the grower's locale settles on, or `null` when it leaves that open. */
 export type DecimalMark = '.' | ',' | null;
 
-type Reading = { value: number | null } | { problem: Problem; values?: object };
+export type Reading = { value: number | null } | { problem: Problem; values?: object };
 
 const PLAIN = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED = /^([1-9]\d{0,2}([.,' ])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
@@ -35,6 +35,9 @@ export function readNumber(typed: string, mark: DecimalMark): Reading {
   if (grouped) return { value: Number(`${grouped[1]?.replace(/\D/g, '')}.${grouped[3] ?? ''}`) };
   return { problem: 'separators' };
 }
+
+/** Without the noise that sums and products leave, and no finer than `writeNumber` shows. */
+export const tidy = (value: number): number => Number(value.toFixed(7));
 
 /** A stored number as editable text that `readNumber` reads back unchanged. */
 export function writeNumber(value: number | null | undefined, mark: DecimalMark): string {
