@@ -1,4 +1,5 @@
 import { regionCentredOn } from '@farm/domain/forms/plotPosition';
+import { isInUse } from '@farm/domain/logbook/blocks';
 import type { Plot } from '@farm/domain/logbook/records';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,13 +7,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { useLogbookPart } from '@/hooks/useLogbook';
-import { byName } from '@/i18n/names';
+import { plotNames } from '@/i18n/plotWords';
 import { keptShelf } from '@/storage/accountStorage';
 import { useAccount } from '@/store/store';
 import { MovePlotsSheet } from './MovePlotsSheet';
 
 const CONFIRMED = 'confirmedPlots';
-const NAMES_SHOWN = 3;
 
 /** The plots whose position the grower has called right, on this device. Not known until it has been read. */
 function useConfirmedPlots(): [ids: string[] | undefined, confirm: (plots: Plot[]) => void] {
@@ -44,18 +44,13 @@ export function RegionCentreQuestion(): ReactElement | null {
   const [confirmed, confirm] = useConfirmedPlots();
   const [isMoving, setMoving] = useState(false);
   const doubtful = confirmed
-    ? all.filter((plot) => regionCentredOn(plot) && !confirmed.includes(plot.id))
+    ? all.filter((plot) => isInUse(plot) && regionCentredOn(plot) && !confirmed.includes(plot.id))
     : [];
   const region = doubtful[0] && regionCentredOn(doubtful[0]);
   if (!region) return null;
 
-  const plots = byName(doubtful.filter((plot) => regionCentredOn(plot) === region));
-  const first = plots
-    .slice(0, NAMES_SHOWN)
-    .map((plot) => plot.name)
-    .join(', ');
-  const more = plots.length - NAMES_SHOWN;
-  const names = more > 0 ? t('plots.regionCentre.andMore', { names: first, count: more }) : first;
+  const plots = doubtful.filter((plot) => regionCentredOn(plot) === region);
+  const names = plotNames(plots, t);
   const words = { count: plots.length, name: names, names, region: region.name };
   return (
     <View className="gap-2 rounded-xl bg-caution-tint p-4">
