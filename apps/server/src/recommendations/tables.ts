@@ -1,7 +1,7 @@
 import type { Advice } from '@farm/domain/advice/recommendation';
 import type { Scope } from '@farm/domain/advice/scope';
 import type { WeatherAdvice } from '@farm/domain/advice/weatherAdvice';
-import { boolean, index, json, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { index, json, pgTable, uuid } from 'drizzle-orm/pg-core';
 import { profiles } from '../account/tables';
 import { instant } from '../database/columns';
 
@@ -16,7 +16,6 @@ export const recommendations = pgTable(
       .references(() => profiles.id, { onDelete: 'cascade' }),
     advice: json().$type<StoredAdvice>().notNull(),
     createdAt: instant().notNull(),
-    dismissed: boolean().notNull().default(false),
     /** What the grower had seen when they dismissed it. */
     dismissal: json().$type<Scope>(),
     /** The task that they made of it, and what they had seen then. */
