@@ -1,4 +1,5 @@
 import { gunzipSync } from 'node:zlib';
+import { unpackChanges } from '@farm/domain/logbook/changePages';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { anEntry, aPlot } from '../../../packages/domain/test/builders';
 import { beginSession } from '@/services/session';
@@ -21,7 +22,7 @@ async function syncWithNewServer(logbook, entries) {
   await waitFor(async () => {
     const { changes } = await call(server, 'POST /sync', { token, json: { ops: [] } });
     const notesOf = (list) => Object.fromEntries(list.map(({ id, notes }) => [id, notes]));
-    expect(notesOf(changes.interventions)).toEqual(notesOf(entries));
+    expect(notesOf(unpackChanges(changes).interventions)).toEqual(notesOf(entries));
   });
   return sent.filter(({ path }) => path === '/sync');
 }

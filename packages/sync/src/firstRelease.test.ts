@@ -29,7 +29,7 @@ test("the phone's store opens whole, and syncs to the same logbook as a new phon
     interventions: [{ notes: 'Logged offline', costEur: 2.5 }, { notes: 'Céleri' }],
     tasks: [{ title: 'Renamed offline', entryId: null }],
     baselines: [{ costPerM2: 0.05 }],
-    deleted: [{ record: { name: 'Old bed' } }],
+    deleted: [[{ record: { name: 'Old bed' } }]],
   };
   const notices = { replaced: [{ record: { notes: 'An edit that lost' } }], stranded: [], unreadable: 0 };
   expect(phone.logbook.view()).toMatchObject(logbook);

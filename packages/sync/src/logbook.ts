@@ -17,6 +17,17 @@ export type Edit = {
 
 export type StoredChange = { [R in Resource]: { resource: R; record: RecordOf[R] } }[Resource];
 
+export interface Target {
+  resource: Resource;
+  record: { id: string };
+}
+
+/** What one save deleted: a record, a job's entries, a whole import. Never empty. */
+export type Deletion = readonly StoredChange[];
+
+/** Told now and then how many of the records have been dealt with. */
+export type OnProgress = (done: number) => void;
+
 export type PendingChange = StoredChange & {
   state: Exclude<SyncState, 'synced'>;
   /** Why it failed or waits. `message` is the server's own, when it gave one. */
@@ -79,8 +90,8 @@ export interface SyncStatus {
 export interface LogbookView extends Records {
   plotsById: ReadonlyMap<string, Plot>;
   cropsById: ReadonlyMap<string, Crop>;
-  /** The plots, crops and entries that can be restored, latest deletion first. None lies on a deleted plot. */
-  deleted: readonly StoredChange[];
+  /** The plots, crops and entries that can be restored, latest deletion first. None lies on a plot that would stay deleted. */
+  deleted: readonly Deletion[];
   /** False while older entries are still being read from storage or pulled for the first time. */
   complete: boolean;
 }
@@ -97,10 +108,12 @@ export interface Logbook {
   isPurged(resource: Resource, id: string): boolean;
   /** The time by the server's clock, as far as this device knows it. */
   now(): number;
-  /** Resolves once the edits are on disk and in the view, and rejects if they could not be written. */
+  /** Resolves once the edits are on disk and in the view. If it rejects or the app is killed first, none is saved. */
   save(...edits: Edit[]): Promise<void>;
-  /** Deletes or restores the version now held, whatever a screen last saw of it. Rejects as `save` does. */
-  setDeleted(resource: Resource, id: string, deleted: boolean): Promise<void>;
+  /** The same for any number of edits. */
+  saveAll(edits: readonly Edit[], onProgress?: OnProgress): Promise<void>;
+  /** Deletes or restores the versions now held, whatever a screen last saw of them. Rejects as `save` does. */
+  setDeleted(targets: readonly Target[], deleted: boolean, onProgress?: OnProgress): Promise<void>;
   /** Pushes and pulls, retrying what failed on the server's side. Never rejects: see `status`. */
   sync(): Promise<void>;
   /** Sends a failed change again, or a failed photo, given its key. */

@@ -4,7 +4,7 @@ import { Intake } from './engine/intake';
 import { Lane } from './engine/lane';
 import { PhotoSync } from './engine/photoSync';
 import { RecordSync } from './engine/recordSync';
-import type { Edit, Logbook } from './logbook';
+import type { Edit, Logbook, OnProgress } from './logbook';
 import { systemClock, type LogbookOptions } from './ports';
 import { Snapshots } from './snapshots';
 import { isPurged, photoKeysOf } from './store/rows';
@@ -78,7 +78,14 @@ export async function openLogbook(options: LogbookOptions): Promise<Logbook> {
   const change = (task: () => Promise<void>): Promise<void> => store.inTurn(task).finally(publish);
   const changeRecords = (task: () => Promise<void>): Promise<void> =>
     change(task).finally(() => recordLane.runSoon());
-  const save = (edits: readonly Edit[]): Promise<void> => saveEdits(store, schemas, edits);
+  const save = (edits: readonly Edit[], onProgress?: OnProgress): Promise<void> =>
+    saveEdits(store, schemas, edits, onProgress);
+
+  async function saveAll(edits: readonly Edit[], onProgress?: OnProgress): Promise<void> {
+    // A deletion notes the work that it has seen, so the older entries must have been read.
+    if (!copy.isLoaded && edits.some(deletesParent)) await load();
+    await changeRecords(() => save(edits, onProgress));
+  }
 
   async function discardPhoto(key: string): Promise<void> {
     await load();
@@ -109,17 +116,17 @@ export async function openLogbook(options: LogbookOptions): Promise<Logbook> {
 
     now: () => serverClock.now(),
 
-    async save(...edits) {
-      // A deletion notes the work that it has seen, so the older entries must have been read.
-      if (!copy.isLoaded && edits.some(deletesParent)) await load();
-      await changeRecords(() => save(edits));
-    },
+    save: (...edits) => saveAll(edits),
+    saveAll,
 
-    async setDeleted(resource, id, deleted) {
+    async setDeleted(targets, deleted, onProgress) {
       if (!copy.isLoaded) await load();
-      await changeRecords(async () => {
-        const held = store.find(resource, id);
-        if (held) await save([{ resource, record: { ...held, deleted } } as Edit]);
+      await changeRecords(() => {
+        const edits = targets.flatMap(({ resource, record }) => {
+          const held = store.find(resource, record.id);
+          return held ? ({ resource, record: { ...held, deleted } } as Edit) : [];
+        });
+        return save(edits, onProgress);
       });
     },
 
@@ -135,7 +142,7 @@ export async function openLogbook(options: LogbookOptions): Promise<Logbook> {
     async retry(id) {
       await change(async () => {
         const queued = queue.get(id);
-        if (queued) await queue.rewrite({ ...queued, state: 'local', problem: null });
+        if (queued) await queue.rewrite([{ ...queued, state: 'local', problem: null }]);
         if (uploads.get(id)) await uploads.put(id, { key: id, refusal: null });
       });
       await (uploads.get(id) ? photoLane : recordLane).run();

@@ -98,6 +98,10 @@ export class Phone {
     return this.logbook.save(...records.map((record) => ({ resource, record })));
   }
 
+  setDeleted(resource, id: string, deleted: boolean) {
+    return this.logbook.setDeleted([{ resource, record: { id } }], deleted);
+  }
+
   async sync() {
     void this.logbook.sync();
     await this.settle();

@@ -8,10 +8,7 @@ import { photoKeysOf } from './decide';
 import { asPurged, perResource, readOwned, type Table } from './rows';
 import { TABLES, tombstones } from './tables';
 
-// About half a second on a weak link, and a short pause for a phone that stores it.
-const PAGE_RECORDS = 2000;
-
-type Span = { ownerId: string; after: number; upTo: number; limit?: number };
+type Span = { ownerId: string; after: number; upTo: number; limit: number };
 type Source = Resource | 'tombstones';
 
 export const noChanges = (): Changes => perResource(() => []);
@@ -24,7 +21,7 @@ type Survey = { sources: Source[] | null; fullAt: number | null };
 /** The tables that the next page draws on, and where it ends. Edits leave gaps among revisions, so rows are counted. */
 async function surveyPage(db: Db, span: Span): Promise<Survey | undefined> {
   if (span.after >= span.upTo) return undefined;
-  const limit = span.limit ?? PAGE_RECORDS;
+  const { limit } = span;
   const revisions = Object.entries({ ...TABLES, tombstones }).map(
     ([source, table]) => sql`(select ${source}::text as source, revision from ${table}
       where ${inSpan(table, span)} order by revision limit ${limit})`,

@@ -1,4 +1,4 @@
-import { noteSeenWork } from '@farm/domain/logbook/seenWork';
+import { noteSeenWork, type Work } from '@farm/domain/logbook/seenWork';
 import { and, arrayOverlaps, eq, not, or, sql, type SQL } from 'drizzle-orm';
 import { isAmong } from '../database/columns';
 import type { Db } from '../database/database';
@@ -6,7 +6,7 @@ import type { Write } from './store';
 import { crops, interventions, tasks } from './tables';
 
 /** The live work on some plots or crops, by their id. */
-async function workOn(tx: Db, ownerId: string, ids: string[]) {
+async function workOn(tx: Db, ownerId: string, ids: string[]): Promise<Map<string, Work[]>> {
   const read = (table: typeof crops | typeof interventions | typeof tasks, cropIds: SQL) => {
     const { id, createdAt, updatedAt, lineage } = table;
     return tx

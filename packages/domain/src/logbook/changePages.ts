@@ -83,7 +83,7 @@ function unpackTable(table: Table): Row[] {
   const { columns, instants } = table;
   const ids = table.ids.replace(UUID_GROUPS, '$1-$2-$3-$4-$5 ').split(' ').slice(0, -1);
   const count = ids.length;
-  const fields = [...columns, ...instants].map(({ field }) => field);
+  const fields = [...instants, ...columns].map(({ field }) => field);
   const lists = [
     ...columns.map(({ values, picks }) => picks ?? values),
     ...instants.map(({ steps }) => steps),

@@ -1,5 +1,6 @@
+import { groupBy } from '@farm/domain/costs/sums';
 import { RESOURCES } from '@farm/domain/logbook/resources';
-import type { Queued } from '../store/queue';
+import type { Queued } from '../store/queueParts';
 import { cropIdsOf, plotIdOf } from '../store/rows';
 import type { Store } from '../store/store';
 import { MAX_TRIES, type Failure } from './answers';
@@ -38,9 +39,11 @@ export class Attempts {
   due(): Queued[] {
     const rank = ({ key, resource }: Queued): number =>
       (this.tries.get(key) ?? 0) >= MAX_TRIES ? 3 : Math.min(RESOURCES.indexOf(resource), 2);
-    return this.sendable()
-      .filter(({ key }) => !this.sentThisRun.has(key))
-      .sort((a, b) => rank(a) - rank(b) || a.place - b.place);
+    const byRank = groupBy(
+      this.sendable().filter(({ key }) => !this.sentThisRun.has(key)),
+      rank,
+    );
+    return [0, 1, 2, 3].flatMap((at) => byRank.get(at) ?? []);
   }
 
   /** How many of these, from the first, travel in the next request. */
@@ -61,38 +64,41 @@ export class Attempts {
     this.failedBatches.delete(key);
   }
 
-  async noteFailure(change: Queued, { kind, code, message }: Failure): Promise<void> {
+  async noteFailures(failures: readonly [Queued, Failure][]): Promise<void> {
     const { store } = this;
-    this.sentThisRun.add(change.key);
-    if (code === 'parent_missing') {
-      store.queue.mark(change, { state: 'local', problem: { code, message } });
-    } else if (code === 'clock_ahead' && !this.restampedThisRun.has(change.key)) {
-      this.aheadOfClock.push(change);
-    } else if (kind === 'refused' && code !== 'clock_ahead') {
-      await store.inTurn(() =>
-        store.queue.rewrite({ ...change, state: 'failed', problem: { code: kind, message } }),
-      );
-    } else {
-      const tries = (this.tries.get(change.key) ?? 0) + 1;
-      this.tries.set(change.key, tries);
-      const state = tries < MAX_TRIES ? 'local' : 'failed';
-      store.queue.mark(change, { state, problem: { code: 'server_error', message } });
+    const refused: Queued[] = [];
+    for (const [change, { kind, code, message }] of failures) {
+      this.sentThisRun.add(change.key);
+      if (code === 'parent_missing') {
+        store.queue.mark(change, { state: 'local', problem: { code, message } });
+      } else if (code === 'clock_ahead' && !this.restampedThisRun.has(change.key)) {
+        this.aheadOfClock.push(change);
+      } else if (kind === 'refused' && code !== 'clock_ahead') {
+        refused.push({ ...change, state: 'failed', problem: { code: kind, message } });
+      } else {
+        const tries = (this.tries.get(change.key) ?? 0) + 1;
+        this.tries.set(change.key, tries);
+        const state = tries < MAX_TRIES ? 'local' : 'failed';
+        store.queue.mark(change, { state, problem: { code: 'server_error', message } });
+      }
     }
+    await store.inTurn(() => store.queue.rewrite(refused));
   }
 
   /** Comes after a pull, which has told the server's time and the last stamp that it acknowledged. */
   async restamp(): Promise<void> {
     const { store } = this;
-    for (const change of this.aheadOfClock.splice(0)) {
+    const restamped = this.aheadOfClock.splice(0).map((change) => {
       const acknowledged = store.copy.get(change.resource, change.record.id);
       // An earlier version that the server could take may yet come back: late, or from another phone after a restore.
       const acceptable = change.earlierStamps?.filter((stamp) => !store.serverClock.isTooFarAhead(stamp));
       const updatedAt = store.serverClock.stampAfter(acknowledged?.updatedAt, ...(acceptable ?? []));
-      await store.inTurn(() =>
-        store.queue.rewrite({ ...change, record: { ...change.record, updatedAt } } as Queued),
-      );
-      this.restampedThisRun.add(change.key);
-      this.sentThisRun.delete(change.key);
+      return { ...change, record: { ...change.record, updatedAt } } as Queued;
+    });
+    await store.inTurn(() => store.queue.rewrite(restamped));
+    for (const { key } of restamped) {
+      this.restampedThisRun.add(key);
+      this.sentThisRun.delete(key);
     }
   }
 

@@ -3,7 +3,7 @@ import type { ReplacedChange } from '../logbook';
 import type { PhotoFiles } from '../ports';
 import { buildsOn, isWrittenBy } from '../store/lineage';
 import type { Progress } from '../store/manifest';
-import type { Queued } from '../store/queue';
+import type { Queued } from '../store/queueParts';
 import {
   isPurged,
   perResource,
@@ -86,12 +86,15 @@ export class Intake {
 
   /** Stranded work outlives its plot's purge as a notice. */
   private async noteLostWithPlots(rows: RowsByResource): Promise<void> {
-    for (const tombstone of (rows.plots ?? []).filter(isPurged))
-      for (const change of this.store.notices.lostWith(tombstone)) {
-        const next = rows[change.resource]?.find(({ id }) => id === change.record.id);
-        // Otherwise it was moved in time.
-        if (!next || isPurged(next)) await this.tell(change, true);
-      }
+    const lost = this.store.notices.lostWith((rows.plots ?? []).filter(isPurged));
+    if (lost.length === 0) return;
+    const movedInTime = new Set(
+      Object.values(rows)
+        .flat()
+        .filter((row) => !isPurged(row))
+        .map(({ id }) => id),
+    );
+    for (const change of lost) if (!movedInTime.has(change.record.id)) await this.tell(change, true);
   }
 
   private tell(change: RowChange, purged: boolean): Promise<void> {

@@ -63,7 +63,7 @@ test.each([
 
 test('a batch that never gets its answer is split', async () => {
   const { phone, entries, stored } = await aTimedPhone();
-  phone.latencyMs = ({ body }) => (body?.length > 120_000 ? Infinity : 0);
+  phone.latencyMs = ({ body = '{}' }) => (JSON.parse(body).ops?.length > 300 ? Infinity : 0);
   await phone.save('interventions', ...entries(450));
   await phone.settle(MINUTE_MS);
   expect(await stored()).toHaveLength(450);

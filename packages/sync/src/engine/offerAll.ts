@@ -53,12 +53,9 @@ export class OfferAll {
     await intake.queueUploads(
       answers.flatMap((answer) => (answer.kind === 'ok' ? answer.value.missingPhotos : [])),
     );
-    await store.inTurn(async () => {
-      for (const [at, change] of batch.entries()) {
-        if (answers[at]?.kind === 'ok' || isPurged(change.record) || store.queue.get(change.record.id))
-          continue;
-        await store.queue.put(change as StoredChange, photoKeysOf(change.record));
-      }
-    });
+    const untaken = batch
+      .filter(({ record }, at) => answers[at]?.kind !== 'ok' && !isPurged(record))
+      .map((change) => ({ ...(change as StoredChange), newPhotos: photoKeysOf(change.record) }));
+    await store.inTurn(() => store.queue.put(untaken.filter(({ record }) => !store.queue.get(record.id))));
   }
 }

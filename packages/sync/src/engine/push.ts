@@ -1,5 +1,5 @@
-import type { Queued } from '../store/queue';
-import { Interruption } from './answers';
+import type { Queued } from '../store/queueParts';
+import { Interruption, type Failure } from './answers';
 import type { OpAnswer } from './api';
 import type { Attempts } from './attempts';
 import type { Acknowledged, Arrivals } from './intake';
@@ -58,10 +58,12 @@ export async function push(parts: SyncParts, attempts: Attempts): Promise<boolea
       : sendOne(parts, changes[0]!));
 
     const acknowledged: Acknowledged[] = [];
+    const failures: [Queued, Failure][] = [];
     for (const [at, answer] of sent.answers.entries()) {
       if (answer.kind === 'ok') acknowledged.push({ change: changes[at]!, ...answer.value });
-      else await attempts.noteFailure(changes[at]!, answer);
+      else failures.push([changes[at]!, answer]);
     }
+    await attempts.noteFailures(failures);
     const kind = sent.answers[0]?.kind;
     errorsInARow = kind === 'server_error' && acknowledged.length === 0 ? errorsInARow + 1 : 0;
     if (kind === 'timed_out' || errorsInARow === MAX_SERVER_ERRORS_IN_A_ROW)

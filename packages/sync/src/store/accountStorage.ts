@@ -1,7 +1,7 @@
 import { LogbookClosedError, NewerStoreError, StorageFullError } from '../errors';
 import type { KeyValueStorage, LogbookOptions } from '../ports';
 
-const FORMAT = 1;
+const FORMAT = 2;
 const FORMAT_KEY = 'format';
 const DEVICE_KEY = 'device';
 const DEVICE_NAME = /^\w{6}$/;
@@ -40,7 +40,7 @@ export class AccountStorage {
     const found = await this.read(FORMAT_KEY);
     if (Number(found) > FORMAT) throw new NewerStoreError(`The store has format ${found}, not ${FORMAT}.`);
     // A full disk must not keep the logbook shut; no mark reads as the first format.
-    if (found === null) await this.write(FORMAT_KEY, String(FORMAT)).catch(() => undefined);
+    if (Number(found) !== FORMAT) await this.write(FORMAT_KEY, String(FORMAT)).catch(() => undefined);
   }
 
   /** What this device is called in lineages. On a full disk the name lasts until the app closes. */

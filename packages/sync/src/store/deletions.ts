@@ -1,6 +1,8 @@
+import { groupBy } from '@farm/domain/costs/sums';
 import type { LogbookRecord, Resource } from '@farm/domain/logbook/resources';
 import { seenBy, type ParentResource } from '@farm/domain/logbook/seenWork';
-import type { StoredChange } from '../logbook';
+import type { Deletion, StoredChange } from '../logbook';
+import { editBehind } from './lineage';
 import { cropIdsOf, isParent, plotIdOf, WORK_RESOURCES } from './rows';
 
 const RESTORABLE: readonly Resource[] = ['plots', 'crops', 'interventions'];
@@ -13,12 +15,34 @@ export interface UnseenWork {
   work: StoredChange;
 }
 
+function latestFirst(one: Deletion, other: Deletion): number {
+  const a = one[0]!.record;
+  const b = other[0]!.record;
+  return (a.updatedAt === b.updatedAt ? a.id > b.id : a.updatedAt > b.updatedAt) ? -1 : 1;
+}
+
+/** Each deletion without the records that would stay hidden, because their plot was deleted apart from them. */
+export function restorable(
+  deletions: readonly Deletion[],
+  isOnLivePlot: (record: LogbookRecord) => boolean,
+): Deletion[] {
+  return deletions
+    .map((deletion) => {
+      if (deletion.every(({ record }) => isOnLivePlot(record))) return deletion;
+      const plotIds = new Set<string | null>(
+        deletion.filter(({ resource }) => resource === 'plots').map(({ record }) => record.id),
+      );
+      return deletion.filter(({ record }) => plotIds.has(plotIdOf(record)) || isOnLivePlot(record));
+    })
+    .filter(({ length }) => length > 0);
+}
+
 /** Follows the deleted records, and the work that they left stranded, as rows change. */
 export class Deletions {
-  private readonly deleted = new Map<string, StoredChange>();
+  private readonly deleted = new Map<string, StoredChange & { edit: string }>();
   private readonly parents = new Map<string, { parent: Parent; saw(work: LogbookRecord): boolean }>();
   private readonly unseen = new Map<string, UnseenWork[]>();
-  private listedDeleted: readonly StoredChange[] | undefined;
+  private listedDeleted: readonly Deletion[] | undefined;
   private listedUnseen: readonly UnseenWork[] | undefined;
   private haveParentsChanged = false;
 
@@ -32,8 +56,10 @@ export class Deletions {
   }
 
   /** The same list until it changes. */
-  all(): readonly StoredChange[] {
-    return (this.listedDeleted ??= [...this.deleted.values()]);
+  all(): readonly Deletion[] {
+    return (this.listedDeleted ??= [...groupBy(this.deleted.values(), ({ edit }) => edit).values()].sort(
+      latestFirst,
+    ));
   }
 
   /** The same list until it changes. */
@@ -50,7 +76,7 @@ export class Deletions {
 
   private noteDeleted(resource: Resource, id: string, record: LogbookRecord | undefined): void {
     const change = record && ({ resource, record } as StoredChange);
-    if (change) this.deleted.set(id, change);
+    if (change) this.deleted.set(id, { ...change, edit: editBehind(change.record) ?? id });
     else this.deleted.delete(id);
     this.listedDeleted = undefined;
     if (!isParent(resource)) return;

@@ -1,4 +1,4 @@
-import type { LogbookOptions } from '../ports';
+import { systemClock, type LogbookOptions } from '../ports';
 import { AccountStorage } from './accountStorage';
 import { MANIFEST_KEY, readManifest, type Manifest } from './manifest';
 import { PAGE_PREFIX } from './pages';
@@ -18,7 +18,7 @@ export async function keepOnlyUnsent(
   const { epoch, serverReset } = readManifest(await storage.read(MANIFEST_KEY));
   if (serverReset) return 'all';
 
-  const unsent = new Unsent(storage, () => undefined);
+  const unsent = new Unsent(storage, systemClock, () => undefined);
   const keys = await unsent.refresh();
   const changes = [...unsent.queue.inOrder(), ...unsent.replaced.list()];
   const uploads = unsent.uploads.list().map(({ key }) => key);

@@ -1,7 +1,7 @@
 import { RESOURCES, type LogbookRecord, type Records, type Resource } from '@farm/domain/logbook/resources';
 import { hasKnownChoices } from '@farm/domain/logbook/storedRecords';
-import type { LogbookView, StoredChange } from '../logbook';
-import { Deletions, type UnseenWork } from './deletions';
+import type { Deletion, LogbookView } from '../logbook';
+import { Deletions, restorable, type UnseenWork } from './deletions';
 import { keepingLastResult } from './lastResult';
 import { readRow } from './readRows';
 import { isPurged, perResource, plotIdOf, type Row } from './rows';
@@ -15,9 +15,6 @@ interface Rows {
   records(resource: Resource): LogbookRecord[];
 }
 
-const latestFirst = ({ record: a }: StoredChange, { record: b }: StoredChange): number =>
-  a.updatedAt + a.id > b.updatedAt + b.id ? -1 : 1;
-
 /** Keeps the lists that screens read, at a cost that follows what changed and not what is stored. */
 export class LiveView {
   private readonly lists = perResource((): readonly Row[] => []);
@@ -29,9 +26,8 @@ export class LiveView {
   /** Records with a value that only a later release knows. */
   private readonly tooNew = new Set<string>();
   private readonly deletions = new Deletions((resource) => this.rows.records(resource));
-  private readonly restorable = keepingLastResult(
-    (deleted: readonly StoredChange[], _plots: readonly Row[]) =>
-      deleted.filter(({ record }) => this.isOnLivePlot(record)).sort(latestFirst),
+  private readonly restorable = keepingLastResult((deleted: readonly Deletion[], _plots: readonly Row[]) =>
+    restorable(deleted, (row) => this.isOnLivePlot(row)),
   );
 
   constructor(private readonly rows: Rows) {}

@@ -55,7 +55,7 @@ test.each(['deleter', 'worker'])(
   async (first) => {
     const { plot, deleter, worker, work, syncInTurn, newPhone } = await twoPhonesOffline();
     const made = await work();
-    await deleter.logbook.setDeleted('plots', plot.id, true);
+    await deleter.setDeleted('plots', plot.id, true);
     await syncInTurn(...(first === 'deleter' ? [deleter, worker, deleter] : [worker, deleter, worker]));
     const third = await newPhone();
     await third.sync();
@@ -67,7 +67,7 @@ test.each(['deleter', 'worker'])(
       [],
     ]);
 
-    await worker.logbook.setDeleted('plots', plot.id, false);
+    await worker.setDeleted('plots', plot.id, false);
     await syncInTurn(worker, deleter);
     expect([deleter, worker].map(strandedOn)).toEqual([[], []]);
     expect(deleter.entries).toHaveLength(2);
@@ -78,7 +78,7 @@ test('a deletion that had seen all the work tells nobody', async () => {
   const { plot, deleter, worker, work, syncInTurn } = await twoPhonesOffline();
   await work();
   await syncInTurn(worker, deleter);
-  await deleter.logbook.setDeleted('plots', plot.id, true);
+  await deleter.setDeleted('plots', plot.id, true);
   await syncInTurn(deleter, worker);
   expect([deleter, worker].map(strandedOn)).toEqual([[], []]);
 });
@@ -94,7 +94,7 @@ test("after another client's bare deletion, only the work that the server lacked
 test('moved work keeps its new crop, and leaves behind the crop that was deleted with the plot', async () => {
   const { plot, spare, deleter, worker, work, syncInTurn } = await twoPhonesOffline();
   const [crop, harvest] = await work();
-  await deleter.logbook.setDeleted('plots', plot.id, true);
+  await deleter.setDeleted('plots', plot.id, true);
   await syncInTurn(worker, deleter);
   await deleter.logbook.moveStranded(plot.id, spare.id);
   await syncInTurn(deleter, worker);
@@ -109,7 +109,7 @@ test('moved work keeps its new crop, and leaves behind the crop that was deleted
 test('a dismissal survives a restart, and does not cover work that arrives later', async () => {
   const { plot, seen, deleter, worker, work, syncInTurn } = await twoPhonesOffline();
   await work();
-  await deleter.logbook.setDeleted('plots', plot.id, true);
+  await deleter.setDeleted('plots', plot.id, true);
   await syncInTurn(worker);
   worker.goOffline();
   await worker.save('interventions', { ...seen, notes: 'Edited' });
@@ -123,7 +123,7 @@ test('a dismissal survives a restart, and does not cover work that arrives later
 
 test('new work for a crop deleted elsewhere stays in the Journal and is told; an edit of old work is not', async () => {
   const { leek, seen, deleter, worker, work, syncInTurn } = await twoPhonesOffline();
-  await deleter.logbook.setDeleted('crops', leek.id, true);
+  await deleter.setDeleted('crops', leek.id, true);
   const [, harvest] = await work();
   await worker.save('interventions', { ...seen, notes: 'Edited' });
   await syncInTurn(worker, deleter, worker);
@@ -137,7 +137,7 @@ test.each(['pending', 'synced'])(
   '%s work on a plot that is purged comes back on another, once',
   async (state) => {
     const { plot, spare, deleter, worker, work, syncInTurn, stored } = await twoPhonesOffline();
-    await deleter.logbook.setDeleted('plots', plot.id, true);
+    await deleter.setDeleted('plots', plot.id, true);
     await syncInTurn(deleter);
     const made = await work();
     if (state === 'synced') await syncInTurn(worker, deleter);
@@ -161,10 +161,10 @@ test.each(['pending', 'synced'])(
 
 test('deleted records are listed, latest first, until they are restored or purged', async () => {
   const { plot, leek, seen, deleter, syncInTurn } = await twoPhonesOffline();
-  const listed = () => deleter.logbook.view().deleted.map(({ record }) => record.id);
+  const listed = () => deleter.logbook.view().deleted.map(([{ record }]) => record.id);
   const mark = async (resource, { id }, deleted) => {
     server.clock.advance(MINUTE_MS);
-    await deleter.logbook.setDeleted(resource, id, deleted);
+    await deleter.setDeleted(resource, id, deleted);
   };
   await mark('crops', leek, true);
   await mark('interventions', seen, true);
@@ -185,7 +185,7 @@ test("Delete and Undo keep another phone's edit that arrived while the entry was
   const { seen, deleter, worker, syncInTurn } = await twoPhonesOffline();
   await worker.save('interventions', { ...seen, quantity: 333 });
   await syncInTurn(worker, deleter);
-  for (const deleted of [true, false]) await deleter.logbook.setDeleted('interventions', seen.id, deleted);
+  for (const deleted of [true, false]) await deleter.setDeleted('interventions', seen.id, deleted);
   await syncInTurn(deleter, worker);
   expect([worker.entries[0].quantity, worker.status.replaced]).toEqual([333, []]);
 });

@@ -1,4 +1,6 @@
+import { groupBy } from '@farm/domain/costs/sums';
 import { derivedId } from '@farm/domain/logbook/derivedId';
+import type { Crop } from '@farm/domain/logbook/records';
 import { RESOURCES } from '@farm/domain/logbook/resources';
 import { markOf, seenBy } from '@farm/domain/logbook/seenWork';
 import type { Edit, ReplacedChange, StoredChange, StrandedWork, SyncStatus } from '../logbook';
@@ -46,12 +48,15 @@ export class Notices {
 
   /** The edits that put stranded work on another plot. What was purged comes back under new ids. */
   moves({ kind, work }: StrandedWork, plotId: string): Edit[] {
-    const idOf = (id: string): string => (kind === 'purged_plot' ? derivedId('purged-work', id) : id);
     const moving = new Set(work.map(({ record }) => record.id));
+    // A crop that had left the plot outlives its purge.
+    const isRenamed = (id: string): boolean =>
+      kind === 'purged_plot' && (moving.has(id) || !this.store.find('crops', id));
+    const idOf = (id: string): string => (isRenamed(id) ? derivedId('purged-work', id) : id);
     const comesAlong = (cropId: string): boolean => {
-      // A move that was cut short has already taken it there.
-      const crop = this.store.find('crops', idOf(cropId));
-      return moving.has(cropId) || (!!crop && plotIdOf(crop) === plotId);
+      const crop = this.store.find('crops', idOf(cropId)) as Crop | undefined;
+      const places = crop ? [crop, ...(crop.earlierPlaces ?? [])] : [];
+      return moving.has(cropId) || places.some((place) => place.plotId === plotId);
     };
     return work.map(({ resource, record }) => {
       const moved = { ...record, id: idOf(record.id), plotId };
@@ -64,20 +69,24 @@ export class Notices {
     });
   }
 
-  /** The synced work that a plot's purge is about to take, and that its deletion had not seen. */
-  lostWith(tombstone: Row): StoredChange[] {
+  /** The synced work that the purge of some plots is about to take, and that their deletions had not seen. */
+  lostWith(tombstones: readonly Row[]): StoredChange[] {
+    if (tombstones.length === 0) return [];
     const { copy, queue } = this.store;
-    const plot = copy.get('plots', tombstone.id);
-    if (!plot || isPurged(plot)) return [];
-    const deletion = plot.deleted && plot.updatedAt >= tombstone.updatedAt ? plot : tombstone;
-    const saw = seenBy('plots', deletion);
-    const work = WORK_RESOURCES.flatMap((resource) =>
+    const synced = WORK_RESOURCES.flatMap((resource) =>
       copy
         .rows(resource)
-        .filter((row) => !row.deleted && plotIdOf(row) === plot.id && !queue.get(row.id) && !saw(row))
+        .filter((row) => !row.deleted && !queue.get(row.id))
         .map((record) => ({ resource, record }) as StoredChange),
     );
-    return this.toTell('plots', deletion, work);
+    const byPlot = groupBy(synced, ({ record }) => plotIdOf(record));
+    return tombstones.flatMap((tombstone) => {
+      const plot = copy.get('plots', tombstone.id);
+      if (!plot || isPurged(plot)) return [];
+      const deletion = plot.deleted && plot.updatedAt >= tombstone.updatedAt ? plot : tombstone;
+      const saw = seenBy('plots', deletion);
+      return this.toTell('plots', deletion, byPlot.get(plot.id)?.filter(({ record }) => !saw(record)) ?? []);
+    });
   }
 
   /** Only the devices that deleted or did the work are told, and of each version once. */
@@ -95,9 +104,9 @@ export class Notices {
   }
 
   private sort(unseen: readonly UnseenWork[], notices: readonly ReplacedChange[]): Shown {
-    const onDeleted = [...new Set(unseen.map(({ parent }) => parent))].map((parent): StrandedWork => {
+    const onDeleted = [...groupBy(unseen, ({ parent }) => parent)].map(([parent, onIt]): StrandedWork => {
       const { resource, record } = parent;
-      const work = unseen.filter((found) => found.parent === parent).map((found) => found.work);
+      const work = onIt.map((found) => found.work);
       return {
         id: record.id,
         kind: resource === 'plots' ? 'plot' : 'crop',

@@ -1,11 +1,9 @@
-import { freshName, parseJson } from './accountStorage';
+import { freshName } from './accountStorage';
+import { packRows, splitToFit, unpackRows } from './packedRows';
 import type { Row } from './rows';
 import { firstIndex, newestFirst, patched } from './sortedRows';
 
 export const PAGE_PREFIX = 'page/';
-const MAX_PAGE_ROWS = 250;
-// At three bytes a character this is still far below Android's 2 MB for one value.
-const MAX_PAGE_CHARS = 250_000;
 
 /** How the manifest names a page. Its length in characters tells a cut or swapped value. */
 export type PageRef = [key: string, length: number];
@@ -17,20 +15,23 @@ export interface Page {
 }
 
 export function readPage(ref: PageRef, text: string | null): Page | undefined {
-  const rows = text?.length === ref[1] ? parseJson(text) : undefined;
-  return Array.isArray(rows) && rows.length > 0 ? { ref, rows } : undefined;
+  if (text?.length !== ref[1]) return undefined;
+  try {
+    const value = JSON.parse(text);
+    // Format 1 stored plain rows.
+    const rows: Row[] = Array.isArray(value) ? value : unpackRows(value);
+    return rows.length > 0 ? { ref, rows } : undefined;
+  } catch {
+    return undefined;
+  }
 }
 
-function paginate(rows: readonly Row[], texts: Map<string, string>): Page[] {
-  if (rows.length === 0) return [];
-  const text = rows.length <= MAX_PAGE_ROWS ? JSON.stringify(rows) : undefined;
-  if (text && (text.length <= MAX_PAGE_CHARS || rows.length === 1)) {
+function paginate(sorted: readonly Row[], texts: Map<string, string>): Page[] {
+  return splitToFit(sorted, packRows).map(({ rows, text }) => {
     const key = PAGE_PREFIX + freshName();
     texts.set(key, text);
-    return [{ ref: [key, text.length], rows }];
-  }
-  const half = rows.length >> 1;
-  return [...paginate(rows.slice(0, half), texts), ...paginate(rows.slice(half), texts)];
+    return { ref: [key, text.length], rows };
+  });
 }
 
 /** The pages after a change. The texts of the new ones are added to `texts`, by key. */

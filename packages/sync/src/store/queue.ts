@@ -1,49 +1,33 @@
-import { RESOURCES } from '@farm/domain/logbook/resources';
-import { z } from 'zod';
 import type { PendingChange, StoredChange } from '../logbook';
-import { freshName, parseJson, type AccountStorage } from './accountStorage';
 import { MapView } from './mapView';
+import type { Queued, QueueParts, Version } from './queueParts';
 import { readChange } from './readRows';
 import type { OnRows } from './syncedCopy';
 
-const QUEUE_PREFIX = 'queue/';
 const MAX_EARLIER_STAMPS = 50;
 
-/** One version of one record. It never changes: an edit or an answer makes another. */
-export type Queued = PendingChange & {
-  key: string;
-  place: number;
-  /** The photos that this device added and has yet to upload. */
-  newPhotos: readonly string[];
-  /** Of the pending versions that this one replaced. The server may have stored one whose reply was lost. */
-  earlierStamps?: readonly string[];
-};
-
-// Records were validated when they were saved, so only what the queue relies on is checked.
-const recordShape = z.object({ id: z.string(), updatedAt: z.string() });
-const changeShape = z.object({ resource: z.enum(RESOURCES), record: recordShape });
-const queuedShape = changeShape.extend({ place: z.number(), newPhotos: z.array(z.string()) });
-export const storedChangeSchema = z.custom<StoredChange>((value) => changeShape.safeParse(value).success);
+export type NewChange = StoredChange & Pick<Version, 'newPhotos'>;
 
 /**
- * The changes that the server has not acknowledged. Each version has a key of its own, so acknowledging one
+ * The changes that the server has not acknowledged. A later version is stored apart, so acknowledging one
  * can never remove a later edit, not even another browser tab's. Callers take turns (see `Store.inTurn`).
  */
 export class Queue {
   unreadable = 0;
   readonly failed = new Set<string>();
+  /** In queue order. */
   private readonly byId = new Map<string, Queued>();
-  /** As screens see them, in queue order. */
+  /** The same, as screens see them. */
   private readonly shown = new Map<string, Queued>();
   private readonly withNewPhotos = new Map<string, Queued>();
   /** Superseded versions that are still in storage. */
-  private staleKeys: string[] = [];
+  private stale: Queued[] = [];
   private nextPlace = 0;
   private listed: ReadonlyMap<string, PendingChange> | undefined;
   private listedPhotos: readonly string[] | undefined;
 
   constructor(
-    private readonly storage: AccountStorage,
+    private readonly parts: QueueParts,
     private readonly onRows: OnRows,
   ) {}
 
@@ -52,7 +36,7 @@ export class Queue {
   }
 
   inOrder(): Queued[] {
-    return [...this.byId.values()].sort((a, b) => a.place - b.place);
+    return [...this.byId.values()];
   }
 
   /** The same map until the queue changes. A save costs the same however long the queue is. */
@@ -71,41 +55,43 @@ export class Queue {
 
   /** Matches memory to the account's keys, which another browser tab may have changed. */
   async refresh(keys: readonly string[]): Promise<void> {
-    const stored = new Set(keys.filter((key) => key.startsWith(QUEUE_PREFIX)));
-    const known = new Set([...this.byId.values()].map(({ key }) => key).concat(this.staleKeys));
-    const unknown = [...stored].filter((key) => !known.has(key));
-    const texts = await this.storage.readMany(unknown);
-    for (const change of [...this.byId.values()]) if (!stored.has(change.key)) this.forget(change);
-    this.unreadable = 0;
-    unknown.forEach((key, at) => {
-      const value = parseJson(texts[at]);
-      if (queuedShape.safeParse(value).success) this.adopt({ ...(value as Queued), key });
-      else if (texts[at] !== null) this.unreadable += 1;
-    });
-    if (unknown.length === this.unreadable) return;
+    const stored = this.parts.among(keys);
+    const known = new Set(
+      this.inOrder()
+        .concat(this.stale)
+        .map(({ part }) => part),
+    );
+    const found = await this.parts.read([...stored].filter((part) => !known.has(part)));
+    for (const change of this.inOrder()) if (!stored.has(change.part)) this.forget(change);
+    const readable = found.filter((changes) => changes !== 'damaged');
+    this.unreadable = found.length - readable.length;
+    if (readable.length === 0) return;
+    for (const change of readable.flat()) this.adopt(change);
     // Storage lists its keys in no order.
+    const sorted = this.inOrder().sort((a, b) => a.place - b.place);
+    this.byId.clear();
     this.shown.clear();
-    for (const change of this.inOrder()) this.shown.set(change.record.id, readChange(change));
+    for (const change of sorted) this.index(change);
   }
 
-  /** One write. A record that is already queued keeps its place. */
-  async put(change: StoredChange, newPhotos: readonly string[]): Promise<void> {
-    const previous = this.get(change.record.id);
-    const key = QUEUE_PREFIX + freshName();
-    const place = previous?.place ?? this.nextPlace;
-    const earlierStamps =
-      previous && [...(previous.earlierStamps ?? []), previous.record.updatedAt].slice(-MAX_EARLIER_STAMPS);
-    await this.write({ ...change, key, place, newPhotos, earlierStamps, state: 'local', problem: null });
-    if (!previous) return;
-    this.staleKeys.push(previous.key);
-    // The edit is saved either way.
+  /** All of them or none. A record that is already queued keeps its place. */
+  async put(changes: Iterable<NewChange>): Promise<void> {
+    for (const change of await this.parts.add(this.versionsOf(changes))) {
+      const previous = this.get(change.record.id);
+      if (previous) this.stale.push(previous);
+      this.remember(change);
+    }
+    // The edits are saved either way.
     await this.dropStale().catch(() => undefined);
   }
 
-  /** Rewrites a version under its own key, unless it was edited meanwhile. */
-  async rewrite(change: Queued): Promise<void> {
+  /** Rewrites versions where they are stored, unless they were edited meanwhile. */
+  async rewrite(changes: readonly Queued[]): Promise<void> {
+    const current = changes.filter((change) => this.isCurrent(change));
+    if (current.length === 0) return;
     await this.dropStale();
-    if (this.isCurrent(change)) await this.write(change);
+    await this.parts.amend(current, 'rewrite');
+    for (const change of current) this.remember(change);
   }
 
   /** Changes what is shown of a version. A restart forgets it and simply tries again. */
@@ -115,14 +101,14 @@ export class Queue {
 
   async remove(changes: readonly Queued[]): Promise<void> {
     await this.dropStale();
-    await this.storage.remove(changes.map(({ key }) => key));
+    await this.parts.amend(changes, 'remove');
     for (const change of changes) if (this.isCurrent(change)) this.forget(change);
   }
 
   /** Must come before a version is removed or stamped earlier, or a restart would revive an older one. */
   private async dropStale(): Promise<void> {
-    await this.storage.remove(this.staleKeys);
-    this.staleKeys = [];
+    await this.parts.amend(this.stale, 'remove');
+    this.stale = [];
   }
 
   private adopt(found: Queued): void {
@@ -130,19 +116,27 @@ export class Queue {
     if (!held) return this.remember(found);
     const order = ({ record, key }: Queued): string => record.updatedAt + key;
     const [older, newer] = order(found) > order(held) ? [held, found] : [found, held];
-    this.staleKeys.push(older.key);
+    this.stale.push(older);
     this.remember(newer);
   }
 
-  private async write(change: Queued): Promise<void> {
-    const { key, ...value } = change;
-    await this.storage.write(key, JSON.stringify(value));
-    this.remember(change);
+  private *versionsOf(changes: Iterable<NewChange>): Generator<Version> {
+    for (const change of changes) {
+      const previous = this.get(change.record.id);
+      const place = previous?.place ?? this.nextPlace++;
+      const earlierStamps =
+        previous && [...(previous.earlierStamps ?? []), previous.record.updatedAt].slice(-MAX_EARLIER_STAMPS);
+      yield { ...change, place, earlierStamps, state: 'local', problem: null };
+    }
+  }
+
+  private index(change: Queued): void {
+    this.byId.set(change.record.id, change);
+    this.shown.set(change.record.id, readChange(change));
   }
 
   private remember(change: Queued): void {
-    this.byId.set(change.record.id, change);
-    this.shown.set(change.record.id, readChange(change));
+    this.index(change);
     this.nextPlace = Math.max(this.nextPlace, change.place + 1);
     this.changed(change);
   }

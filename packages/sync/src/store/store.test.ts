@@ -153,7 +153,7 @@ test("a tab's acknowledgement leaves alone what another tab has queued for the s
 test('a damaged queue value is counted and kept, and the others still sync', async () => {
   const phone = await aPhone();
   const [damaged, whole] = [entry(), entry()];
-  await phone.save('interventions', damaged, whole);
+  for (const record of [damaged, whole]) await phone.save('interventions', record);
   const [key] = [...phone.values].find(([, text]) => text.includes(damaged.id));
   phone.values.set(key, '{"resou');
   await phone.start();
@@ -184,7 +184,7 @@ test("a later release's store is refused untouched", async () => {
   const phone = await aPhone(1);
   phone.values.set(
     [...phone.values.keys()].find((key) => key.endsWith('/format')),
-    '2',
+    '3',
   );
   const before = new Map(phone.values);
   await expect(phone.start()).rejects.toThrow(NewerStoreError);

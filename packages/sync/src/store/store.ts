@@ -37,7 +37,7 @@ export class Store {
     const onRows: OnRows = (resource, rows) => this.view.touch(resource, rows);
     this.storage = new AccountStorage(options);
     this.copy = new SyncedCopy(this.storage, onRows);
-    this.unsent = new Unsent(this.storage, onRows);
+    this.unsent = new Unsent(this.storage, clock, onRows);
     this.queue = this.unsent.queue;
     this.replaced = this.unsent.replaced;
     this.uploads = this.unsent.uploads;
@@ -60,7 +60,9 @@ export class Store {
   /** All of a kind, in no order, with those that are deleted or lie on a deleted plot. */
   records(resource: Resource): LogbookRecord[] {
     const synced = this.copy.rows(resource).filter(({ id }) => !this.queue.get(id));
-    const queued = this.queue.inOrder().map(({ record }) => record);
+    const queued = this.queue
+      .inOrder()
+      .flatMap((change) => (change.resource === resource ? change.record : []));
     return synced.concat(queued).flatMap(({ id }) => this.find(resource, id) ?? []);
   }
 
@@ -83,6 +85,7 @@ export class Store {
   /** Takes in the work of another browser tab. The queue comes first: what has left it is then in the copy. */
   async refresh(): Promise<void> {
     await this.inTurn(() => this.unsent.refresh());
+    await this.unsent.parts.sweep();
     await this.copy.refresh();
     await this.copy.sweep(this.keysAtOpen);
     this.keysAtOpen = [];

@@ -3,11 +3,7 @@ import type { Releases } from './world';
 
 /** Rules of the protocol, each with the edit to the engine's source that takes it out. */
 export const BROKEN_RULES: Record<string, Cut> = {
-  'a save is written to storage': [
-    'store/queue.ts',
-    'await this.storage.write(key, JSON.stringify(value));',
-    '',
-  ],
+  'a save is written to storage': ['store/queueParts.ts', 'await this.storage.write(part, piece.text);', ''],
   'a stamp comes after the previous one': ['store/serverClock.ts', 'Date.parse(stamp) + 1', '0'],
   'a stamp ahead of the server is made again': ['engine/attempts.ts', 'this.aheadOfClock.push(change);', ''],
   'a lost edit is told': ['engine/intake.ts', '...this.overtaken(rows), ...lost', ''],
@@ -69,7 +65,11 @@ export const BROKEN_RULES: Record<string, Cut> = {
     'afterNext.position.cursor! <= cursor;',
     'true; if (nextCursor) cursor = nextCursor;',
   ],
-  'a deletion notes the work that it had seen': ['store/saveEdits.ts', 'noteSeenWork(resource, work)', "'9'"],
+  'a deletion notes the work that it had seen': [
+    'store/saveEdits.ts',
+    'noteSeenWork(resource, workOn.get(record.id)!)',
+    "'9'",
+  ],
   'work that a deletion had seen is not told': ['store/deletions.ts', ' || deletion.saw(record)', ''],
   'work on a purged plot is told': [
     'engine/intake.ts',

@@ -13,9 +13,9 @@ export function countNeedingAttention({
 }
 
 /** The state of syncing in one line. It is no all-clear while anything waits for the grower. */
-export function syncSummary(status: SyncStatus, online: boolean, t: TFunction): string {
+export function syncSummary(status: SyncStatus, online: boolean, t: TFunction, waitingShares = 0): string {
   const { activity, pending, photos, lastSyncedAt, needsUpdate } = status;
-  const count = pending.size + photos.length;
+  const count = pending.size + photos.length + waitingShares;
   if (count > 0) return t('sync.pending', { count });
   if (!online) return t('sync.activities.offline');
   if (activity !== 'idle') return t(`sync.activities.${activity}`);

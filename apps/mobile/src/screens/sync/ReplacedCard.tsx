@@ -49,7 +49,7 @@ export function ReplacedCard({ change }: { change: ReplacedChange }): ReactEleme
   const { resource, record, purged } = change;
   const putBack = async (): Promise<void> => {
     // A deletion leaves the other device's contents, for whoever restores it. A purge is final for its id.
-    if (record.deleted) await logbook.setDeleted(resource, record.id, true);
+    if (record.deleted) await logbook.setDeleted([change], true);
     else await logbook.save({ resource, record: purged ? { ...record, id: newId() } : record } as Edit);
     await logbook.dismissReplaced(record.id);
   };

@@ -90,10 +90,18 @@ export function StrandedCard({ stranded }: { stranded: Stranded }): ReactElement
         <Text color="muted">{t('stranded.more', { count: work.length - WORK_LISTED })}</Text>
       )}
       {kind === 'plot' && (
-        <Button kind="secondary" label={t('stranded.restorePlot')} onPress={() => restore('plots', id)} />
+        <Button
+          kind="secondary"
+          label={t('stranded.restorePlot')}
+          onPress={() => restore([{ resource: 'plots', record: { id } }])}
+        />
       )}
       {isCrop ? (
-        <Button kind="secondary" label={t('stranded.restoreCrop')} onPress={() => restore('crops', id)} />
+        <Button
+          kind="secondary"
+          label={t('stranded.restoreCrop')}
+          onPress={() => restore([{ resource: 'crops', record: { id } }])}
+        />
       ) : (
         <MoveButton id={id} />
       )}

@@ -11,7 +11,7 @@ const find = (_, id) => [north, south, tomato, moreTomato].find((record) => reco
 const compare = (resource, mine, theirs) =>
   differences(resource, mine, theirs, { t: i18n.t, formats: currentFormats(), logbook: { find } });
 
-const STAMPS = ['id', 'createdAt', 'updatedAt', 'lineage', 'seenWork'];
+const STAMPS = ['id', 'createdAt', 'updatedAt', 'lineage', 'seenWork', 'importId'];
 const corners = [
   [0, 0],
   [0, 1],
@@ -19,6 +19,7 @@ const corners = [
   [0, 0],
 ];
 const plotId = south.id;
+const until = '2026-04-01T00:00:00.000Z';
 /** A record of each kind, and another value for each of its fields. */
 const KINDS = {
   plots: [
@@ -31,6 +32,9 @@ const KINDS = {
       centerLon: 2,
       areaM2: 5,
       soilNotes: 'Clay',
+      block: 'Tunnel',
+      archivedOn: '2026-03-01',
+      earlierAreas: [{ until, areaM2: 3 }],
     },
   ],
   crops: [
@@ -43,6 +47,9 @@ const KINDS = {
       status: 'finished',
       expectedYieldKg: 0,
       areaM2: 4,
+      finishedOn: '2026-09-01',
+      earlierPlaces: [{ until, plotId, areaM2: null }],
+      eppoCode: 'LYPES',
     },
   ],
   interventions: [
@@ -59,6 +66,14 @@ const KINDS = {
       product: 'Rain',
       photoKeys: [randomUUID()],
       notes: 'Dry',
+      count: 3,
+      measure: 'can',
+      valueEur: 0,
+      jobId: randomUUID(),
+      authorisationNumber: '9500302',
+      target: 'Blight',
+      waitDays: 0,
+      growthStage: 'BBCH 61',
     },
   ],
   tasks: [
