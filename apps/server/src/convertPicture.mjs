@@ -7,6 +7,7 @@ const LONGEST_SIDE = 2048;
 const MAX_BYTES_TO_OPEN = 105e6;
 // As measured while libvips shrinks a picture that it can read row by row.
 const ROWS_HELD = 1600;
+const CUT_QUALITIES = [72, 58, 45, 35, 25];
 
 sharp.cache(false);
 // Each further thread would hold rows of its own.
@@ -27,13 +28,29 @@ function bytesToOpen(path, { format, width, height, channels, depth, isProgressi
   return width * channels * (takesTwoBytes ? 2 : 1) * (isProgressive ? height : Math.min(height, ROWS_HELD));
 }
 
-/** @param {string} path */
-async function convert(path) {
+/**
+ * At the best quality that fits in its bytes: foliage needs far more of them than soil or sky.
+ * @param {import('sharp').Sharp} picture
+ * @param {import('./media/converter').Cut} cut
+ */
+async function cutOut(picture, { width, height, bytes }) {
+  const { data, info } = await picture.resize(width, height).raw().toBuffer({ resolveWithObject: true });
+  let jpeg;
+  for (const quality of CUT_QUALITIES) {
+    jpeg = await sharp(data, { raw: info }).jpeg({ quality, mozjpeg: true }).toBuffer();
+    if (jpeg.length <= bytes) break;
+  }
+  return jpeg;
+}
+
+/** @param {import('./media/converter').Order} order */
+async function convert({ path, cut }) {
   // Some cameras write files that only raise warnings, and those are good pictures.
   const picture = sharp(path, { limitInputPixels: false, failOn: 'error' });
   const metadata = await picture.metadata();
   if (metadata.width * metadata.height > MAX_PIXELS) return 'tooManyPixels';
   if (bytesToOpen(path, metadata) > MAX_BYTES_TO_OPEN) return 'tooHeavyToOpen';
+  if (cut) return cutOut(picture, cut);
   return picture
     .rotate()
     .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
@@ -42,4 +59,4 @@ async function convert(path) {
     .toBuffer();
 }
 
-process.on('message', async (path) => process.send(await convert(path).catch(() => 'notAPicture')));
+process.on('message', async (order) => process.send(await convert(order).catch(() => 'notAPicture')));

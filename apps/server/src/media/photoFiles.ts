@@ -3,6 +3,7 @@ import { mkdir, readdir, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { HOUR_MS } from '@farm/domain/durations';
+import { copyName, PHOTO_SIZES, type PhotoSize } from '@farm/domain/photoSizes';
 import { draftOf, ifAbsent, writeWhole } from '../disk';
 import { IN_MEMORY } from '../settings';
 
@@ -25,20 +26,20 @@ export class PhotoFiles {
     mkdirSync(this.folder, { recursive: true, mode: 0o700 });
   }
 
-  pathOf(photo: PhotoName): string {
-    return photoPathIn(this.folder, photo);
+  pathOf({ ownerId, key }: PhotoName, size: PhotoSize = 'full'): string {
+    return photoPathIn(this.folder, { ownerId, key: copyName(key, size) });
   }
 
-  async read(photo: PhotoName): Promise<Buffer | undefined> {
-    return readFile(this.pathOf(photo)).catch(ifAbsent);
+  async read(photo: PhotoName, size?: PhotoSize): Promise<Buffer | undefined> {
+    return readFile(this.pathOf(photo, size)).catch(ifAbsent);
   }
 
   async bytesOf(photo: PhotoName): Promise<number | undefined> {
     return (await stat(this.pathOf(photo)).catch(ifAbsent))?.size;
   }
 
-  write(photo: PhotoName, jpeg: Buffer): Promise<void> {
-    return writeWhole(this.pathOf(photo), jpeg);
+  write(photo: PhotoName, jpeg: Buffer, size?: PhotoSize): Promise<void> {
+    return writeWhole(this.pathOf(photo, size), jpeg);
   }
 
   /** Lends a path for an upload as it was sent. */
@@ -57,8 +58,9 @@ export class PhotoFiles {
     }
   }
 
-  remove(photo: PhotoName): Promise<void> {
-    return rm(this.pathOf(photo), { force: true });
+  /** With its small copies. */
+  async remove(photo: PhotoName): Promise<void> {
+    for (const size of PHOTO_SIZES) await rm(this.pathOf(photo, size), { force: true });
   }
 
   async owners(): Promise<string[]> {

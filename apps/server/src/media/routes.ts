@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@farm/domain/durations';
 import { id } from '@farm/domain/input/fields';
+import { PHOTO_SIZES, photoPath } from '@farm/domain/photoSizes';
 import multipart from '@fastify/multipart';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
@@ -14,6 +15,7 @@ import { PictureConverter } from './converter';
 import type { PhotoName } from './photoFiles';
 import { requirePhotoRoom } from './room';
 import { reservePhotoKeys } from './reservations';
+import { smallCopyOf } from './smallCopies';
 import { CHECK_PHOTOS, checkPhotos, checkPhotosOf } from './stocktaking';
 import { photos } from './tables';
 import { readUpload } from './upload';
@@ -73,15 +75,16 @@ export const mediaRoutes: Subject = async (app, services) => {
     },
   );
 
-  app.get('/media/:key', { schema: { params: keySchema } }, async ({ grower, params }, reply) => {
-    const [photo] = await db.select().from(photos).where(eq(photos.key, params.key));
-    if (!photo || !(await isVisible(photo, grower))) throw notFound();
-    const jpeg = await photoFiles.read(photo);
-    if (!jpeg && photo.uploaded) await checkPhotosOf(services, photo.ownerId);
-    if (!jpeg) throw notFound();
-    return reply
-      .type('image/jpeg')
-      .headers({ 'cache-control': 'private, max-age=86400', vary: 'authorization' })
-      .send(jpeg);
-  });
+  for (const size of PHOTO_SIZES)
+    app.get(photoPath(':key', size), { schema: { params: keySchema } }, async ({ grower, params }, reply) => {
+      const [photo] = await db.select().from(photos).where(eq(photos.key, params.key));
+      if (!photo || !(await isVisible(photo, grower))) throw notFound();
+      const isFull = size === 'full';
+      const jpeg = await (isFull ? photoFiles.read(photo) : smallCopyOf(photo, size, photoFiles, converter));
+      if (!jpeg && photo.uploaded) await checkPhotosOf(services, photo.ownerId);
+      if (!jpeg) throw notFound();
+      // The app keeps small copies itself, where it can remove them at sign-out.
+      const caching = isFull ? 'private, max-age=86400' : 'no-store';
+      return reply.type('image/jpeg').headers({ 'cache-control': caching, vary: 'authorization' }).send(jpeg);
+    });
 };
