@@ -8,7 +8,6 @@ import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ConfirmProvider } from '@/components/Confirm';
-import { ToastHost } from '@/components/ToastHost';
 import { failedAction } from '@/i18n/faultWords';
 import { i18n } from '@/i18n/i18n';
 import { watchConnection } from '@/services/connection';
@@ -37,7 +36,6 @@ export function App(): ReactElement {
                 <AppBoundary>
                   <Stage />
                 </AppBoundary>
-                <ToastHost />
               </ConfirmProvider>
             </PaperProvider>
           </I18nextProvider>

@@ -8,6 +8,7 @@ import { OfflineBanner } from './Banner';
 import { IconButton } from './Button';
 import { useRefreshControl } from './useRefreshControl';
 import { Text } from './Text';
+import { ToastHost } from './ToastHost';
 
 interface HeaderProps {
   title: string;
@@ -44,7 +45,7 @@ interface Props extends Partial<HeaderProps> {
   offline?: { detail?: string; show?: boolean };
 }
 
-/** The frame of every screen: safe area, header, Offline banner, and room for the keyboard. */
+/** The frame of every screen: safe area, header, Offline banner, toast, and room for the keyboard. */
 export function Screen({
   children,
   title,
@@ -88,6 +89,7 @@ export function Screen({
           ) : (
             <View className="flex-1">{children}</View>
           )}
+          <ToastHost aboveTabs={navigator === 'tab' && !footer} />
           {footer ? <View className="gap-2 px-4 pb-3 pt-2">{footer}</View> : null}
         </View>
       </SafeAreaView>

@@ -1,48 +1,52 @@
-import type { ReactElement } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
-import type { ToastOptions } from '@/services/toast';
+import { offerToastPlace, placeToast, type Toast } from '@/services/toast';
 import { colors } from '@/theme/theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
-function ToastBody({ message, failed, action }: ToastOptions & { message: string }): ReactElement {
+function useToast(): Toast | undefined {
+  const navigation = use(NavigationContext);
+  const [toast, show] = useState<Toast>();
+  useEffect(
+    () => offerToastPlace({ show, isInFront: () => navigation?.isFocused() ?? true }, !navigation),
+    [navigation],
+  );
+  useEffect(() => navigation?.addListener('focus', placeToast), [navigation]);
+  return toast;
+}
+
+/** The toast takes room of its own at the foot of the screen in front, so it covers nothing. */
+export function ToastHost({ aboveTabs }: { aboveTabs: boolean }): ReactElement | null {
+  const toast = useToast();
+  if (!toast) return null;
+  const { message, failed, action, hide } = toast;
   const act = (): void => {
-    Toast.hide();
+    hide();
     action?.onPress();
   };
   return (
     <View
       role="alert"
-      style={{ pointerEvents: action ? 'auto' : 'none' }}
-      className={`min-h-12 flex-row items-center gap-2 rounded-3xl bg-bar px-4 ${failed ? 'mx-4' : 'mx-[68px]'}`}
+      testID="toast"
+      className={`mx-4 mt-2 min-h-12 flex-row items-center gap-2 rounded-xl px-3 ${failed ? 'bg-danger-tint' : 'bg-accent-tint'} ${aboveTabs ? 'mb-6' : 'mb-1'}`}
     >
       <Icon
         name={failed ? 'alert-circle' : 'check-circle'}
-        color={failed ? colors['caution-tint'] : colors['bar-active']}
+        color={colors[failed ? 'danger' : 'accent-text']}
       />
-      <Text variant="label" color="page" className="shrink py-2">
+      <Text variant="label" className="flex-1 py-2">
         {message}
       </Text>
       {action && (
-        <Touch onPress={act} className="items-center justify-center">
-          <Text variant="label" color="accent-tint" className="font-bold underline">
+        <Touch onPress={act} className="items-center justify-center px-1">
+          <Text variant="label" color="accent-text" className="font-bold underline">
             {action.label}
           </Text>
         </Touch>
       )}
     </View>
   );
-}
-
-const config: ToastConfig = {
-  plain: ({ text1, props, isVisible }) =>
-    isVisible && text1 ? <ToastBody message={text1} {...props} /> : null,
-};
-
-/** Over the screen's title. Taps go through a toast that has no action. */
-export function ToastHost(): ReactElement {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 8} swipeable={false} />;
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import {
   useForm,
   useWatch,
@@ -11,7 +11,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { showToast } from '@/services/toast';
+import { hideToast, showToast } from '@/services/toast';
 import { i18n } from '@/i18n/i18n';
 import type { ApiFailure } from '@/store/http';
 
@@ -48,6 +48,8 @@ export function useTypedForm<Typed extends FieldValues, Read>(
   const { errors, isSubmitted } = form.formState;
   const [inputs] = useState(() => new Map<string, Focusable | null>());
   const submitting = useRef<Promise<unknown>>(undefined);
+  const hasProblems = Object.keys(errors).length > 0;
+  useEffect(() => (hasProblems ? () => hideToast(i18n.t('common.checkFields')) : undefined), [hasProblems]);
 
   const field = <Name extends keyof Typed & string>(name: Name): Bound<Typed[Name]> => ({
     value: values[name],
@@ -62,9 +64,10 @@ export function useTypedForm<Typed extends FieldValues, Read>(
   });
 
   const showProblems = (problems: FieldErrors<Typed>): void => {
-    [...inputs].find(([name, input]) => input && problems[name])?.[1]?.focus();
     // On a small screen the field's own message can be out of view.
     showToast(i18n.t('common.checkFields'), { failed: true });
+    // The field scrolls into what room the toast has left.
+    requestAnimationFrame(() => [...inputs].find(([name, input]) => input && problems[name])?.[1]?.focus());
   };
 
   return {
