@@ -10,6 +10,7 @@ type Props<Value extends string> = Omit<FieldProps<Value>, 'value'> &
 export function PickerField<Value extends string>({
   options,
   freeText,
+  pictureOf,
   value,
   onChange,
   ...field
@@ -35,6 +36,7 @@ export function PickerField<Value extends string>({
           title={field.label}
           options={options}
           freeText={freeText}
+          pictureOf={pictureOf}
           selected={[value]}
           onPick={pick}
           onClose={() => setOpen(false)}

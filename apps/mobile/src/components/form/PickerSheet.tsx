@@ -17,6 +17,7 @@ export interface PickerOptions<Value extends string> {
   options: readonly Option<Value>[];
   /** Offers what was typed as a choice of its own. */
   freeText?(typed: string): Option<Value>;
+  pictureOf?(value: Value): ReactNode;
 }
 
 interface Props<Value extends string> extends PickerOptions<Value> {
@@ -30,6 +31,7 @@ interface Props<Value extends string> extends PickerOptions<Value> {
 export function PickerSheet<Value extends string>({
   options,
   freeText,
+  pictureOf,
   selected,
   onPick,
   ...sheet
@@ -66,6 +68,7 @@ export function PickerSheet<Value extends string>({
             title={label}
             detail={detail}
             icon={icon}
+            left={pictureOf?.(value)}
             onPress={() => onPick(value)}
             right={selected.includes(value) && <Icon name="check-circle" color={colors.accent} />}
           />

@@ -4,6 +4,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLogbookPart } from '@/hooks/useLogbook';
 import { byName } from '@/i18n/names';
+import { SpeciesPicture } from '../SpeciesPicture';
 import type { FieldProps } from './Labelled';
 import { PickerField } from './PickerField';
 
@@ -27,6 +28,7 @@ export function SpeciesField({ onChange, ...field }: FieldProps<string>): ReactE
     <PickerField
       {...field}
       options={options}
+      pictureOf={(species) => <SpeciesPicture species={species} size={40} />}
       freeText={(typed) => {
         const known = findSpecies(typed);
         const detail = known && t('crops.countsAs', { species: t(`species.${known.key}`) });
