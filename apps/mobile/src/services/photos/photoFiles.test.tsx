@@ -80,15 +80,38 @@ test('field case 11: a photo attached offline shows and uploads after the cache 
   ]);
 });
 
-test("another device's photo is fetched once, for its account alone, and is never offered for upload", async () => {
-  const [first, second] = await Promise.all([1, 2].map(() => photoFiles.open(EMAIL, KEY, 'token')));
+const download = (size, signal = new AbortController().signal) =>
+  photoFiles.download(EMAIL, KEY, size, { token: 'token', signal });
+
+test("another device's photo is kept once, for its account alone, and is never offered for upload", async () => {
+  const [first, second] = await Promise.all([download('full'), download('full')]);
   expect([second, new File(first).parentDirectory.list().length]).toEqual([first, 1]);
-  jest.spyOn(File, 'downloadFileAsync').mockRejectedValue(new Error('Offline'));
-  expect(await photoFiles.open(EMAIL, KEY, 'token')).toBe(first);
-  await expect(photoFiles.open('other@example.org', KEY, 'token')).rejects.toThrow('Offline');
+  expect(await photoFiles.open(EMAIL, KEY, 'full')).toBe(first);
+  expect(await photoFiles.open('other@example.org', KEY, 'full')).toBeUndefined();
   expect(await photoFiles.has(EMAIL, KEY)).toBe(false);
   await photoFiles.wipe(EMAIL);
   expect(new File(first).exists).toBe(false);
+});
+
+test.each([
+  ['its photo', () => photoFiles.remove(EMAIL, KEY)],
+  ['the session', () => photoFiles.wipe(EMAIL, ['unsent'])],
+])("a thumbnail outlasts the phone's cache, and goes with %s", async (_cause, remove) => {
+  const uri = await download('thumbnail');
+  clearCache();
+  expect(await photoFiles.open(EMAIL, KEY, 'thumbnail')).toBe(uri);
+  await remove();
+  expect(new File(uri).exists).toBe(false);
+});
+
+test('a thumbnail that arrives after its screen has gone, as at sign-out, is not kept', async () => {
+  const unwanted = new AbortController();
+  jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, file) => {
+    file.write('JPEG bytes');
+    unwanted.abort();
+  });
+  await expect(download('thumbnail', unwanted.signal)).rejects.toThrow('no longer wanted');
+  expect(await photoFiles.open(EMAIL, KEY, 'thumbnail')).toBeUndefined();
 });
 
 test('a download that is cut leaves no file behind', async () => {
@@ -97,7 +120,7 @@ test('a download that is cut leaves no file behind', async () => {
     (partial = file).write('Half a JP');
     throw new Error('Cut');
   });
-  await expect(photoFiles.open(EMAIL, KEY, 'token')).rejects.toThrow('Cut');
+  await expect(download('thumbnail')).rejects.toThrow('Cut');
   expect(partial.parentDirectory.list()).toEqual([]);
 });
 

@@ -1,3 +1,4 @@
+import { copyName, PHOTO_SIZES, photoPath, type PhotoSize } from '@farm/domain/photoSizes';
 import type { HttpReply } from '@farm/sync';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { v5 } from 'uuid';
@@ -11,8 +12,17 @@ import { untilStalled } from './untilStalled';
 export interface PhotoFiles {
   keep(email: string, key: string, uri: string): Promise<void>;
   has(email: string, key: string): Promise<boolean>;
-  /** An address that `Image` can show: this device's copy, or else one fetched from the server. */
-  open(email: string, key: string, token: string | null): Promise<string>;
+  /** An address that `Image` can show, if the device holds that size. A photo taken here serves for every size. */
+  open(email: string, key: string, size: PhotoSize): Promise<string | undefined>;
+  /** The same from the server. Thumbnails are kept until sign-out; nothing is kept once `signal` has aborted. */
+  download(
+    email: string,
+    key: string,
+    size: PhotoSize,
+    request: { token: string | null; signal: AbortSignal },
+  ): Promise<string>;
+  /** Frees the memory behind an address. */
+  close(uri: string): void;
   /** Rejects when there is no network. */
   upload(email: string, key: string, token: string | null): Promise<HttpReply | 'timed_out'>;
   remove(email: string, key: string): Promise<void>;
@@ -24,7 +34,9 @@ export interface PhotoFiles {
 const folder = (root: Directory, email: string): Directory =>
   new Directory(root, 'photos', v5(accountPrefix(email), v5.URL));
 const own = (email: string, key: string): File => new File(folder(Paths.document, email), `${key}.jpg`);
-const fetched = (email: string, key: string): File => new File(folder(Paths.cache, email), `${key}.jpg`);
+// The phone may empty its cache at any time, and thumbnails must still show offline.
+const fetched = (email: string, key: string, size: PhotoSize): File =>
+  new File(folder(size === 'thumbnail' ? Paths.document : Paths.cache, email), `${copyName(key, size)}.jpg`);
 
 function withFolder(file: File): File {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
@@ -38,20 +50,26 @@ function removeAll(entries: (File | Directory)[]): void {
 export const photoFiles: PhotoFiles = {
   keep: async (email, key, uri) => new File(uri).copy(withFolder(own(email, key))),
   has: async (email, key) => own(email, key).exists,
-  open: async (email, key, token) => {
-    const held = [own(email, key), fetched(email, key)].find((file) => file.exists);
-    if (held) return held.uri;
+  open: async (email, key, size) =>
+    [own(email, key), fetched(email, key, size)].find((file) => file.exists)?.uri,
+  download: async (email, key, size, { token, signal }) => {
     // A download that is cut leaves part of a file on Android, so it gets its real name only when whole.
-    const partial = withFolder(fetched(email, newId()));
-    await File.downloadFileAsync(`${SERVER_URL}/media/${key}`, partial, { headers: bearer(token) }).catch(
-      (error: unknown) => {
-        removeAll([partial]);
-        throw error;
-      },
-    );
-    await partial.move(fetched(email, key), { overwrite: true });
-    return fetched(email, key).uri;
+    const partial = withFolder(fetched(email, newId(), 'full'));
+    try {
+      await File.downloadFileAsync(SERVER_URL + photoPath(key, size), partial, {
+        headers: bearer(token),
+        signal,
+      });
+      if (signal.aborted) throw new Error('The photo is no longer wanted.');
+    } catch (error) {
+      removeAll([partial]);
+      throw error;
+    }
+    const whole = withFolder(fetched(email, key, size));
+    await partial.move(whole, { overwrite: true });
+    return whole.uri;
   },
+  close: () => undefined,
   upload: (email, key, token) =>
     untilStalled(async (signal, onProgress) => {
       const { status, headers, body } = await own(email, key).upload(`${SERVER_URL}/media`, {
@@ -68,7 +86,8 @@ export const photoFiles: PhotoFiles = {
       const lowerCased = Object.entries(headers).map(([name, value]) => [name.toLowerCase(), value]);
       return { status, headers: Object.fromEntries(lowerCased), text: body };
     }),
-  remove: async (email, key) => removeAll([own(email, key), fetched(email, key)]),
+  remove: async (email, key) =>
+    removeAll([own(email, key), ...PHOTO_SIZES.map((size) => fetched(email, key, size))]),
   wipe: async (email, spared = []) => {
     const taken = folder(Paths.document, email);
     const names = new Set(spared.map((key) => own(email, key).name));
