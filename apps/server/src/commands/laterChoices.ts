@@ -4,6 +4,7 @@ import { deletedAccounts, profiles, sessions, signInCodes } from '../account/tab
 import { isAmong } from '../database/columns';
 import type { Db } from '../database/database';
 import { readDecisions, repeatDecisions } from '../moderation/decisions';
+import { places } from '../places/tables';
 import { comments, posts, withdrawals } from '../posts/tables';
 
 const PRIVACY = {
@@ -69,7 +70,7 @@ export async function repeatLaterChoices(tx: Db, choices: LaterChoices): Promise
   }
 
   const withdrawn = (choices.withdrawals ?? []).map((row) => row.id);
-  for (const table of [posts, comments]) await tx.delete(table).where(isAmong(table.id, withdrawn));
+  for (const table of [posts, comments, places]) await tx.delete(table).where(isAmong(table.id, withdrawn));
   for (const id of withdrawn) await tx.insert(withdrawals).values({ id }).onConflictDoNothing();
 
   await repeatDecisions(tx, choices.decisions ?? []);

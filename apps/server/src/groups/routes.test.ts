@@ -37,6 +37,7 @@ test('members are counted once, until they leave or delete their account', async
     memberCount: 2,
     joined: true,
   });
+  expect((await one.get('/groups?joined=true')).body.items).toMatchObject([{ name: 'Tomato' }]);
   expect((await one.delete(`${url}/membership`)).body).toMatchObject({ memberCount: 1, joined: false });
   await two.delete('/me');
   expect((await one.get(url)).body.memberCount).toBe(0);

@@ -23,6 +23,7 @@ const MAX_GROUPS = 1000;
 const groupsQuerySchema = z.object({
   kind: z.enum(GROUP_KINDS).optional(),
   search: z.string().max(100).optional(),
+  joined: z.stringbool().optional(),
   // One page holds them all, so that a phone can search them offline.
   limit: z.coerce.number().int().min(1).max(MAX_GROUPS).default(MAX_GROUPS),
   cursor: z.coerce.number().int().min(0).default(0),
@@ -56,18 +57,15 @@ export const groupRoutes: Subject = (app, { db, now, events }) => {
   app.get(
     '/groups',
     { schema: { querystring: groupsQuerySchema, response: { 200: pageOf(groupSchema) } } },
-    async ({ grower, query: { kind, search, limit, cursor } }) => {
+    async ({ grower, query: { kind, search, joined, limit, cursor } }) => {
       const members = await membersByGroup(grower);
       const found = [...groupsIn(grower.language).values()]
         .filter((group) => (!kind || group.kind === kind) && (!search || matchesSearch(group.name, search)))
+        .map((group) => ({ ...group, ...(members.get(group.id) ?? NO_MEMBERS) }))
+        .filter((group) => joined === undefined || group.joined === joined)
         .sort((a, b) => rankFor(grower, a) - rankFor(grower, b));
       const end = cursor + limit;
-      return {
-        items: found
-          .slice(cursor, end)
-          .map((group) => ({ ...group, ...(members.get(group.id) ?? NO_MEMBERS) })),
-        next: end < found.length ? String(end) : null,
-      };
+      return { items: found.slice(cursor, end), next: end < found.length ? String(end) : null };
     },
   );
 

@@ -22,6 +22,8 @@ export async function readQueue(
         concat_ws(chr(10), ${places.name}, ${places.openingNotes}))`,
       photoKeys: posts.photoKeys,
       hidden: sql<boolean>`coalesce(${posts.hidden}, ${comments.hidden}, ${places.hidden})`,
+      commentedId: comments.postId,
+      position: { lat: places.lat, lon: places.lon },
     })
     .from(reports)
     .leftJoin(posts, eq(posts.id, reports.postId))
@@ -34,10 +36,17 @@ export async function readQueue(
     .where(and(eq(reports.status, query.status), keyset.where))
     .orderBy(keyset.orderBy)
     .limit(keyset.limit);
-  const queued = rows.map(({ authorName, text, photoKeys, hidden, ...report }) => ({
+  const queued = rows.map(({ authorName, text, photoKeys, hidden, commentedId, position, ...report }) => ({
     ...report,
     reason: report.reporterId ? report.reason : '',
-    target: { authorName, text, photoKeys: photoKeys ?? [], hidden },
+    target: {
+      authorName,
+      text,
+      photoKeys: photoKeys ?? [],
+      hidden,
+      postId: report.postId ?? commentedId,
+      position,
+    },
   }));
   return keyset.page(queued, (report) => [report.createdAt, report.id]);
 }

@@ -36,16 +36,20 @@ async function lock(tx: Db, { targetType, targetId }: Target): Promise<void> {
   await tx.select({ id: table.id }).from(table).where(eq(table.id, targetId)).for('no key update');
 }
 
-/** A reporter's second report on a target is answered with the first, even after that was dismissed. */
+/**
+ * A reporter's second report on a target is answered with the first, whose status tells if it was reviewed. Only a place
+ * is queued again, since it may have been edited, and no number of reports hides it.
+ */
 export async function fileReport(db: Db, reporter: Grower, report: NewReport, at: string): Promise<Report> {
   const [earlier] = await db
     .select()
     .from(reports)
     .where(and(about(report), eq(reports.reporterId, reporter.id)));
-  if (earlier) return earlier;
+  if (earlier && !(earlier.placeId && earlier.status === 'dismissed')) return earlier;
   if (!(await sees(db, reporter, report))) throw notFound();
   return db.transaction(async (tx) => {
     await lock(tx, report);
+    if (earlier) await tx.delete(reports).where(eq(reports.id, earlier.id));
     const [filed] = await tx
       .insert(reports)
       .values({

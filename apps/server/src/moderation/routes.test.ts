@@ -10,13 +10,14 @@ const server = await startTestServer();
 afterAll(server.close);
 const moderator = await server.signIn({ isModerator: true });
 const author = await server.signIn({ displayName: 'Author' });
+const reader = await server.signIn();
 
 const newPost = async () => (await author.post('/posts', { text: 'Buy now' })).body.id;
 const three = () => Promise.all([server.signIn(), server.signIn(), server.signIn()]);
 const report = (grower, targetType, targetId) =>
   grower.post('/reports', { targetType, targetId, reason: 'Spam' });
 const reportAll = (growers, type, id) => Promise.all(growers.map((grower) => report(grower, type, id)));
-const isShown = async (id) => (await author.get(`/posts/${id}`)).status === 200;
+const isShown = async (id) => (await reader.get(`/posts/${id}`)).status === 200;
 const queued = async (id, status = 'open') =>
   (await moderator.get(`/reports?status=${status}&limit=500`)).body.items.filter(
     (item) => item.targetId === id,
@@ -40,7 +41,9 @@ test('restoring dismisses the open reports, and the same reporters cannot hide t
   await reportAll(reporters, 'post', id);
   expect(await isShown(id)).toBe(false);
   await decide((await queued(id))[0], false);
-  await reportAll(reporters, 'post', id);
+  expect(await reportAll(reporters, 'post', id)).toMatchObject(
+    Array(3).fill({ body: { status: 'dismissed' } }),
+  );
   expect(await isShown(id)).toBe(true);
   expect(await queued(id)).toEqual([]);
   expect(await queued(id, 'dismissed')).toHaveLength(3);
@@ -56,19 +59,22 @@ test('comments are hidden at three reporters too', async () => {
   expect((await author.get(`/posts/${id}/comments`)).body.items).toEqual([comment]);
 });
 
-test('only a moderator hides a place, and can restore it later', async () => {
+test('only a moderator hides a place, which can be restored and reported again', async () => {
   const { id } = (await author.post('/places', { kind: 'farm', name: 'Rival farm', lat: 48, lon: -2 })).body;
   const isHidden = async () => (await server.db.select().from(places).where(eq(places.id, id)))[0].hidden;
-  await reportAll(await three(), 'place', id);
+  const reporters = await three();
+  await reportAll(reporters, 'place', id);
   expect(await isHidden()).toBe(false);
   const [item] = await queued(id);
-  expect(item.target.text).toBe('Rival farm');
+  expect(item.target).toMatchObject({ text: 'Rival farm', position: { lat: 48, lon: -2 }, postId: null });
   expect((await author.put(`/reports/${item.id}/decision`, { hidden: true })).status).toBe(403);
   expect((await author.get('/reports')).status).toBe(403);
   await decide(item, true);
   expect(await isHidden()).toBe(true);
   await decide((await queued(id, 'hidden'))[0], false);
   expect(await isHidden()).toBe(false);
+  await report(reporters[0], 'place', id);
+  expect(await queued(id)).toHaveLength(1);
 });
 
 test('only those who see a post can report it, which opens it to moderators until they decide', async () => {
@@ -84,6 +90,10 @@ test('only those who see a post can report it, which opens it to moderators unti
   expect((await moderator.get(`/posts/${id}`)).status).toBe(200);
   await decide(filed, false);
   expect((await moderator.get(`/posts/${id}`)).status).toBe(404);
+
+  await report(peer, 'comment', comment.id);
+  expect(await queued(comment.id)).toMatchObject([{ target: { postId: id, position: null } }]);
+  expect((await moderator.get(`/posts/${id}`)).status).toBe(200);
 });
 
 test('reports outlive their reporters without their words, and go with their target', async () => {

@@ -35,7 +35,8 @@ export const moderationRoutes: Subject = (app, services) => {
     '/reports',
     { schema: { body: newReportSchema, response: { 200: reportSchema } } },
     async ({ grower, body }) => {
-      await spend(services, REPORTS, grower.id);
+      // A moderator hides a thing by reporting it first, and may have a flood to clear.
+      if (!grower.isModerator) await spend(services, REPORTS, grower.id);
       return fileReport(db, grower, body, isoAt(now()));
     },
   );

@@ -1,64 +1,45 @@
 import type { Page, PageQuery } from '@farm/domain/api';
-import { linkedDay } from '@farm/domain/community/linkedDay';
 import { NEARBY_KM, type Post } from '@farm/domain/community/posts';
 import { approximate, type Coordinates } from '@farm/domain/coordinates';
-import { speciesKey } from '@farm/domain/species';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { profiles, type Grower } from '../account/tables';
 import type { Db } from '../database/database';
 import { newestFirst } from '../database/paging';
 import { groupsIn } from '../groups/catalogue';
 import { groupIdsOf } from '../groups/membership';
-import { isLive } from '../logbook/liveRecords';
-import { crops, interventions } from '../logbook/tables';
 import { isWithin } from '../places/distance';
 import { authorName } from './authorName';
+import { linkedWork, shownPhotoKeys, shownWork } from './linkedWork';
 import { comments, likes, posts } from './tables';
 import { byAuthor, isLocated, isVisibleTo } from './visibility';
 
-/** One name for each species, however its crops were typed. */
-function oneOfEach(names: string[]): string[] {
-  const byKey = new Map(names.map((name) => [speciesKey(name), name]));
-  return [...byKey].sort(([a], [b]) => a.localeCompare(b)).map(([, name]) => name);
-}
+const NEWEST = sql`${posts.createdAt} desc, ${posts.id} desc`;
 
-async function readPosts(db: Db, viewer: Grower, which: SQL | undefined): Promise<Post[]> {
-  const { type, at, quantity, unit } = interventions;
+async function readPosts(db: Db, viewer: Grower, which: SQL | undefined, order = NEWEST): Promise<Post[]> {
   const rows = await db
     .select({
       ...getTableColumns(posts),
       authorName,
-      region: profiles.region,
       located: sql<boolean>`${isLocated}`,
       likeCount: sql<number>`(select count(*)::int from ${likes} where ${likes.postId} = ${posts.id})`,
       liked: sql<boolean>`exists (
         select from ${likes} where ${likes.postId} = ${posts.id} and ${likes.profileId} = ${viewer.id})`,
       commentCount: sql<number>`(
         select count(*)::int from ${comments} where ${comments.postId} = ${posts.id} and not ${comments.hidden})`,
-      entry: { type, at, quantity, unit },
-      species: sql<string[]>`array(
-        select ${crops.species} from ${crops}
-        where ${crops.id} = any(${interventions.cropIds}) and ${crops.ownerId} = ${posts.authorId}
-          and not ${crops.deleted} order by 1 desc)`,
+      photoKeys: shownPhotoKeys,
+      work: linkedWork,
     })
     .from(posts)
     .innerJoin(profiles, byAuthor)
-    .leftJoin(interventions, and(eq(interventions.id, posts.interventionId), isLive(interventions)))
     .where(which)
-    .orderBy(sql`${posts.createdAt} desc, ${posts.id} desc`);
+    .orderBy(order);
   const groups = groupsIn(viewer.language);
-  return rows.map(({ entry, species, region, located, ...post }) => ({
+  return rows.map(({ work, located, ...post }) => ({
     ...post,
     ...(located ? {} : { lat: null, lon: null }),
     groupName: groups.get(post.groupId ?? '')?.name ?? null,
-    interventionId: entry && post.interventionId,
-    intervention: entry && {
-      type: entry.type,
-      day: linkedDay(entry.at, region),
-      species: oneOfEach(species),
-      quantity: entry.quantity,
-      unit: entry.unit,
-    },
+    interventionId: work && post.interventionId,
+    intervention: work && shownWork(work, post.region),
   }));
 }
 
@@ -94,8 +75,31 @@ export async function readPage(
   return page(await readPosts(db, viewer, chosen), (post) => [post.createdAt, post.id]);
 }
 
-export function around(centre: Coordinates, radiusKm: number): Source {
-  return meeting(sql`(${isLocated} and ${isWithin(posts, approximate(centre), radiusKm)})`);
+export function isAround(centre: Coordinates, radiusKm: number): SQL {
+  return sql`(${isLocated} and ${isWithin(posts, approximate(centre), radiusKm)})`;
+}
+
+/** The visible posts that have a position and meet a condition, nearest first. The cursor counts those already read. */
+export async function readNearest(
+  db: Db,
+  viewer: Grower,
+  condition: SQL,
+  { limit, cursor, ...centre }: Coordinates & { limit: number; cursor: number },
+): Promise<Page<Post>> {
+  const { lat, lon } = approximate(centre);
+  const order = sql`sind(${posts.lat}) * sind(${lat})
+    + cosd(${posts.lat}) * cosd(${lat}) * cosd(${posts.lon} - ${lon}) desc, ${NEWEST}`;
+  const chosen = sql`${posts.id} = any(array(
+    select ${posts.id} from ${posts} join ${profiles} on ${byAuthor}
+    where ${and(condition, isLocated, isVisibleTo(viewer, 'list'))}
+    order by ${order} limit ${limit + 1} offset ${cursor}))`;
+  const found = await readPosts(db, viewer, chosen, order);
+  return { items: found.slice(0, limit), next: found.length > limit ? String(cursor + limit) : null };
+}
+
+/** The viewer's own posts that nobody else can see any more. */
+export function readHidden(db: Db, viewer: Grower): Promise<Post[]> {
+  return readPosts(db, viewer, and(eq(posts.authorId, viewer.id), posts.hidden));
 }
 
 /** Group by group: asked for all at once, PostgreSQL reads every post to find that quiet groups have none. */
@@ -106,9 +110,9 @@ function inGroupsOf(viewer: Grower): Source {
 
 /** One's own posts, one's groups' and the neighbours'. Where either side has no position, the region decides. */
 export function feedSources(viewer: Grower, position: Coordinates | undefined): Source[] {
-  const sameRegion = sql`${profiles.region} = ${viewer.region}`;
+  const sameRegion = sql`${posts.region} = ${viewer.region}`;
   const neighbours = position
-    ? [around(position, NEARBY_KM), meeting(sql`(${sameRegion} and not ${isLocated})`)]
+    ? [meeting(isAround(position, NEARBY_KM)), meeting(sql`(${sameRegion} and not ${isLocated})`)]
     : [meeting(sameRegion)];
   return [meeting(eq(posts.authorId, viewer.id)), inGroupsOf(viewer), ...neighbours];
 }

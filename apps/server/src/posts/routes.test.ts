@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { groupIdOf } from '@farm/domain/community/groups';
+import { sharePostId } from '@farm/domain/community/posts';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { aCrop, anEntry, aPlot } from '../../../../packages/domain/test/builders';
 import { aPicture, photoForm } from '../../test/pictures';
@@ -75,6 +76,37 @@ test("a public author's post shows in its group's page, and in the region when i
   expect(await sightings(author, open)).toEqual(['feed', 'alone']);
 });
 
+test("a post's audience does not widen when its author turns public or moves", async () => {
+  const author = await member({ visibility: 'groups', shareLocation: true });
+  const earlier = await postWithPhoto(author, { groupId: TOMATO, ...RENNES });
+  await author.put('/me', { visibility: 'public' });
+  const sentLate = await postWithPhoto(author, { groupId: TOMATO, groupsOnly: true, ...RENNES });
+  const neighbour = await server.signIn(RENNES);
+  for (const post of [earlier, sentLate]) expect(await sightings(neighbour, post)).toEqual([]);
+
+  const regional = await postWithPhoto(author, {});
+  await author.put('/me', ELSEWHERE);
+  expect(await sightings(await server.signIn(ELSEWHERE), regional)).toEqual([]);
+  expect(await sightings(neighbour, regional)).toEqual(['feed', 'alone']);
+});
+
+test("the map gets a circle's posts or a whole region's, nearest first", async () => {
+  const author = await server.signIn({ shareLocation: true });
+  const towns = { Rennes: RENNES, Brest: { lat: 48.39, lon: -4.49 }, Vitré: { lat: 48.12, lon: -1.21 } };
+  for (const [text, position] of Object.entries(towns)) await author.post('/posts', { text, ...position });
+  await author.post('/posts', { text: 'Nowhere' });
+  const viewer = await server.signIn({ region: 'FR-PDL', shareLocation: true });
+  await viewer.post('/posts', { text: 'Rougé', lat: 47.78, lon: -1.45 });
+  const read = async (url) => {
+    const { items, next } = (await viewer.get(`${url}&lat=48.11&lon=-1.68`)).body;
+    return [items.map(({ text }) => text), next];
+  };
+  expect(await read('/posts/nearby?radiusKm=50')).toEqual([['Rennes', 'Vitré', 'Rougé'], null]);
+  expect(await read('/posts/nearby?region=FR-BRE&limit=2')).toEqual([['Rennes', 'Vitré'], '2']);
+  expect(await read('/posts/nearby?region=FR-BRE&limit=2&cursor=2')).toEqual([['Brest'], null]);
+  expect((await read('/posts?limit=9'))[0].sort()).toEqual(['Rennes', 'Rougé', 'Vitré']);
+});
+
 test('a located post is nearby by distance, whatever the region', async () => {
   const post = await postWithPhoto(await server.signIn({ shareLocation: true }), RENNES);
   const across = await server.signIn({ ...ELSEWHERE, lat: 48.5, lon: -1.68 });
@@ -104,12 +136,15 @@ test('coordinates are rounded before storing, need sharing, and go when sharing 
   expect(await sightings(await server.signIn({ ...ELSEWHERE, ...RENNES }), post)).toEqual([]);
 });
 
-test('a hidden post is for moderators alone, and in no list', async () => {
+test('a hidden post is in no list, and only moderators and its author, who is told, can open it', async () => {
   const author = await member({ shareLocation: true });
   const post = await postWithPhoto(author, { groupId: TOMATO, ...RENNES });
   await server.db.update(posts).set({ hidden: true });
-  expect(await sightings(author, post)).toEqual([]);
-  expect(await sightings(await member(), post)).toEqual([]);
+  const peer = await member();
+  expect(await sightings(author, post)).toEqual(['alone']);
+  expect((await author.get('/posts/hidden')).body.items).toMatchObject([{ id: post.id, hidden: true }]);
+  expect(await sightings(peer, post)).toEqual([]);
+  expect((await peer.get('/posts/hidden')).body.items).toEqual([]);
   expect(await sightings(await server.signIn({ isModerator: true }), post)).toEqual(['alone']);
 });
 
@@ -118,8 +153,23 @@ test("a linked entry shows type, day, species and quantity, and not the entry's 
   const plot = await author.save('plots', aPlot({ name: 'secret' }));
   const crop = await author.save('crops', aCrop({ plotId: plot.id, species: 'tomato', variety: 'secret' }));
   const key = await upload(author);
-  const harvest = { type: 'harvest', quantity: 5, unit: 'kg', at: '2026-05-01T22:30:00.000Z' };
-  const kept = { costEur: 987.65, notes: 'secret', product: 'secret', photoKeys: [key] };
+  const harvest = {
+    type: 'harvest',
+    quantity: 12,
+    unit: 'kg',
+    count: 40,
+    measure: 'bunch',
+    at: '2026-05-01T22:30:00.000Z',
+  };
+  const treatment = { authorisationNumber: 'secret', target: 'secret', growthStage: 'secret', waitDays: 7 };
+  const kept = {
+    ...treatment,
+    costEur: 987.65,
+    valueEur: 987.65,
+    notes: 'secret',
+    product: 'secret',
+    photoKeys: [key],
+  };
   const entry = await author.save(
     'interventions',
     anEntry({ plotId: plot.id, cropIds: [crop.id], ...harvest, ...kept }),
@@ -131,8 +181,10 @@ test("a linked entry shows type, day, species and quantity, and not the entry's 
     type: 'harvest',
     day: '2026-05-02',
     species: ['tomato'],
-    quantity: 5,
+    quantity: 12,
     unit: 'kg',
+    count: 40,
+    measure: 'bunch',
   });
   expect(JSON.stringify(post)).not.toMatch(new RegExp(`secret|987\\.65|${plot.id}|${key}`));
   expect((await reader.get(`/media/${key}`)).status).toBe(404);
@@ -142,6 +194,59 @@ test("a linked entry shows type, day, species and quantity, and not the entry's 
     intervention: null,
     interventionId: null,
   });
+});
+
+/** Saves a later version of an entry. */
+function edit(author, entry, fields) {
+  server.clock.advance(1);
+  return author.save('interventions', { ...entry, ...fields, updatedAt: server.clock.iso() });
+}
+
+test('a photo leaves a post with its entry, or when it is taken off it', async () => {
+  const [author, reader] = [await server.signIn(), await server.signIn()];
+  const plot = await author.save('plots', aPlot());
+  const [first, second, own] = [await upload(author), await upload(author), await upload(author)];
+  const entry = await author.save('interventions', anEntry({ plotId: plot.id, photoKeys: [first, second] }));
+  const { id } = (await author.post('/posts', { interventionId: entry.id, photoKeys: [first, second, own] }))
+    .body;
+  async function expectShown(...keys) {
+    expect((await reader.get(`/posts/${id}`)).body.photoKeys).toEqual(keys);
+    for (const key of [first, second, own])
+      expect((await reader.get(`/media/${key}`)).status).toBe(keys.includes(key) ? 200 : 404);
+  }
+  await expectShown(first, second, own);
+  await edit(author, entry, { photoKeys: [second] });
+  // Another phone, which has not heard of that yet, sends its waiting share.
+  await author.post('/posts', { id: sharePostId(entry.id), interventionId: entry.id, photoKeys: [first] });
+  await expectShown(second, own);
+  await edit(author, entry, { deleted: true });
+  await expectShown(own);
+});
+
+test('a shared job is one post of its total, which outlasts a plot dropped from it', async () => {
+  const [author, other] = [await server.signIn(), await server.signIn()];
+  const jobId = randomUUID();
+  const part = async (grower, quantity) => {
+    const plotId = (await grower.save('plots', aPlot())).id;
+    return grower.save('interventions', anEntry({ plotId, jobId, quantity, count: 1, measure: 'can' }));
+  };
+  const [linked] = [
+    await part(author, 5),
+    await part(author, 0.1),
+    await part(author, 0.2),
+    await part(other, 99),
+  ];
+  const id = sharePostId(jobId);
+  const { body } = await author.post('/posts', { id, interventionId: linked.id });
+  expect(body.intervention).toMatchObject({ quantity: 5.3, count: 3 });
+  await author.post('/posts', { text: 'Written by hand', interventionId: linked.id });
+
+  await edit(author, linked, { deleted: true });
+  expect((await other.get(`/posts/${id}`)).body.intervention).toMatchObject({ quantity: 0.3, count: 2 });
+  expect((await author.get('/shares')).body.items).toEqual([
+    { workId: jobId, groupId: null, groupsOnly: false },
+  ]);
+  expect((await other.get('/shares')).body.items).toEqual([]);
 });
 
 test("nobody posts another's entry or photo, into a group they are not in, or with forged fields", async () => {

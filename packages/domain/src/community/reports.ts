@@ -27,6 +27,7 @@ export const reportSchema = z.object({
   status: z.enum(REPORT_STATUSES),
   createdAt: z.string(),
 });
+export type FiledReport = z.infer<typeof reportSchema>;
 
 export const queuedReportSchema = reportSchema.extend({
   target: z.object({
@@ -34,6 +35,10 @@ export const queuedReportSchema = reportSchema.extend({
     text: z.string(),
     photoKeys: z.array(id),
     hidden: z.boolean(),
+    /** The post itself, or the one that a comment is under. */
+    postId: id.nullable(),
+    /** A place's. */
+    position: z.object({ lat: z.number(), lon: z.number() }).nullable(),
   }),
 });
 export type QueuedReport = z.infer<typeof queuedReportSchema>;
