@@ -48,3 +48,17 @@ test("upkeep's minutes count as its labour unless labour was typed too", () => {
     40, 25,
   ]);
 });
+
+test('an overdue task is planned in the week in which it is logged', () => {
+  const entry = anEntry({ plotId, labourMin: 50, at: '2026-10-20T08:00:00Z' });
+  const late = aTask({
+    title: 'Late',
+    dueOn: '2026-10-16',
+    plannedMin: 45,
+    status: 'done',
+    entryId: entry.id,
+  });
+  const records = { tasks: [late], interventions: [entry] };
+  expect(week(records)).toMatchObject({ tasks: [late], plannedMin: 45, loggedMin: 50 });
+  expect(week(records, 1)).toMatchObject({ tasks: [], plannedMin: 0 });
+});

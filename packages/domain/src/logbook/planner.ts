@@ -2,9 +2,11 @@ import { addWeeks, format, startOfISOWeek } from 'date-fns';
 import { sumOf } from '../costs/sums';
 import type { Intervention, Task } from './records';
 import type { Records } from './resources';
+import { entryIdOf } from './taskEntries';
 
 export interface PlannerWeek {
   start: Date;
+  /** Those due this week, and those due earlier whose work was logged in it. */
   tasks: Task[];
   /** Open tasks of earlier weeks; only the current week has them. */
   overdue: Task[];
@@ -29,7 +31,11 @@ export function plannerWeek(
   const [from, to] = [start.toISOString(), end.toISOString()];
   const byDay = (tasks: Task[]): Task[] =>
     tasks.sort((a, b) => (a.dueOn + a.title + a.id < b.dueOn + b.title + b.id ? -1 : 1));
-  const tasks = byDay(records.tasks.filter(({ dueOn }) => dueOn >= firstDay && dueOn < endDay));
+  const logged = records.interventions.filter(({ at }) => at >= from && at < to);
+  const loggedIds = new Set(logged.map(({ id }) => id));
+  const isOfWeek = (task: Task): boolean =>
+    task.dueOn < firstDay ? task.status === 'done' && loggedIds.has(entryIdOf(task)) : task.dueOn < endDay;
+  const tasks = byDay(records.tasks.filter(isOfWeek));
   return {
     start,
     tasks,
@@ -38,9 +44,6 @@ export function plannerWeek(
         ? byDay(records.tasks.filter(({ dueOn, status }) => status === 'open' && dueOn < firstDay))
         : [],
     plannedMin: sumOf(tasks, (task) => (task.status === 'skipped' ? 0 : task.plannedMin)),
-    loggedMin: sumOf(
-      records.interventions.filter(({ at }) => at >= from && at < to),
-      minutesOf,
-    ),
+    loggedMin: sumOf(logged, minutesOf),
   };
 }

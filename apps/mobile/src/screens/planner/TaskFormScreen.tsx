@@ -1,4 +1,5 @@
 import { LINKED_TASK_FIELDS, taskFormSchema, typedTask } from '@farm/domain/forms/taskForm';
+import { blocksOf, isInUse } from '@farm/domain/logbook/blocks';
 import type { Task } from '@farm/domain/logbook/records';
 import { statusOf } from '@farm/domain/logbook/taskEntries';
 import type { ReactElement } from 'react';
@@ -17,7 +18,7 @@ import { useDraftForm } from '@/hooks/useDraftForm';
 import { useFormContext } from '@/hooks/useFormContext';
 import { useLogbook, useLogbookPart, useLogbookView, useSave } from '@/hooks/useLogbook';
 import { localDay } from '@/i18n/formats';
-import { byName, cropName } from '@/i18n/names';
+import { cropName } from '@/i18n/names';
 import { TypeField } from '@/components/form/TypeField';
 import { newId } from '@/services/ids';
 import { entryStates } from '@/services/taskEntries';
@@ -41,6 +42,9 @@ export function TaskFormScreen({ navigation, route: { params } }: ScreenProps<'T
   });
   const { plotId, cropId } = form.values;
   const isOpen = task && statusOf(task, entryStates(logbook)) === 'open';
+  const plots = blocksOf(view.plots.filter((plot) => isInUse(plot) || plot.id === plotId)).flatMap(
+    (block) => block.plots,
+  );
   const crops = view.crops.filter(
     (crop) => crop.plotId === plotId && (crop.status !== 'finished' || crop.id === cropId),
   );
@@ -96,7 +100,7 @@ export function TaskFormScreen({ navigation, route: { params } }: ScreenProps<'T
         onChange={choosePlot}
         options={[
           { value: '', label: t('planner.noPlot') },
-          ...byName(view.plots).map(({ id, name }) => ({ value: id, label: name })),
+          ...plots.map(({ id, name, block }) => ({ value: id, label: name, detail: block ?? undefined })),
         ]}
       />
       {crops.length > 0 && (
