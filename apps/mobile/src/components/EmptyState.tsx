@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ApiFailure } from '@/store/http';
+import { endsSession, type ApiFailure } from '@/store/http';
 import { ListSkeleton } from '@/skeletons/ListSkeleton';
 import { colors } from '@/theme/theme';
 import { Button } from './Button';
 import { IconDisc } from './Icon';
 import type { IconName } from '@/theme/icons';
+import { SignInBanner } from './SignInBanner';
 import { Sprout } from './Sprout';
 import { Text } from './Text';
 
@@ -36,10 +37,11 @@ export function EmptyState({ message, icon, children }: Props): ReactElement {
   );
 }
 
-/** What stands in for server data that has not come: a skeleton, or the failure with a retry. */
+/** What stands in for server data that has not come: a skeleton, or the failure with its remedy. */
 export function NotLoaded({ read }: { read: { failure?: ApiFailure; refetch(): unknown } }): ReactElement {
   const { t } = useTranslation();
   if (!read.failure) return <ListSkeleton />;
+  if (endsSession(read.failure)) return <SignInBanner />;
   return (
     <EmptyState icon="cloud-alert-outline" message={read.failure.message}>
       <Button kind="secondary" label={t('common.retry')} onPress={read.refetch} />

@@ -2,11 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { Pages } from '@/hooks/usePages';
+import { endsSession } from '@/store/http';
 import { useOnline } from '@/store/store';
 import { colors } from '@/theme/theme';
 import { Banner } from './Banner';
 import { NotLoaded } from './EmptyState';
 import { List } from './List';
+import { SignInBanner } from './SignInBanner';
 
 interface Props<Item> {
   pages: Pages<Item>;
@@ -32,7 +34,8 @@ export function PagedList<Item extends { id: string }>({
       renderItem={renderItem}
       header={
         <>
-          {items && failure && online && (
+          {items && <SignInBanner />}
+          {items && failure && online && !endsSession(failure) && (
             <Banner
               tone="caution"
               icon="cloud-alert-outline"

@@ -54,3 +54,7 @@ async function findPosition(wish: Wish): Promise<Coordinates | null> {
 export function currentPosition(wish: Wish): Promise<Coordinates | null> {
   return findPosition(wish).catch(() => null);
 }
+
+export function mayLocate({ ask }: Wish): Promise<boolean> {
+  return isAllowed(ask).catch(() => false);
+}

@@ -71,6 +71,8 @@ export function beginSession(email: string, { token, profile }: SignedIn): Promi
     await tokenVault.write(token);
     tokenUnread = false;
     enter({ email, profile }, token);
+    // What the ended session was refused is asked for again.
+    store.dispatch(api.internalActions.onFocus());
   });
 }
 
@@ -80,9 +82,11 @@ async function updateAccount(account: Account): Promise<void> {
   await storage.setItem(ACCOUNT_KEY, JSON.stringify(account)).catch(() => undefined);
 }
 
-export async function rememberProfile(profile: Profile): Promise<void> {
+export async function rememberProfile(fetched: Profile): Promise<void> {
   const { account } = store.getState().session;
-  if (account?.profile.id !== profile.id) return;
+  if (account?.profile.id !== fetched.id) return;
+  const unsent = store.getState().outbox.find((item) => item.kind === 'language');
+  const profile = { ...fetched, language: (unsent ?? fetched).language };
   // Each start fetches the profile, and a new account in the store draws every open screen again.
   if (shallowEqual(account.profile, profile)) return;
   await updateAccount({ ...account, profile, onboarding: account.onboarding || isNewcomer(account.profile) });

@@ -1,69 +1,71 @@
-import type { Share } from '@farm/domain/community/posts';
-import { sumOf } from '@farm/domain/costs/sums';
-import { derivedId } from '@farm/domain/logbook/derivedId';
-import type { Intervention } from '@farm/domain/logbook/records';
-import type { OpenAccount } from './openAccount';
-import { showToast } from './toast';
-import { currentFormats } from '@/i18n/formats';
+import { sharePostId, type Share } from '@farm/domain/community/posts';
+import { groupJobs, wholeOf } from '@farm/domain/logbook/jobs';
+import { MAX_PHOTOS, type Intervention } from '@farm/domain/logbook/records';
+import { workIdOf } from '@farm/domain/logbook/workId';
 import { i18n } from '@/i18n/i18n';
 import { communityApi } from '@/store/communityApi';
-import { store } from '@/store/store';
 import type { ApiFailure } from '@/store/http';
 import type { WaitingShare } from '@/store/outbox';
-import { addToOutbox, isFinal } from './outbox/outbox';
+import { store } from '@/store/store';
+import type { OpenAccount } from './openAccount';
+import { addToOutbox, isFinal, replaceInOutbox } from './outbox/outbox';
 import { postPosition } from './postPosition';
+import { showToast } from './toast';
 
-/** One form makes one post. It links one entry, so with several plots its text gives the whole quantity. */
-function textFor(entries: readonly Intervention[]): string | undefined {
-  const unit = entries[0]?.unit;
-  const whole = sumOf(entries, (entry) => entry.quantity ?? 0);
-  if (entries.length < 2 || !unit || whole === 0) return undefined;
-  return i18n.t('share.ofSeveral', {
-    quantity: currentFormats().quantity(whole, unit),
-    plots: entries.length,
-  });
-}
+const { publishPost, deletePost } = communityApi.endpoints;
 
-/** Notes that a form's saved entries are to be posted once synced. It needs no network, and never rejects. */
+/** A share is kept before its position is known, since a fix can take seconds, and is not sent meanwhile. */
+const beingLocated = new Set<string>();
+
+/** Notes what a form chose for its saved entries. It needs no network, and never rejects. */
 export async function shareToFeed(
   email: string,
-  entries: readonly Intervention[],
-  share: Share,
+  [entry]: readonly Intervention[],
+  choice: Share,
 ): Promise<void> {
-  if (!share || !entries[0]) return;
+  if (choice === null || !entry) return;
+  const id = workIdOf(entry);
   try {
-    await addToOutbox(email, {
-      kind: 'share',
-      id: entries[0].id,
-      share: { ...share, text: textFor(entries) },
-    });
+    if (!choice) return await addToOutbox(email, { kind: 'share', id, share: false });
+    const { here, ...share } = choice;
+    const waiting: WaitingShare = { kind: 'share', id, share };
+    const profile = store.getState().session.account?.profile;
+    if (!here || !profile) return await addToOutbox(email, waiting);
+    beingLocated.add(id);
+    const [position] = await Promise.all([postPosition(profile), addToOutbox(email, waiting)]).finally(() =>
+      beingLocated.delete(id),
+    );
+    await replaceInOutbox(email, waiting, { ...waiting, share: { ...share, ...position } });
   } catch {
     showToast(i18n.t('share.notKept'), { failed: true });
   }
 }
 
-/** True when the share is settled: posted, refused for good, or its entry deleted. */
-export async function sendShare(
-  { id: entryId, share }: WaitingShare,
-  { logbook, isOpen }: OpenAccount,
-): Promise<boolean> {
-  const { pending, photos } = logbook.status();
-  const entry = logbook.find('interventions', entryId);
-  if (pending.has(entryId)) return false;
-  if (!entry || entry.deleted) return logbook.view().complete;
-  if (photos.some(({ key }) => entry.photoKeys.includes(key))) return false;
+async function withdraw(workId: string): Promise<boolean> {
+  const { error } = await store.dispatch(deletePost.initiate(sharePostId(workId), { track: false }));
+  return !error || isFinal(error as ApiFailure);
+}
 
-  const profile = store.getState().session.account?.profile;
-  const position = profile && (await postPosition(profile));
-  if (!isOpen()) return false;
-  const post = {
-    id: derivedId('post-from-intervention', entryId),
-    interventionId: entryId,
-    photoKeys: entry.photoKeys,
-    ...share,
-    ...position,
-  };
-  const { error } = await store.dispatch(communityApi.endpoints.publishPost.initiate(post, { track: false }));
+/** True when the share is settled: posted, withdrawn, refused for good, or its work deleted. */
+export async function sendShare({ id, share }: WaitingShare, { logbook }: OpenAccount): Promise<boolean> {
+  // Also of a share that seemed never to leave, since its reply may have been lost.
+  if (!share) return withdraw(id);
+  const { pending, photos, lastSyncedAt } = logbook.status();
+  const { interventions, complete } = logbook.view();
+  const [job] = groupJobs(interventions.filter((entry) => workIdOf(entry) === id));
+  if (!job) return complete && lastSyncedAt !== null && pending.size === 0;
+  const { id: interventionId, photoKeys } = wholeOf(job);
+  const isUnsent =
+    job.some((entry) => pending.has(entry.id)) || photos.some(({ key }) => photoKeys.includes(key));
+  if (isUnsent || beingLocated.has(id)) return false;
+
+  const post = { id: sharePostId(id), interventionId, photoKeys: photoKeys.slice(0, MAX_PHOTOS), ...share };
+  const { data, error } = await store.dispatch(publishPost.initiate(post, { track: false }));
+  if (data && data.groupId !== share.groupId) {
+    // It had been posted already, to a group that the grower has since thought better of.
+    await withdraw(id);
+    return false;
+  }
   if (!error) return true;
   if (!isFinal(error as ApiFailure)) return false;
   const { fields, message } = error as ApiFailure;

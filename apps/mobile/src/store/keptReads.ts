@@ -16,6 +16,7 @@ type State = WithCache & { session: SessionState };
 const byArgument = (argument?: object): string => JSON.stringify(argument ?? null);
 /** One copy serves every position and radius, so that something still shows a field further on. */
 const byRegion = (area?: { region?: string }): string => area?.region ?? 'nearby';
+const byGroup = (list?: { groupId?: string }): string => list?.groupId ?? 'feed';
 
 /** The reads that show with no signal, and which of their arguments share a copy. */
 const KEPT: Record<string, typeof byArgument> = {
@@ -23,7 +24,9 @@ const KEPT: Record<string, typeof byArgument> = {
   recommendations: byArgument,
   medians: byArgument,
   groups: byArgument,
-  posts: byArgument,
+  joinedGroups: byArgument,
+  shares: byArgument,
+  posts: byGroup,
   progress: byArgument,
   badges: byArgument,
   leaderboard: byArgument,

@@ -8,7 +8,8 @@ import { Sheet } from '@/components/Sheet';
 import { showToast } from '@/services/toast';
 import { useTypedForm } from '@/hooks/useTypedForm';
 import type { ApiFailure } from '@/store/http';
-import { useReportMutation } from '@/store/communityApi';
+import { useDecideReportMutation, useReportMutation } from '@/store/communityApi';
+import { useAccount } from '@/store/store';
 
 type Props = Omit<NewReport, 'reason'> & { onClose(): void };
 
@@ -16,21 +17,35 @@ type Props = Omit<NewReport, 'reason'> & { onClose(): void };
 export function ReportSheet({ onClose, ...target }: Props): ReactElement {
   const { t } = useTranslation();
   const [report] = useReportMutation();
+  const [decideReport] = useDecideReportMutation();
+  const { isModerator } = useAccount().profile;
   const form = useTypedForm(newReportSchema, { ...target, reason: '' });
   const [leaving, setLeaving] = useState(false);
 
-  const submit = form.handleSubmit(async (filed) => {
-    const { error } = await report(filed);
-    if (error) return form.setError('reason', { message: (error as ApiFailure).message });
-    onClose();
-    showToast(t('reports.sent'));
+  const submit = form.handleSubmit(async (typed) => {
+    try {
+      const { id, status } = await report(typed).unwrap();
+      // A moderator's own report is the record by which the thing can be found and restored.
+      if (isModerator) await decideReport({ id, hidden: true }).unwrap();
+      onClose();
+      const outcome = status === 'dismissed' ? 'reports.reviewed' : 'reports.sent';
+      showToast(t(isModerator ? 'moderation.nowHidden' : outcome));
+    } catch (failure) {
+      form.setError('reason', { message: (failure as ApiFailure).message });
+    }
   });
 
   return (
     <Sheet
       title={t(`reports.action.${target.targetType}`)}
       onClose={() => (form.values.reason.trim() && !leaving ? setLeaving(true) : onClose())}
-      footer={<Button label={t('reports.send')} busy={form.formState.isSubmitting} onPress={submit} />}
+      footer={
+        <Button
+          label={t(isModerator ? 'reports.hideNow' : 'reports.send')}
+          busy={form.formState.isSubmitting}
+          onPress={submit}
+        />
+      }
     >
       {leaving && (
         <Banner

@@ -8,6 +8,7 @@ import { Labelled } from '@/components/form/Labelled';
 import { RegionField } from '@/components/form/RegionField';
 import { TextField } from '@/components/form/TextField';
 import { SwitchRow } from '@/components/Row';
+import { useMayLocate } from '@/hooks/useMayLocate';
 import type { TypedForm } from '@/hooks/useTypedForm';
 import { currentPosition } from '@/services/location';
 
@@ -61,6 +62,13 @@ interface PrivacyProps {
 
 export function PrivacyFields({ visibility, shareLocation }: PrivacyProps): ReactElement {
   const { t } = useTranslation();
+  const { granted, ask } = useMayLocate();
+  const [wasWanted, setWasWanted] = useState(false);
+  const isRefused = granted === false && (wasWanted || shareLocation.value);
+  const share = async (wanted: boolean): Promise<void> => {
+    if (!wanted || (await ask())) shareLocation.onChange(wanted);
+    setWasWanted(wanted);
+  };
   return (
     <>
       <Choice
@@ -69,12 +77,15 @@ export function PrivacyFields({ visibility, shareLocation }: PrivacyProps): Reac
         hint={t(`onboarding.visibilityHints.${visibility.value}`)}
         options={VISIBILITIES.map((value) => ({ value, label: t(`onboarding.visibilities.${value}`) }))}
       />
-      <SwitchRow
-        icon="map-marker-radius-outline"
-        title={t('onboarding.shareLocation')}
-        detail={t('onboarding.shareLocationHint')}
-        {...shareLocation}
-      />
+      <Labelled error={isRefused ? t('profile.locationRefused') : undefined}>
+        <SwitchRow
+          icon="map-marker-radius-outline"
+          title={t('onboarding.shareLocation')}
+          detail={t('onboarding.shareLocationHint')}
+          value={shareLocation.value}
+          onChange={share}
+        />
+      </Labelled>
     </>
   );
 }

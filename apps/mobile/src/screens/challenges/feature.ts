@@ -1,5 +1,6 @@
 import type { Challenge } from '@farm/domain/challenges/challenge';
 import type { Feature } from '@/navigation/routes';
+import { BadgeWatcher } from './BadgeWatcher';
 import { ChallengeEditorScreen } from './ChallengeEditorScreen';
 import { ChallengeFormScreen } from './ChallengeFormScreen';
 import { ChallengesScreen } from './ChallengesScreen';
@@ -19,4 +20,5 @@ export const challengesFeature: Feature = {
     ChallengeForm: ChallengeFormScreen,
   },
   tiles: [{ screen: 'Challenges', label: 'challenges.title', icon: 'trophy', color: '#FFD54F' }],
+  Watcher: BadgeWatcher,
 };

@@ -45,7 +45,7 @@ export function Composer({ name, label, maxLength, disabled, onSend }: Props): R
   const input = form.input('text');
 
   return (
-    <View className="flex-row items-start gap-2">
+    <View className="flex-row items-end gap-2">
       <View className="flex-1">
         <TextField
           bare
@@ -57,8 +57,16 @@ export function Composer({ name, label, maxLength, disabled, onSend }: Props): R
           }}
           returnKeyType="send"
           submitBehavior="submit"
-          blurOnSubmit={false}
           onSubmitEditing={submit}
+          // In a browser, Enter submits no field that has several lines.
+          onKeyPress={(event) => {
+            if (event.nativeEvent.key !== 'Enter') return;
+            event.preventDefault();
+            submit();
+          }}
+          multiline
+          className="max-h-36 web:[field-sizing:content]"
+          style={{ minHeight: 48 }}
         />
       </View>
       <IconButton

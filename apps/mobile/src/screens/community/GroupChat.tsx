@@ -1,9 +1,10 @@
 import { MAX_MESSAGE_LENGTH, type ChatMessage } from '@farm/domain/community/chat';
-import { useEffect, useMemo, useSyncExternalStore, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Banner, OfflineBanner } from '@/components/Banner';
 import { EmptyState } from '@/components/EmptyState';
+import { SignInBanner } from '@/components/SignInBanner';
 import { Text } from '@/components/Text';
 import { useFormats } from '@/i18n/formats';
 import { ChatRoom } from '@/services/chat/chatRoom';
@@ -40,6 +41,7 @@ export function GroupChat({ groupId }: { groupId: string }): ReactElement {
   const room = useMemo(() => new ChatRoom(email, token, groupId), [email, token, groupId]);
   const { messages, connection, failure } = useSyncExternalStore(room.subscribe, () => room.state);
   const newestFirst = useMemo(() => [...(messages ?? [])].reverse(), [messages]);
+  const list = useRef<FlatList<ChatMessage>>(null);
 
   useEffect(() => void room.showKept(), [room]);
   useEffect(() => {
@@ -54,7 +56,9 @@ export function GroupChat({ groupId }: { groupId: string }): ReactElement {
     <View className="flex-1">
       {cutOff && (
         <View className="px-4 pb-2">
-          {failure && online ? (
+          {!token ? (
+            <SignInBanner />
+          ) : failure && online ? (
             <Banner tone="caution" icon="cloud-alert-outline" title={failure.message} />
           ) : (
             <OfflineBanner detail={t('chat.offline')} />
@@ -63,6 +67,7 @@ export function GroupChat({ groupId }: { groupId: string }): ReactElement {
       )}
       {newestFirst.length > 0 ? (
         <FlatList
+          ref={list}
           inverted
           data={newestFirst}
           keyExtractor={(message) => message.id}
@@ -85,7 +90,10 @@ export function GroupChat({ groupId }: { groupId: string }): ReactElement {
           label={t('chat.message')}
           maxLength={MAX_MESSAGE_LENGTH}
           disabled={connection !== 'live'}
-          onSend={(id, text) => room.send(id, text)}
+          onSend={(id, text) => {
+            list.current?.scrollToOffset({ offset: 0, animated: false });
+            return room.send(id, text);
+          }}
         />
       </View>
     </View>

@@ -48,6 +48,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>): ReactE
       </View>
       {tab === 'posts' && (
         <PostList
+          key={groupId}
           groupId={groupId}
           canPost={group.joined}
           empty={<EmptyState message={t('groups.noPosts')} />}

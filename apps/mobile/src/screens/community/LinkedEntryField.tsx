@@ -1,3 +1,4 @@
+import { groupJobs, wholeOf } from '@farm/domain/logbook/jobs';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FieldProps } from '@/components/form/Labelled';
@@ -9,7 +10,7 @@ import { entryPlace, entryTitle } from '@/i18n/entryWords';
 
 const LATEST_ENTRIES = 200;
 
-/** Offers the latest entries that the server has. */
+/** Offers the latest entries that the server has, a job as one. */
 export function LinkedEntryField({
   value,
   onChange,
@@ -21,9 +22,10 @@ export function LinkedEntryField({
   const { pending } = useSyncStatus();
   const options = useMemo(
     () =>
-      view.interventions
+      groupJobs(view.interventions)
         .slice(0, LATEST_ENTRIES)
-        .filter(({ id }) => !pending.has(id))
+        .filter((job) => !job.some(({ id }) => pending.has(id)))
+        .map(wholeOf)
         .map((entry) => ({
           value: entry.id,
           label: entryTitle(entry, t, formats),

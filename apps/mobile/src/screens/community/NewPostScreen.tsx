@@ -8,6 +8,7 @@ import { RestoredDraftBanner } from '@/components/form/RestoredDraftBanner';
 import { TextField } from '@/components/form/TextField';
 import { PhotoField } from '@/components/photos/PhotoField';
 import { Screen } from '@/components/Screen';
+import { SignInBanner } from '@/components/SignInBanner';
 import { showToast } from '@/services/toast';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
@@ -81,6 +82,7 @@ export function NewPostScreen({ navigation, route }: ScreenProps<'NewPost'>): Re
         />
       }
     >
+      <SignInBanner />
       <RestoredDraftBanner onDiscard={form.discardRestored} />
       <TextField label={t('feed.text')} {...form.input('text')} multiline />
       <AudienceField {...form.field('groupId')} />

@@ -2,7 +2,7 @@ import type { Post } from '@farm/domain/community/posts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Tag } from '@/components/Chip';
+import { Banner } from '@/components/Banner';
 import { Icon } from '@/components/Icon';
 import { PhotoStrip } from '@/components/photos/PhotoStrip';
 import { Text } from '@/components/Text';
@@ -67,9 +67,12 @@ export function PostCard({ post, onOpen }: Props): ReactElement {
       </View>
       <View className="gap-3 px-4 py-3">
         {post.hidden && (
-          <View className="flex-row">
-            <Tag tone="caution" icon="eye-off-outline" label={t('moderation.isHidden')} />
-          </View>
+          <Banner
+            tone="caution"
+            icon="eye-off-outline"
+            title={t('moderation.isHidden')}
+            detail={t('feed.hiddenDetail')}
+          />
         )}
         {post.text ? (
           <Text numberOfLines={onOpen && LINES_IN_LIST} selectable={!onOpen} onPress={onOpen}>

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@farm/domain/coordinates';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,15 +13,19 @@ import { PostCard } from './PostCard';
 interface Props {
   /** Without one, the feed. */
   groupId?: string;
+  /** Where the feed looks for neighbours. Without it, around the profile's position. */
+  position?: Coordinates | null;
   canPost?: boolean;
   empty: ReactElement;
 }
 
-export function PostList({ groupId, canPost = true, empty }: Props): ReactElement {
+export function PostList({ groupId, position, canPost = true, empty }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const online = useOnline();
-  const pages = usePages(usePostsInfiniteQuery({ groupId }));
+  const query = usePostsInfiniteQuery({ groupId, ...position });
+  // What was read before the position was known stays in view meanwhile.
+  const pages = usePages({ ...query, currentData: query.data });
   return (
     <PagedList
       pages={pages}

@@ -5,7 +5,7 @@ import { GroupScreen } from './GroupScreen';
 import { GroupsScreen } from './GroupsScreen';
 import { NewPostScreen } from './NewPostScreen';
 import { PostScreen } from './PostScreen';
-import { OutboxWatcher } from './OutboxWatcher';
+import { CommunityWatcher } from './CommunityWatcher';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
@@ -29,5 +29,5 @@ export const communityFeature: Feature = {
     { screen: 'Feed', label: 'feed.title', icon: 'newspaper-variant-outline', color: '#7FE3D0' },
     { screen: 'Groups', label: 'groups.title', icon: 'account-group', color: '#FFB3C7' },
   ],
-  Watcher: OutboxWatcher,
+  Watcher: CommunityWatcher,
 };

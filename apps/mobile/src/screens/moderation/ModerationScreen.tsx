@@ -36,9 +36,7 @@ export function ModerationScreen({ navigation }: ScreenProps<'Moderation'>): Rea
       <PagedList
         pages={{ ...reports, items }}
         empty={<EmptyState icon="shield-check-outline" message={t(`moderation.empty.${status}`)} />}
-        renderItem={(item) => (
-          <ReportCard item={item} onOpenPost={() => navigation.navigate('Post', { postId: item.targetId })} />
-        )}
+        renderItem={(item) => <ReportCard item={item} />}
       />
     </Screen>
   );

@@ -1,4 +1,6 @@
 import type { ReportedItem } from '@farm/domain/community/reports';
+import { writeCoordinates } from '@farm/domain/input/typedCoordinates';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,14 +15,19 @@ import { useDecideReportMutation } from '@/store/communityApi';
 import { useOnline } from '@/store/store';
 import { attempt } from '@/services/attempt';
 
-export function ReportCard({ item, onOpenPost }: { item: ReportedItem; onOpenPost(): void }): ReactElement {
-  const { id, targetType, target, reasons, status, createdAt } = item;
+export function ReportCard({ item }: { item: ReportedItem }): ReactElement {
+  const { id, targetType, targetId, target, reasons, status, createdAt } = item;
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const formats = useFormats();
   const online = useOnline();
   const [decideReport, { isLoading }] = useDecideReportMutation();
   const decide = (hidden: boolean): Promise<void> =>
     attempt(decideReport({ id, hidden }), t(hidden ? 'moderation.nowHidden' : 'moderation.nowShown'));
+  const open = (): void =>
+    target.postId
+      ? navigation.navigate('Post', { postId: target.postId })
+      : navigation.navigate('PlaceDetail', { placeId: targetId });
   const action = { disabled: !online || isLoading, className: 'grow' };
   return (
     <Card testID="report" className="gap-2">
@@ -31,14 +38,13 @@ export function ReportCard({ item, onOpenPost }: { item: ReportedItem; onOpenPos
       <Text variant="heading">{target.authorName}</Text>
       {target.text ? <Text>{target.text}</Text> : null}
       <PhotoStrip key={id} photoKeys={target.photoKeys} />
-      {targetType === 'post' && (
-        <Button
-          kind="link"
-          label={t('moderation.openPost')}
-          onPress={onOpenPost}
-          className="-ml-3 self-start"
-        />
-      )}
+      {target.position && <Text color="muted">{writeCoordinates(target.position)}</Text>}
+      <Button
+        kind="link"
+        label={t(target.postId ? 'moderation.openPost' : 'moderation.openPlace')}
+        onPress={open}
+        className="-ml-3 self-start"
+      />
       <SectionTitle
         title={t('moderation.reports', { count: reasons.length })}
         aside={formats.ago(createdAt)}

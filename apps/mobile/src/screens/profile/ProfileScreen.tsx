@@ -10,11 +10,14 @@ import { IconButton } from '@/components/Button';
 import { PickerSheet } from '@/components/form/PickerSheet';
 import { Row, SectionTitle } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { SignInBanner } from '@/components/SignInBanner';
 import { Text } from '@/components/Text';
 import { showToast } from '@/services/toast';
 import { useSyncStatus } from '@/hooks/useLogbook';
 import { AlertChoices } from '@/components/weather/AlertChoices';
 import type { ApiFailure } from '@/store/http';
+import { useWaitingShares } from '@/hooks/useShareOf';
+import { chooseLanguage } from '@/services/language';
 import { rememberProfile } from '@/services/session';
 import { useEditProfileMutation } from '@/store/accountApi';
 import { useAccount } from '@/store/store';
@@ -70,10 +73,11 @@ function LanguageRow({
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation();
   const { pending, photos } = useSyncStatus();
-  const unsynced = pending.size + photos.length;
+  const unsynced = pending.size + photos.length + useWaitingShares();
+  const account = useAccount();
   const [editProfile, { isLoading, originalArgs }] = useEditProfileMutation();
   // A control shows its new value at once, and goes back if the server does not take it.
-  const profile = { ...useAccount().profile, ...(isLoading && originalArgs) };
+  const profile = { ...account.profile, ...(isLoading && originalArgs) };
   const change = (edit: ProfileEdit): Promise<void> =>
     editProfile(edit)
       .unwrap()
@@ -81,6 +85,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
 
   return (
     <Screen title={t('profile.title')} offline={{ detail: t('profile.needsConnection') }}>
+      <SignInBanner />
       <View className="flex-row items-center gap-3">
         <Avatar name={profile.displayName ?? ''} size={56} />
         <View className="flex-1">
@@ -108,7 +113,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
         />
       </Section>
       <Section title={t('profile.preferences')}>
-        <LanguageRow value={profile.language} onChange={(language) => change({ language })} />
+        <LanguageRow value={profile.language} onChange={(language) => chooseLanguage(account, language)} />
       </Section>
       <Section title={t('warningAlerts.title')}>
         <AlertChoices

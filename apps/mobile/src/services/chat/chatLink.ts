@@ -3,6 +3,7 @@ import { SECOND_MS } from '@farm/domain/durations';
 import { io } from 'socket.io-client';
 import { SERVER_URL } from '@/config/server';
 import { i18n } from '@/i18n/i18n';
+import { endsSession, type ApiFailure } from '@/store/http';
 
 const ACK_TIMEOUT_MS = 10 * SECOND_MS;
 export const RETRY_MS = 3 * SECOND_MS;
@@ -11,6 +12,7 @@ export interface ChatListener {
   /** On each connection, the first and every later one. The server has then forgotten what was joined. */
   connected(): void;
   disconnected(): void;
+  sessionEnded(): void;
   message(message: ChatMessage): void;
 }
 
@@ -32,10 +34,15 @@ export function openChatLink(token: string, listener: ChatListener): ChatLink {
   let retry: ReturnType<typeof setTimeout> | undefined;
   socket
     .on('connect', listener.connected)
-    .on('disconnect', listener.disconnected)
+    .on('disconnect', (reason) => {
+      listener.disconnected();
+      // Socket.IO stays away once the server has hung up. Only a new handshake tells why it did.
+      if (reason === 'io server disconnect') socket.connect();
+    })
     .on('message', listener.message);
-  socket.on('connect_error', (error: Error & { data?: { status: number } }) => {
+  socket.on('connect_error', (error: Error & { data?: ApiFailure }) => {
     listener.disconnected();
+    if (error.data && endsSession(error.data)) listener.sessionEnded();
     // Socket.IO gives up on a refused handshake, even one refused by a passing outage of the database.
     if (!socket.active && error.data?.status !== 401) retry = setTimeout(() => socket.connect(), RETRY_MS);
   });

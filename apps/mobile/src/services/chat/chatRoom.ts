@@ -1,7 +1,9 @@
 import type { Page } from '@farm/domain/api';
 import { mergeMessages, type Ack, type ChatMessage } from '@farm/domain/community/chat';
 import { cacheShelf } from '@/storage/accountStorage';
-import { callServer, type ApiFailure } from '@/store/http';
+import { callServer, endsSession, type ApiFailure } from '@/store/http';
+import { tokenRefused } from '@/store/session';
+import { store } from '@/store/store';
 import { openChatLink, RETRY_MS, type ChatLink } from './chatLink';
 
 const KEPT_MESSAGES = 50;
@@ -48,6 +50,7 @@ export class ChatRoom {
     this.link = openChatLink(this.token, {
       connected: () => void this.enter(),
       disconnected: () => this.lose(),
+      sessionEnded: () => store.dispatch(tokenRefused(this.token)),
       message: (message) => this.hear(message),
     });
   }
@@ -60,6 +63,7 @@ export class ChatRoom {
   async send(id: string, text: string): Promise<Ack<ChatMessage> | undefined> {
     const answer = await this.link?.send({ id, groupId: this.groupId, text });
     if (answer && 'data' in answer) this.hear(answer.data);
+    else if (answer && endsSession(answer.error)) store.dispatch(tokenRefused(this.token));
     return answer;
   }
 

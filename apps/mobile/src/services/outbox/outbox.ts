@@ -1,3 +1,4 @@
+import { isSame } from '@farm/domain/forms/rebase';
 import pLimit from 'p-limit';
 import { keptShelf } from '@/storage/accountStorage';
 import type { ApiFailure } from '@/store/http';
@@ -51,9 +52,9 @@ export function addToOutbox(email: string, item: Waiting): Promise<void> {
   return changeOutbox(email, (outbox) => [...outbox.filter((other) => !isAboutSame(other, item)), item]);
 }
 
-/** Compares whole items, so that a change of mind made while one was being sent stays. */
-export function removeFromOutbox(email: string, sent: Waiting): Promise<void> {
+/** With no `successors`, removes it. Whole items are compared, so that a change of mind made meanwhile stays. */
+export function replaceInOutbox(email: string, earlier: Waiting, ...successors: Waiting[]): Promise<void> {
   return changeOutbox(email, (outbox) =>
-    outbox.filter((item) => JSON.stringify(item) !== JSON.stringify(sent)),
+    outbox.flatMap((item) => (isSame(item, earlier) ? successors : item)),
   );
 }
