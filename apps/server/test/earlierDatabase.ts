@@ -19,5 +19,5 @@ export async function openEarlierDatabase(migrationCount: number, rowsByTable: R
     await client.query(insert, [JSON.stringify(rows)]);
   }
   await client.exec('reset session_replication_role');
-  return openPglite(client, { mayHaveLostWrites: false });
+  return openPglite(client);
 }

@@ -12,7 +12,7 @@ import { addToOutbox, isFinal, replaceInOutbox } from './outbox/outbox';
 import { postPosition } from './postPosition';
 import { showToast } from './toast';
 
-const { publishPost, deletePost } = communityApi.endpoints;
+const { publishPost, deletePost, shares } = communityApi.endpoints;
 
 /** A share is kept before its position is known, since a fix can take seconds, and is not sent meanwhile. */
 const beingLocated = new Set<string>();
@@ -41,19 +41,24 @@ export async function shareToFeed(
   }
 }
 
+/** An item stays in the outbox until this list tells of it, or its switch would read wrong with no signal. */
+async function rereadShares(): Promise<boolean> {
+  return (await store.dispatch(shares.initiate(undefined, { subscribe: false, forceRefetch: true }))).isSuccess;
+}
+
 async function withdraw(workId: string): Promise<boolean> {
   const { error } = await store.dispatch(deletePost.initiate(sharePostId(workId), { track: false }));
-  return !error || isFinal(error as ApiFailure);
+  return (!error || isFinal(error as ApiFailure)) && rereadShares();
 }
 
 /** True when the share is settled: posted, withdrawn, refused for good, or its work deleted. */
 export async function sendShare({ id, share }: WaitingShare, { logbook }: OpenAccount): Promise<boolean> {
   // Also of a share that seemed never to leave, since its reply may have been lost.
   if (!share) return withdraw(id);
-  const { pending, photos, lastSyncedAt } = logbook.status();
+  const { pending, photos } = logbook.status();
   const { interventions, complete } = logbook.view();
   const [job] = groupJobs(interventions.filter((entry) => workIdOf(entry) === id));
-  if (!job) return complete && lastSyncedAt !== null && pending.size === 0;
+  if (!job) return complete && !pending.has(id);
   const { id: interventionId, photoKeys } = wholeOf(job);
   const isUnsent =
     job.some((entry) => pending.has(entry.id)) || photos.some(({ key }) => photoKeys.includes(key));
@@ -66,7 +71,7 @@ export async function sendShare({ id, share }: WaitingShare, { logbook }: OpenAc
     await withdraw(id);
     return false;
   }
-  if (!error) return true;
+  if (!error) return rereadShares();
   if (!isFinal(error as ApiFailure)) return false;
   const { fields, message } = error as ApiFailure;
   showToast(i18n.t('share.refused', { message: fields?.groupId ?? message }), { failed: true });

@@ -7,7 +7,7 @@ import type { Services } from '../services';
 import { profiles, sessions, type Grower } from './tables';
 
 /** Long enough to outlast a winter in which the app stays closed. Use renews it. */
-export const SESSION_MS = 180 * DAY_MS;
+const SESSION_MS = 180 * DAY_MS;
 
 export interface Session {
   sessionId: string;
