@@ -1,6 +1,6 @@
 import { anEntry, aPlot } from '../../packages/domain/test/builders';
 import { expect, test } from '../support/fixtures';
-import { logEntry, openTab, openTile, signIn, tap } from '../support/steps';
+import { logEntry, openTab, openTile, shown, signIn, tap } from '../support/steps';
 
 test('check 12: the 10th intervention completes the challenge, for 10 points and a badge', async ({
   page,
@@ -24,6 +24,7 @@ test('check 12: the 10th intervention completes the challenge, for 10 points and
   await tap(page, 'Back');
   await openTab(page, 'Journal');
   await logEntry(page, 'Watering', { Quantity: '20' });
+  await expect(shown(page, 'Badge earned: 10 interventions')).toBeVisible();
   await openTile(page, 'Challenges');
   await expect(challenge).toContainText('100%');
   await expect(challenge).toContainText('+10 points');

@@ -4,7 +4,18 @@ import { aPlot } from '../../packages/domain/test/builders';
 import { joinChat, messages, openFeed, posts, send } from '../support/community';
 import { expect, test } from '../support/fixtures';
 import { createGrower } from '../support/growers';
-import { button, choose, entries, field, fillEntry, openTile, shown, signIn, tap } from '../support/steps';
+import {
+  button,
+  choose,
+  enterCode,
+  entries,
+  field,
+  fillEntry,
+  openTile,
+  shown,
+  signIn,
+  tap,
+} from '../support/steps';
 
 const MARKUP = '<img src=x onerror="alert(1)"> <b>{{count}}</b> $t(common.save) &amp;';
 
@@ -95,6 +106,32 @@ test('chat is off while offline, and then fetches what it missed', async ({
   await expect(messages(page)).toContainText([MARKUP, 'Going to the far field']);
   await tap(page, 'Send');
   await expect(messages(other)).toHaveCount(3);
+});
+
+test('a long message has room, comes into view when sent, and outlasts the end of the session', async ({
+  page,
+  grower,
+}) => {
+  const authorised = page.waitForRequest('**/shares');
+  await joinChat(page, grower, 'Leek');
+  const height = async () => (await field(page, 'Message').boundingBox()).height;
+  const oneLine = await height();
+  const long = 'The leeks are in. '.repeat(27);
+  for (let sent = 0; sent < 5; sent++) await send(page, 'Message', long);
+  await messages(page).last().scrollIntoViewIfNeeded();
+  await expect(messages(page).first()).not.toBeInViewport();
+  await field(page, 'Message').fill('And the kale');
+  await page.keyboard.press('Enter');
+  await expect(messages(page).filter({ hasText: 'And the kale' })).toBeInViewport();
+
+  await field(page, 'Message').fill(long);
+  expect(await height()).toBeGreaterThan(2 * oneLine);
+  const { authorization } = (await authorised).headers();
+  await fetch(`${grower.url}/auth/sign-out`, { method: 'POST', headers: { authorization } });
+  await tap(page, 'Sign in');
+  await enterCode(page, grower.email);
+  await tap(page, 'Send');
+  await expect(messages(page)).toHaveCount(7);
 });
 
 test('an entry shared offline is posted once, with its photo, across a restart and a lost reply', async ({

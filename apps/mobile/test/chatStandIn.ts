@@ -19,6 +19,7 @@ export const chatServer = {
     this.up = up;
     wire.emit('connection');
   },
+  endSession: () => wire.emit('sessionEnded'),
   /** Answers `GET /groups/:id/messages`. */
   history: ({ params }) => ({
     items: chatServer.messages.slice(chatServer.messages.findIndex(({ id }) => id === params.after) + 1),
@@ -36,7 +37,7 @@ export function openChatLink(_token, listener) {
     if (chatServer.up) listener.connected();
     else listener.disconnected();
   };
-  wire.on('message', relay).on('connection', report);
+  wire.on('message', relay).on('connection', report).on('sessionEnded', listener.sessionEnded);
   void Promise.resolve().then(report);
   return {
     join: async (groupId) => ({ data: joined.add(groupId) }),
@@ -44,7 +45,8 @@ export function openChatLink(_token, listener) {
       const { id, groupId, text } = newMessageSchema.parse(sent);
       return { data: chatServer.say(groupId, text, { id }) };
     },
-    close: () => wire.off('message', relay).off('connection', report),
+    close: () =>
+      wire.off('message', relay).off('connection', report).off('sessionEnded', listener.sessionEnded),
   };
 }
 

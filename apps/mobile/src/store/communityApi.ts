@@ -79,7 +79,7 @@ export const communityApi = reads.injectEndpoints({
       onQueryStarted: (id, { dispatch, queryFulfilled }) =>
         queryFulfilled.then(
           ({ data }) => dispatch(showInLists(id, data)),
-          ({ error }: { error?: ApiFailure }) => void (error?.status === 404 && dispatch(showInLists(id))),
+          ({ error }) => void ((error as ApiFailure).status === 404 && dispatch(showInLists(id))),
         ),
     }),
     setMembership: build.mutation<Group, Pick<Group, 'id' | 'joined'>>({

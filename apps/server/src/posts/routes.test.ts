@@ -198,7 +198,7 @@ test("a linked entry shows type, day, species and quantity, and not the entry's 
 
 /** Saves a later version of an entry. */
 function edit(author, entry, fields) {
-  server.clock.advance(1);
+  server.clock.set(Math.max(server.clock.now(), Date.parse(entry.updatedAt)) + 1);
   return author.save('interventions', { ...entry, ...fields, updatedAt: server.clock.iso() });
 }
 

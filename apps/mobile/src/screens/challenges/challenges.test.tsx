@@ -52,3 +52,14 @@ test('a moderator edits a target with a decimal comma, and the title stays autom
     expect.objectContaining({ target: 7.5, title: null, endsOn: '2026-04-30' }),
   );
 });
+
+test('a new badge is announced, and those earned before are not', async () => {
+  const badge = (title) => ({ id: title, title, code: 'harvest_kg', earnedAt: '2026-04-20T10:00:00.000Z' });
+  await openApp({ routes: { 'GET /badges': page(badge('Earlier')) } });
+  await press('More', 'tab');
+  await press('Challenges');
+  expect(screen.queryByText(/earned:/)).toBeNull();
+  answer({ 'GET /badges': page(badge('Harvest 20 kg'), badge('Earlier')) });
+  await press('Badges', 'tab');
+  await screen.findByText('Badge earned: Harvest 20 kg');
+});

@@ -63,3 +63,11 @@ test('a message past the limit gets an error and stays in its field', async () =
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('x'.repeat(501));
   expect(chatServer.messages).toEqual([]);
 });
+
+test('a session that ends leads to signing in', async () => {
+  await openChat();
+  await screen.findByText('No messages yet. Say hello.');
+  await act(async () => chatServer.endSession());
+  await press('Sign in');
+  await screen.findByLabelText('E-mail');
+});

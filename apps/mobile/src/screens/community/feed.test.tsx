@@ -1,7 +1,10 @@
-import { cleanup, screen } from '@testing-library/react-native';
+import { act, cleanup, screen } from '@testing-library/react-native';
+import * as Location from 'expo-location';
+import { beginSession } from '@/services/session';
 import { api } from '@/store/api';
 import { store } from '@/store/store';
-import { answer, openApp, press, type } from '../../../test/openApp';
+import { reply } from '../../../test/network';
+import { answer, EMAIL, openApp, press, PROFILE, type } from '../../../test/openApp';
 
 const POST = {
   id: '0c6e1f4e-52d3-4d0b-8f6a-7d1f0a2b3c4d',
@@ -23,8 +26,8 @@ const POST = {
 };
 const pageOf = (...items) => ({ items, next: null });
 
-async function openFeed(routes) {
-  await openApp({ routes });
+async function openFeed(routes, profile?) {
+  await openApp({ routes, profile });
   await press('More', 'tab');
   await press('Feed');
 }
@@ -107,4 +110,70 @@ test('with no signal, the feed shows the page that it last held, with its likes'
   await openFeed({});
   await screen.findByText(/^The server cannot be reached/);
   await screen.findByRole('button', { name: 'Remove like, 1 like' });
+});
+
+test("the feed looks around the phone's position, as the map does", async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.getLastKnownPositionAsync.mockResolvedValue({ coords: { latitude: 48.1143, longitude: -1.677 } });
+  await openFeed({
+    'GET /posts': ({ params }) => (params.lat === 48.11 && params.lon === -1.68 ? pageOf(POST) : pageOf()),
+  });
+  expect(await screen.findByText(POST.text)).toBeOnTheScreen();
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
+});
+
+test('the feed follows a comment and a deletion, even if it cannot be read again', async () => {
+  const own = { ...POST, authorId: PROFILE.id };
+  await openFeed({ 'GET /posts': pageOf(own), [`GET /posts/${POST.id}`]: own });
+  await press('0 comments');
+  answer({
+    [`POST /posts/${POST.id}/comments`]: {},
+    [`GET /posts/${POST.id}`]: { ...own, commentCount: 1 },
+    [`DELETE /posts/${POST.id}`]: {},
+  });
+  await type('Write a comment', 'Thanks');
+  await press('Send');
+  await press('Back');
+  await screen.findByRole('button', { name: '1 comment' });
+  await press('Delete post');
+  await press('Delete');
+  await screen.findByText(/^No posts yet/);
+});
+
+test('an author is told of a hidden post, and can open it', async () => {
+  await openFeed({ 'GET /posts': pageOf(), 'GET /posts/hidden': pageOf({ ...POST, hidden: true }) });
+  await screen.findByText('One of your posts has been hidden');
+  await press('See');
+  await screen.findByText(/^It was reported/);
+});
+
+test('a report on a post that was restored says that it was reviewed', async () => {
+  await openFeed({ 'GET /posts': pageOf(POST), 'POST /reports': { id: 'report', status: 'dismissed' } });
+  await press('Report post');
+  await type('What is wrong with it?', 'Spam');
+  await press('Send report');
+  await screen.findByText(/^A moderator has already reviewed this/);
+});
+
+test('a moderator hides a post that nobody has reported', async () => {
+  let hidden = false;
+  const routes = {
+    'GET /posts': () => (hidden ? pageOf() : pageOf(POST)),
+    'POST /reports': { id: 'report', status: 'open' },
+    'PUT /reports/report/decision': ({ data }) => ({ hidden } = JSON.parse(data)),
+  };
+  await openFeed(routes, { isModerator: true });
+  await press('Report post');
+  await type('What is wrong with it?', 'Spam');
+  await press('Hide now');
+  await screen.findByText(/^No posts yet/);
+});
+
+test('an ended session leads to signing in, after which the feed loads', async () => {
+  await openFeed({ 'GET /posts': reply(401, { code: 'not_signed_in', message: 'Sign in to go on.' }) });
+  await screen.findByRole('button', { name: 'Sign in' });
+  expect(screen.queryByText('Try again')).toBeNull();
+  answer({ 'GET /posts': pageOf(POST) });
+  await act(() => beginSession(EMAIL, { token: 'new', profile: PROFILE }));
+  await screen.findByText(POST.text);
 });

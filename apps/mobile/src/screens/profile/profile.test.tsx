@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Location from 'expo-location';
+import { sendOutbox } from '@/services/outbox/sendOutbox';
 import { rememberProfile } from '@/services/session';
 import { store } from '@/store/store';
 import { aPlot } from '../../../../../packages/domain/test/builders';
@@ -55,4 +57,30 @@ test('the device is wiped only once the server has deleted the account', async (
   await press('Delete everything');
   await screen.findByLabelText('E-mail');
   await waitFor(async () => expect(await storedKeys()).toEqual([]));
+});
+
+test('sharing the location asks for permission, and stays off and says why when that is refused', async () => {
+  await openProfile({ routes: { 'PUT /me': ({ data }) => ({ ...PROFILE, ...JSON.parse(data) }) } });
+  const theSwitch = () => screen.getByRole('switch', { name: 'Share my location' });
+  const turnOn = () => act(async () => fireEvent(theSwitch(), 'valueChange', true));
+  await turnOn();
+  expect(screen.getByText(/your posts get no pin/)).toBeOnTheScreen();
+  expect(theSwitch()).not.toBeChecked();
+  Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
+  await turnOn();
+  expect(screen.queryByText(/your posts get no pin/)).toBeNull();
+  expect(theSwitch()).toBeChecked();
+});
+
+test('the language changes with no signal, outlasts an older profile, and reaches the server later', async () => {
+  await openProfile();
+  await press(/^Language/);
+  await press('Français');
+  await screen.findByText('Langue');
+  await act(() => rememberProfile(PROFILE));
+  expect(screen.getByText('Langue')).toBeOnTheScreen();
+  const edit = jest.fn(({ data }) => JSON.parse(data));
+  answer({ 'PUT /me': edit });
+  await waitFor(() => sendOutbox().then(() => expect(store.getState().outbox).toEqual([])));
+  expect(edit).toHaveLastReturnedWith({ language: 'fr' });
 });

@@ -16,12 +16,13 @@ test('shares and dismissals that the first release left waiting are sent, once',
     [`${KEPT}recommendation-dismissals`, '["advice"]'],
     [`${accountPrefix(EMAIL)}cache|v1|groups`, '{}'],
   ]);
-  const [post, dismiss] = [jest.fn(() => ({})), jest.fn(() => ({}))];
+  const [post, dismiss] = [jest.fn(({ data }) => JSON.parse(data)), jest.fn(() => ({}))];
   const logbook = await openApp({ records: { plots: [plot], interventions: [entry] } });
   await waitFor(() => expect(store.getState().outbox).toHaveLength(2));
 
   answer({
     'POST /posts': post,
+    'GET /shares': { items: [], next: null },
     'PUT /recommendations/advice/dismissal': dismiss,
     'GET /recommendations': { items: [], next: null },
   });
