@@ -31,6 +31,7 @@ const KEPT: Record<string, typeof byArgument> = {
   badges: byArgument,
   leaderboard: byArgument,
   allChallenges: byArgument,
+  ground: byArgument,
   places: byRegion,
   nearbyActivity: byRegion,
 };

@@ -1,4 +1,4 @@
-import { act, cleanup, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { beginSession } from '@/services/session';
 import { api } from '@/store/api';
@@ -135,7 +135,7 @@ test('the feed follows a comment and a deletion, even if it cannot be read again
   await press('Send');
   await press('Back');
   await screen.findByRole('button', { name: '1 comment' });
-  await press('Delete post');
+  fireEvent.press(screen.getByRole('button', { name: 'Delete post' }));
   await press('Delete');
   await screen.findByText(/^No posts yet/);
 });
