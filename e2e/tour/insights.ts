@@ -1,4 +1,4 @@
-import { openTab, tap } from '../support/steps';
+import { choose, openTab, tap } from '../support/steps';
 import { goBack, tapStart } from './steps';
 
 export async function insights({ page, t, look }) {
@@ -12,6 +12,13 @@ export async function insights({ page, t, look }) {
   await tap(page, t('baselines.add'));
   await look('baseline editor', t('baselines.hint'));
   await goBack(page, t, 2);
+  await openTab(page, t('insights.tabs.margins'));
+  await look('margins', t('margins.title'));
+  await choose(page, t('margins.sets.totals'));
+  await look('margin totals', t('margins.columns.hours'));
+  await tapStart(page, t('margins.all'));
+  await look('margin breakdown', t('export.sheets.crops'));
+  await goBack(page, t);
   const cards = { harvest: 'harvestByCrop', compare: 'median', advice: 'practices' };
   for (const [tab, text] of Object.entries(cards)) {
     await openTab(page, t(`insights.tabs.${tab}`));

@@ -35,7 +35,7 @@ export function UnderlineTabs<Value extends string>({
               role="tab"
               aria-selected={selected}
               onPress={() => onChange(option.value)}
-              className={`grow items-center justify-center border-b-2 px-1.5 ${selected ? 'border-ink' : 'border-hairline'}`}
+              className={`grow items-center justify-center border-b-2 px-1 ${selected ? 'border-ink' : 'border-hairline'}`}
             >
               <Text
                 variant={options.length > ROOMY_TABS ? 'label' : 'heading'}

@@ -1,7 +1,9 @@
 import type { Measure } from '@farm/domain/costs/baselines';
 import type { Item, Planting } from '@farm/domain/costs/items';
 import { toEuros } from '@farm/domain/costs/money';
+import type { Savings } from '@farm/domain/costs/savings';
 import type { FigureName } from '@farm/domain/insights/comparison';
+import type { Column } from '@farm/domain/insights/margins';
 import type { PeriodChoice } from '@farm/domain/insights/periodChoice';
 import type { InterventionType } from '@farm/domain/logbook/interventionTypes';
 import type { TFunction } from 'i18next';
@@ -21,7 +23,9 @@ export interface Wording extends Record<'cents' | 'kg' | 'litres' | 'area' | 'pe
   amount: Record<Measure, Write>;
   perM2: Record<Measure | 'kg', Write>;
   figure: Record<FigureName, Write>;
-  saved(measure: Measure, saved: number | null): string;
+  /** A short one fits a table's cell, and drops its decimals from 100 up. */
+  column(column: Column, value: number | null, length?: 'short'): string;
+  saved(measure: Measure, savings: Savings): string;
   period(choice: PeriodChoice): string;
   /** What an item is, when it is only a part of its entry. */
   share(item: Item): string | undefined;
@@ -54,7 +58,8 @@ function createWording(t: TFunction, formats: Formats): Wording {
       : t('insights.units.euros', { value: number(euros) });
   const perM2 = (write: (value: number) => string): Write =>
     orDash((value) => t('insights.units.perM2', { amount: write(value) }));
-  const kg = orDash((value) => `${number(value)} ${t('units.kg')}`);
+  const inKg = (value: number): string => `${number(value)} ${t('units.kg')}`;
+  const kg = orDash((value) => (value < 0.1 ? formats.quantity(value, 'kg') : inKg(value)));
   const litres = orDash((value) => `${number(value)} ${t('units.l')}`);
   const perKg = orDash((euros) => t('insights.units.perKg', { amount: formats.money(euros) }));
   const percent = orDash((part) =>
@@ -71,16 +76,28 @@ function createWording(t: TFunction, formats: Formats): Wording {
     area: orDash((value) => formats.quantity(value, 'm2')),
     percent,
     amount,
-    perM2: { cost: perM2(rateInEuros), water: perM2(litres), kg: perM2(kg) },
+    perM2: { cost: perM2(rateInEuros), water: perM2(litres), kg: perM2(inKg) },
     figure: {
       costPerKg: perKg,
-      yieldKgPerM2: perM2(kg),
+      yieldKgPerM2: perM2(inKg),
       waterLPerM2: perM2(litres),
-      fertiliserKgPerM2: perM2(kg),
+      fertiliserKgPerM2: perM2(inKg),
       treatmentsPerCrop: orDash((value) => formats.number(value, 1)),
     },
-    saved: (measure, saved) => {
-      if (saved === null) return t('insights.needDays');
+    column: (column, value, length) => {
+      if (value === null) return NO_FIGURE;
+      const size = Math.abs(value);
+      const decimals = !length ? 2 : size < 100 ? 1 : 0;
+      if (column === 'hours') return t('insights.units.hours', { value: formats.number(value, decimals) });
+      if (column === 'harvest') return kg(decimals ? value : Math.round(value));
+      const euros = decimals
+        ? formats.money(size)
+        : t('insights.units.euros', { value: formats.number(size, 0) });
+      return value <= -0.005 ? `−${euros}` : euros;
+    },
+    saved: (measure, { saved, missing }) => {
+      if (missing === 'days') return t('insights.needDays');
+      if (saved === null) return NO_FIGURE;
       return saved < 0
         ? t('insights.overBaseline', { amount: amount[measure](-saved) })
         : amount[measure](saved);

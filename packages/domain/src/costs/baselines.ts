@@ -7,7 +7,7 @@ import { toEuros } from './money';
 import { daysFrom, itemsIn, type Clock, type Period } from './periods';
 import { sumOf } from './sums';
 
-const BASELINE_DAYS = 30;
+export const BASELINE_DAYS = 30;
 
 /** Euros or litres: baselines and savings work alike for both. */
 export type Measure = 'cost' | 'water';

@@ -33,6 +33,9 @@ export interface Item {
   areaM2: number;
   /** `null` when the cost was left blank. */
   costCents: number | null;
+  /** Of a harvest. `null` when it has no value. */
+  valueCents: number | null;
+  /** In the entry's unit. An amount that is only counted, such as 5 l of feed or a packet of seed, is 0 here. */
   quantity: number;
   labourMin: number;
 }
@@ -61,6 +64,7 @@ export function plantingsOf({ plots, crops }: Pick<Records, 'plots' | 'crops'>):
 export function itemsOf(entry: Work, plantings: Plantings): Item[] {
   const { type, at, cropIds, labourMin } = entry;
   const costCents = entry.costEur === null ? null : toCents(entry.costEur);
+  const valueCents = type === 'harvest' && entry.valueEur !== null ? toCents(entry.valueEur) : null;
   const quantity = entry.quantity ?? 0;
   const sharers = [];
   for (const id of cropIds) {
@@ -70,12 +74,13 @@ export function itemsOf(entry: Work, plantings: Plantings): Item[] {
   const first = sharers[0];
   if (!first || sharers.length === 1) {
     const { planting = null, areaM2 = 0 } = first ?? {};
-    return [{ entry, type, planting, share: 1, areaM2, costCents, quantity, labourMin }];
+    return [{ entry, type, planting, share: 1, areaM2, costCents, valueCents, quantity, labourMin }];
   }
 
   const claimedM2 = sumOf(sharers, ({ areaM2 }) => areaM2);
   const coveredM2 = Math.min(claimedM2, plotAreaAt(plotAt(first.planting, at), at));
   const cents = costCents === null ? [] : splitWhole(costCents, sharers);
+  const values = valueCents === null ? [] : splitWhole(valueCents, sharers);
   return sharers.map(({ planting, areaM2 }, index) => {
     const share = areaM2 / claimedM2;
     return {
@@ -85,6 +90,7 @@ export function itemsOf(entry: Work, plantings: Plantings): Item[] {
       share,
       areaM2: coveredM2 * share,
       costCents: cents[index] ?? null,
+      valueCents: values[index] ?? null,
       quantity: quantity * share,
       labourMin: labourMin * share,
     };

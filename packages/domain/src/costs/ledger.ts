@@ -1,5 +1,6 @@
 import type { InterventionType } from '../logbook/interventionTypes';
 import type { Records } from '../logbook/resources';
+import { cropAreaAt } from './ground';
 import { itemsOf, plantingsOf, type Item, type Planting, type Plantings, type Work } from './items';
 import { groupBy } from './sums';
 import { totalsOf, type Totals } from './totals';
@@ -9,9 +10,12 @@ export interface CostRecords extends Pick<Records, 'plots' | 'crops' | 'baseline
   interventions: readonly Work[];
 }
 
-/** A crop's whole life. */
+/** A crop's whole life, or one `year` of it. */
 export interface CropTotals extends Totals {
   planting: Planting;
+  /** What its figures per m² are divided by. */
+  areaM2: number;
+  year?: number;
 }
 
 /** Every entry split into items. Each list of items is newest first. */
@@ -60,9 +64,24 @@ function regrouped<Key, Group>(
   return redone;
 }
 
+/** The most ground that it was picked from, so not its seed bed. Before any harvest, that of its latest entry. */
+function grownOnM2(planting: Planting, items: readonly Item[]): number {
+  const [latest] = items;
+  if (!latest || !(planting.crop.earlierPlaces || planting.plot.earlierAreas)) return planting.areaM2;
+  const pickedM2 = items.reduce(
+    (most, { type, entry }) => (type === 'harvest' ? Math.max(most, cropAreaAt(planting, entry.at)) : most),
+    0,
+  );
+  return pickedM2 || cropAreaAt(planting, latest.entry.at);
+}
+
+export function cropTotalsOf(planting: Planting, items: readonly Item[]): CropTotals {
+  return { planting, areaM2: grownOnM2(planting, items), ...totalsOf(items) };
+}
+
 function emptyLedger(records: CostRecords): Ledger {
   const plantings = plantingsOf(records);
-  const crops = new Map([...plantings].map(([id, planting]) => [id, { planting, ...totalsOf([]) }]));
+  const crops = new Map([...plantings].map(([id, planting]) => [id, cropTotalsOf(planting, [])]));
   return { records: { ...records, interventions: [] }, plantings, items: [], crops, bySpecies: new Map() };
 }
 
@@ -87,7 +106,7 @@ export function ledgerOf(records: CostRecords, earlier?: Ledger): Ledger {
       start.crops,
       change,
       (item) => item.planting?.id,
-      (crop, own) => ({ ...(crop as CropTotals), ...totalsOf(changed(crop?.items, own)) }),
+      (crop, own) => cropTotalsOf((crop as CropTotals).planting, changed(crop?.items, own)),
     ),
     bySpecies: regrouped(
       start.bySpecies,
@@ -104,11 +123,4 @@ export function cropTotals(records: CostRecords, cropId: string): CropTotals | u
   const sharers = new Set([cropId, ...interventions.flatMap((entry) => entry.cropIds)]);
   const crops = records.crops.filter((crop) => sharers.has(crop.id));
   return ledgerOf({ ...records, crops, interventions }).crops.get(cropId);
-}
-
-/** The finished crops that have entries: the only ones whose results are final. */
-export function finishedCrops({ crops }: Ledger): CropTotals[] {
-  return [...crops.values()].filter(
-    ({ planting, items }) => planting.crop.status === 'finished' && items.length > 0,
-  );
 }

@@ -39,8 +39,20 @@ test('a failed crop counts against its practices', () => {
   const farm = aFarm();
   grow(farm, 20, 4, ['compost']);
   grow(farm, 20, 0, ['NPK', 'compost']);
+  grow(farm, 20, 5, []);
   expect(ranking(farm)).toEqual([
     ['compost', '10.00'],
     ['NPK', undefined],
+  ]);
+});
+
+test('what every crop had is no practice, and the others are set against doing without', () => {
+  const farm = aFarm();
+  grow(farm, 20, 4, ['drip']);
+  grow(farm, 30, 6, ['drip']);
+  expect(ranking(farm)).toBeUndefined();
+  grow(farm, 36, 6, ['drip', 'NPK']);
+  expect(rankedPractices(farm.ledger()).get('tomato')).toMatchObject([
+    { product: 'NPK', costPerKg: 6, costPerKgWithout: 5 },
   ]);
 });

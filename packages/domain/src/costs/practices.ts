@@ -1,8 +1,8 @@
 import { fold } from '../input/fold';
 import type { InterventionType } from '../logbook/interventionTypes';
-import { finishedCrops, type CropTotals, type Ledger } from './ledger';
+import type { CropTotals, Ledger } from './ledger';
 import { groupBy } from './sums';
-import { costPerKg, pooled } from './totals';
+import { costPerKg, hasCost, pooled } from './totals';
 
 export const MIN_FINISHED_CROPS = 2;
 
@@ -13,12 +13,14 @@ export interface Practice {
   /** `null` when the crops that used it gave nothing. */
   costPerKg: number | null;
   crops: CropTotals[];
+  /** Of the compared crops that did not use it. */
+  costPerKgWithout: number | null;
 }
 
 const UNRANKED = Number.MAX_VALUE;
 
 function practicesOf(crops: readonly CropTotals[]): Practice[] {
-  const practices = new Map<string, Omit<Practice, 'costPerKg'>>();
+  const practices = new Map<string, Omit<Practice, 'costPerKg' | 'costPerKgWithout'>>();
   // Each spelling is folded once, however many entries use it.
   const bySpelling: Partial<Record<InterventionType, Map<string | null, CropTotals[]>>> = {};
   for (const crop of crops) {
@@ -37,7 +39,16 @@ function practicesOf(crops: readonly CropTotals[]): Practice[] {
     }
   }
   return [...practices.values()]
-    .map((practice) => ({ ...practice, costPerKg: costPerKg(pooled(practice.crops)) }))
+    .filter((practice) => practice.crops.length < crops.length)
+    .map((practice) => {
+      const users = new Set(practice.crops);
+      const others = crops.filter((crop) => !users.has(crop));
+      return {
+        ...practice,
+        costPerKg: costPerKg(pooled(practice.crops)),
+        costPerKgWithout: costPerKg(pooled(others)),
+      };
+    })
     .sort(
       (a, b) =>
         (a.costPerKg ?? UNRANKED) - (b.costPerKg ?? UNRANKED) ||
@@ -45,12 +56,20 @@ function practicesOf(crops: readonly CropTotals[]): Practice[] {
     );
 }
 
-/** By species key, cheapest kilo first. A crop with no cost logged would look free, so it is left out. */
+/** By species key, the finished crops where there are enough to compare. One with no cost would look free. */
+export function comparedCrops({ crops }: Ledger): Map<string, CropTotals[]> {
+  const costed = [...crops.values()].filter(
+    (crop) => crop.planting.crop.status === 'finished' && hasCost(crop),
+  );
+  const bySpecies = groupBy(costed, (crop) => crop.planting.species);
+  return new Map([...bySpecies].filter(([, own]) => own.length >= MIN_FINISHED_CROPS));
+}
+
+/** By species key, cheapest kilo first. What every crop had tells none apart, so it is left out. */
 export function rankedPractices(ledger: Ledger): Map<string, Practice[]> {
-  const costed = finishedCrops(ledger).filter((crop) => crop.hasCost);
   const ranked = new Map<string, Practice[]>();
-  for (const [species, crops] of groupBy(costed, (crop) => crop.planting.species)) {
-    const practices = crops.length >= MIN_FINISHED_CROPS ? practicesOf(crops) : [];
+  for (const [species, crops] of comparedCrops(ledger)) {
+    const practices = practicesOf(crops);
     if (practices.some((practice) => practice.costPerKg !== null)) ranked.set(species, practices);
   }
   return ranked;

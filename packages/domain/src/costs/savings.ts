@@ -1,7 +1,7 @@
-import { baselineRates, listPairs, MEASURES, type Measure } from './baselines';
+import { BASELINE_DAYS, baselineRates, listPairs, MEASURES, type Measure } from './baselines';
 import type { Item } from './items';
 import type { Ledger } from './ledger';
-import { itemsIn, type Clock, type Period } from './periods';
+import { daysFrom, itemsIn, type Clock, type Period } from './periods';
 
 export interface SavingLine {
   item: Item;
@@ -10,10 +10,15 @@ export interface SavingLine {
   used: number;
 }
 
+/** Thirty days, entries with a cost or litres, such entries that name a crop, or both of the last two. */
+export type Missing = 'days' | 'amounts' | 'crops' | 'both';
+
 /** In euros or in litres. */
 export interface Savings {
   /** To two decimals. Negative is over the baseline; `null` means that the grower has no baseline yet. */
   saved: number | null;
+  /** What a first baseline still needs. `null` once there is one. */
+  missing: Missing | null;
   expected: number;
   used: number;
   /** One for each item that has a baseline. Only what explains the sum needs them. */
@@ -21,6 +26,14 @@ export interface Savings {
   withoutBaseline: readonly Item[];
   /** When the next automatic baseline starts to apply. */
   nextBaselineAt: string | null;
+}
+
+/** For a logbook in which no baseline is being measured. */
+function whatIsMissing({ items }: Ledger, measure: Measure, clock: Clock): Missing {
+  const began = items[items.length - 1]?.entry.at;
+  if (!began || Date.parse(daysFrom(began, BASELINE_DAYS, clock.timeZone).to) > clock.now) return 'days';
+  if (items.some((item) => MEASURES[measure].usedBy(item) !== null)) return 'crops';
+  return items.some((item) => item.planting) ? 'amounts' : 'both';
 }
 
 export function savingsOver(ledger: Ledger, measure: Measure, period: Period, clock: Clock): Savings {
@@ -55,5 +68,7 @@ export function savingsOver(ledger: Ledger, measure: Measure, period: Period, cl
       const baselinePerM2 = rateOf(item) ?? 0;
       return { item, baselinePerM2, expected: baselinePerM2 * item.areaM2, used: usedBy(item) ?? 0 };
     });
-  return { saved, expected, used, lines, withoutBaseline, nextBaselineAt: awaited.sort()[0] ?? null };
+  const nextBaselineAt = awaited.sort()[0] ?? null;
+  const missing = saved !== null ? null : nextBaselineAt ? 'days' : whatIsMissing(ledger, measure, clock);
+  return { saved, missing, expected, used, lines, withoutBaseline, nextBaselineAt };
 }

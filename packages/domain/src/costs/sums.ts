@@ -2,6 +2,13 @@ export function sumOf<T>(list: readonly T[], valueOf: (element: T) => number): n
   return list.reduce((sum, element) => sum + valueOf(element), 0);
 }
 
+/** The sum of the values that are known, or `null` when none is. */
+export function knownSumOf<T>(list: readonly T[], valueOf: (element: T) => number | null): number | null {
+  return list.some((element) => valueOf(element) !== null)
+    ? sumOf(list, (element) => valueOf(element) ?? 0)
+    : null;
+}
+
 export function groupBy<T, Key>(list: Iterable<T>, keyOf: (element: T) => Key): Map<Key, T[]> {
   const groups = new Map<Key, T[]>();
   for (const element of list) {

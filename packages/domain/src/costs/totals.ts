@@ -1,62 +1,66 @@
 import type { Item } from './items';
 import { eurosPerKg, toCents } from './money';
-import { sumOf } from './sums';
+import { knownSumOf, sumOf } from './sums';
 
-/** What some items add up to, with the items themselves, newest first. */
+/** What some items add up to, with the items themselves, newest first. What is `null` is unknown, not nil. */
 export interface Totals {
   items: readonly Item[];
-  costCents: number;
-  /** False when every cost was left blank: the cost is then unknown, not nil. */
-  hasCost: boolean;
+  /** `null` when every cost was left blank. */
+  costCents: number | null;
+  /** `null` when no harvest has a value. */
+  valueCents: number | null;
   labourMin: number;
   harvestKg: number;
   waterL: number;
-  fertiliserKg: number;
+  /** `null` when there were feeds, and none had a weight. */
+  fertiliserKg: number | null;
   treatments: number;
 }
 
 export function totalsOf(items: readonly Item[]): Totals {
-  let costCents = 0;
-  let hasCost = false;
+  let costCents: number | null = null;
+  let valueCents: number | null = null;
   let labourMin = 0;
   let harvestKg = 0;
   let waterL = 0;
-  let fertiliserKg = 0;
+  let fertiliserKg: number | null = 0;
   let treatments = 0;
   for (const item of items) {
-    if (item.costCents !== null) {
-      costCents += item.costCents;
-      hasCost = true;
-    }
+    if (item.costCents !== null) costCents = (costCents ?? 0) + item.costCents;
+    if (item.valueCents !== null) valueCents = (valueCents ?? 0) + item.valueCents;
     labourMin += item.labourMin;
     const { type } = item;
     if (type === 'watering') waterL += item.quantity;
     else if (type === 'harvest') harvestKg += item.quantity;
-    else if (type === 'fertilising') fertiliserKg += item.quantity;
+    else if (type === 'fertilising') fertiliserKg = (fertiliserKg ?? 0) + item.quantity || null;
     else if (type === 'treatment') treatments += 1;
   }
-  return { items, costCents, hasCost, labourMin, harvestKg, waterL, fertiliserKg, treatments };
+  return { items, costCents, valueCents, labourMin, harvestKg, waterL, fertiliserKg, treatments };
 }
 
 export type Output = Pick<Totals, 'costCents' | 'labourMin' | 'harvestKg'>;
 
-/** Several crops taken as one. */
+export const hasCost = ({ costCents }: Pick<Output, 'costCents'>): boolean => costCents !== null;
+
+/** Several crops taken as one. Those with no cost are left out, since their kilos would look free. */
 export function pooled(outputs: readonly Output[]): Output {
+  const costed = outputs.filter(hasCost);
   return {
-    costCents: sumOf(outputs, (output) => output.costCents),
-    labourMin: sumOf(outputs, (output) => output.labourMin),
-    harvestKg: sumOf(outputs, (output) => output.harvestKg),
+    costCents: knownSumOf(costed, (output) => output.costCents),
+    labourMin: sumOf(costed, (output) => output.labourMin),
+    harvestKg: sumOf(costed, (output) => output.harvestKg),
   };
 }
 
 export function costPerKg({ costCents, harvestKg }: Output): number | null {
-  return eurosPerKg(costCents, harvestKg);
+  return costCents === null ? null : eurosPerKg(costCents, harvestKg);
 }
 
-export function labourCents({ labourMin }: Output, hourlyRateEur: number): number {
+export function labourCents({ labourMin }: Pick<Output, 'labourMin'>, hourlyRateEur: number): number {
   return Math.round((toCents(hourlyRateEur) * labourMin) / 60);
 }
 
 export function costPerKgWithLabour(output: Output, hourlyRateEur: number): number | null {
+  if (output.costCents === null) return null;
   return eurosPerKg(output.costCents + labourCents(output, hourlyRateEur), output.harvestKg);
 }

@@ -8,8 +8,13 @@ import { exportSheet } from './sheets';
 
 const DELIMITERS = { en: ',', fr: ';' };
 
-function exported(sheet, farm, language = 'en', timeZone = 'UTC') {
-  const settings = { t: translatorFor('en'), language, ...clockAt('2026-11-01T23:30:00.000Z', timeZone) };
+function exported(sheet, farm, language = 'en', timeZone = 'UTC', period) {
+  const settings = {
+    t: translatorFor('en'),
+    language,
+    period,
+    ...clockAt('2026-11-01T23:30:00.000Z', timeZone),
+  };
   const file = exportSheet(sheet, farm.records(), settings);
   const { data, errors } = Papa.parse(file.text, { header: true, delimiter: DELIMITERS[language] });
   expect(errors).toEqual([]);
@@ -68,6 +73,52 @@ test('crops come with their totals, in a file named after the local day', () => 
     name: 'crops-2026-11-02.csv',
     rows: [{ Species: 'Tomato', 'Area (m²)': '100', 'Harvest (kg)': '0.3', 'Cost per kg (€)': '10.00' }],
   });
+});
+
+test('an unknown cost is an empty cell, and a known margin follows the first release’s columns', () => {
+  const farm = aFarm();
+  farm.harvest(farm.crop(), 36);
+  const radish = farm.crop({ species: 'radish', areaM2: 15 });
+  farm.harvest(radish, 19.5, { count: 65, measure: 'bunch', valueEur: 117, costEur: 21, labourMin: 240 });
+  const { text, rows } = exported('crops', farm);
+  expect(text).toContain('Cost per kg (€),Crop id,Plot id,Finished on,Value (€)');
+  expect(rows).toMatchObject([
+    { 'Cost (€)': '', 'Cost per kg (€)': '', 'Margin (€)': '', 'Harvests with no price': '1' },
+    { Hours: '4.00', 'Margin (€)': '96.00', 'Margin per m² (€)': '6.40', 'Margin per hour (€)': '24.00' },
+  ]);
+  expect(exported('interventions', farm).rows[1]).toMatchObject({
+    Count: '65',
+    Measure: 'bunch',
+    'Value (€)': '117.00',
+  });
+});
+
+test('300 g of a treatment keeps its facts, and is no number of litres', () => {
+  const farm = aFarm({ block: 'North' });
+  const facts = { authorisationNumber: '9500302', target: 'Blight', waitDays: 7, growthStage: 'BBCH 61' };
+  farm.log([], { type: 'treatment', quantity: null, count: 300, measure: 'g', ...facts });
+  const { text, rows } = exported('interventions', farm);
+  expect(rows).toMatchObject([{ Quantity: '', Unit: '' }]);
+  expect(text).toMatch(/,Crop ids,Count,.*,300,g,,,9500302,Blight,7,BBCH 61$/s);
+  expect(exported('plots', farm).rows).toMatchObject([{ Block: 'North' }]);
+});
+
+test('a year has its own entries, and the crops worked or sown in it with their whole totals', () => {
+  const farm = aFarm();
+  const leek = farm.crop({ species: 'leek' });
+  farm.log([leek, farm.crop()], { costEur: 8, at: '2025-12-31T22:30:00.000Z' });
+  farm.harvest(leek, 2, { at: '2025-12-31T23:30:00.000Z' });
+  farm.crop({ species: 'kale', sownOn: '2026-12-31' });
+  const of2026 = (sheet) => exported(sheet, farm, 'en', 'Europe/Paris', 2026);
+  expect(of2026('interventions')).toMatchObject({
+    name: 'interventions-2026.csv',
+    rows: [{ Date: '2026-01-01' }],
+  });
+  expect(of2026('crops').rows).toMatchObject([
+    { Species: 'Leek', 'Cost per kg (€)': '2.00' },
+    { Species: 'Kale' },
+  ]);
+  expect(exported('crops', farm, 'en', 'UTC', 'days30').name).toBe('crops-2026-10-03_2026-11-01.csv');
 });
 
 test('any text reads back as itself, and never as a formula', () => {

@@ -1,10 +1,13 @@
 import type { TFunction } from 'i18next';
+import { blanksIn } from '../costs/blanks';
 import { ledgerOf, type CropTotals } from '../costs/ledger';
-import { toEuros } from '../costs/money';
-import { localDate, type Clock } from '../costs/periods';
+import { localDate, partIn, type Clock } from '../costs/periods';
 import { costPerKg } from '../costs/totals';
 import { MINUTE_MS } from '../durations';
+import { marginOf, valuedSeasons, type Margin } from '../insights/margins';
+import { periodOf, type PeriodChoice } from '../insights/periodChoice';
 import { INTERVENTION_TYPES, UNITS } from '../logbook/interventionTypes';
+import { measureName } from '../logbook/measures';
 import type { Intervention, Plot } from '../logbook/records';
 import type { Records } from '../logbook/resources';
 import { speciesName } from '../species';
@@ -23,6 +26,8 @@ export interface CsvFile {
 export interface ExportSettings extends Clock {
   t: TFunction;
   language: Language;
+  /** All time, unless given. */
+  period?: PeriodChoice;
 }
 
 type Column = keyof typeof en.export.columns;
@@ -30,11 +35,16 @@ type Columns<Row> = { [C in Column]?: (row: Row) => Cell };
 
 const money = (euros: number | null): Cell => (euros === null ? null : { value: euros, decimals: 2 });
 
+const json = (value: object | null): Cell => value && JSON.stringify(value);
+
 /** `2027-03-01T23:45…` as the grower's own clock showed it. */
 function wallClock(instant: string | number, timeZone?: string): string {
   const date = localDate(instant, timeZone);
   return new Date(date.getTime() - date.getTimezoneOffset() * MINUTE_MS).toISOString();
 }
+
+const dayOf = (instant: string | number, { timeZone }: Clock): string =>
+  wallClock(instant, timeZone).slice(0, 10);
 
 function table<Row>(rows: readonly Row[], columns: Columns<Row>, { t, language }: ExportSettings): string {
   const headings = (Object.keys(columns) as Column[]).map((column) => t(`export.columns.${column}`));
@@ -54,15 +64,19 @@ function plotsCsv({ plots }: Records, settings: ExportSettings): string {
     latitude: (plot) => plot.centerLat,
     longitude: (plot) => plot.centerLon,
     soilNotes: (plot) => plot.soilNotes,
-    outline: (plot) => plot.outline && JSON.stringify(plot.outline),
+    outline: (plot) => json(plot.outline),
     plotId: (plot) => plot.id,
+    block: (plot) => plot.block,
+    archivedOn: (plot) => plot.archivedOn,
+    earlierAreas: (plot) => json(plot.earlierAreas),
   };
   return table(plots, columns, settings);
 }
 
-function cropsCsv(records: Records, settings: ExportSettings): string {
+/** A crop's totals are those of its whole life, whatever the period. */
+function cropsCsv({ crops }: Records, settings: ExportSettings, whole: Records): string {
   const { t } = settings;
-  const columns: Columns<CropTotals> = {
+  const columns: Columns<CropTotals & { margin: Margin }> = {
     species: ({ planting }) => speciesName(planting.crop.species, t),
     variety: ({ planting }) => planting.crop.variety,
     plot: ({ planting }) => planting.plot.name,
@@ -71,12 +85,26 @@ function cropsCsv(records: Records, settings: ExportSettings): string {
     area: ({ planting }) => planting.areaM2,
     expectedYield: ({ planting }) => planting.crop.expectedYieldKg,
     harvest: (crop) => crop.harvestKg,
-    cost: (crop) => money(toEuros(crop.costCents)),
+    cost: ({ margin }) => money(margin.cost),
     costPerKg: (crop) => money(costPerKg(crop)),
     cropId: ({ planting }) => planting.id,
     plotId: ({ planting }) => planting.plot.id,
+    finishedOn: ({ planting }) => planting.crop.finishedOn,
+    value: ({ margin }) => money(margin.value),
+    hours: ({ margin }) => margin.hours && { value: margin.hours, decimals: 2 },
+    margin: ({ margin }) => money(margin.margin),
+    marginPerM2: ({ margin }) => money(margin.perM2),
+    marginPerHour: ({ margin }) => money(margin.perHour),
+    blankCosts: ({ items }) => blanksIn(items, 'costEur').length,
+    blankValues: ({ items }) => blanksIn(items, 'valueEur').length,
+    eppoCode: ({ planting }) => planting.crop.eppoCode,
+    earlierPlaces: ({ planting }) => json(planting.crop.earlierPlaces),
   };
-  return table([...ledgerOf(records).crops.values()], columns, settings);
+  const totals = ledgerOf(whole).crops;
+  const rows = crops
+    .flatMap(({ id }) => totals.get(id) ?? [])
+    .map((crop) => ({ ...crop, margin: marginOf(valuedSeasons(crop, settings), null) }));
+  return table(rows, columns, settings);
 }
 
 function interventionsCsv({ plots, crops, interventions }: Records, settings: ExportSettings): string {
@@ -84,6 +112,12 @@ function interventionsCsv({ plots, crops, interventions }: Records, settings: Ex
   // Looked up once each: translating is far slower than writing a row.
   const types = new Map(INTERVENTION_TYPES.map((type) => [type, t(`types.${type}`)]));
   const units = new Map(UNITS.map((unit) => [unit, t(`units.${unit}`)]));
+  const measures = new Map(
+    [...new Set(interventions.map(({ measure }) => measure))].map((key) => [
+      key,
+      key && measureName(key, 1, t),
+    ]),
+  );
   const plotNames = new Map(plots.map((plot) => [plot.id, plot.name]));
   const cropNames = new Map(
     crops.map(({ id, species, variety }) => [
@@ -107,6 +141,14 @@ function interventionsCsv({ plots, crops, interventions }: Records, settings: Ex
     entryId: ({ entry }) => entry.id,
     plotId: ({ entry }) => entry.plotId,
     cropIds: ({ cropIds }) => cropIds.join(' '),
+    count: ({ entry }) => entry.count,
+    measure: ({ entry }) => measures.get(entry.measure) ?? null,
+    value: ({ entry }) => money(entry.valueEur),
+    jobId: ({ entry }) => entry.jobId,
+    authorisationNumber: ({ entry }) => entry.authorisationNumber,
+    target: ({ entry }) => entry.target,
+    waitDays: ({ entry }) => entry.waitDays,
+    growthStage: ({ entry }) => entry.growthStage,
   };
   const rows = interventions.map((entry) => ({
     entry,
@@ -118,10 +160,27 @@ function interventionsCsv({ plots, crops, interventions }: Records, settings: Ex
 
 const WRITERS = { interventions: interventionsCsv, crops: cropsCsv, plots: plotsCsv };
 
+/** A period's entries, the crops that they name or that were sown in it, and every plot. */
+export function recordsIn(records: Records, choice: PeriodChoice, clock: Clock): Records {
+  if (choice === 'all') return records;
+  const period = periodOf(choice, clock);
+  const interventions = partIn(records.interventions, period, ({ at }) => at);
+  const worked = new Set(interventions.flatMap(({ cropIds }) => cropIds));
+  const [from, to] = [dayOf(period.from, clock), dayOf(period.to, clock)];
+  const crops = records.crops.filter(
+    ({ id, sownOn }) => worked.has(id) || (sownOn && from <= sownOn && sownOn < to),
+  );
+  return { ...records, crops, interventions };
+}
+
 export function exportSheet(sheet: Sheet, records: Records, settings: ExportSettings): CsvFile {
-  const today = wallClock(settings.now, settings.timeZone).slice(0, 10);
+  const { t, now, period = 'all' } = settings;
+  const name: string[] = [t(`export.files.${sheet}`)];
+  if (sheet === 'plots' || period === 'all') name.push(dayOf(now, settings));
+  else if (typeof period === 'number') name.push(String(period));
+  else name.push(`${dayOf(periodOf(period, settings).from, settings)}_${dayOf(now, settings)}`);
   return {
-    name: `${settings.t(`export.files.${sheet}`)}-${today}.csv`,
-    text: WRITERS[sheet](records, settings),
+    name: `${name.join('-')}.csv`,
+    text: WRITERS[sheet](recordsIn(records, period, settings), settings, records),
   };
 }

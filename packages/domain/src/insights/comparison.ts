@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { finishedCrops, type CropTotals, type Ledger } from '../costs/ledger';
+import type { CropTotals, Ledger } from '../costs/ledger';
+import type { Clock } from '../costs/periods';
+import { pastSeasons } from '../costs/seasons';
 import { groupBy, median, sumOf } from '../costs/sums';
 import { costPerKg, pooled } from '../costs/totals';
 
@@ -25,25 +27,28 @@ export type FiguresBySpecies = ReadonlyMap<string, Figures>;
 export const speciesFiguresSchema = figuresSchema.extend({ species: z.string() });
 export type SpeciesFigures = z.infer<typeof speciesFiguresSchema>;
 
-function perM2(crops: readonly CropTotals[], amountOf: (crop: CropTotals) => number): number | null {
-  return crops.length > 0 ? sumOf(crops, amountOf) / sumOf(crops, (crop) => crop.planting.areaM2) : null;
+/** Of the crops whose amount is known. */
+function perM2(crops: readonly CropTotals[], amountOf: (crop: CropTotals) => number | null): number | null {
+  const known = crops.filter((crop) => amountOf(crop) !== null);
+  return known.length > 0
+    ? sumOf(known, (crop) => amountOf(crop) ?? 0) / sumOf(known, (crop) => crop.areaM2)
+    : null;
 }
 
 /** One or more crops taken together. */
 export function figuresOf(crops: readonly CropTotals[]): Figures {
-  const harvested = crops.filter((crop) => crop.harvestKg > 0);
   return {
-    costPerKg: costPerKg(pooled(crops.filter((crop) => crop.hasCost))),
-    yieldKgPerM2: perM2(harvested, (crop) => crop.harvestKg),
+    costPerKg: costPerKg(pooled(crops)),
+    yieldKgPerM2: perM2(crops, (crop) => crop.harvestKg || null),
     waterLPerM2: perM2(crops, (crop) => crop.waterL),
     fertiliserKgPerM2: perM2(crops, (crop) => crop.fertiliserKg),
     treatmentsPerCrop: sumOf(crops, (crop) => crop.treatments) / crops.length,
   };
 }
 
-/** What a grower contributes to the medians and is compared on, from their finished crops. */
-export function ownFigures(ledger: Ledger): FiguresBySpecies {
-  const bySpecies = groupBy(finishedCrops(ledger), (crop) => crop.planting.species);
+/** What a grower contributes to the medians and is compared on, from their past seasons. */
+export function ownFigures(ledger: Ledger, clock: Clock = { now: Date.now() }): FiguresBySpecies {
+  const bySpecies = groupBy(pastSeasons(ledger, clock), (crop) => crop.planting.species);
   return new Map([...bySpecies].map(([species, crops]) => [species, figuresOf(crops)]));
 }
 

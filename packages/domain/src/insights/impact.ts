@@ -4,15 +4,18 @@ import type { FiguresBySpecies } from './comparison';
 
 export const IMPACT_WEIGHTS = { water: 40, fertiliser: 40, treatments: 20 } as const;
 export const STARTING_POINTS = 150;
+/** The most that use can take off the starting points. */
+export const MAX_LOAD = 100;
 export type Input = keyof typeof IMPACT_WEIGHTS;
 export const INPUTS = Object.keys(IMPACT_WEIGHTS) as Input[];
 
 export interface InputRatio {
   used: number;
   reference: number;
+  /** Infinite for any use against a reference of 0. */
   ratio: number;
   hasReference: boolean;
-  /** Some of the use had nothing to be measured against, and was counted as par. */
+  /** Some of the use had no weight or nothing to be measured against, and was counted as par. */
   estimated: boolean;
 }
 
@@ -22,22 +25,22 @@ export interface Impact extends Record<Input, InputRatio> {
 }
 
 interface Use {
-  used: number;
+  used: number | null;
   expected: number | null;
 }
 
 function ratioOf(uses: readonly Use[]): InputRatio {
   const sums = { used: 0, reference: 0, hasReference: false, estimated: false };
   for (const { used, expected } of uses) {
-    sums.used += used;
-    sums.reference += expected || used;
+    sums.used += used ?? expected ?? 0;
+    sums.reference += expected ?? used ?? 0;
     sums.hasReference ||= expected !== null;
-    sums.estimated ||= used > 0 && !expected;
+    sums.estimated ||= used === null || (used > 0 && expected === null);
   }
   return { ...sums, ratio: sums.used > 0 ? sums.used / sums.reference : 0 };
 }
 
-/** `crops` are those worked in the period, and `water` is the period's water savings. */
+/** `crops` are the seasons worked in the period, and `water` is the period's water savings. */
 export function impactOf(crops: readonly CropTotals[], water: Savings, medians: FiguresBySpecies): Impact {
   const ratios = {
     water: ratioOf([
@@ -45,9 +48,9 @@ export function impactOf(crops: readonly CropTotals[], water: Savings, medians: 
       ...water.withoutBaseline.map((item) => ({ used: item.quantity, expected: null })),
     ]),
     fertiliser: ratioOf(
-      crops.map(({ planting, fertiliserKg }) => {
+      crops.map(({ planting, areaM2, fertiliserKg }) => {
         const perM2 = medians.get(planting.species)?.fertiliserKgPerM2 ?? null;
-        return { used: fertiliserKg, expected: perM2 === null ? null : perM2 * planting.areaM2 };
+        return { used: fertiliserKg, expected: perM2 === null ? null : perM2 * areaM2 };
       }),
     ),
     treatments: ratioOf(
@@ -59,5 +62,5 @@ export function impactOf(crops: readonly CropTotals[], water: Savings, medians: 
   };
   if (!INPUTS.some((input) => ratios[input].hasReference)) return { ...ratios, score: null };
   const load = INPUTS.reduce((sum, input) => sum + IMPACT_WEIGHTS[input] * ratios[input].ratio, 0);
-  return { ...ratios, score: Math.round(Math.min(100, STARTING_POINTS - Math.min(100, load))) };
+  return { ...ratios, score: Math.round(Math.min(100, STARTING_POINTS - Math.min(MAX_LOAD, load))) };
 }

@@ -6,12 +6,12 @@ import { costPerKg, pooled } from '../costs/totals';
 import { figuresFrom, ownFigures } from './comparison';
 import { costOverTime } from './costOverTime';
 import { impactOf } from './impact';
-import { periodChoices, periodOf } from './periodChoice';
+import { firstPeriod, periodChoices, periodOf } from './periodChoice';
 import { periodFigures } from './periodFigures';
 import { predictedYields } from './prediction';
 
-const figuresOf = (farm, period = ALL_TIME) =>
-  periodFigures(farm.ledger(), period, clockAt(noonOn('2026-05-10')));
+const clock = clockAt(noonOn('2026-05-10'));
+const figuresOf = (farm, period = ALL_TIME) => periodFigures(farm.ledger(), period, clock);
 const tomatoMedians = (figures) => new Map([['tomato', figuresFrom((name) => figures[name] ?? null)]]);
 
 describe('a period', () => {
@@ -58,6 +58,14 @@ test('the rolling periods end with today, and keep an entry dated tomorrow', () 
   expect(periodOf(2025, clock)).toEqual({ from: '2024-12-31T23:00:00.000Z', to: '2025-12-31T23:00:00.000Z' });
 });
 
+test('a logbook with nothing in the last 12 months opens on all time', () => {
+  const farm = aFarm();
+  farm.log([], { at: noonOn('2025-05-10') });
+  expect(firstPeriod(farm.ledger(), clock)).toBe('all');
+  farm.log([], { at: noonOn('2025-05-11') });
+  expect(firstPeriod(farm.ledger(), clock)).toBe('months12');
+});
+
 test('costs are charted by month, and by year past thirteen months', () => {
   const farm = aFarm();
   farm.log([], { costEur: 3, at: noonOn('2026-01-31') });
@@ -79,7 +87,7 @@ describe('impact', () => {
     const tomato = farm.crop();
     if (baseline) farm.add('baselines', aBaseline({ waterLPerM2: baseline }));
     farm.log(tomato, { quantity: litres });
-    farm.log(tomato, { type: 'fertilising', quantity: kg });
+    if (kg !== 0) farm.log(tomato, { type: 'fertilising', quantity: kg });
     for (let done = 0; done < treatments; done++) farm.log(tomato, { type: 'treatment' });
     const { workedCrops, waterSaved } = figuresOf(farm);
     return impactOf(workedCrops, waterSaved, medians);
@@ -93,9 +101,15 @@ describe('impact', () => {
     expect(impact({ litres: 1, kg: 0, treatments: 0 }, medians).score).toBe(100);
   });
 
-  test('counts use with no reference, or a zero one, as an estimated 1', () => {
+  test('counts use with no reference, or no weight, as an estimated 1', () => {
     expect(impact(modest, new Map())).toMatchObject({ score: 60, fertiliser: { ratio: 1, estimated: true } });
-    expect(impact(modest, tomatoMedians({ treatmentsPerCrop: 0 })).treatments.ratio).toBe(1);
+    expect(impact({ ...modest, kg: null }, medians).fertiliser).toMatchObject({ ratio: 1, estimated: true });
+  });
+
+  test('is 50 for any use of what the neighbours do without, and 100 for none', () => {
+    const none = tomatoMedians({ fertiliserKgPerM2: 0, treatmentsPerCrop: 0 });
+    expect(impact({ litres: 1, kg: 50, treatments: 10 }, none).score).toBe(50);
+    expect(impact({ litres: 1, kg: 0, treatments: 0 }, none).score).toBe(100);
   });
 
   test('has no score without any reference', () => {
@@ -107,7 +121,7 @@ test('a grower’s own figures pool their finished crops, and a blank cost is no
   const farm = aFarm();
   farm.harvest(farm.crop({ status: 'finished' }), 100);
   farm.harvest(farm.crop(), 9000, { costEur: 1 });
-  const own = () => ownFigures(farm.ledger()).get('tomato');
+  const own = () => ownFigures(farm.ledger(), clock).get('tomato');
   expect(own()).toMatchObject({ costPerKg: null, yieldKgPerM2: 1, treatmentsPerCrop: 0 });
   farm.harvest(farm.crop({ status: 'finished' }), 300, { costEur: 600 });
   expect(own()).toMatchObject({ costPerKg: 2, yieldKgPerM2: 2 });
@@ -117,7 +131,7 @@ test('a prediction rests on the grower’s past crops, else on the region, else 
   const farm = aFarm();
   farm.crop({ areaM2: 50 });
   farm.log(farm.crop({ status: 'finished' }));
-  const kg = (medians) => predictedYields(farm.ledger(), medians).map((prediction) => prediction.kg);
+  const kg = (medians) => predictedYields(farm.ledger(), medians, clock).map((prediction) => prediction.kg);
   expect(kg(new Map())).toEqual([]);
   expect(kg(tomatoMedians({ yieldKgPerM2: 2.5 }))).toEqual([125]);
   for (const harvest of [200, 300, 700]) farm.harvest(farm.crop({ status: 'finished' }), harvest);

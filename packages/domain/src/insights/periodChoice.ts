@@ -14,6 +14,11 @@ export function periodChoices({ items }: Ledger, timeZone?: string): PeriodChoic
   return ['days30', 'months12', ...years.map(({ year }) => year), 'all'];
 }
 
+/** The last 12 months, unless every entry is older. */
+export function firstPeriod({ items: [newest] }: Ledger, clock: Clock): PeriodChoice {
+  return newest && newest.entry.at < periodOf('months12', clock).from ? 'all' : 'months12';
+}
+
 export function periodOf(choice: PeriodChoice, { now, timeZone }: Clock): Period {
   if (choice === 'all') return ALL_TIME;
   const today = localDate(now, timeZone);

@@ -1,20 +1,21 @@
-import { exportSheet, SHEETS, type Sheet } from '@farm/domain/export/sheets';
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { exportSheet, recordsIn, SHEETS, type Sheet } from '@farm/domain/export/sheets';
+import { periodChoices, type PeriodChoice } from '@farm/domain/insights/periodChoice';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon, IconDisc } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { now } from '@/config/clock';
 import { showToast } from '@/services/toast';
-import { useLogbookView } from '@/hooks/useLogbook';
+import { useLedger } from '@/hooks/useLedger';
+import { useShownLogbook } from '@/hooks/useShownLogbook';
+import { useWording } from '@/i18n/figureWords';
 import { currentLanguage } from '@/i18n/i18n';
 import { shareCsv } from '@/services/export/shareCsv';
 import { PLOT_LOOKS, TYPE_LOOKS, type Look } from '@/theme/looks';
 import { colors } from '@/theme/theme';
-import { IncompleteBanner } from '@/components/figures/parts';
+import { ChipStrip, IncompleteBanner } from '@/components/figures/parts';
 
 const LOOKS: Record<Sheet, Look> = {
   interventions: { ...TYPE_LOOKS.watering, icon: 'notebook' },
@@ -23,8 +24,12 @@ const LOOKS: Record<Sheet, Look> = {
 };
 
 export function ExportScreen(): ReactElement {
-  const { t } = useTranslation();
-  const view = useLogbookView();
+  const words = useWording();
+  const { t } = words;
+  const { view, clock } = useShownLogbook();
+  const ledger = useLedger(view);
+  const [period, setPeriod] = useState<PeriodChoice>('all');
+  const exported = useMemo(() => recordsIn(view, period, clock), [view, period, clock]);
   const [busy, setBusy] = useState<Sheet>();
 
   async function share(sheet: Sheet): Promise<void> {
@@ -33,7 +38,7 @@ export function ExportScreen(): ReactElement {
     try {
       // Lets the spinner appear before a long logbook holds the thread.
       await new Promise((resolve) => setTimeout(resolve));
-      await shareCsv(exportSheet(sheet, view, { t, language: currentLanguage(), now: now() }));
+      await shareCsv(exportSheet(sheet, view, { t, language: currentLanguage(), period, ...clock }));
     } catch {
       showToast(t('export.failed'), { failed: true });
     }
@@ -44,12 +49,19 @@ export function ExportScreen(): ReactElement {
     <Screen title={t('export.title')} offline={{ detail: t('export.offline') }}>
       {!view.complete && <IncompleteBanner />}
       <Text color="muted">{t('export.intro')}</Text>
+      <ChipStrip
+        label={t('insights.period')}
+        values={['all', ...periodChoices(ledger).filter((choice) => choice !== 'all')]}
+        value={period}
+        nameOf={words.period}
+        onChange={setPeriod}
+      />
       {SHEETS.map((sheet) => (
         <Card key={sheet} className="!py-2">
           <Row
             left={<IconDisc look={LOOKS[sheet]} />}
             title={t(`export.sheets.${sheet}`)}
-            detail={t('export.rows', { count: view[sheet].length })}
+            detail={t('export.rows', { count: exported[sheet].length })}
             right={
               busy === sheet ? (
                 <ActivityIndicator color={colors.ink} aria-label={t('common.loading')} />

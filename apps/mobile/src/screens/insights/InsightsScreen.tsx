@@ -1,4 +1,4 @@
-import { periodChoices, periodOf, type PeriodChoice } from '@farm/domain/insights/periodChoice';
+import { firstPeriod, periodChoices, periodOf, type PeriodChoice } from '@farm/domain/insights/periodChoice';
 import { periodFigures } from '@farm/domain/insights/periodFigures';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -24,8 +24,9 @@ export function InsightsScreen(): ReactElement {
   const ledger = useLedger(view);
   const medians = useMedians();
   const refreshControl = useRefreshControl(() => logbook.sync().then(medians.refetch));
-  const [tab, setTab] = useState<TabName>('costs');
-  const [period, setPeriod] = useState<PeriodChoice>('months12');
+  const [tappedTab, setTab] = useState<TabName>();
+  const [tappedPeriod, setPeriod] = useState<PeriodChoice>();
+  const period = tappedPeriod ?? firstPeriod(ledger, clock);
   const periods = useMemo(() => periodChoices(ledger), [ledger]);
   const figures = useMemo(
     () => periodFigures(ledger, periodOf(period, clock), clock),
@@ -33,6 +34,8 @@ export function InsightsScreen(): ReactElement {
   );
 
   const { t } = words;
+  const { costCents, harvestKg } = figures.totals;
+  const tab = tappedTab ?? (!costCents && harvestKg > 0 ? 'harvest' : 'costs');
   const { Cards, hasPeriod } = TABS[tab];
   const tabs = (Object.keys(TABS) as TabName[]).map((value) => ({
     value,
@@ -41,8 +44,8 @@ export function InsightsScreen(): ReactElement {
   // The charts are dear, and each fetch of the medians draws this screen twice.
   const cards = useMemo(() => {
     const explain: Insights['explain'] = (figure) => navigation.navigate('Breakdown', { figure, period });
-    return <Cards ledger={ledger} figures={figures} medians={medians} explain={explain} />;
-  }, [Cards, ledger, figures, medians, navigation, period]);
+    return <Cards ledger={ledger} clock={clock} figures={figures} medians={medians} explain={explain} />;
+  }, [Cards, ledger, clock, figures, medians, navigation, period]);
   const header = (
     <View className="pb-2">
       <ScreenHeader
@@ -72,7 +75,10 @@ export function InsightsScreen(): ReactElement {
               values={periods}
               value={period}
               nameOf={words.period}
-              onChange={setPeriod}
+              onChange={(choice) => {
+                setTab(tab);
+                setPeriod(choice);
+              }}
             />
           </View>
         )}

@@ -1,4 +1,5 @@
 import type { Rate } from '@farm/domain/costs/baselines';
+import type { MoneyField } from '@farm/domain/costs/blanks';
 import type { PeriodChoice } from '@farm/domain/insights/periodChoice';
 import type { Feature } from '@/navigation/routes';
 import { BaselineEditorScreen } from './baselines/BaselineEditorScreen';
@@ -7,12 +8,15 @@ import { BreakdownScreen } from './breakdown/BreakdownScreen';
 import type { Figure } from './breakdown/figure';
 import { ExportScreen } from './ExportScreen';
 import { InsightsScreen } from './InsightsScreen';
+import { PricesScreen } from './PricesScreen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
     Breakdown: { figure: Figure; period: PeriodChoice };
     Baselines: undefined;
     BaselineEditor: Pick<Rate, 'species' | 'type'> | undefined;
+    /** An entry stands for its whole job. */
+    Prices: { field: MoneyField; entryIds: string[] };
     Export: undefined;
   }
 }
@@ -23,6 +27,7 @@ export const insightsFeature: Feature = {
     Breakdown: BreakdownScreen,
     Baselines: BaselinesScreen,
     BaselineEditor: BaselineEditorScreen,
+    Prices: PricesScreen,
     Export: ExportScreen,
   },
 };

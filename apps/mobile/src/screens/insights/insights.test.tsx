@@ -82,6 +82,64 @@ test('the regional medians feed the comparison and the impact score', async () =
   await sees('Fertiliser (40 × 93%)');
 });
 
+test('against neighbours who use none, the score is 50 and says why', async () => {
+  const tomato = {
+    species: 'tomato',
+    costPerKg: 1,
+    yieldKgPerM2: 1,
+    waterLPerM2: 1,
+    fertiliserKgPerM2: 0,
+    treatmentsPerCrop: 0,
+  };
+  await openInsights({ routes: { 'GET /comparison/species': { items: [tomato], next: null } } });
+  await press('Compare', 'tab');
+  await press(/^50.*out of 100/);
+  await sees(/^Most growers near you use no fertiliser\. .* the lowest score: 50/);
+});
+
+async function openWith(fill) {
+  const farm = aFarm();
+  fill(farm, farm.crop());
+  const logbook = await openApp({ records: farm.records() });
+  await press('Insights', 'tab');
+  return logbook;
+}
+
+test('a gardener with no costs sees harvests first, and is told what savings lack', async () => {
+  await openWith((farm, tomato) => {
+    farm.log([], { at: daysAgo(90) });
+    farm.log(tomato, { type: 'sowing', at: daysAgo(90) });
+    farm.harvest(tomato, 36, { at: daysAgo(1) });
+  });
+  await sees('36 kg in all');
+  expect(screen.queryByText('—')).toBeNull();
+  await press('Costs', 'tab');
+  for (const text of ['No cost logged', 'No entry has a cost yet', 'Name a crop on your waterings'])
+    await sees(text);
+  expect(screen.queryByText(/Need 30 days|€0\.00|has no cost/)).toBeNull();
+});
+
+test('blank costs are filled at the last price, and Undo spares one that was mended since', async () => {
+  const logbook = await openWith((farm, tomato) => {
+    const compost = { type: 'fertilising', product: 'Compost', quantity: 10 };
+    for (const [days, costEur] of [
+      [9, 4],
+      [8, null],
+      [7, null],
+    ])
+      farm.log(tomato, { ...compost, costEur, at: daysAgo(days) });
+    farm.harvest(tomato, 4, { at: daysAgo(1) });
+  });
+  await press(/2 entries have no cost/);
+  await press('Apply these prices');
+  await sees('€3.00/kg');
+  const entries = () => logbook.view().interventions;
+  await act(() => logbook.save({ resource: 'interventions', record: { ...entries()[1], costEur: 5 } }));
+  await press('Undo');
+  await sees('1 entry has no cost');
+  expect(entries().map(({ costEur }) => costEur)).toEqual([null, 5, null, 4]);
+});
+
 test('editing a baseline keeps one record for its species and type', async () => {
   const logbook = await openInsights();
   await press(/^Baselines/);

@@ -15,6 +15,7 @@ import { ImpactCard } from './cards/ImpactCard';
 import type { Insights } from './cards/insights';
 import { PracticesCard } from './cards/PracticesCard';
 import { PredictionCard } from './cards/PredictionCard';
+import { MarginsTab } from './margins/MarginsTab';
 
 function Costs(insights: Insights): ReactElement {
   const { t } = useTranslation();
@@ -67,11 +68,12 @@ function Advice(insights: Insights): ReactElement {
   );
 }
 
-export type TabName = 'costs' | 'harvest' | 'compare' | 'advice';
+export type TabName = 'costs' | 'harvest' | 'margins' | 'compare' | 'advice';
 
 export const TABS: Record<TabName, { Cards: ComponentType<Insights>; hasPeriod: boolean }> = {
   costs: { Cards: Costs, hasPeriod: true },
   harvest: { Cards: Harvest, hasPeriod: true },
+  margins: { Cards: MarginsTab, hasPeriod: false },
   compare: { Cards: Compare, hasPeriod: true },
   advice: { Cards: Advice, hasPeriod: false },
 };

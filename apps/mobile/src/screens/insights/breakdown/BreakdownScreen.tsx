@@ -1,3 +1,5 @@
+import { MONEY_FIELDS } from '@farm/domain/costs/blanks';
+import { COLUMN_SETS } from '@farm/domain/insights/margins';
 import { periodOf } from '@farm/domain/insights/periodChoice';
 import { periodFigures, type PeriodFigures } from '@farm/domain/insights/periodFigures';
 import { useMemo, type ReactElement } from 'react';
@@ -7,7 +9,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
 import { Screen } from '@/components/Screen';
 import { useAccount } from '@/store/store';
-import { IncompleteBanner } from '@/components/figures/parts';
+import { Blanks } from '@/components/figures/Blanks';
+import { ChipStrip, IncompleteBanner } from '@/components/figures/parts';
 import { useMedians } from '../useMedians';
 import { useLedger } from '@/hooks/useLedger';
 import { useShownLogbook } from '@/hooks/useShownLogbook';
@@ -17,6 +20,7 @@ import type { Breakdown, Context, Line } from './breakdown';
 import type { Figure, FigureOf } from './figure';
 import { LineRow } from './LineRow';
 import * as ofCrops from './ofCrops';
+import * as ofMargins from './ofMargins';
 import * as ofPeriod from './ofPeriod';
 import * as ofRegion from './ofRegion';
 import { SumCard } from './SumCard';
@@ -27,6 +31,7 @@ type Explainer<Of> = (figure: Of, context: Context) => Breakdown | undefined;
 const EXPLAINERS: { [Kind in Figure['kind']]: Explainer<FigureOf<Kind>> } = {
   ...ofPeriod,
   ...ofCrops,
+  ...ofMargins,
   ...ofRegion,
 };
 
@@ -70,7 +75,22 @@ export function BreakdownScreen({ navigation, route }: ScreenProps<'Breakdown'>)
   const header = (
     <>
       {!view.complete && <IncompleteBanner />}
+      {figure.kind === 'margin' && (
+        <ChipStrip
+          label={t('margins.show')}
+          values={Object.values(COLUMN_SETS)
+            .flat()
+            .filter((column) => column !== 'afterLabour' || hourlyRateEur)}
+          value={figure.column}
+          nameOf={(column) => t(`margins.columns.${column}`)}
+          onChange={(column) => navigation.setParams({ figure: { ...figure, column } })}
+        />
+      )}
       <SumCard {...breakdown} />
+      {MONEY_FIELDS.map((field) => {
+        const items = breakdown.blanks?.[field];
+        return items && <Blanks key={field} items={items} field={field} />;
+      })}
       {figure.kind === 'saved' && (
         <Button
           kind="secondary"

@@ -1,10 +1,12 @@
+import { isPerennial } from '@farm/domain/costs/seasons';
 import { speciesName } from '@farm/domain/species';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { IconDisc } from '@/components/Icon';
 import { Row, SectionTitle } from '@/components/Row';
+import { SpeciesPicture } from '@/components/SpeciesPicture';
 import { useLogbookPart } from '@/hooks/useLogbook';
-import { PLOT_LOOKS, TYPE_LOOKS } from '@/theme/looks';
+import { TYPE_LOOKS } from '@/theme/looks';
 import { Amount } from '@/components/figures/parts';
 import { dotted, useWording } from '@/i18n/figureWords';
 import type { Line } from './breakdown';
@@ -19,13 +21,15 @@ export function LineRow({ line }: { line: Line }): ReactElement {
   const amount = <Amount {...figure} />;
   const withWorking = (detail: string): string => (working ? `${detail}\n${working}` : detail);
   if ('crop' in line) {
-    const { planting } = line.crop;
+    const { planting, year } = line.crop;
     const { sownOn } = planting.crop;
+    const sown = sownOn && words.formats.date(sownOn);
+    const when = year && (isPerennial(line.crop) || !sown) ? String(year) : sown;
     return (
       <Row
-        left={<IconDisc look={PLOT_LOOKS[planting.plot.type]} size={36} />}
+        left={<SpeciesPicture species={planting.species} size={36} />}
         title={words.crop(planting)}
-        detail={withWorking(dotted(planting.plot.name, sownOn && words.formats.date(sownOn, 'MMM yyyy')))}
+        detail={withWorking(dotted(planting.plot.name, when))}
         right={amount}
         onPress={() => navigation.navigate('CropDetail', { cropId: planting.id })}
       />

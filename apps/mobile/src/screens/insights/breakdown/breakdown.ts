@@ -1,3 +1,4 @@
+import type { MoneyField } from '@farm/domain/costs/blanks';
 import type { Item } from '@farm/domain/costs/items';
 import type { CropTotals, Ledger } from '@farm/domain/costs/ledger';
 import type { Clock, Period } from '@farm/domain/costs/periods';
@@ -29,6 +30,8 @@ export interface Breakdown {
   value: string;
   terms: Term[];
   note?: string;
+  /** The items whose blank costs or values would change it. */
+  blanks?: Partial<Record<MoneyField, readonly Item[]>>;
   lines: Line[];
 }
 
@@ -52,7 +55,10 @@ export function itemLines(items: readonly Item[], write: (item: Item) => string,
   return items.map((item) => ({ item, amount: () => ({ value: write(item), note: words.share(item) }) }));
 }
 
-export function cropLines(crops: readonly CropTotals[], amountOf: (crop: CropTotals) => LineAmount): Line[] {
+export function cropLines<Crop extends CropTotals>(
+  crops: readonly Crop[],
+  amountOf: (crop: Crop) => LineAmount,
+): Line[] {
   return crops.map((crop) => ({ crop, amount: () => amountOf(crop) }));
 }
 

@@ -41,12 +41,21 @@ function pooledSum(
   heading: string,
   context: Context,
 ): Omit<Breakdown, 'title' | 'scope'> {
+  const { words } = context;
+  const uncosted = crops.filter((one) => !totals.hasCost(one));
   return {
     ...perKgSum(totals.pooled(crops), context),
-    lines: section(
-      heading,
-      cropLines(crops, (one) => perKgAmount(one, context.words)),
-    ),
+    blanks: { costEur: crops.flatMap(({ items }) => items) },
+    lines: [
+      ...section(
+        heading,
+        cropLines(crops.filter(totals.hasCost), (one) => perKgAmount(one, words)),
+      ),
+      ...section(
+        words.t('breakdown.uncostedCrops'),
+        cropLines(uncosted, (one) => ({ value: words.kg(one.harvestKg) })),
+      ),
+    ],
   };
 }
 
@@ -68,6 +77,7 @@ export function crop({ cropId }: FigureOf<'crop'>, context: Context): Breakdown 
     title: words.crop(life.planting),
     scope: dotted(life.planting.plot.name, periodName),
     ...perKgSum(totals.totalsOf(items), context),
+    blanks: { costEur: items },
     lines: [...harvestLines(items, words), ...costLines(items, words)],
   };
 }
@@ -90,26 +100,27 @@ export function practice(
 
 export function prediction(
   { cropId }: FigureOf<'prediction'>,
-  { ledger, medians, words }: Context,
+  { ledger, clock, medians, words }: Context,
 ): Breakdown | undefined {
   const { t } = words;
-  const found = predictedYields(ledger, medians).find((one) => one.crop.planting.id === cropId);
+  const found = predictedYields(ledger, medians, clock).find((one) => one.crop.planting.id === cropId);
   if (!found) return undefined;
   const { planting } = found.crop;
   const basis = found.pastCrops.length > 0 ? 'breakdown.ownMedianYield' : 'breakdown.regionalMedianYield';
   return {
     title: t('insights.predictedYield'),
     scope: dotted(words.crop(planting), planting.plot.name),
-    value: words.kg(found.kg),
+    value: found.isYearly ? t('insights.aYear', { amount: words.kg(found.kg) }) : words.kg(found.kg),
     terms: [
       { label: t('cropDetail.area'), value: words.area(planting.areaM2) },
       { sign: '×', label: t(basis), value: words.perM2.kg(found.kgPerM2) },
     ],
+    note: t('breakdown.medianYield'),
     lines: section(
       t('breakdown.finishedCrops'),
       cropLines(found.pastCrops, (past) => ({
         value: words.perM2.kg(yieldKgPerM2(past)),
-        working: `${words.kg(past.harvestKg)} ÷ ${words.area(past.planting.areaM2)}`,
+        working: `${words.kg(past.harvestKg)} ÷ ${words.area(past.areaM2)}`,
       })),
     ),
   };

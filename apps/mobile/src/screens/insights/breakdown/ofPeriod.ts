@@ -19,7 +19,6 @@ export function cost({ type }: FigureOf<'cost'>, { figures, periodName, words }:
   const { t } = words;
   const { totals, costByType } = figures();
   const { items, costCents } = type ? totalsOf(totals.items.filter((item) => item.type === type)) : totals;
-  const blanks = new Set(items.filter((item) => item.costCents === null).map((item) => item.entry)).size;
   return {
     title: type ? t(`types.${type}`) : t('cropDetail.totalCost'),
     scope: periodName,
@@ -29,7 +28,7 @@ export function cost({ type }: FigureOf<'cost'>, { figures, periodName, words }:
       label: t(`types.${part.type}`),
       value: words.cents(part.costCents),
     })),
-    note: blanks > 0 ? t('breakdown.blankCosts', { count: blanks }) : undefined,
+    blanks: { costEur: items },
     lines: costLines(items, words),
   };
 }
@@ -38,17 +37,17 @@ export function harvest(
   { cropId }: FigureOf<'harvest'>,
   { figures, periodName, words }: Context,
 ): Breakdown | undefined {
-  const picked = figures().harvests.find(({ crop }) => crop?.planting.id === cropId);
+  const picked = figures().harvests.find(({ planting }) => planting?.id === cropId);
   if (!picked) return undefined;
   return {
-    title: picked.crop ? words.crop(picked.crop.planting) : words.t('insights.noCrop'),
+    title: picked.planting ? words.crop(picked.planting) : words.t('insights.noCrop'),
     scope: periodName,
     value: words.kg(picked.kg),
     terms: [],
     lines: [
       ...section(
         words.t('breakdown.wholeLife'),
-        picked.crop ? cropLines([picked.crop], (crop) => perKgAmount(crop, words)) : [],
+        cropLines(picked.seasons, (crop) => perKgAmount(crop, words)),
       ),
       ...harvestLines(picked.items, words),
     ],
@@ -76,6 +75,7 @@ export function water(_: FigureOf<'water'>, { figures, periodName, words }: Cont
 export function saved({ measure }: FigureOf<'saved'>, { figures, periodName, words }: Context): Breakdown {
   const { t } = words;
   const savings = measure === 'cost' ? figures().moneySaved : figures().waterSaved;
+  const { missing } = savings;
   const write = words.amount[measure];
   const counted = savings.lines().map(({ item, baselinePerM2, expected, used }): Line => ({
     item,
@@ -92,7 +92,7 @@ export function saved({ measure }: FigureOf<'saved'>, { figures, periodName, wor
   return {
     title: t(`insights.saved.${measure}`),
     scope: periodName,
-    value: words.saved(measure, savings.saved),
+    value: words.saved(measure, savings),
     terms:
       savings.saved === null
         ? []
@@ -100,7 +100,10 @@ export function saved({ measure }: FigureOf<'saved'>, { figures, periodName, wor
             { label: t('breakdown.atBaseline'), value: write(savings.expected) },
             { sign: '−', label: t(`breakdown.used.${measure}`), value: write(savings.used) },
           ],
-    note: t('baselines.intro'),
+    note:
+      missing && missing !== 'days'
+        ? `${t(`insights.missing.${measure}.${missing}`)}. ${t('baselines.intro')}`
+        : t('baselines.intro'),
     lines: [
       ...section(t('breakdown.savingLines'), counted),
       ...section(t('breakdown.notCounted'), itemLines(savings.withoutBaseline, usedBy, words)),

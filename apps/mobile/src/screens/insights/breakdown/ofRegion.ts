@@ -1,6 +1,15 @@
-import { finishedCrops, type CropTotals } from '@farm/domain/costs/ledger';
+import type { CropTotals } from '@farm/domain/costs/ledger';
+import { pastSeasons } from '@farm/domain/costs/seasons';
 import { figuresOf } from '@farm/domain/insights/comparison';
-import { IMPACT_WEIGHTS, impactOf, INPUTS, STARTING_POINTS, type Impact } from '@farm/domain/insights/impact';
+import {
+  IMPACT_WEIGHTS,
+  impactOf,
+  INPUTS,
+  MAX_LOAD,
+  STARTING_POINTS,
+  type Impact,
+  type Input,
+} from '@farm/domain/insights/impact';
 import { NO_FIGURE } from '@/i18n/figureWords';
 import { cropLines, itemLines, section, type Breakdown, type Context, type Term } from './breakdown';
 import type { FigureOf } from './figure';
@@ -9,14 +18,24 @@ function impactIn({ figures, medians }: Context): Impact {
   return impactOf(figures().workedCrops, figures().waterSaved, medians);
 }
 
+function whyLowest(name: Input, { words: { t } }: Context): string {
+  return t('breakdown.zeroReference', { cause: t(`insights.zeroReference.${name}`) });
+}
+
 export function impact(_: FigureOf<'impact'>, context: Context): Breakdown {
   const { t, formats, percent } = context.words;
   const { score, ...ratios } = impactIn(context);
-  const loads = INPUTS.map((name): Term => ({
-    sign: '−',
-    label: `${t(`insights.inputs.${name}`)} (${IMPACT_WEIGHTS[name]} × ${percent(ratios[name].ratio)})`,
-    value: formats.number(IMPACT_WEIGHTS[name] * ratios[name].ratio, 1),
-  }));
+  const unbounded = INPUTS.find((name) => ratios[name].ratio === Infinity);
+  const loads = INPUTS.map((name): Term => {
+    const { ratio } = ratios[name];
+    const label = t(`insights.inputs.${name}`);
+    if (ratio === Infinity) return { sign: '−', label, value: `> ${MAX_LOAD}` };
+    return {
+      sign: '−',
+      label: `${label} (${IMPACT_WEIGHTS[name]} × ${percent(ratio)})`,
+      value: formats.number(IMPACT_WEIGHTS[name] * ratio, 1),
+    };
+  });
   return {
     title: t('insights.impact'),
     scope: context.periodName,
@@ -25,7 +44,9 @@ export function impact(_: FigureOf<'impact'>, context: Context): Breakdown {
       score === null
         ? []
         : [{ label: t('breakdown.startingPoints'), value: String(STARTING_POINTS) }, ...loads],
-    note: t(score === null ? 'insights.noImpact' : 'breakdown.impactRange'),
+    note: unbounded
+      ? whyLowest(unbounded, context)
+      : t(score === null ? 'insights.noImpact' : 'breakdown.impactRange'),
     lines: [],
   };
 }
@@ -37,11 +58,12 @@ export function input({ input: name }: FigureOf<'input'>, context: Context): Bre
   const write = { water: words.litres, fertiliser: words.kg, treatments: words.figure.treatmentsPerCrop }[
     name
   ];
-  const usedBy = (crop: CropTotals): number => (name === 'fertiliser' ? crop.fertiliserKg : crop.treatments);
+  const usedBy = (crop: CropTotals): number | null =>
+    name === 'fertiliser' ? crop.fertiliserKg : crop.treatments;
   return {
     title: t(`insights.inputs.${name}`),
     scope: periodName,
-    value: words.percent(ratio),
+    value: ratio === Infinity ? t('insights.above') : words.percent(ratio),
     terms: [
       { label: t('breakdown.used.water'), value: write(used) },
       {
@@ -50,7 +72,7 @@ export function input({ input: name }: FigureOf<'input'>, context: Context): Bre
         value: write(reference),
       },
     ],
-    note: estimated ? t('breakdown.estimated') : undefined,
+    note: ratio === Infinity ? whyLowest(name, context) : estimated ? t('breakdown.estimated') : undefined,
     lines:
       name === 'water'
         ? section(
@@ -66,10 +88,10 @@ export function input({ input: name }: FigureOf<'input'>, context: Context): Bre
 
 export function own(
   { species, name }: FigureOf<'own'>,
-  { ledger, medians, words, nameOf }: Context,
+  { ledger, clock, medians, words, nameOf }: Context,
 ): Breakdown {
   const { t } = words;
-  const crops = finishedCrops(ledger).filter(({ planting }) => planting.species === species);
+  const crops = pastSeasons(ledger, clock).filter(({ planting }) => planting.species === species);
   const write = (some: readonly CropTotals[]): string =>
     words.figure[name](some.length > 0 ? figuresOf(some)[name] : null);
   return {
@@ -80,7 +102,7 @@ export function own(
     note: t('breakdown.own', { median: words.figure[name](medians.get(species)?.[name] ?? null) }),
     lines: section(
       t('breakdown.finishedCrops'),
-      cropLines(crops, (crop) => ({ value: write([crop]), note: words.area(crop.planting.areaM2) })),
+      cropLines(crops, (crop) => ({ value: write([crop]), note: words.area(crop.areaM2) })),
     ),
   };
 }

@@ -50,11 +50,11 @@ function FigurePair({ name, own, median, onPress }: PairProps): ReactElement {
   );
 }
 
-export function ComparisonCard({ ledger, medians, explain }: Insights): ReactElement {
+export function ComparisonCard({ ledger, clock, medians, explain }: Insights): ReactElement {
   const { t } = useWording();
   const { region, level } = useAccount().profile;
   const { bySpecies } = medians;
-  const own = useMemo(() => ownFigures(ledger), [ledger]);
+  const own = useMemo(() => ownFigures(ledger, clock), [ledger, clock]);
   const grown = useMemo(() => {
     const worth = (key: string): number => 2 * Number(bySpecies.has(key)) + Number(own.has(key));
     const keys = new Set([...ledger.plantings.values()].map((planting) => planting.species));

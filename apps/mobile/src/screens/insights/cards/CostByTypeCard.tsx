@@ -23,7 +23,8 @@ export function CostByTypeCard({ figures: { costByType, totals }, explain }: Ins
   const hasLegend = width >= LEGEND_FROM_WIDTH * fontScale;
   const { t } = words;
   const title = t('insights.costByType');
-  if (costByType.length === 0) {
+  const totalCents = totals.costCents;
+  if (!totalCents) {
     return (
       <TitledCard title={title}>
         <EmptyState icon="chart-donut" message={t('insights.noCosts')}>
@@ -41,9 +42,9 @@ export function CostByTypeCard({ figures: { costByType, totals }, explain }: Ins
     name: t(`types.${type}`),
     color: TYPE_LOOKS[type].color,
     value: costCents,
-    percent: words.percent(costCents / totals.costCents),
+    percent: words.percent(costCents / totalCents),
   }));
-  const total = words.cents(totals.costCents);
+  const total = words.cents(totalCents);
   const shares = slices.map(({ name, percent }) => `${name} ${percent}`).join(', ');
   return (
     <TitledCard title={title}>

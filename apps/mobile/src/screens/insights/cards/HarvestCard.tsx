@@ -1,4 +1,4 @@
-import { costPerKg } from '@farm/domain/costs/totals';
+import { costPerKg, hasCost, pooled } from '@farm/domain/costs/totals';
 import type { ReactElement } from 'react';
 import { Meter } from '@/components/charts/Meter';
 import { EmptyState } from '@/components/EmptyState';
@@ -26,13 +26,17 @@ export function HarvestCard({ figures: { harvests, totals }, explain }: Insights
     >
       <FirstRows
         items={harvests}
-        render={({ crop, kg }) => (
+        render={({ planting, seasons, kg }) => (
           <BarRow
-            key={crop?.planting.id ?? 'none'}
-            title={crop ? words.crop(crop.planting) : t('insights.noCrop')}
-            detail={crop?.planting.plot.name}
-            amount={{ value: words.kg(kg), note: crop ? words.perKg(costPerKg(crop)) : undefined }}
-            onPress={() => explain({ kind: 'harvest', cropId: crop?.planting.id })}
+            key={planting?.id ?? 'none'}
+            species={planting?.species}
+            title={planting ? words.crop(planting) : t('insights.noCrop')}
+            detail={planting?.plot.name}
+            amount={{
+              value: words.kg(kg),
+              note: seasons.some(hasCost) ? words.perKg(costPerKg(pooled(seasons))) : undefined,
+            }}
+            onPress={() => explain({ kind: 'harvest', cropId: planting?.id })}
           >
             <Meter value={kg} max={heaviest.kg} color={TYPE_LOOKS.harvest.color} />
           </BarRow>

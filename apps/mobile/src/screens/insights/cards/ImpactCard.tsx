@@ -49,9 +49,13 @@ export function ImpactCard({ figures, medians, explain }: Insights): ReactElemen
             <BarRow
               key={input}
               title={t(`insights.inputs.${input}`)}
-              detail={t(input === 'water' ? 'insights.againstBaseline' : 'insights.againstMedian')}
+              detail={
+                ratio === Infinity
+                  ? t(`insights.zeroReference.${input}`)
+                  : t(input === 'water' ? 'insights.againstBaseline' : 'insights.againstMedian')
+              }
               amount={{
-                value: percent(ratio),
+                value: ratio === Infinity ? t('insights.above') : percent(ratio),
                 note: estimated ? t('insights.estimated') : undefined,
                 color: ratio > 1.005 ? 'danger' : 'ink',
               }}

@@ -1,4 +1,4 @@
-import { rankedPractices } from '@farm/domain/costs/practices';
+import { comparedCrops, rankedPractices } from '@farm/domain/costs/practices';
 import { useMemo, type ReactElement } from 'react';
 import { IconDisc } from '@/components/Icon';
 import { Row } from '@/components/Row';
@@ -17,7 +17,9 @@ export function PracticesCard({ ledger, explain }: Insights): ReactElement {
   if (species === undefined) {
     return (
       <TitledCard title={t('insights.practices')}>
-        <Text color="muted">{t('insights.noPractices')}</Text>
+        <Text color="muted">
+          {t(comparedCrops(ledger).size > 0 ? 'insights.grownAlike' : 'insights.noPractices')}
+        </Text>
       </TitledCard>
     );
   }
@@ -28,7 +30,7 @@ export function PracticesCard({ ledger, explain }: Insights): ReactElement {
       <FirstRows
         key={species}
         items={practices}
-        render={({ type, product, costPerKg, crops }, rank) => (
+        render={({ type, product, costPerKg, costPerKgWithout, crops }, rank) => (
           <Row
             key={rank}
             left={<IconDisc look={TYPE_LOOKS[type]} size={36} />}
@@ -37,7 +39,14 @@ export function PracticesCard({ ledger, explain }: Insights): ReactElement {
             right={
               <Amount
                 value={words.perKg(costPerKg)}
-                color={costPerKg === practices[0]?.costPerKg ? 'accent-text' : 'ink'}
+                note={
+                  costPerKgWithout === null
+                    ? undefined
+                    : t('insights.without', { amount: words.perKg(costPerKgWithout) })
+                }
+                color={
+                  costPerKg !== null && costPerKg < (costPerKgWithout ?? Infinity) ? 'accent-text' : 'ink'
+                }
               />
             }
             onPress={() => explain({ kind: 'practice', species, type, product })}

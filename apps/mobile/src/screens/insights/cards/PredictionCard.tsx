@@ -7,32 +7,36 @@ import { dotted, useWording } from '@/i18n/figureWords';
 import { BarRow } from './BarRow';
 import type { Insights } from './insights';
 
-export function PredictionCard({ ledger, medians, explain }: Insights): ReactElement | null {
+export function PredictionCard({ ledger, clock, medians, explain }: Insights): ReactElement | null {
   const words = useWording();
   const { t } = words;
-  const predictions = useMemo(() => predictedYields(ledger, medians.bySpecies), [ledger, medians.bySpecies]);
+  const predictions = useMemo(
+    () => predictedYields(ledger, medians.bySpecies, clock),
+    [ledger, medians.bySpecies, clock],
+  );
   if (predictions.length === 0) return null;
   return (
     <TitledCard title={t('insights.predictedYield')} caption={t('insights.predictionCaption')}>
       <FirstRows
         items={predictions}
-        render={({ crop: { planting, harvestKg }, kg }) => {
+        render={({ crop: { planting }, kg, pickedKg, isYearly }) => {
           const expected = planting.crop.expectedYieldKg;
           return (
             <BarRow
               key={planting.id}
+              species={planting.species}
               title={words.crop(planting)}
               detail={dotted(
                 planting.plot.name,
-                harvestKg > 0 && t('insights.pickedSoFar', { amount: words.kg(harvestKg) }),
+                pickedKg > 0 && t('insights.pickedSoFar', { amount: words.kg(pickedKg) }),
               )}
               amount={{
-                value: words.kg(kg),
+                value: isYearly ? t('insights.aYear', { amount: words.kg(kg) }) : words.kg(kg),
                 note: expected === null ? undefined : t('insights.youExpect', { amount: words.kg(expected) }),
               }}
               onPress={() => explain({ kind: 'prediction', cropId: planting.id })}
             >
-              <Meter value={harvestKg} max={kg} color={colors.accent} />
+              <Meter value={pickedKg} max={kg} color={colors.accent} />
             </BarRow>
           );
         }}
