@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { context, submit } from '../../test/forms';
 import { aFarm } from '../../test/growerRecords';
-import { cropFormSchema, roomOn, typedCrop } from './cropForm';
+import { roomOn } from '../logbook/room';
+import { cropFormSchema, typedCrop } from './cropForm';
 
 const read = (farm, fields) =>
   submit(cropFormSchema(context, farm.records()), {

@@ -1,4 +1,5 @@
-import { cropFormSchema, LINKED_CROP_FIELDS, roomOn, typedCrop } from '@farm/domain/forms/cropForm';
+import { cropFormSchema, LINKED_CROP_FIELDS, typedCrop } from '@farm/domain/forms/cropForm';
+import { roomOn } from '@farm/domain/logbook/room';
 import { CROP_STATUSES, type Crop } from '@farm/domain/logbook/records';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
