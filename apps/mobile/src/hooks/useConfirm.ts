@@ -5,6 +5,8 @@ export interface Question {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  /** Nothing is lost by agreeing, so the button is not red. */
+  harmless?: boolean;
 }
 export type Confirm = (question: Question) => Promise<boolean>;
 

@@ -6,13 +6,15 @@ import { byName } from './names';
 const NAMES_SHOWN = 3;
 
 /** "Bed 1, Bed 2, Bed 3 and 4 more". */
-export function plotNames(plots: readonly Plot[], t: TFunction): string {
-  const names = byName(plots)
-    .slice(0, NAMES_SHOWN)
-    .map((plot) => plot.name)
-    .join(', ');
-  const more = plots.length - NAMES_SHOWN;
+export function firstNames(all: readonly string[], t: TFunction): string {
+  const names = all.slice(0, NAMES_SHOWN).join(', ');
+  const more = all.length - NAMES_SHOWN;
   return more > 0 ? t('plots.andMore', { names, count: more }) : names;
+}
+
+export function plotNames(plots: readonly Plot[], t: TFunction): string {
+  const names = byName(plots).map((plot) => plot.name);
+  return firstNames(names, t);
 }
 
 /** Some of `all` the plots in a few words: "All 30 plots", "North · 12 plots", or their names. */

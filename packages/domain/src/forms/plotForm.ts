@@ -4,7 +4,8 @@ import { writeCoordinates } from '../input/typedCoordinates';
 import { writeNumber, type DecimalMark } from '../input/typedNumber';
 import { centreOf, cornersOf, outlineAreaM2, outlineThrough } from '../logbook/outline';
 import { plotSchema, type Plot } from '../logbook/records';
-import { numberIn, type FormContext } from './formContext';
+import { areaIn } from './areaIn';
+import type { FormContext } from './formContext';
 import { positionOf, readPosition } from './plotPosition';
 import { laidOver, readAs } from './readAs';
 import { isSame, type Linked } from './rebase';
@@ -13,6 +14,7 @@ export interface TypedPlot {
   id: string;
   name: string;
   type: Plot['type'];
+  block: string;
   centre: string;
   areaM2: string;
   /** While there are any, the centre and the area come from them. */
@@ -25,7 +27,7 @@ export const LINKED_PLOT_FIELDS: Linked<TypedPlot> = [['centre', 'areaM2', 'corn
 /** With no earlier plot to stand beside, the position is blank and must be chosen. */
 export function blankPlot(id: string, beside?: Plot): TypedPlot {
   const centre = beside ? writeCoordinates(positionOf(beside)) : '';
-  return { id, name: '', type: 'garden_bed', centre, areaM2: '', corners: [], soilNotes: '' };
+  return { id, name: '', type: 'garden_bed', block: '', centre, areaM2: '', corners: [], soilNotes: '' };
 }
 
 export function typedPlot(plot: Plot, mark: DecimalMark): TypedPlot {
@@ -33,6 +35,7 @@ export function typedPlot(plot: Plot, mark: DecimalMark): TypedPlot {
     id: plot.id,
     name: plot.name,
     type: plot.type,
+    block: plot.block ?? '',
     centre: writeCoordinates(positionOf(plot)),
     areaM2: writeNumber(plot.areaM2, mark),
     corners: plot.outline ? cornersOf(plot.outline) : [],
@@ -63,22 +66,29 @@ function placement(typed: TypedPlot, mark: DecimalMark, context: z.RefinementCtx
     outline: null,
     centerLat: centre?.lat,
     centerLon: centre?.lon,
-    areaM2: numberIn(context, 'areaM2', typed.areaM2, mark),
+    areaM2: areaIn(context, typed.areaM2, mark),
   };
 }
 
-export function plotFormSchema({ mark, now }: FormContext, edited?: Plot): z.ZodType<Plot, TypedPlot> {
+export function readPlot(
+  typed: TypedPlot,
+  { mark, now }: FormContext,
+  context: z.RefinementCtx,
+  edited?: Plot,
+): Plot {
   const stored = edited && typedPlot(edited, mark);
-  return z.custom<TypedPlot>().transform((typed, context) => {
-    const { centre, areaM2, corners, ...described } = typed;
-    // The form rounds a position and shows no hole in an outline, so a placement left alone is not read back.
-    const isLeftAlone =
-      stored && isSame([centre, areaM2, corners], [stored.centre, stored.areaM2, stored.corners]);
-    const fields = isLeftAlone ? described : { ...described, ...placement(typed, mark, context) };
-    return readAs(plotSchema, laidOver(edited, fields, now()), context, {
-      outline: 'corners',
-      centerLat: 'centre',
-      centerLon: 'centre',
-    });
+  const { centre, areaM2, corners, ...described } = typed;
+  // The form rounds a position and shows no hole in an outline, so a placement left alone is not read back.
+  const isLeftAlone =
+    stored && isSame([centre, areaM2, corners], [stored.centre, stored.areaM2, stored.corners]);
+  const fields = isLeftAlone ? described : { ...described, ...placement(typed, mark, context) };
+  return readAs(plotSchema, laidOver(edited, fields, now()), context, {
+    outline: 'corners',
+    centerLat: 'centre',
+    centerLon: 'centre',
   });
+}
+
+export function plotFormSchema(form: FormContext, edited?: Plot): z.ZodType<Plot, TypedPlot> {
+  return z.custom<TypedPlot>().transform((typed, context) => readPlot(typed, form, context, edited));
 }

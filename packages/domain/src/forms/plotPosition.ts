@@ -3,6 +3,7 @@ import type { Coordinates } from '../coordinates';
 import { latitude, longitude } from '../input/fields';
 import { report } from '../input/problems';
 import { readCoordinates } from '../input/typedCoordinates';
+import { isInUse } from '../logbook/blocks';
 import type { Plot } from '../logbook/records';
 import { REGIONS, type Region } from '../regions';
 import { readAs } from './readAs';
@@ -22,7 +23,9 @@ export function regionCentredOn(plot: Plot): Region | undefined {
 /** The plot whose position a new one takes: the latest that somebody placed. */
 export function latestPlacedPlot(plots: readonly Plot[]): Plot | undefined {
   const madeAt = (plot: Plot): string => plot.createdAt ?? plot.updatedAt;
-  return plots.filter((plot) => !regionCentredOn(plot)).sort((a, b) => (madeAt(a) < madeAt(b) ? 1 : -1))[0];
+  return plots
+    .filter((plot) => isInUse(plot) && !regionCentredOn(plot))
+    .sort((a, b) => (madeAt(a) < madeAt(b) ? 1 : -1))[0];
 }
 
 /** Reads a form's `centre` field. */

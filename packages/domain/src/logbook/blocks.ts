@@ -12,6 +12,12 @@ export const isInUse = (plot: Plot): boolean => plot.archivedOn === null;
 
 export const blockKey = (name: string | null): string => foldName(name ?? '');
 
+/** A typed block's name, in the spelling that the block already has. */
+export function blockNamed(typed: string, plots: readonly Plot[]): string | null {
+  const key = blockKey(typed);
+  return key ? (plots.find((plot) => blockKey(plot.block) === key)?.block ?? typed.trim()) : null;
+}
+
 /** Sorts as plain text, with "Bed 2" before "Bed 10". */
 const sortKey = (name: string): string =>
   foldName(name).replace(/\d+/g, (digits) => digits.padStart(12, '0'));

@@ -35,23 +35,24 @@ export function roomOn(plot: Plot, crops: readonly Crop[], cropId?: string): Roo
 /** All the free ground, as a crop stores it: alone on its plot, a crop follows the plot's area. */
 export const allOf = ({ neighbours, freeM2 }: Room): number | null => (neighbours.length > 0 ? freeM2 : null);
 
-/** The neighbours that an equal split resizes. Their figures before `now` stay as they are. */
-export function sharingEqually({ neighbours, equalShareM2 }: Room, now: number): Crop[] {
-  return neighbours
-    .filter((crop) => crop.areaM2 !== equalShareM2)
-    .map((crop) => cropChangedFrom(new Date(now).toISOString(), crop, { ...crop, areaM2: equalShareM2 }));
-}
-
 export interface Ground {
   areaM2: number | null;
   /** The neighbours that make room, to be saved with the crop. */
   resized: Crop[];
 }
 
+/** The neighbours' figures before `now` stay as they are. */
+export function sharingEqually({ neighbours, equalShareM2: areaM2 }: Room, now: number): Ground {
+  const resized = neighbours
+    .filter((crop) => crop.areaM2 !== areaM2)
+    .map((crop) => cropChangedFrom(new Date(now).toISOString(), crop, { ...crop, areaM2 }));
+  return { areaM2, resized };
+}
+
 /** The ground of a new crop whose area nobody was asked. A perennial takes no more than another of its species. */
 export function defaultGround(plot: Plot, crops: readonly Crop[], species: string, now: number): Ground {
   const room = roomOn(plot, crops);
-  if (room.freeM2 === 0) return { areaM2: room.equalShareM2, resized: sharingEqually(room, now) };
+  if (room.freeM2 === 0) return sharingEqually(room, now);
   const key = isPlanted(species) && speciesKey(species);
   const usualM2 = key && crops.find((crop) => crop.areaM2 && speciesKey(crop.species) === key)?.areaM2;
   return { areaM2: usualM2 && usualM2 < room.freeM2 ? usualM2 : allOf(room), resized: [] };

@@ -23,9 +23,8 @@ export interface PlotYear {
   kgPerM2: number | null;
 }
 
-const hasGrownOn = (plotId: string, crop: Crop): boolean =>
-  crop.status !== 'planned' &&
-  (crop.plotId === plotId || Boolean(crop.earlierPlaces?.some((place) => place.plotId === plotId)));
+const hasBeenOn = (plotId: string, crop: Crop): boolean =>
+  crop.plotId === plotId || Boolean(crop.earlierPlaces?.some((place) => place.plotId === plotId));
 
 function yearsOfCrop(totals: CropTotals, plotId: string, { now, timeZone }: Clock): PlotYear[] {
   const { crop } = totals.planting;
@@ -57,9 +56,10 @@ function yearsOfCrop(totals: CropTotals, plotId: string, { now, timeZone }: Cloc
  * its last, and those between in which it was picked.
  */
 export function yearsOn(records: CostRecords, plotId: string, clock: Clock): PlotYear[] {
-  const crops = records.crops.filter((crop) => hasGrownOn(plotId, crop));
+  const crops = records.crops.filter((crop) => hasBeenOn(plotId, crop));
   const interventions = records.interventions.filter((entry) => entry.plotId === plotId);
   return [...ledgerOf({ ...records, crops, interventions }).crops.values()]
+    .filter(({ planting }) => planting.crop.status !== 'planned')
     .flatMap((totals) => yearsOfCrop(totals, plotId, clock))
     .sort((a, b) => b.year - a.year || b.harvestKg - a.harvestKg);
 }

@@ -1,6 +1,5 @@
 import { positionFormSchema } from '@farm/domain/forms/plotPosition';
 import type { Plot } from '@farm/domain/logbook/records';
-import type { Region } from '@farm/domain/regions';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -8,16 +7,17 @@ import { Sheet } from '@/components/Sheet';
 import { useSave } from '@/hooks/useLogbook';
 import { useTypedForm } from '@/hooks/useTypedForm';
 import { showToast } from '@/services/toast';
-import { PositionField, regionView } from './PositionField';
+import type { MapView } from './PlotMap';
+import { PositionField } from './PositionField';
 
 interface Props {
   plots: readonly Plot[];
-  region: Region;
+  start: MapView;
   onClose(): void;
 }
 
 /** Gives several plots one position at once. */
-export function MovePlotsSheet({ plots, region, onClose }: Props): ReactElement {
+export function MovePlotsSheet({ plots, start, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const save = useSave();
   const form = useTypedForm(positionFormSchema, { centre: '' });
@@ -40,11 +40,7 @@ export function MovePlotsSheet({ plots, region, onClose }: Props): ReactElement 
         />
       }
     >
-      <PositionField
-        {...form.input('centre')}
-        start={regionView(region)}
-        hint={t('plots.regionCentre.hint', { count })}
-      />
+      <PositionField {...form.input('centre')} start={start} hint={t('plots.regionCentre.hint', { count })} />
     </Sheet>
   );
 }

@@ -2,15 +2,16 @@ import { drawnAreaM2, withoutOutline, type TypedPlot } from '@farm/domain/forms/
 import { positionOf } from '@farm/domain/forms/plotPosition';
 import { writeCoordinates } from '@farm/domain/input/typedCoordinates';
 import type { Plot } from '@farm/domain/logbook/records';
+import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Labelled } from '@/components/form/Labelled';
-import { NumberField } from '@/components/form/TextField';
 import { Text } from '@/components/Text';
 import { UnderlineTabs } from '@/components/UnderlineTabs';
 import type { TypedForm } from '@/hooks/useTypedForm';
 import { useFormats } from '@/i18n/formats';
+import { AreaField } from './AreaField';
 import { OutlineField } from './OutlineField';
 import { closeUp, PlotMap, type MapView } from './PlotMap';
 import { pinOf, PositionField } from './PositionField';
@@ -24,16 +25,21 @@ interface Props {
   start: MapView;
 }
 
+/** Says whose position a new plot has taken, for as long as it keeps it. */
+export function positionHint(centre: string, beside: Plot | undefined, t: TFunction): string {
+  const isBeside = beside && centre === writeCoordinates(positionOf(beside));
+  return isBeside ? t('plots.samePosition', { name: beside.name }) : t('plots.centreHint');
+}
+
 function CentreAndArea({ form, beside, start }: Props): ReactElement {
   const { t } = useTranslation();
-  const isBeside = beside && form.values.centre === writeCoordinates(positionOf(beside));
   return (
     <>
-      <NumberField label={t('plots.area')} {...form.input('areaM2')} suffix={t('units.m2')} />
+      <AreaField {...form.input('areaM2')} />
       <PositionField
         {...form.input('centre')}
         start={start}
-        hint={isBeside ? t('plots.samePosition', { name: beside.name }) : t('plots.centreHint')}
+        hint={positionHint(form.values.centre, beside, t)}
       />
     </>
   );

@@ -57,8 +57,10 @@ interface Props {
   selected: readonly string[];
   onChange(plotIds: string[]): void;
   onClose(): void;
-  /** Offers blocks, everything, and boxes to tick. A tap on a name still chooses it alone, and closes. */
-  several?: boolean;
+  /** Offers blocks, everything, and boxes to tick. A tap on a name chooses it alone and closes, except with `ticks`. */
+  several?: boolean | 'ticks';
+  /** The id of a plot to leave out. */
+  except?: string;
   /** For looking back, as in a filter. */
   withArchived?: boolean;
   /** Gives way to "Done" once a box is ticked. */
@@ -69,6 +71,7 @@ export function PlotChooser({
   selected,
   onChange,
   several,
+  except,
   withArchived,
   footer,
   ...sheet
@@ -78,12 +81,13 @@ export function PlotChooser({
   const all = useLogbookPart((logbook) => logbook.view().plots);
   const { namesOn } = useCurrentCrops();
   const [search, setSearch] = useState('');
-  const [isTicking, setTicking] = useState(false);
+  const [isTicking, setTicking] = useState(several === 'ticks');
   const lines = useMemo(() => {
-    const found = searchPlots(withArchived ? all : all.filter(isInUse), search, namesOn);
+    const offered = all.filter((plot) => plot.id !== except && (withArchived || isInUse(plot)));
+    const found = searchPlots(offered, search, namesOn);
     const allTitle = t(search.trim() ? 'plots.allFound' : 'plots.all');
     return linesOf(found, allTitle, t).filter((line) => several || !line.isGroup);
-  }, [all, namesOn, search, several, t, withArchived]);
+  }, [all, except, namesOn, search, several, t, withArchived]);
 
   const chosen = new Set(selected);
   const renderLine = ({ title, icon, plots, isGroup }: Line): ReactElement => {

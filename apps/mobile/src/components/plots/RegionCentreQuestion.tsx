@@ -11,6 +11,7 @@ import { plotNames } from '@/i18n/plotWords';
 import { keptShelf } from '@/storage/accountStorage';
 import { useAccount } from '@/store/store';
 import { MovePlotsSheet } from './MovePlotsSheet';
+import { regionView } from './PositionField';
 
 const CONFIRMED = 'confirmedPlots';
 
@@ -58,7 +59,9 @@ export function RegionCentreQuestion(): ReactElement | null {
       <Text variant="label">{t('plots.regionCentre.detail', words)}</Text>
       <Button label={t('plots.regionCentre.set')} onPress={() => setMoving(true)} />
       <Button kind="link" label={t('plots.regionCentre.keep')} onPress={() => confirm(plots)} />
-      {isMoving && <MovePlotsSheet plots={plots} region={region} onClose={() => setMoving(false)} />}
+      {isMoving && (
+        <MovePlotsSheet plots={plots} start={regionView(region)} onClose={() => setMoving(false)} />
+      )}
     </View>
   );
 }

@@ -23,7 +23,7 @@ export function PlotEditorScreen({ navigation, route: { params } }: ScreenProps<
       profile={profile}
       plot={plot}
       onSaved={leave}
-      onDeleted={navigation.popToTop}
+      onGone={navigation.popToTop}
     />
   );
 }

@@ -1,75 +1,41 @@
-import { unfinishedCrops } from '@farm/domain/forms/cropForm';
-import type { Crop, Plot } from '@farm/domain/logbook/records';
-import { speciesName } from '@farm/domain/species';
+import { isInUse } from '@farm/domain/logbook/blocks';
+import type { Plot } from '@farm/domain/logbook/records';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Tag } from '@/components/Chip';
-import { EmptyState } from '@/components/EmptyState';
-import { Icon, IconDisc } from '@/components/Icon';
-import { List } from '@/components/List';
-import { RegionCentreQuestion } from '@/components/plots/RegionCentreQuestion';
 import { Screen } from '@/components/Screen';
-import { SyncTag } from '@/components/SyncTag';
-import { RecentlyDeletedRow } from '@/components/sync/RecentlyDeletedRow';
-import { Text } from '@/components/Text';
 import { UnderlineTabs } from '@/components/UnderlineTabs';
-import { useLogbook, useLogbookPart } from '@/hooks/useLogbook';
-import { useFormats } from '@/i18n/formats';
-import { byName } from '@/i18n/names';
-import { CROP_STATUS_TONES, PLOT_LOOKS } from '@/theme/looks';
-import { colors } from '@/theme/theme';
+import { useLogbookPart } from '@/hooks/useLogbook';
+import { PlotList } from './PlotList';
 import { PlotsMap } from './PlotsMap';
 
 const VIEWS = ['list', 'map'] as const;
 
-function PlotCard({ plot, crops, onPress }: { plot: Plot; crops: Crop[]; onPress(): void }): ReactElement {
-  const { t } = useTranslation();
-  const formats = useFormats();
-  return (
-    <Card onPress={onPress} className="flex-row items-center gap-3">
-      <IconDisc look={PLOT_LOOKS[plot.type]} size={52} />
-      <View className="flex-1 gap-1">
-        <Text variant="heading">{plot.name}</Text>
-        <Text variant="caption">{`${t(`plotTypes.${plot.type}`)} · ${formats.quantity(plot.areaM2, 'm2')}`}</Text>
-        <View className="flex-row flex-wrap gap-1">
-          {crops.map((crop) => (
-            <Tag key={crop.id} label={speciesName(crop.species, t)} tone={CROP_STATUS_TONES[crop.status]} />
-          ))}
-          {crops.length === 0 && <Tag label={t('plots.noCurrentCrops')} />}
-          <SyncTag id={plot.id} quiet />
-        </View>
-      </View>
-      <Icon name="chevron-right" color={colors.muted} />
-    </Card>
-  );
-}
-
 export function PlotsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const logbook = useLogbook();
-  const plots = useLogbookPart(() => logbook.view().plots);
-  const crops = useLogbookPart(() => logbook.view().crops);
-  const sorted = useMemo(() => byName(plots), [plots]);
+  const plots = useLogbookPart((logbook) => logbook.view().plots);
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
   const open = (plot: Plot): void => navigation.navigate('PlotDetail', { plotId: plot.id });
+  const footer = (
+    <View className="mb-3 flex-row gap-3">
+      <Button
+        kind="secondary"
+        className="flex-1 !px-3"
+        label={t('beds.title')}
+        onPress={() => navigation.navigate('AddBeds')}
+      />
+      <Button
+        className="flex-1 !px-3"
+        label={t('plots.add')}
+        onPress={() => navigation.navigate('PlotEditor')}
+      />
+    </View>
+  );
   return (
-    <Screen
-      title={t('tabs.Plots')}
-      scroll={false}
-      footer={
-        <Button
-          icon="plus"
-          label={t('plots.add')}
-          onPress={() => navigation.navigate('PlotEditor')}
-          className="mb-3"
-        />
-      }
-    >
+    <Screen title={t('tabs.Plots')} scroll={false} footer={footer}>
       <View className="px-4 pb-3">
         <UnderlineTabs
           value={view}
@@ -77,20 +43,10 @@ export function PlotsScreen(): ReactElement {
           options={VIEWS.map((value) => ({ value, label: t(`plots.views.${value}`) }))}
         />
       </View>
-      {view === 'map' && plots.length > 0 ? (
-        <PlotsMap plots={plots} onOpen={open} />
+      {view === 'map' && plots.some(isInUse) ? (
+        <PlotsMap plots={plots.filter(isInUse)} onOpen={open} />
       ) : (
-        <List
-          items={sorted}
-          keyOf={(plot) => plot.id}
-          renderItem={(plot) => (
-            <PlotCard plot={plot} crops={unfinishedCrops(crops, plot.id)} onPress={() => open(plot)} />
-          )}
-          header={<RegionCentreQuestion />}
-          footer={<RecentlyDeletedRow />}
-          empty={<EmptyState message={t('plots.empty')} />}
-          onRefresh={() => logbook.sync()}
-        />
+        <PlotList plots={plots} onOpen={open} />
       )}
     </Screen>
   );
