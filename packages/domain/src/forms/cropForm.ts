@@ -14,13 +14,22 @@ import type { Linked } from './rebase';
 export { unfinishedCrops } from '../logbook/room';
 
 export type TypedCrop = Pick<Crop, 'id' | 'plotId' | 'species' | 'sownOn' | 'status' | 'finishedOn'> &
-  Record<'variety' | 'expectedYieldKg', string> &
+  Record<'variety' | 'expectedYieldKg' | 'eppoCode', string> &
   TypedGround;
 
 export const LINKED_CROP_FIELDS: Linked<TypedCrop> = [
   ['areaM2', 'shareEqually'],
   ['status', 'finishedOn'],
 ];
+
+const coded = z.object({
+  eppoCode: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .min(5)
+    .regex(/^[0-9A-Z]+$/),
+});
 
 export function typedCrop(crop: Pick<Crop, 'id' | 'plotId'> & Partial<Crop>, mark: DecimalMark): TypedCrop {
   return {
@@ -33,6 +42,7 @@ export function typedCrop(crop: Pick<Crop, 'id' | 'plotId'> & Partial<Crop>, mar
     finishedOn: crop.finishedOn ?? null,
     areaM2: writeNumber(crop.areaM2, mark),
     expectedYieldKg: writeNumber(crop.expectedYieldKg, mark),
+    eppoCode: crop.eppoCode ?? '',
     shareEqually: false,
   };
 }
@@ -62,6 +72,7 @@ export function cropFormSchema(
     const { areaM2, resized } = readGround(typed, siting, { mark, now }, context);
     const fields = {
       ...typed,
+      ...(typed.eppoCode.trim() && typed.eppoCode !== edited?.eppoCode && readAs(coded, typed, context)),
       areaM2,
       finishedOn: finishedOnIn(context, typed, now()),
       expectedYieldKg: numberIn(context, 'expectedYieldKg', typed.expectedYieldKg, mark),

@@ -1,7 +1,8 @@
 import { cropFormSchema, LINKED_CROP_FIELDS, typedCrop } from '@farm/domain/forms/cropForm';
 import { CROP_STATUSES, type Crop } from '@farm/domain/logbook/records';
 import { isPlanted } from '@farm/domain/logbook/room';
-import type { ReactElement } from 'react';
+import { speciesCodes } from '@farm/domain/register/eppoCodes';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/components/Button';
@@ -58,6 +59,10 @@ export function CropFormScreen({ navigation, route }: ScreenProps<'CropForm'>): 
   });
 
   const { species, sownOn, status } = form.values;
+  const isTreated = useMemo(
+    () => view.interventions.some(({ type, cropIds }) => type === 'treatment' && cropIds.includes(cropId)),
+    [cropId, view],
+  );
   const changeStatus = (chosen: Crop['status']): void => {
     form.field('status').onChange(chosen);
     // A crop that is entered as already finished is of some earlier day, which only the grower knows.
@@ -108,6 +113,16 @@ export function CropFormScreen({ navigation, route }: ScreenProps<'CropForm'>): 
         {...form.input('expectedYieldKg')}
         suffix={t('units.kg')}
       />
+      {isTreated && (
+        <TextField
+          label={t('register.columns.eppoCode')}
+          {...form.input('eppoCode')}
+          placeholder={speciesCodes(view.crops)(species)}
+          hint={t('register.codeHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
       {crop && <DeleteCropButton crop={crop} onDeleted={leaveDeleted} />}
       {question}
     </Screen>
