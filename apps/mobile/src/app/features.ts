@@ -9,6 +9,7 @@ import { moderationFeature } from '@/screens/moderation/feature';
 import { plannerFeature } from '@/screens/planner/feature';
 import { plotsFeature } from '@/screens/plots/feature';
 import { profileFeature } from '@/screens/profile/feature';
+import { registerFeature } from '@/screens/register/feature';
 import { syncFeature } from '@/screens/sync/feature';
 import { weatherFeature } from '@/screens/weather/feature';
 import type { Feature } from '@/navigation/routes';
@@ -22,6 +23,7 @@ export const FEATURES: Feature[] = [
   weatherFeature,
   insightsFeature,
   plannerFeature,
+  registerFeature,
   communityFeature,
   mapFeature,
   challengesFeature,
