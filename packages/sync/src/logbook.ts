@@ -22,7 +22,7 @@ export interface Target {
   record: { id: string };
 }
 
-/** What one save deleted: a record, a job's entries, a whole import. Never empty. */
+/** What one save deleted: a record, a job's entries, a whole import. Never empty, and in no order. */
 export type Deletion = readonly StoredChange[];
 
 /** Told now and then how many of the records have been dealt with. */

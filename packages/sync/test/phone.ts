@@ -1,4 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import { unpackOps } from '@farm/domain/logbook/opTables';
 import {
   keepOnlyUnsent,
   openLogbook,
@@ -19,7 +20,11 @@ export const json = (status: number, body: unknown, headers = {}) => ({
   text: JSON.stringify(body),
 });
 
-export const bodyOf = ({ body }: HttpRequest) => JSON.parse(body);
+/** With a batch's tables as plain `ops`. */
+export function bodyOf({ body = '{}' }: HttpRequest) {
+  const { tables, ...rest } = JSON.parse(body);
+  return tables ? { ...rest, ops: unpackOps(tables) } : rest;
+}
 
 /** The real engine on a device whose storage, network and timers a test controls. */
 export class Phone {

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@farm/domain/durations';
 import { gunzipSync } from 'node:zlib';
+import { unpackOps } from '@farm/domain/logbook/opTables';
 import { aPlot } from '../../../../packages/domain/test/builders';
 import { connect, silence } from '../../test/network';
 import { EMAIL, PROFILE } from '../../test/openApp';
@@ -22,7 +23,7 @@ test('a backlog leaves the phone gzipped once, under its header', async () => {
   connect(({ url }, { headers, body }) => {
     if (url !== '/sync') return undefined;
     const isGzipped = headers['content-encoding'] === 'gzip';
-    const { ops } = JSON.parse(String(isGzipped ? gunzipSync(body) : body));
+    const ops = unpackOps(JSON.parse(String(isGzipped ? gunzipSync(body) : body)).tables);
     if (ops.length > 0) batches.push([isGzipped, ops.length, ops[0].record.name]);
     const results = ops.map(({ record }) => ({ id: record.id, status: 200 }));
     const reply = { results, changes: {}, cursor: 30, more: false, epoch: 'first', reset: false };

@@ -33,6 +33,11 @@ async function surveyPage(db: Db, span: Span): Promise<Survey | undefined> {
   return rows[0];
 }
 
+/** Nothing, unless the page is full. */
+export async function endOfPage(db: Db, span: Span): Promise<number | undefined> {
+  return (await surveyPage(db, span))?.fullAt ?? undefined;
+}
+
 export interface PulledPage {
   changes: Changes;
   /** The revision that the page reaches. */
@@ -49,7 +54,9 @@ export async function pull(db: Db, span: Span): Promise<PulledPage> {
   const page = { ...span, upTo: fullAt ?? span.upTo };
   for (const resource of RESOURCES.filter((name) => sources?.includes(name))) {
     const table = TABLES[resource];
-    const rows = await readOwned(db, resource, { where: inSpan(table, page), orderBy: table.revision });
+    // Records of one type are alike, and compress better side by side.
+    const orderBy = 'type' in table ? sql`${table.type}, ${table.revision}` : table.revision;
+    const rows = await readOwned(db, resource, { where: inSpan(table, page), orderBy });
     Object.assign(changes, { [resource]: rows.map(({ ownerId, ...record }) => record) });
   }
   if (sources?.includes('tombstones')) {
@@ -63,7 +70,7 @@ export async function pull(db: Db, span: Span): Promise<PulledPage> {
   return {
     changes,
     reached: page.upTo,
-    nextReaches: (await surveyPage(db, { ...span, after: page.upTo }))?.fullAt ?? undefined,
+    nextReaches: await endOfPage(db, { ...span, after: page.upTo }),
     missingPhotos: await notUploaded(db, changes.interventions.flatMap(photoKeysOf)),
   };
 }

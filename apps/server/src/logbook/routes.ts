@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import { idParamsSchema, MAX_SYNC_BYTES, pageOf, pageQuerySchema } from '@farm/domain/api';
 import { id } from '@farm/domain/input/fields';
 import { purgedSchema } from '@farm/domain/logbook/records';
@@ -74,7 +75,12 @@ export const logbookRoutes: Subject = (app, services) => {
 
   app.post(
     '/sync',
-    { bodyLimit: MAX_SYNC_BYTES, schema: { body: syncRequestSchema, response: { 200: syncReplySchema } } },
+    {
+      bodyLimit: MAX_SYNC_BYTES,
+      // Short blocks give each column its own codes, and short matches among random digits cost more than they save.
+      compress: { zlibOptions: { memLevel: 5, strategy: constants.Z_FILTERED } },
+      schema: { body: syncRequestSchema, response: { 200: syncReplySchema } },
+    },
     ({ grower, body }) => sync(services, push, grower, body),
   );
 };

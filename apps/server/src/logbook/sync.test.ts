@@ -1,6 +1,7 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { MAX_SYNC_BYTES } from '@farm/domain/api';
 import { unpackChanges } from '@farm/domain/logbook/changePages';
+import { packOps } from '@farm/domain/logbook/opTables';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { anEntry, aPlot } from '../../../../packages/domain/test/builders';
 import { startTestServer } from '../../test/server';
@@ -34,6 +35,31 @@ test('ops apply in order, and a bad one fails alone', async () => {
   expect(results[1]).toEqual({ id: plot.id, status: 200 });
   expect(results[6].record).toMatchObject(edited);
   expect((await grower.get('/interventions')).body.items).toMatchObject([edited]);
+});
+
+test('tables of ops keep their order, and a field that a record leaves out stays out', async () => {
+  const plot = aPlot();
+  const [entry, other] = entriesOn(plot, 2);
+  const { valueEur, ...later } = {
+    ...entry,
+    notes: 'Later',
+    updatedAt: new Date(Date.now() + 5).toISOString(),
+  };
+  const entries = [{ ...entry, valueEur: 4 }, { ...other, type: 'nap' }, later];
+  const tables = packOps(entries.map((record) => op('interventions', record)));
+  const { results } = await sync({ ops: [op('plots', plot)], tables });
+  expect([tables.length, results.map(({ status }) => status)]).toEqual([2, [200, 200, 400, 200]]);
+  expect((await grower.get('/interventions')).body.items).toMatchObject([{ notes: 'Later', valueEur: 4 }]);
+});
+
+test.each([
+  ['uneven columns', [{ id: [1, 2], name: [1] }]],
+  ['no columns', [{}]],
+  ['columns that are no lists', [{ id: null }]],
+  ['over 1,000 rows in all', [{ id: Array(600).fill(1) }, { id: Array(401).fill(1) }]],
+])('tables with %s are refused', async (_, all) => {
+  const tables = all.map((columns) => ({ resource: 'plots', columns }));
+  expect((await grower.post('/sync', { tables })).status).toBe(400);
 });
 
 test("a pull brings other devices' writes once, and not the request's own", async () => {

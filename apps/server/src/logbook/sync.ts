@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { id } from '@farm/domain/input/fields';
 import { packChanges } from '@farm/domain/logbook/changePages';
+import { unpackOps } from '@farm/domain/logbook/opTables';
 import type { SyncReply, syncRequestSchema, SyncResult } from '@farm/domain/logbook/syncMessages';
 import type { z } from 'zod';
 import { wasDeleted } from '../account/deletion';
@@ -9,7 +10,7 @@ import { isoAt } from '../database/columns';
 import { readEpoch } from '../database/epoch';
 import { accountDeleted, ApiError } from '../http/errors';
 import type { Services } from '../services';
-import { noChanges, pull } from './pull';
+import { endOfPage, noChanges, pull } from './pull';
 import type { Outcome, Push } from './push';
 
 function toResult(outcome: Outcome, op: unknown, { language }: Grower): SyncResult {
@@ -43,19 +44,23 @@ export async function sync(
   const formerProfile = isOtherEpoch && id.safeParse(request.epoch?.split('.')[1]).data;
   if (formerProfile && (await wasDeleted(db, formerProfile))) throw accountDeleted();
 
-  const { outcomes, before, after } = await push(grower, request.ops);
+  const ops = request.ops.concat(unpackOps(request.tables));
+  const { outcomes, before, after } = await push(grower, ops);
   const reset = isOtherEpoch || (request.cursor ?? 0) > before;
   const from = reset ? 0 : (request.cursor ?? 0);
   const span = { ownerId: grower.id, after: from, upTo: before, limit: request.limit };
   const page = request.pull ? await pull(db, span) : undefined;
   const more = page !== undefined && page.reached < before;
+  const onlyAsksAhead = !page && ops.length === 0 && typeof request.cursor === 'number';
   return {
-    results: outcomes.map((outcome, at) => toResult(outcome, request.ops[at], grower)),
+    results: outcomes
+      .map((outcome, at) => toResult(outcome, ops[at], grower))
+      .map((result, at) => (at < request.ops.length ? result : { ...result, id: undefined })),
     changes: packChanges(page?.changes ?? noChanges()),
     // The last page steps over this request's own writes, which the results have settled.
     cursor: page ? (more ? page.reached : after) : from,
     more,
-    nextCursor: page?.nextReaches,
+    nextCursor: onlyAsksAhead ? await endOfPage(db, span) : page?.nextReaches,
     missingPhotos: page?.missingPhotos,
     epoch,
     reset,

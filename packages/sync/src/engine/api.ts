@@ -1,4 +1,5 @@
 import { unpackChanges, type Changes } from '@farm/domain/logbook/changePages';
+import { packOps } from '@farm/domain/logbook/opTables';
 import type { Resource } from '@farm/domain/logbook/resources';
 import { readServerRecord } from '@farm/domain/logbook/storedRecords';
 import {
@@ -45,8 +46,7 @@ function answerTo(op: RowChange, result: SyncResult | undefined): OpAnswer | und
   if (!result) return undefined;
   if (result.status >= 400) return failureOf(result.status, result);
   const stored = result.record === undefined ? op.record : storedVersion(op, result.record);
-  if (!stored || result.id !== op.record.id) return undefined;
-  return { kind: 'ok', value: { stored, missingPhotos: result.missingPhotos ?? [] } };
+  return stored && { kind: 'ok', value: { stored, missingPhotos: result.missingPhotos ?? [] } };
 }
 
 /** The logbook's routes. Each call resolves with an answer that was checked, or throws an `Interruption`. */
@@ -79,10 +79,7 @@ export class Api {
   }
 
   exchange(position: Omit<SyncRequest, 'ops'>, ops: readonly RowChange[] = []): Promise<Answer<Exchange>> {
-    const text = JSON.stringify({
-      ...position,
-      ops: ops.map(({ resource, record }) => ({ resource, record })),
-    });
+    const text = JSON.stringify({ ...position, tables: packOps(ops) });
     const headers = ops.length === 0 ? JSON_BODY : { ...JSON_BODY, 'content-encoding': 'gzip' };
     const sentAt = this.clock.now();
     return this.call({ method: 'POST', path: '/sync', headers, body: text }, (body) => {

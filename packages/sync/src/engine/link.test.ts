@@ -1,6 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@farm/domain/durations';
 import { expect, test } from 'vitest';
 import { serverForGrowers, statesOn } from '../../test/growers';
+import { bodyOf } from '../../test/phone';
 import { Phone } from '../../test/phone';
 
 const { server, aGrower } = await serverForGrowers();
@@ -63,7 +64,7 @@ test.each([
 
 test('a batch that never gets its answer is split', async () => {
   const { phone, entries, stored } = await aTimedPhone();
-  phone.latencyMs = ({ body = '{}' }) => (JSON.parse(body).ops?.length > 300 ? Infinity : 0);
+  phone.latencyMs = (request) => (bodyOf(request).ops?.length > 300 ? Infinity : 0);
   await phone.save('interventions', ...entries(450));
   await phone.settle(MINUTE_MS);
   expect(await stored()).toHaveLength(450);

@@ -14,7 +14,7 @@ interface PageRequest {
 export class PageReader {
   private next: PageRequest;
   private afterNext: PageRequest | undefined;
-  private cancelTimer: (() => void) | undefined;
+  private cancelAsking: (() => void) | undefined;
   private lastAskedAt: number;
 
   constructor(
@@ -24,6 +24,7 @@ export class PageReader {
   ) {
     this.lastAskedAt = clock.now();
     this.next = { position: from };
+    if (from.cursor === null) this.askForSecondPage().catch(() => undefined);
     void this.send(this.next);
   }
 
@@ -36,18 +37,29 @@ export class PageReader {
   askAfter({ epoch, cursor, nextCursor }: Exchange): void {
     this.stop();
     const { afterNext } = this;
-    const isOnItsWay = afterNext?.answer && afterNext.position.cursor! <= cursor;
+    const isOnItsWay =
+      afterNext?.answer && afterNext.position.epoch === epoch && afterNext.position.cursor! <= cursor;
     // Two pages asked for together also arrive together, and leave the link idle afterwards.
     const delayMs = isOnItsWay ? 0 : (this.clock.now() - this.lastAskedAt) / 2;
     this.lastAskedAt = this.clock.now();
     this.next = isOnItsWay ? afterNext : { position: { epoch, cursor } };
     void this.send(this.next);
     const later = (this.afterNext = nextCursor ? { position: { epoch, cursor: nextCursor } } : undefined);
-    if (later) this.cancelTimer = this.clock.after(delayMs, () => void this.send(later));
+    if (later) this.cancelAsking = this.clock.after(delayMs, () => void this.send(later));
   }
 
   stop(): void {
-    this.cancelTimer?.();
+    this.cancelAsking?.();
+  }
+
+  /** Learns where the first page ends while the server still reads it, which spares the link a round trip of idling. */
+  private async askForSecondPage(): Promise<void> {
+    let isWanted = true;
+    this.cancelAsking = () => (isWanted = false);
+    const answer = await this.api.exchange({ ...this.next.position, cursor: 0, pull: false });
+    if (!isWanted || answer.kind !== 'ok' || !answer.value.nextCursor) return;
+    this.afterNext = { position: { epoch: answer.value.epoch, cursor: answer.value.nextCursor } };
+    void this.send(this.afterNext);
   }
 
   private send(request: PageRequest): Promise<Answer<Exchange>> {

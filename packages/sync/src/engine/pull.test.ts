@@ -7,8 +7,8 @@ import { bodyOf, never } from '../../test/phone';
 import { deliverTo } from '../../test/realServer';
 
 const { server, aGrower } = await serverForGrowers();
-const cursors = (phone) =>
-  phone.requests.filter(({ path }) => path === '/sync').map((sent) => bodyOf(sent).cursor);
+const isPull = (request) => request.path === '/sync' && bodyOf(request).pull !== false;
+const cursors = (phone) => phone.requests.filter(isPull).map((sent) => bodyOf(sent).cursor);
 
 const large = await aGrower(0);
 const tenThousand = large.entries(10_000);
@@ -24,6 +24,16 @@ test('a new phone shows the newest entries before the first page of its pull', a
     interventions: { length: 50, 0: { id: tenThousand.at(-1).id } },
   });
   expect(seen.at(-1)).toMatchObject({ complete: true, interventions: { length: 10_000 } });
+});
+
+test('the second page of a first pull is asked for before the first has come, and no page twice', async () => {
+  const phone = await large.newPhone();
+  phone.latencyMs = (request) => (isPull(request) ? 1000 : 0);
+  await phone.sync();
+  expect(cursors(phone)).toEqual([null, 2000]);
+  await phone.settle(10_000);
+  expect(cursors(phone)).toEqual([null, 2000, 4000, 6000, 8000, 10_000]);
+  expect(idsOf(phone.entries)).toEqual(idsOf(tenThousand));
 });
 
 test('field case 9: a first pull that is cut deletes nothing, and goes on from there', async () => {
@@ -83,8 +93,10 @@ test('an entry saved during a long pull is sent before the rest of it', async ()
     return deliver(request);
   };
   await phone.sync();
-  const order = phone.requests.map(({ method }) => method).filter((method) => method !== 'GET');
-  expect(order.slice(0, 4)).toEqual(['POST', 'PUT', 'POST', 'POST']);
+  const order = phone.requests
+    .filter((sent) => isPull(sent) || sent.method === 'PUT')
+    .map((sent) => bodyOf(sent).cursor ?? sent.method);
+  expect(order.filter((step) => step !== 2000).slice(0, 3)).toEqual(['POST', 'PUT', 4000]);
   expect(phone.entries).toHaveLength(4501);
 });
 

@@ -15,10 +15,14 @@ export interface UnseenWork {
   work: StoredChange;
 }
 
-function latestFirst(one: Deletion, other: Deletion): number {
-  const a = one[0]!.record;
-  const b = other[0]!.record;
-  return (a.updatedAt === b.updatedAt ? a.id > b.id : a.updatedAt > b.updatedAt) ? -1 : 1;
+function latestFirst(byEdit: ReadonlyMap<string, Deletion>): Deletion[] {
+  const stampOf = (deletion: Deletion): string =>
+    deletion.reduce((latest, { record }) => (record.updatedAt > latest ? record.updatedAt : latest), '');
+  const byStamp = new Map([...byEdit].map(([edit, deletion]) => [stampOf(deletion) + edit, deletion]));
+  return [...byStamp.keys()]
+    .sort()
+    .reverse()
+    .map((stamp) => byStamp.get(stamp)!);
 }
 
 /** Each deletion without the records that would stay hidden, because their plot was deleted apart from them. */
@@ -57,9 +61,7 @@ export class Deletions {
 
   /** The same list until it changes. */
   all(): readonly Deletion[] {
-    return (this.listedDeleted ??= [...groupBy(this.deleted.values(), ({ edit }) => edit).values()].sort(
-      latestFirst,
-    ));
+    return (this.listedDeleted ??= latestFirst(groupBy(this.deleted.values(), ({ edit }) => edit)));
   }
 
   /** The same list until it changes. */

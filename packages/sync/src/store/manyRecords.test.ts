@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib';
 import { HOUR_MS } from '@farm/domain/durations';
 import { packChanges } from '@farm/domain/logbook/changePages';
+import { packOps } from '@farm/domain/logbook/opTables';
 import { ADDED_FIELDS } from '@farm/domain/logbook/records';
 import { expect, test } from 'vitest';
 import { ZodError } from 'zod';
@@ -130,7 +131,7 @@ test('what is deleted together is one deletion on every phone, strands nothing, 
   expect([sizes(phone), phone.entries.length, stranded]).toEqual([[1], 1238, []]);
 });
 
-test('blank added fields cost under 2 bytes an entry in storage and pulls, and under 4 in pushes', async () => {
+test('blank added fields cost under 2 bytes an entry in storage, pulls and pushes', async () => {
   const rows = (await aGrower()).entries(1000);
   const bare = rows.map((row) =>
     Object.fromEntries(Object.entries(row).filter(([field]) => !(field in ADDED_FIELDS.interventions))),
@@ -141,5 +142,5 @@ test('blank added fields cost under 2 bytes an entry in storage and pulls, and u
   expect(
     extra((interventions) => gzipped(packChanges({ ...perResource(() => []), interventions }))),
   ).toBeLessThan(2);
-  expect(extra((list) => gzipped(as('interventions', list)))).toBeLessThan(4);
+  expect(extra((list) => gzipped(packOps(as('interventions', list))))).toBeLessThan(2);
 });

@@ -1,9 +1,16 @@
 import { engineWith, WITHOUT_ENTRY_ID, type Cut } from '../editedEngine';
 import type { Releases } from './world';
 
+/** It lacks a field. It also stores few rows in a value, so that a seed's records fill several pages and queue parts. */
+export const EARLIER_RELEASE: Cut[] = [
+  WITHOUT_ENTRY_ID,
+  ['store/packedRows.ts', 'PER_VALUE = 250', 'PER_VALUE = 5'],
+];
+
 /** Rules of the protocol, each with the edit to the engine's source that takes it out. */
 export const BROKEN_RULES: Record<string, Cut> = {
   'a save is written to storage': ['store/queueParts.ts', 'await this.storage.write(part, piece.text);', ''],
+  'a save is kept whole or not at all': ['store/queueParts.ts', 'next ? [SAVING_PREFIX + save] : []', '[]'],
   'a stamp comes after the previous one': ['store/serverClock.ts', 'Date.parse(stamp) + 1', '0'],
   'a stamp ahead of the server is made again': ['engine/attempts.ts', 'this.aheadOfClock.push(change);', ''],
   'a lost edit is told': ['engine/intake.ts', '...this.overtaken(rows), ...lost', ''],
@@ -95,6 +102,6 @@ export async function engineWithout(rule: string): Promise<Releases> {
   const cut = BROKEN_RULES[rule];
   return {
     current: await engineWith(rule, [cut]),
-    earlier: await engineWith(`${rule}, earlier`, [cut, WITHOUT_ENTRY_ID]),
+    earlier: await engineWith(`${rule}, earlier`, [cut, ...EARLIER_RELEASE]),
   };
 }

@@ -7,7 +7,7 @@ import { checkStranded, checkToldOfPurge } from './strandedChecks';
 import type { World } from './world';
 
 const contentsOf = ({ history }: World, { logbook }: Phone) => ({
-  view: logbook.view(),
+  view: { ...logbook.view(), deleted: logbook.view().deleted.map((deletion) => new Set(deletion)) },
   records: history.records.map(({ resource, id }) => logbook.find(resource, id)),
 });
 
@@ -60,6 +60,15 @@ function checkNothingLost(world: World, fresh: Phone, { resource, id }: Version)
   }
 }
 
+function checkWholeSaves({ history }: World, { logbook }: Phone) {
+  for (const job of history.jobs) {
+    const kept = job.filter(
+      ({ resource, id }) => logbook.find(resource, id) || logbook.isPurged(resource, id),
+    );
+    assert.ok([0, job.length].includes(kept.length), `only a part of the save of ${job[0].label} was kept`);
+  }
+}
+
 function checkNoFalseNotice({ history }: World, { status }: Phone) {
   for (const { resource, record } of status.replaced.filter(({ purged }) => !purged)) {
     const mine = history.versionOf(resource, record);
@@ -93,5 +102,6 @@ export async function check(world: World) {
   for (const record of world.history.records) checkNothingLost(world, fresh, record);
   for (const record of world.history.records) checkStranded(world, fresh, record);
   for (const phone of world.phones) checkNoFalseNotice(world, phone);
+  checkWholeSaves(world, fresh);
   await checkPhotos(world, fresh);
 }

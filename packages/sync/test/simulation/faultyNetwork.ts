@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import type { HttpOutcome, HttpRequest } from '../../src';
-import { bodyOf, json, type Deliver, type Phone } from '../phone';
+import { json, type Deliver, type Phone } from '../phone';
 import { edit } from './growerActions';
 import type { World } from './world';
 
@@ -36,7 +36,9 @@ export function faultyNetwork(world: World, phone: Phone): Phone['network'] {
   async function reachServer(request: HttpRequest, deliver: Deliver) {
     world.server.clock.advance(20);
     const isPaged = request.path === '/sync' && typeof request.body === 'string';
-    const body = isPaged ? JSON.stringify({ ...bodyOf(request), limit: world.pageSize }) : request.body;
+    const body = isPaged
+      ? JSON.stringify({ ...JSON.parse(request.body), limit: world.pageSize })
+      : request.body;
     const reply = await deliver({ ...request, body });
     world.history.observe(request, reply);
     if (

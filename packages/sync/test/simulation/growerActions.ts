@@ -36,8 +36,8 @@ function newRecord(world: World, phone: Phone, wanted: string) {
   return { resource, record: { id: random.uuid(), ...fields[resource]() } };
 }
 
-/** Starts a save. It is not awaited, since a killed app never finishes one. */
-function save(world: World, phone: Phone, { resource, record }) {
+/** Notes an edit in the history, and gives it its label. */
+function labelled(world: World, phone: Phone, { resource, record }) {
   const { history } = world;
   const { logbook } = phone;
   const basedOn = logbook.find(resource, record.id);
@@ -61,16 +61,30 @@ function save(world: World, phone: Phone, { resource, record }) {
   version.entryId = fields.entryId ?? version.basedOn?.entryId;
   history.versions.push(version);
   world.log(phone, `saves ${version.label} of ${resource} ${record.id}${record.deleted ? ', deleted' : ''}`);
-  logbook.save({ resource, record: { ...fields, [LABEL_FIELDS[resource]]: version.label }, basedOn }).then(
+  return {
+    version,
+    edit: { resource, record: { ...fields, [LABEL_FIELDS[resource]]: version.label }, basedOn },
+  };
+}
+
+/** Starts a save. It is not awaited, since a killed app never finishes one. */
+function save(world: World, phone: Phone, ...changes) {
+  const { history } = world;
+  const { logbook } = phone;
+  const made = changes.map((change) => labelled(world, phone, change));
+  logbook.saveAll(made.map(({ edit }) => edit)).then(
     () => {
-      version.saved = true;
-      version.held?.push(history.heldBy({ logbook }));
-      const shown = logbook.find(resource, record.id);
-      if (history.versionOf(resource, shown) === version) version.stamp = shown.updatedAt;
-      else world.problems.push(`${version.label} did not show after Save`);
+      for (const { version } of made) {
+        version.saved = true;
+        version.held?.push(history.heldBy({ logbook }));
+        const shown = logbook.find(version.resource, version.id);
+        if (history.versionOf(version.resource, shown) === version) version.stamp = shown.updatedAt;
+        else world.problems.push(`${version.label} did not show after Save`);
+      }
     },
     (error) => error.name === StorageFullError.name || world.problems.push(`Save failed: ${error}`),
   );
+  return made.map(({ version }) => version);
 }
 
 export function create(world: World, phone: Phone) {
@@ -84,9 +98,21 @@ export function create(world: World, phone: Phone) {
   save(world, phone, newRecord(world, phone, resource));
 }
 
-/** Enough entries for the batch route. */
+/** One save, with enough entries for the batch route. */
 export function createMany(world: World, phone: Phone) {
-  for (let count = 0; count < 12; count++) save(world, phone, newRecord(world, phone, 'interventions'));
+  const job = Array.from({ length: 12 }, () => newRecord(world, phone, 'interventions'));
+  world.history.jobs.push(save(world, phone, ...job));
+}
+
+export function deleteOrRestoreMany(world: World, phone: Phone) {
+  const held = (world.random.pick(world.history.jobs) ?? [])
+    .map(({ resource, id }) => ({ resource, record: phone.logbook.find(resource, id) }))
+    .filter(({ record }) => record);
+  save(
+    world,
+    phone,
+    ...held.map(({ resource, record }) => ({ resource, record: { ...record, deleted: !record.deleted } })),
+  );
 }
 
 /** Others may be working on it. */
@@ -104,6 +130,11 @@ export function edit(world: World, phone: Phone) {
   const { resource, id } = random.pick(random.chance(0.75) ? known.slice(0, 3) : known);
   const record = { ...phone.logbook.find(resource, id) };
   record.deleted = !record.deleted && random.chance(0.2);
+  if (resource === 'crops' && random.chance(0.4))
+    Object.assign(record, {
+      plotId: random.pick(phone.logbook.view().plots)?.id ?? record.plotId,
+      earlierPlaces: [{ until: someDay(world), plotId: record.plotId }],
+    });
   if ('at' in record && random.chance(0.4))
     Object.assign(record, {
       at: someDay(world),

@@ -36,6 +36,8 @@ export interface Version {
 /** Every edit of one simulation, as the grower and the wire saw it. It knows nothing of the engine's insides. */
 export class History {
   readonly versions: Version[] = [];
+  /** New records that were saved together. */
+  readonly jobs: Version[][] = [];
 
   versionOf(resource, record): Version | undefined {
     return record && this.versions.find(({ label }) => label === record[LABEL_FIELDS[resource]]);

@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
 import { startTestServer } from '../../../../apps/server/test/server';
 import * as current from '../../src';
-import { engineWith, WITHOUT_ENTRY_ID } from '../editedEngine';
+import { engineWith } from '../editedEngine';
+import { EARLIER_RELEASE } from './brokenRules';
 import { check } from './checks';
 import { World, type Releases } from './world';
 
@@ -15,7 +16,7 @@ export async function startSimulator() {
   server.clock.set(START);
   const grower = await server.signIn();
   const reset = await server.snapshot();
-  const intact: Releases = { current, earlier: await engineWith('earlier', [WITHOUT_ENTRY_ID]) };
+  const intact: Releases = { current, earlier: await engineWith('earlier', EARLIER_RELEASE) };
   let played = 0;
 
   return {

@@ -5,7 +5,7 @@ import { Phone } from '../phone';
 import { seededRandom, type Random } from '../random';
 import { deliverTo } from '../realServer';
 import { faultyNetwork } from './faultyNetwork';
-import { create, createMany, deletePlotOrCrop, edit } from './growerActions';
+import { create, createMany, deleteOrRestoreMany, deletePlotOrCrop, edit } from './growerActions';
 import { History } from './history';
 
 const SKEWS_MS = [
@@ -110,6 +110,7 @@ export class World {
       [3, () => void phone.logbook.sync()],
       [3, () => this.offline.delete(phone) || this.offline.add(phone)],
       [1, () => deletePlotOrCrop(this, phone)],
+      [1, () => deleteOrRestoreMany(this, phone)],
       [1, () => phone.kill()],
       [1, () => (this.knowsEntryId(phone) ? this.signOut(phone) : this.update(phone))],
       [2, () => this.hasWrongClocks && this.setClock(phone)],
