@@ -4,11 +4,24 @@ import { afterAll, expect, test } from 'vitest';
 import { openEarlierDatabase } from '../../test/earlierDatabase';
 import stored from '../../test/firstSchema.json' with { type: 'json' };
 import { startTestServer } from '../../test/server';
+import { photos } from '../media/tables';
 import { results } from '../results/tables';
 
 const [[profile], [post]] = [stored.rows.profiles, stored.rows.posts];
-const discreet = { ...profile, id: randomUUID(), email: 'discreet@example.org', visibility: 'groups', revision: 0 };
-const forMembers = { ...post, id: randomUUID(), author_id: discreet.id, photo_keys: [], intervention_id: null };
+const discreet = {
+  ...profile,
+  id: randomUUID(),
+  email: 'discreet@example.org',
+  visibility: 'groups',
+  revision: 0,
+};
+const forMembers = {
+  ...post,
+  id: randomUUID(),
+  author_id: discreet.id,
+  photo_keys: [],
+  intervention_id: null,
+};
 const share = { ...post, id: sharePostId(post.intervention_id), group_id: null, photo_keys: [randomUUID()] };
 const challenge = {
   ...{ id: randomUUID(), metric: 'harvest_kg', target: 20, level: 'any', deleted: false, edits: 0 },
@@ -52,4 +65,8 @@ test('stored posts keep their audience, and a share loses the photo that had lef
 
 test('stored badges keep their titles', async () => {
   expect((await get('/badges')).body.items).toMatchObject([{ id: challenge.id, title: 'Harvest 20 kg' }]);
+});
+
+test('stored photos stay uploaded, and wait to be measured', async () => {
+  expect(await server.db.select().from(photos)).toMatchObject([{ uploaded: true, bytes: null }]);
 });

@@ -36,13 +36,13 @@ export async function recompute(db: Db, basis: Basis, now: number): Promise<void
     readScoredChallenges(db, now),
     db.select().from(completions).where(eq(completions.profileId, profileId)),
   ]);
+  const clock = { now, timeZone: timeZoneOf(basis) };
   const cheapest = await step(() => cheapestPractices(ledger));
-  const figures = [...ownFigures(ledger)].map(([species, own]) => ({
+  const figures = [...(await step(() => ownFigures(ledger, clock)))].map(([species, own]) => ({
     species,
     ...own,
     cheapest: cheapest.get(species) ?? null,
   }));
-  const clock = { now, timeZone: timeZoneOf(basis) };
   const attempts: Attempt[] = [];
   for (const challenge of challenges)
     if (isOpenTo(challenge, level)) attempts.push(await step(() => attemptAt(challenge, ledger, clock)));

@@ -49,7 +49,7 @@ async function connectTo(posts) {
   return posts;
 }
 
-const theSwitch = () => screen.getByLabelText('Share to feed');
+const theSwitch = () => screen.UNSAFE_getByProps({ 'aria-label': 'Share to feed' });
 const turn = (on) => act(async () => fireEvent(theSwitch(), 'valueChange', on));
 
 function standAt(latitude, longitude) {
@@ -64,10 +64,10 @@ test('a waiting share shows, counts as pending, and is never posted once it is t
   expect(screen.getByText('Growers in your region will see it.')).toBeOnTheScreen();
   await press('Save');
   await screen.findByText('1 share to post or withdraw');
-  expect(theSwitch()).toHaveProp('value', true);
+  expect(theSwitch().props.value).toBe(true);
   await turn(false);
   await press('Save');
-  expect(theSwitch()).toHaveProp('value', false);
+  expect(theSwitch().props.value).toBe(false);
   expect(await connectTo([])).toEqual([]);
 });
 
@@ -78,7 +78,7 @@ test('a posted share shows with no signal, and turning it off deletes the post',
   const posts = await connectTo([]);
   expect(posts).toHaveLength(1);
   await screen.findByText(/^Posted/);
-  expect(theSwitch()).toHaveProp('value', true);
+  expect(theSwitch().props.value).toBe(true);
   await turn(false);
   await press('Save');
   expect(await connectTo(posts)).toEqual([]);

@@ -61,15 +61,15 @@ test('the device is wiped only once the server has deleted the account', async (
 
 test('sharing the location asks for permission, and stays off and says why when that is refused', async () => {
   await openProfile({ routes: { 'PUT /me': ({ data }) => ({ ...PROFILE, ...JSON.parse(data) }) } });
-  const theSwitch = () => screen.getByLabelText('Share my location');
+  const theSwitch = () => screen.UNSAFE_getByProps({ 'aria-label': 'Share my location' });
   const turnOn = () => act(async () => fireEvent(theSwitch(), 'valueChange', true));
   await turnOn();
   expect(screen.getByText(/your posts get no pin/)).toBeOnTheScreen();
-  expect(theSwitch()).toHaveProp('value', false);
+  expect(theSwitch().props.value).toBe(false);
   Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
   await turnOn();
   expect(screen.queryByText(/your posts get no pin/)).toBeNull();
-  expect(theSwitch()).toHaveProp('value', true);
+  expect(theSwitch().props.value).toBe(true);
 });
 
 test('the language changes with no signal, outlasts an older profile, and reaches the server later', async () => {

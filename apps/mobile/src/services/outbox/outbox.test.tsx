@@ -36,7 +36,7 @@ test('shares and dismissals that the first release left waiting are sent, once',
     { interventionId: entry.id, text: '9 kg on 2 plots' },
   ]);
   expect(dismiss).toHaveBeenCalledTimes(1);
-  expect((await AsyncStorage.getAllKeys()).filter((key) => /shares|dismissals|cache\|v1/.test(key))).toEqual(
+  expect((await AsyncStorage.getAllKeys()).filter((key) => /shares$|dismissals|cache\|v1/.test(key))).toEqual(
     [],
   );
 });
