@@ -4,7 +4,8 @@ import { setModerator } from '../apps/server/src/commands/moderator';
 import { openDatabase } from '../apps/server/src/database/open';
 import { readSettings } from '../apps/server/src/settings';
 import { fillCommunity } from './community';
-import { demoLogbook } from './logbook';
+import { DemoLogbook } from './logbook';
+import { drawPhoto } from './photos';
 import { DemoSite, type DemoGrower } from './site';
 
 export const DEMO_EMAIL = 'demo@example.org';
@@ -18,6 +19,7 @@ async function addGrower(site: DemoSite, number: number, appetite: number, now: 
     lat: 48.16 + 0.02 * number * Math.cos(number * 2),
     lon: -2.8 + 0.03 * number * Math.sin(number * 2),
     appetite,
+    isShown: number === 0,
   };
   const grower = await site.signIn(number ? `neighbour${number}@example.org` : DEMO_EMAIL, farm);
   const displayName = number ? `Neighbour ${number}` : 'Demo grower';
@@ -33,7 +35,13 @@ async function addGrower(site: DemoSite, number: number, appetite: number, now: 
   });
 
   // Each neighbour stopped logging a day before the last, which spreads the leaderboard.
-  const ops = demoLogbook(farm, now - number * 24 * HOUR_MS);
+  const { ops, photos } = new DemoLogbook(farm, now - number * 24 * HOUR_MS);
+  for (const scene of photos) {
+    const form = new FormData();
+    form.append('key', scene.key);
+    form.append('file', new Blob([new Uint8Array(await drawPhoto(scene))], { type: 'image/jpeg' }));
+    await grower.call('POST', '/media', form);
+  }
   while (ops.length > 0) {
     const body = { ops: ops.splice(0, OPS_PER_REQUEST), pull: false };
     const { results } = await grower.call<{ results: { status: number }[] }>('POST', '/sync', body);

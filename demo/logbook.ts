@@ -2,17 +2,23 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@farm/domain/durations';
 import type { InterventionType } from '@farm/domain/logbook/interventionTypes';
 import type { Resource } from '@farm/domain/logbook/resources';
-import { CROP_PLAN, PLOTS, type Planting } from './cropPlan';
+import { isPlanted } from '@farm/domain/logbook/room';
+import { BEDS, CROP_PLAN, ON_RENTED, onBeds, PLOTS, RENTED, type Planting, type PlotPlan } from './cropPlan';
+import type { Scene } from './photos';
+import { WEEK, weekly, wobble, workOn, type Work } from './work';
 
 const METRES_PER_DEGREE = 111_195;
 const PAST_YEARS = 2;
-const WEEK = 7;
+const ORCHARD_YEARS = 9;
+const NURSERY_M2 = 4;
 
 export interface Farm {
   lat: number;
   lon: number;
   /** Scales the water and money that the farm uses. */
   appetite: number;
+  /** The farm that the demo signs in to. It alone has the block of beds and the photos. */
+  isShown: boolean;
 }
 
 export interface Op {
@@ -20,114 +26,133 @@ export interface Op {
   record: object;
 }
 
-interface Work {
-  day: number;
-  type: InterventionType;
-  quantity?: number;
-  labourMin: number;
-  costEur?: number;
-  product?: string;
-}
-
 const iso = (ms: number): string => new Date(ms).toISOString();
-const rounded = (value: number, decimals: number): number => Number(value.toFixed(decimals));
-/** Within a fifth of 1, and different each day, so that the figures do not look ruled. */
-const wobble = (day: number): number => 1 + 0.2 * Math.sin(day * 12.9);
+const dayAt = (ms: number): string => iso(ms).slice(0, 10);
 
-function weekly(first: number, last: number, weeks = 1): number[] {
-  const step = weeks * WEEK;
-  return Array.from({ length: Math.floor((last - first) / step) + 1 }, (_, index) => first + index * step);
-}
-
-function workOn(planting: Planting, appetite: number): Work[] {
-  const { areaM2, harvestDays, kgPerM2, feed, treatment } = planting;
-  const [, lastDay] = harvestDays;
-  const amount = (perM2: number, day: number, decimals: number): number =>
-    rounded(perM2 * areaM2 * appetite * wobble(day), decimals);
-  const each = (
-    days: number[],
-    type: InterventionType,
-    of: (day: number) => Omit<Work, 'day' | 'type'>,
-  ): Work[] => days.map((day) => ({ day, type, ...of(day) }));
-  const pickings = weekly(...harvestDays);
-  return [
-    ...each(planting.plot === 'orchard' ? [] : [0], 'sowing', (day) => ({
-      quantity: areaM2 * 10,
-      labourMin: 90,
-      costEur: amount(0.6, day, 2),
-    })),
-    ...each(weekly(2, lastDay), 'watering', (day) => ({
-      quantity: amount(8, day, 0),
-      labourMin: 15,
-      costEur: amount(0.032, day, 2),
-    })),
-    ...each(weekly(12, lastDay, 6), 'fertilising', (day) => ({
-      quantity: amount(0.2, day, 1),
-      labourMin: 40,
-      costEur: amount(0.15, day, 2),
-      product: feed,
-    })),
-    ...each(treatment ? weekly(45, lastDay, 8) : [], 'treatment', (day) => ({
-      quantity: amount(0.05, day, 1),
-      labourMin: 30,
-      costEur: amount(0.12, day, 2),
-      product: treatment,
-    })),
-    ...each(weekly(18, lastDay, 4), 'upkeep', () => ({ labourMin: 60 })),
-    ...each(pickings, 'harvest', (day) => ({
-      quantity: rounded((kgPerM2 * areaM2 * wobble(day + appetite)) / pickings.length, 1),
-      labourMin: 45,
-    })),
-  ];
-}
-
-function plotOn({ lat, lon }: Farm, plot: keyof typeof PLOTS): object {
-  const { widthM, lengthM, eastM, ...named } = PLOTS[plot];
+function plotOn({ lat, lon }: Farm, { widthM, lengthM, eastM, ...named }: PlotPlan): object {
   const point = (east: number, north: number): [number, number] => [
     lon + (eastM + east * widthM) / METRES_PER_DEGREE / Math.cos((lat * Math.PI) / 180),
     lat + (north * lengthM) / METRES_PER_DEGREE,
   ];
   const [centerLon, centerLat] = point(0.5, 0.5);
   const ring = [point(0, 0), point(1, 0), point(1, 1), point(0, 1), point(0, 0)];
-  const outline = plot === 'field' ? { type: 'Polygon', coordinates: [ring] } : null;
+  const outline = named.type === 'field' ? { type: 'Polygon', coordinates: [ring] } : null;
   return { ...named, centerLat, centerLon, areaM2: widthM * lengthM, outline };
 }
 
 /** A farm's records up to `now`, parents first. It uses a tenth less each year, so there are savings to show. */
-export function demoLogbook(farm: Farm, now: number): Op[] {
-  const ops: Op[] = [];
-  const add = (resource: Resource, fields: object): string => {
-    const id = randomUUID();
-    ops.push({ resource, record: { id, updatedAt: iso(now), ...fields } });
-    return id;
-  };
-  const plots = Object.keys(PLOTS) as Planting['plot'][];
-  const plotIds = new Map(plots.map((plot) => [plot, add('plots', plotOn(farm, plot))]));
+export class DemoLogbook {
+  readonly ops: Op[] = [];
+  readonly photos: Scene[] = [];
+  private readonly plotIds = new Map<string, string>();
+  private readonly perennialIds = new Map<Planting, string[]>();
+  private readonly thisYear: number;
 
-  for (let age = PAST_YEARS; age >= 0; age--) {
-    for (const [index, planting] of CROP_PLAN.entries()) {
-      const { species, variety, areaM2, harvestDays } = planting;
-      const sownOn = `${new Date(now).getUTCFullYear() - age}-${planting.sownOn}`;
-      const timeOf = (day: number): number => Date.parse(sownOn) + day * DAY_MS + (7 + index) * HOUR_MS;
-      if (timeOf(0) > now) continue;
-      const [picking, over] = [harvestDays[0], harvestDays[1] + WEEK].map((day) => timeOf(day) < now);
-      const status = over ? 'finished' : picking ? 'harvesting' : 'growing';
-      const plotId = plotIds.get(planting.plot);
-      const cropId = add('crops', { plotId, species, variety, areaM2, sownOn, status });
-      const appetite = farm.appetite * wobble(index * farm.appetite) * (1 + age / 10);
-      const feed = age === PAST_YEARS ? 'NPK granules' : planting.feed;
-      for (const { day, ...work } of workOn({ ...planting, feed }, appetite)) {
-        if (timeOf(day) < now)
-          add('interventions', { ...work, plotId, cropIds: [cropId], at: iso(timeOf(day)) });
-      }
+  constructor(
+    private readonly farm: Farm,
+    private readonly now: number,
+  ) {
+    this.thisYear = new Date(now).getUTCFullYear();
+    const firstYear = this.thisYear - PAST_YEARS;
+    for (const plot of [...PLOTS, RENTED, ...(farm.isShown ? BEDS : [])]) {
+      const archivedOn = plot === RENTED ? `${firstYear}-11-30` : null;
+      this.plotIds.set(plot.name, this.add('plots', { ...plotOn(farm, plot), archivedOn }));
+    }
+    this.grow(ON_RENTED, firstYear, 0);
+    for (let year = firstYear; year <= this.thisYear; year++) {
+      const plan = [...CROP_PLAN, ...(farm.isShown ? onBeds(year) : [])];
+      for (const [index, planting] of plan.entries()) this.grow(planting, year, index);
+      if (farm.isShown) this.hoeBeds(year);
+    }
+    this.log(now - HOUR_MS, ['Polytunnel'], [], { type: 'upkeep', labourMin: 20, notes: 'Aired and swept.' });
+    this.plan('Polytunnel', 'Check the drip line', 'upkeep', 0);
+    this.plan('North field', 'Pick for the market', 'harvest', 1);
+    this.plan('Orchard', 'Spread compost', 'fertilising', 3);
+  }
+
+  private add(resource: Resource, fields: object): string {
+    const id = randomUUID();
+    this.ops.push({ resource, record: { id, updatedAt: iso(this.now), ...fields } });
+    return id;
+  }
+
+  /** An entry on each plot, for the crop in the same place of its list. */
+  private log(time: number, plots: readonly string[], cropIds: string[], work: Omit<Work, 'day'>): void {
+    const jobId = plots.length > 1 ? randomUUID() : null;
+    for (const [index, plot] of plots.entries())
+      this.add('interventions', {
+        ...work,
+        jobId,
+        at: iso(time),
+        plotId: this.plotIds.get(plot),
+        cropIds: cropIds.slice(index, index + 1),
+        photoKeys: index === 0 ? work.photoKeys : [],
+      });
+  }
+
+  private isPast(time: number): boolean {
+    return time < this.now - HOUR_MS;
+  }
+
+  /** `index` sets the planting's hour and its appetite apart from the others'. */
+  private grow(planting: Planting, year: number, index: number): void {
+    const { plots, species, nurseryDays = 0 } = planting;
+    const timeOf = (day: number): number =>
+      Date.parse(`${year}-${planting.sownOn}`) + day * DAY_MS + (7 + index / 2) * HOUR_MS;
+    if (!this.isPast(timeOf(0))) return;
+    const cropIds =
+      this.perennialIds.get(planting) ?? plots.map((plot) => this.addCrop(planting, plot, timeOf));
+    if (isPlanted(species)) this.perennialIds.set(planting, cropIds);
+
+    const age = this.thisYear - year;
+    const appetite = this.farm.appetite * wobble(index * this.farm.appetite) * (1 + age / 10);
+    const feed = age === PAST_YEARS ? 'NPK granules' : planting.feed;
+    for (const work of workOn({ ...planting, feed }, appetite)) {
+      const { day, ...fields } = work;
+      if (!this.isPast(timeOf(day))) continue;
+      const photoKeys = this.farm.isShown && age < PAST_YEARS ? this.photograph(planting, work) : [];
+      this.log(timeOf(day), day < nurseryDays ? ['Nursery'] : plots, cropIds, { ...fields, photoKeys });
     }
   }
 
-  const dueIn = (days: number): string => iso(now + days * DAY_MS).slice(0, 10);
-  const task = (plot: Planting['plot'], title: string, type: InterventionType, days: number): string =>
-    add('tasks', { plotId: plotIds.get(plot), title, type, dueOn: dueIn(days), plannedMin: 45 });
-  task('tunnel', 'Check the drip line', 'upkeep', 0);
-  task('field', 'Pick for the market', 'harvest', 1);
-  task('orchard', 'Spread compost', 'fertilising', 3);
-  return ops;
+  private addCrop(planting: Planting, plot: string, timeOf: (day: number) => number): string {
+    const { species, variety, areaM2, harvestDays, nurseryDays } = planting;
+    const crop = { species, variety, areaM2, plotId: this.plotIds.get(plot), status: 'growing' };
+    if (isPlanted(species))
+      return this.add('crops', { ...crop, sownOn: `${this.thisYear - ORCHARD_YEARS}-11-25` });
+
+    const [firstPick, lastPick] = [timeOf(harvestDays[0]), timeOf(harvestDays[1])];
+    const nursery = { plotId: this.plotIds.get('Nursery'), areaM2: NURSERY_M2 };
+    const plantedOut = nurseryDays && timeOf(nurseryDays);
+    return this.add('crops', {
+      ...crop,
+      sownOn: dayAt(timeOf(0)),
+      ...(plantedOut &&
+        (this.isPast(plantedOut) ? { earlierPlaces: [{ ...nursery, until: iso(plantedOut) }] } : nursery)),
+      ...(this.isPast(firstPick) && { status: 'harvesting' }),
+      ...(this.isPast(lastPick + WEEK * DAY_MS) && { status: 'finished', finishedOn: dayAt(lastPick) }),
+    });
+  }
+
+  /** At each weeding until the crop is ripe, and at its first harvest. */
+  private photograph({ colour, harvestDays: [ripeOn] }: Planting, { type, day }: Work): string[] {
+    if (!colour || day > ripeOn || (type !== 'upkeep' && type !== 'harvest')) return [];
+    const key = randomUUID();
+    this.photos.push({ key, colour, growth: day / ripeOn, isPicked: type === 'harvest' });
+    return [key];
+  }
+
+  private hoeBeds(year: number): void {
+    const beds = BEDS.map((bed) => bed.name);
+    for (const day of weekly(60, 350, 4)) {
+      const time = Date.UTC(year, 0, day, 15);
+      if (this.isPast(time))
+        this.log(time, beds, [], { type: 'upkeep', labourMin: 10, notes: 'Hoed the paths.' });
+    }
+  }
+
+  private plan(plot: string, title: string, type: InterventionType, inDays: number): void {
+    const dueOn = dayAt(this.now + inDays * DAY_MS);
+    this.add('tasks', { plotId: this.plotIds.get(plot), title, type, dueOn, plannedMin: 45 });
+  }
 }
