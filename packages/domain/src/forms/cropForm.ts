@@ -70,9 +70,10 @@ export function cropFormSchema(
     }
     const siting = { plot, crops: records.crops, crop: typed, storedM2: edited?.areaM2 };
     const { areaM2, resized } = readGround(typed, siting, { mark, now }, context);
+    const isNewCode = typed.eppoCode.trim() && typed.eppoCode !== edited?.eppoCode;
     const fields = {
       ...typed,
-      ...(typed.eppoCode.trim() && typed.eppoCode !== edited?.eppoCode && readAs(coded, typed, context)),
+      eppoCode: isNewCode ? readAs(coded, typed, context).eppoCode : typed.eppoCode,
       areaM2,
       finishedOn: finishedOnIn(context, typed, now()),
       expectedYieldKg: numberIn(context, 'expectedYieldKg', typed.expectedYieldKg, mark),

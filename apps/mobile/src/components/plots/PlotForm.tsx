@@ -59,7 +59,7 @@ export function PlotForm({ title, profile, plot, onSaved, onGone, secondAction }
       title={title}
       footer={
         <>
-          <Button label={t('common.save')} busy={form.formState.isSubmitting} onPress={submit} />
+          <Button label={t('common.save')} busy={form.formState.isSubmitting && !question} onPress={submit} />
           {secondAction}
         </>
       }

@@ -53,7 +53,9 @@ export function BlockEditorScreen({ navigation, route }: ScreenProps<'BlockEdito
   return (
     <Screen
       title={t('blocks.edit')}
-      footer={<Button label={t('common.save')} busy={form.formState.isSubmitting} onPress={submit} />}
+      footer={
+        <Button label={t('common.save')} busy={form.formState.isSubmitting && !question} onPress={submit} />
+      }
     >
       <RestoredDraftBanner onDiscard={form.discardRestored} />
       <TextField label={t('plots.name')} {...form.input('name')} />

@@ -77,7 +77,9 @@ export function CropFormScreen({ navigation, route }: ScreenProps<'CropForm'>): 
   return (
     <Screen
       title={crop ? t('crops.edit') : t('crops.new', { plot: plot?.name })}
-      footer={<Button label={t('common.save')} busy={form.formState.isSubmitting} onPress={submit} />}
+      footer={
+        <Button label={t('common.save')} busy={form.formState.isSubmitting && !question} onPress={submit} />
+      }
     >
       <RestoredDraftBanner onDiscard={form.discardRestored} />
       <SyncProblemBanner id={crop?.id} />

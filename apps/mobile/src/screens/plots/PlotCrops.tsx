@@ -39,7 +39,7 @@ function CurrentCrop({
       t(isPlanted(crop.species) ? 'crops.plantedOnDate' : 'crops.sownOnDate', {
         date: formats.date(crop.sownOn),
       }),
-    !!harvestKg && t('rotation.thisYear', { amount: kg(harvestKg) }),
+    !!harvestKg && t('rotation.thisSeason', { amount: kg(harvestKg) }),
   );
   return (
     <CropRow
@@ -86,15 +86,13 @@ export function PlotCrops({ plot, header }: { plot: Plot; header: ReactElement }
   const navigation = useNavigation();
   const { view } = useShownLogbook();
   const lines = useMemo(() => {
-    const thisYear = new Date(now()).getFullYear();
     const current = unfinishedCrops(view.crops, plot.id).sort((a, b) => (startOf(a) < startOf(b) ? 1 : -1));
     const years = yearsOn(view, plot.id, { now: now() });
-    const isCurrent = ({ crop, year }: PlotYear): boolean =>
-      year === thisYear && crop.plotId === plot.id && crop.status !== 'finished';
-    const picked = new Map(years.filter(isCurrent).map(({ crop, harvestKg }) => [crop, harvestKg]));
+    // A current crop's latest season is told in its own row.
+    const seasons = new Map(current.map((crop) => [crop, years.find((year) => year.crop === crop)]));
     return [
       ...current.map((crop) => (
-        <CurrentCrop key={crop.id} crop={crop} plot={plot} harvestKg={picked.get(crop)} />
+        <CurrentCrop key={crop.id} crop={crop} plot={plot} harvestKg={seasons.get(crop)?.harvestKg} />
       )),
       <View key="add" className="gap-3">
         {years.length + current.length === 0 && (
@@ -112,7 +110,7 @@ export function PlotCrops({ plot, header }: { plot: Plot; header: ReactElement }
         )}
       </View>,
       ...years
-        .filter((year) => !isCurrent(year))
+        .filter((year) => year !== seasons.get(year.crop))
         .map((past, index, all) => (
           <View key={past.year + past.crop.id}>
             {past.year !== all[index - 1]?.year && (
