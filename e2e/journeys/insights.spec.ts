@@ -152,12 +152,12 @@ test('an orchard’s figures each open on their own entries', async ({ page, gro
   await expectBehind(/^Water saved/, /5 l\/m² × 10 m² − 20 l/);
   await expectBehind(/^Watering/, '1 entry has no cost');
   await openTab(page, 'Compare');
-  await expectBehind(/^Water Against your baseline 50%/, '100 l');
+  await expectBehind(/^Water Against your baseline.* 50%/, '100 l');
   await openTab(page, 'Harvest');
   await expectBehind(/^Apple North bed 10 kg a year/, 'Your median yield', /60 kg ÷ 50 m²/);
 
   await tap(page, /^Apple North bed 100 kg/);
-  await tap(page, /€35\.00 ÷ 100 kg/);
+  await tap(page, /2025.*€15\.00 ÷ 60 kg/);
   await expect(button(page, /^Cost per kg/)).toContainText('€0.35/kg');
   await expect(button(page, /^2025/)).toContainText('€0.25/kg');
   await expectBehind(/^2024.*€0\.50\/kg/, 'North bed · 2024');

@@ -23,8 +23,8 @@ export interface Wording extends Record<'cents' | 'kg' | 'litres' | 'area' | 'pe
   amount: Record<Measure, Write>;
   perM2: Record<Measure | 'kg', Write>;
   figure: Record<FigureName, Write>;
-  /** A short one fits a table's cell, and drops its decimals from 100 up. */
-  column(column: Column, value: number | null, length?: 'short'): string;
+  /** Only whole numbers fit a table's cell once they are large. */
+  column(column: Column, value: number | null, isWhole?: boolean): string;
   saved(measure: Measure, savings: Savings): string;
   period(choice: PeriodChoice): string;
   /** What an item is, when it is only a part of its entry. */
@@ -84,16 +84,16 @@ function createWording(t: TFunction, formats: Formats): Wording {
       fertiliserKgPerM2: perM2(inKg),
       treatmentsPerCrop: orDash((value) => formats.number(value, 1)),
     },
-    column: (column, value, length) => {
-      if (value === null) return NO_FIGURE;
-      const size = Math.abs(value);
-      const decimals = !length ? 2 : size < 100 ? 1 : 0;
-      if (column === 'hours') return t('insights.units.hours', { value: formats.number(value, decimals) });
-      if (column === 'harvest') return kg(decimals ? value : Math.round(value));
-      const euros = decimals
+    column: (column, exact, isWhole) => {
+      if (exact === null) return NO_FIGURE;
+      const hasDecimals = !isWhole || (exact !== 0 && Math.abs(exact) < 1);
+      const size = hasDecimals ? Math.abs(exact) : Math.round(Math.abs(exact));
+      if (column === 'hours') return t('insights.units.hours', { value: formats.number(size) });
+      if (column === 'harvest') return kg(size);
+      const euros = hasDecimals
         ? formats.money(size)
-        : t('insights.units.euros', { value: formats.number(size, 0) });
-      return value <= -0.005 ? `−${euros}` : euros;
+        : t('insights.units.euros', { value: formats.number(size) });
+      return exact <= -0.005 ? `−${euros}` : euros;
     },
     saved: (measure, { saved, missing }) => {
       if (missing === 'days') return t('insights.needDays');

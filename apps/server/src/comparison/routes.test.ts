@@ -63,6 +63,19 @@ test('each figure needs five growers of its own, however many crops they have', 
   expect(await viewer.medians()).toMatchObject({ costPerKg: null, yieldKgPerM2: 1 });
 });
 
+test('a median keeps the area that crops had, and counts a perennial by the year', async () => {
+  const { growers } = await neighbours(1, 2, 3, 4, 5);
+  for (const { plot, save, log } of growers) {
+    const { id } = await save('crops', aCrop({ plotId: plot.id, species: 'strawberry', areaM2: 10 }));
+    for (const year of [2023, 2024, 2025])
+      await log({ type: 'harvest', quantity: 10, cropIds: [id], at: `${year}-06-10T12:00:00.000Z` });
+    const earlierAreas = [{ until: '2026-06-01T12:00:00.000Z', areaM2: 100 }];
+    await save('plots', edited(plot, { areaM2: 50, earlierAreas }));
+  }
+  for (const species of ['tomato', 'strawberry'])
+    expect((await growers[0].medians(species)).yieldKgPerM2).toBe(1);
+});
+
 test('a median follows each kind of change as soon as it has synced', async () => {
   const { growers } = await neighbours(1, 2, 3, 8, 9, 9);
   const [viewer, , middle, mover, leaver] = growers;

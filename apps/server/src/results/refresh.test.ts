@@ -74,7 +74,7 @@ test.for([1, 2, 3])("after any edits, the stored figures are the whole logbook's
     else await save(resource, record, pick(edits[resource]()));
     const whole = await listedLedger(grower);
     const cheapest = cheapestPractices(whole);
-    const expected = [...ownFigures(whole)].map(([species, figures]) => [
+    const expected = [...ownFigures(whole, { now: stamp })].map(([species, figures]) => [
       species,
       { ...figures, cheapest: cheapest.get(species) ?? null },
     ]);

@@ -42,8 +42,6 @@ export interface Item {
 
 export type Plantings = ReadonlyMap<string, Planting>;
 
-export { cropAreaM2 } from './ground';
-
 export function plantingsOf({ plots, crops }: Pick<Records, 'plots' | 'crops'>): Plantings {
   const plotsById = new Map(plots.map((plot) => [plot.id, plot]));
   const keys = new Map(

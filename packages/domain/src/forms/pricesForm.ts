@@ -122,14 +122,21 @@ export interface Filling {
   eur: number;
 }
 
+const centsAt = (price: number, job: Job, basis: Basis): number =>
+  Math.round(tidy(100 * price * amountOf(job, basis)));
+
+export function totalAt(price: number, { jobs, basis }: PriceGroup): number {
+  return toEuros(sumOf(jobs, (job) => centsAt(price, job, basis)));
+}
+
 /** Each job's sum is rounded once, and shared between its plots as its amount is, or else by their areas. */
-export function fillingsAt(price: number, { jobs, basis }: PriceGroup, plots: Records['plots']): Filling[] {
+function fillingsAt(price: number, { jobs, basis }: PriceGroup, plots: Records['plots']): Filling[] {
   const areas = new Map(plots.map(({ id, areaM2 }) => [id, areaM2]));
   const weightOf = (entry: Intervention): number =>
     (basis === 'job' ? areas.get(entry.plotId) : entry[basis]) ?? 1;
   return jobs.flatMap((job) => {
     const weights = job.map((entry) => ({ id: entry.id, areaM2: weightOf(entry) }));
-    const cents = splitWhole(Math.round(tidy(100 * price * amountOf(job, basis))), weights);
+    const cents = splitWhole(centsAt(price, job, basis), weights);
     return job.map(({ id }, index) => ({ id, eur: toEuros(cents[index] ?? 0) }));
   });
 }

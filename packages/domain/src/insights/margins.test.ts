@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { aFarm, clockAt, noonOn } from '../../test/growerRecords';
-import { marginOf, marginsBySpecies, outsideMargins, seasonsByYear, sortMargins } from './margins';
+import { isAwaited, marginOf, marginsBySpecies, outsideMargins, seasonsByYear, sortMargins } from './margins';
 
 const clock = clockAt(noonOn('2026-10-01'));
 const seasons = (farm, year = 2026) => seasonsByYear(farm.ledger(), clock).get(year);
@@ -47,8 +47,9 @@ test('a crop with no harvest is a loss only once it is finished', () => {
   const farm = aFarm();
   const tomato = farm.crop();
   farm.log(tomato, { costEur: 30 });
-  expect(table(farm)).toMatchObject([{ margin: null, isPartial: false }]);
+  expect(seasons(farm).map(isAwaited)).toEqual([true]);
   tomato.status = 'finished';
+  expect(seasons(farm).map(isAwaited)).toEqual([false]);
   expect(table(farm)).toMatchObject([{ value: 0, margin: -30 }]);
   farm.harvest(farm.crop(), 50);
   expect(table(farm)).toMatchObject([{ value: null, margin: null }]);

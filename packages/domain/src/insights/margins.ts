@@ -35,6 +35,10 @@ export function valuedSeasons(crop: CropTotals, clock: Clock): Season[] {
   );
 }
 
+/** Still growing, with nothing picked. Its ground and costs would water down the margin of its species. */
+export const isAwaited = ({ harvestKg, valueCents }: Season): boolean =>
+  harvestKg === 0 && valueCents === null;
+
 /** Newest year first. */
 export function seasonsByYear({ crops }: Ledger, clock: Clock): Map<number, Season[]> {
   const seasons = [...crops.values()].flatMap((crop) => valuedSeasons(crop, clock));

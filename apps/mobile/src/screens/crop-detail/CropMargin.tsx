@@ -10,6 +10,7 @@ import { Touch } from '@/components/Touch';
 import { useWording } from '@/i18n/figureWords';
 import { useAccount } from '@/store/store';
 
+const WHOLE_FROM = 1000;
 const SHOWN: Column[] = ['value', 'margin', 'perM2', 'hours', 'perHour', 'afterLabour'];
 
 /** What one crop pays, a season at a time. It shows once a harvest has a value, and leaves out what is unknown. */
@@ -50,7 +51,7 @@ export function CropMargin({ seasons }: { seasons: readonly Season[] }): ReactEl
             >
               <Text variant="caption">{t(`margins.columns.${column}`)}</Text>
               <Text variant="heading" color={(margin[column] ?? 0) < 0 ? 'danger' : 'ink'}>
-                {write(column, margin[column], 'short')}
+                {write(column, margin[column], Math.abs(margin[column] ?? 0) >= WHOLE_FROM)}
               </Text>
             </Touch>
           ),

@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon, IconDisc } from '@/components/Icon';
+import { RegisterRow } from '@/components/plots/RegisterRow';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -73,6 +74,9 @@ export function ExportScreen(): ReactElement {
           />
         </Card>
       ))}
+      <Card className="!py-2">
+        <RegisterRow />
+      </Card>
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
 import { sumOf } from '@farm/domain/costs/sums';
 import {
-  fillingsAt,
   priceGroups,
   pricesFormSchema,
+  totalAt,
   type Filling,
   type PriceGroup,
 } from '@farm/domain/forms/pricesForm';
@@ -85,7 +85,7 @@ export function PricesScreen({ navigation, route }: ScreenProps<'Prices'>): Reac
   const totalOf = (group: PriceGroup): number | null => {
     const price = readNumber(form.values[group.id] ?? '', formats.decimalMark);
     if (!('value' in price) || price.value === null) return null;
-    return sumOf(fillingsAt(price.value, group, view.plots), ({ eur }) => eur);
+    return totalAt(price.value, group);
   };
   const title = t(`prices.${field}.title`);
   if (groups.length === 0) {
@@ -110,7 +110,8 @@ export function PricesScreen({ navigation, route }: ScreenProps<'Prices'>): Reac
       {groups.map((group) => {
         const { id, sample, species, amount, jobs, lastPrice } = group;
         const [one, many] = [unitName(group, 1, words), unitName(group, amount, words)];
-        const name = dotted(species.map(nameOf).join(', '), sample.product) || t(`types.${sample.type}`);
+        const typeName = t(`types.${sample.type}`);
+        const name = dotted(species.map(nameOf).join(', '), sample.product) || typeName;
         const label = one ? t('prices.per', { unit: one }) : t('prices.perJob');
         const isLast = lastPrice !== null && form.values[id] === writeNumber(lastPrice, formats.decimalMark);
         return (
@@ -125,6 +126,7 @@ export function PricesScreen({ navigation, route }: ScreenProps<'Prices'>): Reac
               }
               title={name}
               detail={dotted(
+                field === 'costEur' && name !== typeName && typeName,
                 t('prices.entries', { count: jobs.length }),
                 many && `${formats.number(amount)} ${many}`,
               )}

@@ -13,7 +13,7 @@ export type Figure =
   | { kind: 'saved'; measure: Measure }
   | { kind: 'baseline'; measure: Measure; species: string; type: InterventionType }
   | { kind: 'crop'; cropId: string }
-  | { kind: 'margin'; column: Column; year: number; species?: string; cropId?: string }
+  | { kind: 'margin'; column: Column; year: number; species?: string; cropId?: string; awaited?: boolean }
   | { kind: 'outside'; year: number }
   | { kind: 'practice'; species: string; type: InterventionType; product: string | null }
   | { kind: 'prediction'; cropId: string }

@@ -1,5 +1,11 @@
 import type { Item } from '@farm/domain/costs/items';
-import { marginOf, outsideMargins, valuedSeasons, type Column } from '@farm/domain/insights/margins';
+import {
+  isAwaited,
+  marginOf,
+  outsideMargins,
+  valuedSeasons,
+  type Column,
+} from '@farm/domain/insights/margins';
 import { amountWords } from '@/i18n/entryWords';
 import { dotted, type Wording } from '@/i18n/figureWords';
 import {
@@ -37,14 +43,14 @@ function labourLines(items: readonly Item[], words: Wording): Line[] {
 }
 
 export function margin(
-  { column, year, species, cropId }: FigureOf<'margin'>,
+  { column, year, species, cropId, awaited = false }: FigureOf<'margin'>,
   { ledger, clock, hourlyRateEur, words, nameOf }: Context,
 ): Breakdown | undefined {
   const { t, column: write } = words;
   const seasons = [...ledger.crops.values()]
     .filter(({ planting }) => (cropId ? planting.id === cropId : !species || planting.species === species))
     .flatMap((crop) => valuedSeasons(crop, clock))
-    .filter((season) => season.year === year);
+    .filter((season) => season.year === year && (cropId || isAwaited(season) === awaited));
   if (!seasons[0]) return undefined;
   const sum = marginOf(seasons, hourlyRateEur);
   const items = [...sum.items].sort(
@@ -73,16 +79,18 @@ export function margin(
   const { terms = [], lists = [] } = workings[column];
   const crops = cropLines(cropId ? [] : seasons, (season) => {
     const own = marginOf([season], hourlyRateEur);
-    const lack =
-      own.cost === null ? 'insights.noCostLogged' : own.value === null && !own.harvest && 'margins.notPicked';
     return {
       value: write(column, own[column]),
       note: words.area(season.areaM2),
-      working: lack ? t(lack) : undefined,
+      working: own.cost === null ? t('insights.noCostLogged') : undefined,
     };
   });
   return {
-    title: cropId ? words.crop(seasons[0].planting) : species ? nameOf(species) : t('margins.all'),
+    title: cropId
+      ? words.crop(seasons[0].planting)
+      : species
+        ? nameOf(species)
+        : t(awaited ? 'margins.notPicked' : 'margins.all'),
     scope: dotted(term(column).label, String(year)),
     value: term(column).value,
     terms,

@@ -17,7 +17,7 @@ function savingsAmount(savings: Savings, measure: Measure, words: Wording): Amou
   if (missing && missing !== 'days') return { value, note: t(`insights.missing.${measure}.${missing}`) };
   if (saved === null) {
     const note = nextBaselineAt && t('insights.readyOn', { day: formats.date(nextBaselineAt, 'd MMM') });
-    return { value, note: note ?? undefined, color: 'muted' };
+    return { value, note: note ?? t(`insights.missing.${measure}.both`), color: 'muted' };
   }
   const count = withoutBaseline.length;
   return {

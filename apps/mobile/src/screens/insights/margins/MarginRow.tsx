@@ -13,6 +13,8 @@ interface Props {
   name: string;
   margin: Margin;
   columns: readonly Column[];
+  /** Those written with no decimals. */
+  wholeColumns: readonly Column[];
   sorted: Column;
   /** Left out for the row of all crops. `longest` is the figure that fills a bar. */
   ranked?: { species: string; longest: number };
@@ -20,7 +22,15 @@ interface Props {
 }
 
 /** A name and the bar of the sorted figure, over the figures. */
-export function MarginRow({ name, margin, columns, sorted, ranked, onPress }: Props): ReactElement {
+export function MarginRow({
+  name,
+  margin,
+  columns,
+  wholeColumns,
+  sorted,
+  ranked,
+  onPress,
+}: Props): ReactElement {
   const { t, column: write } = useWording();
   const isLoss = (column: Column): boolean => (margin[column] ?? 0) < 0;
   const spoken = [
@@ -63,7 +73,7 @@ export function MarginRow({ name, margin, columns, sorted, ranked, onPress }: Pr
             className={`flex-1 text-right ${column === sorted ? 'font-bold' : ''}`}
             style={{ fontVariant: ['tabular-nums'] }}
           >
-            {write(column, margin[column], 'short')}
+            {write(column, margin[column], wholeColumns.includes(column))}
           </Text>
         ))}
       </View>

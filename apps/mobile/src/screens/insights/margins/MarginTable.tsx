@@ -7,7 +7,7 @@ import {
   type Sort,
   type SpeciesMargin,
 } from '@farm/domain/insights/margins';
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/Card';
@@ -17,6 +17,10 @@ import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { colors } from '@/theme/theme';
 import { MarginRow } from './MarginRow';
+
+const WHOLE_FROM = 100;
+// About a screenful, after which the headings have scrolled away.
+const ROWS_PER_HEADING = 8;
 
 interface HeadingProps {
   column: Column;
@@ -60,8 +64,20 @@ export function MarginTable({ rows, total, nameOf, onOpen }: Props): ReactElemen
   const sort = tapped ?? firstSort(total.margin === null ? 'totals' : 'margins');
   const set = COLUMN_SETS.margins.some((column) => column === sort.column) ? 'margins' : 'totals';
   const columns = COLUMN_SETS[set].filter((column) => column !== 'afterLabour' || total.labour !== null);
-  const longest = Math.max(...rows.map((row) => Math.abs(row[sort.column] ?? 0)));
-  const shared = { columns, sorted: sort.column };
+  const largest = (column: Column, among: readonly Margin[]): number =>
+    Math.max(...among.map((row) => Math.abs(row[column] ?? 0)));
+  const longest = largest(sort.column, rows);
+  const wholeColumns = columns.filter((column) => largest(column, [...rows, total]) >= WHOLE_FROM);
+  const shared = { columns, wholeColumns, sorted: sort.column };
+  const reminder = (
+    <View aria-hidden className="flex-row items-center border-t border-hairline py-2">
+      {columns.map((column) => (
+        <Text key={column} variant="caption" className="flex-1 text-right">
+          {t(`margins.columns.${column}`)}
+        </Text>
+      ))}
+    </View>
+  );
   return (
     <Card className="!px-3 !pb-2">
       <Text variant="heading" role="heading">
@@ -84,15 +100,17 @@ export function MarginTable({ rows, total, nameOf, onOpen }: Props): ReactElemen
           <ColumnHeading key={column} column={column} sort={sort} onSort={setSort} />
         ))}
       </View>
-      {sortMargins(rows, sort).map((row) => (
-        <MarginRow
-          key={row.species}
-          {...shared}
-          name={nameOf(row.species)}
-          margin={row}
-          ranked={{ species: row.species, longest }}
-          onPress={() => onOpen(sort.column, row.species)}
-        />
+      {sortMargins(rows, sort).map((row, place) => (
+        <Fragment key={row.species}>
+          {place > 0 && place % ROWS_PER_HEADING === 0 && reminder}
+          <MarginRow
+            {...shared}
+            name={nameOf(row.species)}
+            margin={row}
+            ranked={{ species: row.species, longest }}
+            onPress={() => onOpen(sort.column, row.species)}
+          />
+        </Fragment>
       ))}
       {rows.length > 1 && (
         <MarginRow {...shared} name={t('margins.all')} margin={total} onPress={() => onOpen(sort.column)} />
