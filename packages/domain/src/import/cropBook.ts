@@ -92,12 +92,17 @@ export class CropBook {
     const crop = cropSchema.parse({
       ...{ id, plotId, importId, updatedAt, species, variety },
       sownOn: sowing?.named.sownOn ?? sowing?.day,
-      finishedOn: isOver ? (ended ?? last) : null,
+      finishedOn: isOver ? (ended ?? (isHarvested ? last : null)) : null,
       status: isOver ? 'finished' : isHarvested ? 'harvesting' : 'growing',
       areaM2: marks.find(({ named }) => named.areaM2)?.named.areaM2,
     });
     this.made.set(id, crop);
-    if (!crop.areaM2) this.stays.push({ crop, first: crop.sownOn ?? first, last: crop.finishedOn ?? today });
+    if (!crop.areaM2)
+      this.stays.push({
+        crop,
+        first: crop.sownOn ?? first,
+        last: crop.finishedOn ?? (isOver ? last : today),
+      });
     return id;
   }
 }

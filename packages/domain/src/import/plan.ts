@@ -16,7 +16,7 @@ import { IMPORTED, type ImportedRecords } from './undo';
 export interface Plan extends ImportedRecords, Omit<Findings, 'questions'> {
   /** Those that have been answered have no rows waiting. */
   questions: Question[];
-  /** How many entries the logbook has already. */
+  /** How many rows the logbook has already. */
   alreadyThere: number;
   /** The new plots that the grower must place. */
   unplaced: { plot: Plot; hasArea: boolean }[];
@@ -29,6 +29,8 @@ interface Books {
   plots: PlotBook;
   crops: CropBook;
   rows: EntryRow[];
+  /** The rows of plots and crops that the logbook has already. */
+  heldParents: number;
 }
 
 async function readSheet(reader: SheetReader, books: Books, pace: Pace): Promise<void> {
@@ -36,11 +38,14 @@ async function readSheet(reader: SheetReader, books: Books, pace: Pace): Promise
   const context = { reader, plots, destination, dayIn: await dayReader(reader, partOf(pace, 0, 0.1)) };
   const entries = new EntryReader(context);
   const readers = {
-    plots: () => readPlotRow(context),
+    plots: () => {
+      if (destination.holds(readPlotRow(context)?.id ?? '')) books.heldParents++;
+    },
     crops: () => {
       const { field } = reader;
       const written = reader.text(field.cropId) || reader.fields.map((any) => reader.text(any)).join();
       const id = destination.idOfExported('crops', written);
+      if (destination.holds(id)) books.heldParents++;
       const crop = !destination.holds(id) && readCropRow(context, id);
       if (crop) crops.made.set(id, crop);
     },
@@ -76,6 +81,7 @@ export async function planImport(
     plots: new PlotBook(destination),
     crops: new CropBook(destination),
     rows: [],
+    heldParents: 0,
   };
   const findings: Findings = { questions: new Map(), problems: [], notEntries: [], waitingRows: 0 };
 
@@ -104,9 +110,9 @@ export async function planImport(
     plots,
     crops: [...books.crops.made.values()],
     interventions: added.map(({ entry }) => entry),
-    questions,
+    questions: inOrder(questions),
     waitingRows: findings.waitingRows + undecided,
-    alreadyThere: books.rows.length - added.length - undecided,
+    alreadyThere: books.heldParents + books.rows.length - added.length - undecided,
     unplaced: plots.flatMap((plot) => {
       const lacking = books.plots.unplaced.get(plot);
       return lacking ? { plot, ...lacking } : [];

@@ -8,6 +8,8 @@ import type { SheetReader } from './rows/sheetReader';
 /** What a plot that a sheet only names has, until the grower places it. */
 const UNPLACED = { type: 'garden_bed', areaM2: 100, centerLat: 0, centerLon: 0 };
 
+const plotKey = (name: string): string => foldName(name).replace(/[.,;:]$/, '');
+
 /** Matches the plots that rows name with the logbook's, and makes those that are missing. */
 export class PlotBook {
   /** The new ones that a sheet of plots lists. */
@@ -23,7 +25,7 @@ export class PlotBook {
   constructor(private readonly destination: Destination) {
     const { plots } = destination.target.records;
     this.byId = new Map(plots.map((plot) => [plot.id, plot]));
-    this.byName = groupBy(plots, ({ name }) => foldName(name));
+    this.byName = groupBy(plots, ({ name }) => plotKey(name));
   }
 
   /** The name that a row gives its plot, or that of the plot which the grower chose for rows with none. */
@@ -52,7 +54,7 @@ export class PlotBook {
 
   private find(reader: SheetReader, fields: Partial<Plot> & Pick<Plot, 'name' | 'block'>): Plot | undefined {
     const exportedId = reader.text(reader.field.plotId);
-    const [name, block] = [foldName(fields.name), fold(fields.block ?? '')];
+    const [name, block] = [plotKey(fields.name), fold(fields.block ?? '')];
     // By its id, a plot of an earlier import is found even if it has been renamed.
     const id = exportedId
       ? this.destination.idOfExported('plots', exportedId)
@@ -66,7 +68,7 @@ export class PlotBook {
         (!exportedId || this.destination.holds(plot.id)),
     );
     if (namesakes.length <= 1) return namesakes[0] ?? this.make(reader, { id, ...fields });
-    const doubt = { kind: 'plot', sheet: reader.sheet.name, name: fields.name } as const;
+    const doubt = { kind: 'plot', sheet: reader.sheet.name, namesakes } as const;
     const chosen = reader.ask(`namesake:${block}|${name}`, doubt);
     return chosen ? (this.byId.get(chosen) ?? reader.fail({ problem: 'choosePlot' })) : undefined;
   }
@@ -74,7 +76,7 @@ export class PlotBook {
   private make(reader: SheetReader, fields: Partial<Plot>): Plot | undefined {
     const plot = this.destination.record('plots', { ...UNPLACED, ...fields }, reader);
     if (!plot) return undefined;
-    const name = foldName(plot.name);
+    const name = plotKey(plot.name);
     this.byId.set(plot.id, plot);
     this.byName.set(name, [...(this.byName.get(name) ?? []), plot]);
     if (fields.centerLat === undefined) this.unplaced.set(plot, { hasArea: fields.areaM2 !== undefined });

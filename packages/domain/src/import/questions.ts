@@ -1,6 +1,6 @@
 import type { InterventionType, Unit } from '../logbook/interventionTypes';
 import { measureStem } from '../logbook/measures';
-import type { Intervention } from '../logbook/records';
+import type { Intervention, Plot } from '../logbook/records';
 
 /** By the questions' keys. One under a kind, such as `type`, answers every question of that kind. */
 export type Answers = Readonly<Record<string, string | undefined>>;
@@ -20,8 +20,8 @@ export type Doubt =
   | { kind: 'size'; measure: string; unit: Unit; species: string[] }
   /** Without a `word`, the rows name no type at all. */
   | { kind: 'type'; sheet: string; word?: string }
-  /** Answered by a plot's id, or a name. With a `name`, several plots have it. */
-  | { kind: 'plot'; sheet: string; name?: string }
+  /** Answered by a plot's id, or a name. With `namesakes`, the rows name a plot that could be any of them. */
+  | { kind: 'plot'; sheet: string; namesakes?: Plot[] }
   /** Answered by `cost`, `value` or `price`. */
   | { kind: 'money'; column: string; example: string; ofHarvests: boolean }
   | { kind: 'currency'; sign: string }
@@ -33,6 +33,23 @@ export type Question = Doubt & {
   /** How many rows wait for its answer. */
   rows: number;
 };
+
+/** A question comes before those that its answer can raise. */
+const ORDER: Doubt['kind'][] = [
+  'dates',
+  'year',
+  'type',
+  'plot',
+  'separator',
+  'unit',
+  'size',
+  'money',
+  'currency',
+  'lookalikes',
+];
+
+export const inOrder = (questions: Question[]): Question[] =>
+  questions.sort((a, b) => ORDER.indexOf(a.kind) - ORDER.indexOf(b.kind) || (a.key < b.key ? -1 : 1));
 
 export const sizeKey = (measure: string, unit: Unit, species = ''): string =>
   `size:${measureStem(measure)}:${unit}:${species}`;

@@ -3,6 +3,10 @@ import { translations } from '../../texts/translations';
 
 const BLANK = /^(?:#?n\/?a|n\.a\.|n\/?d|nan|null|none|nil|\\n|[-–—?.]*)$/i;
 
+const TOTAL = /^(?:(?:grand|sub|sous)[ -]?)?(?:totals?|totaux|sum|somme|average|moyenne)\b|\stotal$/i;
+
+export const isTotal = (cell: string): boolean => TOTAL.test(cell);
+
 /** Empty, or one of the ways in which people and programs write "nothing". */
 export const isBlank = (cell: string): boolean => BLANK.test(cell);
 

@@ -72,7 +72,8 @@ export const ROLES = {
   money: { holds: 'number', headings: 'price, prix, montant, €, eur, euro' },
   product: {
     holds: 'any',
-    headings: 'product, produit, input, intrant, material, fertiliser, fertilizer, engrais',
+    headings:
+      'product, produit, product used, produit utilisé, nom commercial, input, intrant, material, fertiliser, fertilizer, engrais',
   },
   notes: {
     holds: 'any',
@@ -81,9 +82,13 @@ export const ROLES = {
   time: { holds: 'time', headings: 'time, heure, time day' },
   sownOn: {
     holds: 'date',
+    headings: 'sown, date sown, sowing date, sow date, sowing, seeding date, date semis, semis, semé',
+  },
+  plantedOn: {
+    holds: 'date',
     headings:
-      'sown, date sown, sowing date, sow date, sowing, seeding date, date semis, semis, semé, planted, ' +
-      'date planted, planting date, date plantation, plantation, planté',
+      'planted, planted out, date planted, planting date, transplanted, transplant date, date plantation, ' +
+      'plantation, planté, repiquage',
   },
   harvestedOn: {
     holds: 'date',
@@ -125,7 +130,7 @@ export const EXPORT_ROLES = [
 
 export type Role = CommonRole | (typeof EXPORT_ROLES)[number];
 
-export const DATE_ROLES = ['date', 'harvestedOn', 'sownOn'] as const;
+export const DATE_ROLES = ['date', 'harvestedOn', 'sownOn', 'plantedOn'] as const;
 
 /** Whether several columns can have the role. */
 export const isShared = (role: Role): boolean => role === 'notes' || role === 'cropHarvest';

@@ -1,7 +1,8 @@
 import type { DecimalMark } from '../../input/typedNumber';
 import { en } from '../../texts/en';
 import { readDate } from '../cells/dates';
-import { isBlank } from '../cells/words';
+import { findUnit } from '../cells/units';
+import { isBlank, isTotal } from '../cells/words';
 import { readFiles, type ChosenFile } from '../file/readFiles';
 import type { Row, Table } from '../file/table';
 import { partOf, type Pace } from '../pace';
@@ -11,7 +12,7 @@ import { isOwnExport, matchColumns, type Column } from './matchColumns';
 import { DATE_ROLES, type Role } from './roles';
 
 const SAMPLES = 20;
-const SAMPLED_ROWS = 2000;
+const SAMPLED_CELLS = 500;
 
 /** A table whose columns have been given their roles. */
 export interface Sheet extends Table {
@@ -42,14 +43,28 @@ function headingsAt(rows: readonly Row[]): number {
   return best.at;
 }
 
+/** A row of units under the headings is part of them. */
+function withUnitsBelow(
+  headings: string[],
+  below: readonly string[],
+): { headings: string[]; height: number } {
+  const units = below.map((cell) => cell.replace(/[()[\]]/g, ''));
+  if (headings.length === 0 || !units.some(findUnit) || /\b\d/.test(units.join()))
+    return { headings, height: 1 };
+  const withUnit = (heading: string, index: number): string =>
+    findUnit(units[index] ?? '') ? `${heading} (${units[index]})` : heading;
+  return { headings: headings.map(withUnit), height: 2 };
+}
+
 function sampled(headings: readonly string[], rows: readonly Row[]): Omit<Column, 'role'>[] {
-  const some = rows.slice(0, SAMPLED_ROWS);
-  const width = headings.length || Math.max(...some.map(({ cells }) => cells.length));
+  const width = headings.length || Math.max(...rows.slice(0, SAMPLED_CELLS).map(({ cells }) => cells.length));
   return Array.from({ length: width }, (_, index) => {
     const samples = new Set<string>();
-    for (const { cells } of some) {
+    let seen = 0;
+    for (const { cells } of rows) {
       const cell = cells[index];
-      if (cell && cell !== headings[index] && !isBlank(cell) && samples.add(cell).size === SAMPLES) break;
+      if (!cell || cell === headings[index] || isBlank(cell) || isTotal(cell)) continue;
+      if (samples.add(cell).size === SAMPLES || ++seen === SAMPLED_CELLS) break;
     }
     return { heading: headings[index] ?? '', samples: [...samples] };
   });
@@ -57,8 +72,12 @@ function sampled(headings: readonly string[], rows: readonly Row[]): Omit<Column
 
 async function sheetOf(table: Table, pace: Pace): Promise<Sheet> {
   const at = headingsAt(table.rows);
-  const headings = table.rows[at]?.cells ?? [];
-  const body = { ...table, titles: table.rows.slice(0, Math.max(at, 0)), rows: table.rows.slice(at + 1) };
+  const { headings, height } = withUnitsBelow(table.rows[at]?.cells ?? [], table.rows[at + 1]?.cells ?? []);
+  const body = {
+    ...table,
+    titles: table.rows.slice(0, Math.max(at, 0)),
+    rows: table.rows.slice(at + height),
+  };
   await pace(0);
   if (isFarmOs(headings)) {
     const rows = await farmOsLogs(headings, body.rows, pace);
@@ -96,8 +115,13 @@ export async function openSheets(files: readonly ChosenFile[], pace: Pace): Prom
   return sheets;
 }
 
-export const hasRole = ({ columns }: Sheet, role: Role): boolean =>
-  columns.some((column) => column.role === role);
+const hasRole = ({ columns }: Sheet, role: Role): boolean => columns.some((column) => column.role === role);
+
+/** Whether a column of the kind that people fill once for several rows has empty cells. */
+export function hasGaps({ columns, rows }: Sheet, index: number): boolean {
+  const isGrouping = ['date', 'plot', 'block', 'species', 'type'].includes(columns[index]?.role ?? '');
+  return isGrouping && rows.some((row) => !row.cells[index] && filled(row) > 1 && !row.cells.some(isTotal));
+}
 
 /** What its rows are. A sheet with no dates holds no entries, but may list plots. */
 export function contentsOf(sheet: Sheet): 'plots' | 'crops' | 'interventions' | undefined {

@@ -76,7 +76,7 @@ export class AmountReader {
     if (/[a-z:]/i.test(text) || minutes === 0) return Math.round(minutes);
     // Among "20 min" and "1h30", a bare 45 is minutes. A bare 1.5 or 2 may well be hours.
     this.labourShowsMinutes ??= reader.sheet.rows.some(({ cells }) =>
-      /\d ?[mh]/i.test(cells[field.index] ?? ''),
+      /\d ?(m|h ?\d)/i.test(cells[field.index] ?? ''),
     );
     const shown = this.labourShowsMinutes && minutes >= 10 ? 'min' : undefined;
     const unit = (sizeIn('min', field.unit ?? '') ? field.unit : shown) ?? this.askUnit(field, text);

@@ -10,6 +10,12 @@ export interface When extends Pick<WrittenDate, 'time' | 'offset'> {
 /** Gives nothing for a blank cell, and for one at fault or in doubt. */
 export type DayReader = (field: Field | undefined) => When | undefined;
 
+/** A crop that was not sown here starts when it is planted. */
+export function startField(reader: SheetReader): Field | undefined {
+  const { sownOn, plantedOn } = reader.field;
+  return reader.text(sownOn) ? sownOn : (plantedOn ?? sownOn);
+}
+
 /** Looks through all of a sheet's dates first, as the last may be the one that shows their order. */
 export async function dayReader(reader: SheetReader, pace: Pace): Promise<DayReader> {
   const { sheet } = reader;

@@ -10,7 +10,7 @@ import { readTime } from '../cells/dates';
 import { oncePerText } from '../pace';
 import { sizeKey, type Doubt } from '../questions';
 import { AmountReader, type Amounts } from './amounts';
-import type { When } from './days';
+import { startField, type When } from './days';
 import { areaIn, type RowContext } from './listRows';
 import { readMoney } from './money';
 import { workReader, type Work } from './works';
@@ -67,9 +67,9 @@ export class EntryReader {
   /** All of the current row's entries, or none. */
   read(): EntryRow[] {
     const { reader, plots } = this.context;
-    const { done, date, sownOn, harvestedOn } = reader.field;
+    const { done, date, harvestedOn } = reader.field;
     if (NOT_DONE.test(reader.text(done))) reader.fail({ reason: 'notDone' }, done);
-    if (!reader.text(date) && !reader.text(sownOn) && !reader.text(harvestedOn))
+    if (!reader.text(date) && !reader.text(startField(reader)) && !reader.text(harvestedOn))
       reader.fail({ reason: 'noDate' });
     const when = this.context.dayIn(date);
     const plotName = plots.nameIn(reader);
@@ -119,8 +119,9 @@ export class EntryReader {
 
   private whenOf({ type }: Work, dated: When | undefined): When | undefined {
     const { reader, dayIn } = this.context;
-    const { sownOn, harvestedOn, time } = reader.field;
-    const when = dayIn(type === 'sowing' ? sownOn : type === 'harvest' ? harvestedOn : undefined) ?? dated;
+    const { harvestedOn, time } = reader.field;
+    const when =
+      dayIn(type === 'sowing' ? startField(reader) : type === 'harvest' ? harvestedOn : undefined) ?? dated;
     if (!when) return reader.isSound ? reader.fail({ reason: 'noDate' }) : undefined;
     if (!reader.text(time)) return when;
     return { ...when, time: readTime(reader.text(time)) ?? reader.fail({ reason: 'notATime' }, time) };
@@ -136,9 +137,10 @@ export class EntryReader {
     if (ids)
       return exportedCropNames(cell, ids.length).map((crop, index) => ({ ...crop, exportedId: ids[index] }));
     const crops = this.cropsNamed(cell)(reader.text(field.variety));
-    if (!field.sownOn && !field.finishedOn && !field.area) return crops;
+    const start = startField(reader);
+    if (!start && !field.finishedOn && !field.area) return crops;
     const facts = {
-      sownOn: dayIn(field.sownOn)?.day,
+      sownOn: dayIn(start)?.day,
       finishedOn: dayIn(field.finishedOn)?.day,
       areaM2: areaIn(reader),
     };

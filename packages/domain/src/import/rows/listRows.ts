@@ -41,12 +41,12 @@ export function areaIn(reader: SheetReader): number | null {
 }
 
 /** Reads a row of a sheet of plots into the plot book. */
-export function readPlotRow({ reader, dayIn, plots }: RowContext): void {
+export function readPlotRow({ reader, dayIn, plots }: RowContext): Plot | undefined {
   const { field } = reader;
   const degrees = (of: Field | undefined): number => Number(reader.text(of).replace(',', '.') || NaN);
   const type = plotTypeNamed(reader.text(field.type));
   const areaM2 = areaIn(reader);
-  plots.plotOf(reader, reader.text(field.plot), {
+  return plots.plotOf(reader, reader.text(field.plot), {
     ...(type && { type }),
     ...(areaM2 !== null && { areaM2 }),
     ...(reader.text(field.latitude) && {

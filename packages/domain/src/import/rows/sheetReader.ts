@@ -1,6 +1,6 @@
 import { fold } from '../../input/fold';
 import { readNumber, type DecimalMark, type Reading } from '../../input/typedNumber';
-import { isBlank, phraseOf } from '../cells/words';
+import { isBlank, isTotal, phraseOf } from '../cells/words';
 import { unitOfHeading } from '../columns/headings';
 import type { Role } from '../columns/roles';
 import type { Sheet } from '../columns/sheet';
@@ -9,7 +9,6 @@ import { inSteps, type Pace } from '../pace';
 import type { Answers, Doubt, Question } from '../questions';
 import type { Cause, RowProblem } from '../rowProblems';
 
-const TOTAL = /^(?:(?:grand|sub|sous)[ -]?)?(?:totals?|totaux|sum|somme|average|moyenne)\b|\stotal$/i;
 const THOUSANDS_OR_DECIMALS = /(\d+)([.,])(\d{3})/;
 /** What exports put before a cell that a spreadsheet would take for a formula. */
 const FORMULA_GUARD = /^'(?=[=+\-@\t])/;
@@ -108,6 +107,8 @@ export class SheetReader {
       reading = read(text.replace(THOUSANDS_OR_DECIMALS, meaning === 'decimal' ? '$&0' : '$1$3'), null);
     }
     if ('value' in reading) return reading.value;
+    // A slip in a form, but a cell format in a spreadsheet.
+    if (/^\d([.,]\d+)?e[-+]\d\d?$/i.test(text)) return Number(text.replace(',', '.'));
     this.fail(reading, field);
     return null;
   }
@@ -159,7 +160,7 @@ export class SheetReader {
     const { date = this.field.harvestedOn ?? this.field.sownOn, species, type } = this.field;
     const isDated = source === 'ownExport' ? this.text(this.field.plotId) : this.text(date);
     const labels = isDated ? [this.text(date), this.text(species), this.text(type)] : cells;
-    return labels.some((label) => TOTAL.test(label)) ? 'total' : undefined;
+    return labels.some(isTotal) ? 'total' : undefined;
   }
 
   /** A column that holds 3,5 writes decimals with a comma. */

@@ -3,6 +3,7 @@ import { findWorkType, ownTypeNamed } from '../cells/workTypes';
 import { phraseOf } from '../cells/words';
 import type { Role } from '../columns/roles';
 import { oncePerText } from '../pace';
+import { startField } from './days';
 import type { Field, SheetReader } from './sheetReader';
 
 /** One entry that a row stands for. */
@@ -43,7 +44,8 @@ export function workReader(reader: SheetReader): () => Work[] {
 
   function impliedType(): InterventionType | undefined {
     if (reader.text(field.harvestedOn)) return 'harvest';
-    if (field.sownOn && !reader.text(field.date)) return 'sowing';
+    if (reader.text(field.authorisationNumber)) return 'treatment';
+    if (startField(reader) && !reader.text(field.date)) return 'sowing';
     const isOfOneType = !field.type && named.every(({ type }) => type === named[0]?.type);
     const only = isOfOneType && (named[0]?.type ?? (field.harvestedOn && 'harvest'));
     return only || ask(`type:${reader.key}`);
