@@ -5,7 +5,7 @@ import { Destination, type ImportTarget } from './destination';
 import { lookalikes, unimportedRows } from './newRows';
 import { partOf, type Pace } from './pace';
 import { PlotBook } from './plotBook';
-import { LEAVE_OUT, type Answers, type Question } from './questions';
+import { inOrder, LEAVE_OUT, type Answers, type Question } from './questions';
 import { dayReader } from './rows/days';
 import { EntryReader, type EntryRow } from './rows/entryRows';
 import { readCropRow, readPlotRow } from './rows/listRows';

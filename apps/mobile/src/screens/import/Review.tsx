@@ -42,8 +42,8 @@ export function Review({ read, onClose }: { read: Sheet[]; onClose(): void }): R
   async function save(plan: Plan, placed: Plot[]): Promise<void> {
     setStep('saving');
     const changes = changesOf(placedRecords(plan, placed, held.plots));
-    if (!(await write(() => logbook.saveAll(changes, (done) => progress.current?.(done)))))
-      return setStep('reviewing');
+    const show = (done: number): void => progress.current?.(done / changes.length);
+    if (!(await write(() => logbook.saveAll(changes, show)))) return setStep('reviewing');
     showToast(t('imports.imported', { what }));
     onClose();
   }

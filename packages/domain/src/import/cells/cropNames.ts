@@ -8,7 +8,7 @@ export interface CropName {
   key: string;
 }
 
-/** "Tomate Roma" and "Roma tomato" name a variety. "Swiss chard" and "Chou rave" do not. */
+/** "Tomate Roma" and "Roma tomato" name a variety. "Sweet potato" and "Chou rave" do not. */
 function splitVariety(text: string): [species: string, variety: string] {
   if (namedSpecies(text)) return [text, ''];
   const whole = findSpecies(text);
@@ -28,11 +28,11 @@ function splitVariety(text: string): [species: string, variety: string] {
 
 export function cropName(written: string, writtenVariety: string | null): CropName {
   const [species, variety] = writtenVariety ? [written, writtenVariety] : splitVariety(written);
-  return {
-    species: plainSpecies(species)?.key ?? species,
-    variety: variety || null,
-    key: `${namedSpecies(species)?.key ?? fold(species)}|${foldName(variety)}`,
-  };
+  const known = variety ? findSpecies(species) : namedSpecies(species);
+  const key = `${known?.key ?? fold(species)}|${foldName(variety)}`;
+  // A word before the species may be part of its name, as in "Swiss chard", so it is shown as written.
+  if (!written.startsWith(species)) return { species: written, variety: null, key };
+  return { species: plainSpecies(species)?.key ?? species, variety: variety || null, key };
 }
 
 /** "Carrots, leeks and onions" is three crops. "Beans, broad" is one. */

@@ -32,7 +32,7 @@ const MONTHS = [
 const WEEKDAY =
   /^(?:(?:mon|tue|wed|thu|fri|sat|sun|lun|mer|jeu|ven|sam|dim)[a-z]*|mardi|mar(?=\.? \d+(?:er)?(?: [a-z]|\/))|le)\b/;
 const TIME =
-  /(?:^|t|,? (?:at |a )?)(\d{1,2}) ?[:h] ?(\d\d)?(?::\d\d(?:\.\d+)?)? ?([ap]m)? ?(z|utc|[+-]\d\d:?\d\d)?$/;
+  /(?:^|t|,? (?:at |a )?)(\d{1,2}) ?[:h] ?(\d\d)?(?::\d\d(?:\.\d+)?)? ?([ap]m)? ?(z|utc|[+-][01]\d:?[0-5]\d)?$/;
 const LEAP_YEAR = 2000;
 
 const two = (value: number | string): string => String(value).padStart(2, '0');

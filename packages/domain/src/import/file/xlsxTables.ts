@@ -1,4 +1,4 @@
-import { unzipSync, zipSync } from 'fflate';
+import { strFromU8, unzipSync, zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/universal';
 import { MINUTE_MS } from '../../durations';
 import { writeNumber } from '../../input/typedNumber';
@@ -8,19 +8,29 @@ import { addRow, MAX_INFLATED_MB, MEGABYTE, Refusal, type Row, type Table } from
 /** A time or a duration is stored as a date counted from one of these. */
 const EPOCHS = [Date.UTC(1904, 0, 1), Date.UTC(1899, 11, 30)];
 
+const MAX_SPANNED_CELLS = 20_000_000;
+
+/** The reader fills in every cell up to a sheet's last, which may be a stray one far from the rest. */
+function cellsSpanned(part: Uint8Array): number {
+  const [, letters = '', rows = 0] = /dimension ref="\w+:([A-Z]+)(\d+)"/.exec(strFromU8(part.subarray(0, 4000), true)) ?? [];
+  return [...letters].reduce((columns, letter) => columns * 26 + parseInt(letter, 36) - 9, 0) * Number(rows);
+}
+
 /** The reader would inflate any size, and in a Worker, which Hermes lacks. So it gets the parts ready inflated. */
 function inflated(bytes: Uint8Array): Uint8Array {
-  let size = 0;
+  const tooFar = new Refusal('inflatesTooFar', { maximum: MAX_INFLATED_MB });
+let size = 0;
   const parts = unzipSync(bytes, {
     filter: ({ name, originalSize }) => {
       if (!/\.xml(\.rels)?$/.test(name)) return false;
       size += originalSize;
       if (size > MAX_INFLATED_MB * MEGABYTE)
-        throw new Refusal('inflatesTooFar', { maximum: MAX_INFLATED_MB });
+        throw tooFar;
       return true;
     },
   });
-  return zipSync(parts, { level: 0 });
+  if (Object.values(parts).some((part) => cellsSpanned(part) > MAX_SPANNED_CELLS)) throw tooFar;
+return zipSync(parts, { level: 0 });
 }
 
 function dateText(date: Date): string {
