@@ -1,14 +1,13 @@
 import { groupBy } from '../costs/sums';
-import { fold, foldName } from '../input/fold';
+import { fold } from '../input/fold';
 import type { Plot } from '../logbook/records';
+import { nameKey } from './cells/words';
 import type { Destination } from './destination';
 import { oncePerText } from './pace';
 import type { SheetReader } from './rows/sheetReader';
 
 /** What a plot that a sheet only names has, until the grower places it. */
 const UNPLACED = { type: 'garden_bed', areaM2: 100, centerLat: 0, centerLon: 0 };
-
-const plotKey = (name: string): string => foldName(name).replace(/[.,;:]$/, '');
 
 /** Matches the plots that rows name with the logbook's, and makes those that are missing. */
 export class PlotBook {
@@ -25,7 +24,7 @@ export class PlotBook {
   constructor(private readonly destination: Destination) {
     const { plots } = destination.target.records;
     this.byId = new Map(plots.map((plot) => [plot.id, plot]));
-    this.byName = groupBy(plots, ({ name }) => plotKey(name));
+    this.byName = groupBy(plots, ({ name }) => nameKey(name));
   }
 
   /** The name that a row gives its plot, or that of the plot which the grower chose for rows with none. */
@@ -54,7 +53,7 @@ export class PlotBook {
 
   private find(reader: SheetReader, fields: Partial<Plot> & Pick<Plot, 'name' | 'block'>): Plot | undefined {
     const exportedId = reader.text(reader.field.plotId);
-    const [name, block] = [plotKey(fields.name), fold(fields.block ?? '')];
+    const [name, block] = [nameKey(fields.name), fold(fields.block ?? '')];
     // By its id, a plot of an earlier import is found even if it has been renamed.
     const id = exportedId
       ? this.destination.idOfExported('plots', exportedId)
@@ -76,7 +75,7 @@ export class PlotBook {
   private make(reader: SheetReader, fields: Partial<Plot>): Plot | undefined {
     const plot = this.destination.record('plots', { ...UNPLACED, ...fields }, reader);
     if (!plot) return undefined;
-    const name = plotKey(plot.name);
+    const name = nameKey(plot.name);
     this.byId.set(plot.id, plot);
     this.byName.set(name, [...(this.byName.get(name) ?? []), plot]);
     if (fields.centerLat === undefined) this.unplaced.set(plot, { hasArea: fields.areaM2 !== undefined });

@@ -1,4 +1,4 @@
-import { fold } from '../../input/fold';
+import { fold, foldName } from '../../input/fold';
 import { translations } from '../../texts/translations';
 
 const BLANK = /^(?:#?n\/?a|n\.a\.|n\/?d|nan|null|none|nil|\\n|[-–—?.]*)$/i;
@@ -13,6 +13,9 @@ export const isBlank = (cell: string): boolean => BLANK.test(cell);
 /** Without case, accents, punctuation or a plural's s. */
 export const plainWords = (text: string): string[] =>
   (fold(text).match(/[a-z0-9€$£]+/g) ?? []).map((word) => word.replace(/(..)s$/, '$1'));
+
+/** What two spellings of a name have in common. */
+export const nameKey = (name: string): string => foldName(name).replace(/[.,;:]$/, '');
 
 export const phraseOf = (text: string): string => plainWords(text).join(' ');
 

@@ -62,6 +62,12 @@ function rolesOfUnit(unit: string): CommonRole[] {
   return sizeIn('l', unit) ? ['quantity'] : ['count'];
 }
 
+/** What follows the stroke of a rate such as kg/m² or €/kg, which is no amount. */
+function rateOf(heading: string): string | undefined {
+  const per = /\/\s*(\w+)/.exec(heading)?.[1]?.toLowerCase() ?? '';
+  return findUnit(per) || /^(ha|m2?|sq)$/.test(per) ? per : undefined;
+}
+
 /** What the whole heading can mean. */
 export function meaningsOf(heading: string): Meaning[] {
   const words = wordsOf(heading);
@@ -70,10 +76,8 @@ export function meaningsOf(heading: string): Meaning[] {
   );
   const named = BY_PHRASE.get(words.join(' ')) ?? BY_PHRASE.get(bare.join(' ')) ?? [];
   const isMoney = words.some((word) => MONEY.has(word));
-  // A rate such as kg/m² or €/kg is no amount.
-  const per = /\/\s*(\w+)/.exec(heading)?.[1]?.toLowerCase() ?? '';
-  if (findUnit(per) || /^(ha|m2?|sq)$/.test(per))
-    return per === 'kg' && !words.includes('cost') ? [{ role: 'pricePerKg', rank: 0 }] : [];
+  const per = rateOf(heading);
+  if (per) return per === 'kg' && !words.includes('cost') ? [{ role: 'pricePerKg', rank: 0 }] : [];
   const unit = bare.length === 0 && words.map(findUnit).findLast(Boolean);
   return [
     ...named.map(({ role, rank }) => ({ role: isMoney && role === 'quantity' ? 'money' : role, rank })),
@@ -91,7 +95,7 @@ export function hintsOf(heading: string): CommonRole[] {
 }
 
 export const isAboutSomethingElse = (heading: string): boolean =>
-  wordsOf(heading).some((word) => OTHER_THING.has(word));
+  Boolean(rateOf(heading)) || wordsOf(heading).some((word) => OTHER_THING.has(word));
 
 export const knownHeadings = (cells: readonly string[]): number =>
   cells.filter((cell) => cell && !/^\d/.test(cell) && meaningsOf(cell).length > 0).length;

@@ -12,25 +12,25 @@ const MAX_SPANNED_CELLS = 20_000_000;
 
 /** The reader fills in every cell up to a sheet's last, which may be a stray one far from the rest. */
 function cellsSpanned(part: Uint8Array): number {
-  const [, letters = '', rows = 0] = /dimension ref="\w+:([A-Z]+)(\d+)"/.exec(strFromU8(part.subarray(0, 4000), true)) ?? [];
+  const [, letters = '', rows = 0] =
+    /dimension ref="\w+:([A-Z]+)(\d+)"/.exec(strFromU8(part.subarray(0, 4000), true)) ?? [];
   return [...letters].reduce((columns, letter) => columns * 26 + parseInt(letter, 36) - 9, 0) * Number(rows);
 }
 
 /** The reader would inflate any size, and in a Worker, which Hermes lacks. So it gets the parts ready inflated. */
 function inflated(bytes: Uint8Array): Uint8Array {
   const tooFar = new Refusal('inflatesTooFar', { maximum: MAX_INFLATED_MB });
-let size = 0;
+  let size = 0;
   const parts = unzipSync(bytes, {
     filter: ({ name, originalSize }) => {
       if (!/\.xml(\.rels)?$/.test(name)) return false;
       size += originalSize;
-      if (size > MAX_INFLATED_MB * MEGABYTE)
-        throw tooFar;
+      if (size > MAX_INFLATED_MB * MEGABYTE) throw tooFar;
       return true;
     },
   });
   if (Object.values(parts).some((part) => cellsSpanned(part) > MAX_SPANNED_CELLS)) throw tooFar;
-return zipSync(parts, { level: 0 });
+  return zipSync(parts, { level: 0 });
 }
 
 function dateText(date: Date): string {

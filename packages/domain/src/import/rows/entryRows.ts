@@ -1,12 +1,12 @@
 import { TZDate } from '@date-fns/tz';
 import { toInstant } from '../../costs/periods';
-import { foldName } from '../../input/fold';
 import { tidy } from '../../input/typedNumber';
 import { TYPE_RULES } from '../../logbook/interventionTypes';
 import { lastMeasureSize, measureStem } from '../../logbook/measures';
 import type { Intervention, Plot } from '../../logbook/records';
 import { cropName, cropNames, exportedCropNames, type CropName } from '../cells/cropNames';
 import { readTime } from '../cells/dates';
+import { nameKey } from '../cells/words';
 import { oncePerText } from '../pace';
 import { sizeKey, type Doubt } from '../questions';
 import { AmountReader, type Amounts } from './amounts';
@@ -57,7 +57,7 @@ export class EntryReader {
   ]);
   private readonly soundCrops = new Set<string>();
   private readonly rememberedSizes = new Map<string, number | undefined>();
-  private readonly folded = oncePerText(foldName);
+  private readonly folded = oncePerText(nameKey);
 
   constructor(private readonly context: RowContext) {
     this.amounts = new AmountReader(context.reader);
@@ -112,7 +112,7 @@ export class EntryReader {
       amounts.quantity || `${amounts.count ?? ''}${measureStem(amounts.measure ?? '')}`,
       entry.labourMin || '',
       entry.costEur,
-      this.folded(`${details.product}${details.notes}`),
+      this.folded([entry.product, entry.notes].join('')),
     ].join('|');
     return { entry, day: when.day, crops, contents, exportedId: reader.text(field.entryId) };
   }
@@ -164,13 +164,13 @@ export class EntryReader {
     const jobId = reader.text(field.jobId);
     const notes = fields.map((column) => column.role === 'notes' && reader.text(column));
     return {
-      product: reader.text(field.product),
-      notes: [word, ...notes].filter(Boolean).join('\n'),
+      product: reader.text(field.product) || null,
+      notes: [word, ...notes].filter(Boolean).join('\n') || null,
       jobId: jobId ? destination.idFor('interventions', `job ${jobId}`) : null,
-      authorisationNumber: reader.text(field.authorisationNumber),
-      target: reader.text(field.target),
+      authorisationNumber: reader.text(field.authorisationNumber) || null,
+      target: reader.text(field.target) || null,
       waitDays: reader.number(field.waitDays, reader.text(field.waitDays).replace(/\s*[dj][a-z]*$/i, '')),
-      growthStage: reader.text(field.growthStage),
+      growthStage: reader.text(field.growthStage) || null,
     };
   }
 
