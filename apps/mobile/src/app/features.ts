@@ -2,6 +2,7 @@ import { challengesFeature } from '@/screens/challenges/feature';
 import { communityFeature } from '@/screens/community/feature';
 import { cropDetailFeature } from '@/screens/crop-detail/feature';
 import { entryFeature } from '@/screens/entry/feature';
+import { importFeature } from '@/screens/import/feature';
 import { insightsFeature } from '@/screens/insights/feature';
 import { journalFeature } from '@/screens/journal/feature';
 import { mapFeature } from '@/screens/map/feature';
@@ -27,6 +28,7 @@ export const FEATURES: Feature[] = [
   communityFeature,
   mapFeature,
   challengesFeature,
+  importFeature,
   profileFeature,
   syncFeature,
   moderationFeature,
