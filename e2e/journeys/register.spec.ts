@@ -2,9 +2,11 @@ import { readFile } from 'node:fs/promises';
 import { aFarm } from '../../packages/domain/test/growerRecords';
 import { daysAgo, upload } from '../support/farms';
 import { expect, test } from '../support/fixtures';
+import { createGrower } from '../support/growers';
 import { field, openTab, openTile, shown, signIn, tap } from '../support/steps';
 
-test('with no signal, a marked row is completed, then exported and printed', async ({ page, grower }) => {
+test('with no signal, a marked row is completed, then exported and printed', async ({ page, server }) => {
+  const grower = await createGrower(server.url, { level: 'pro' });
   const farm = aFarm({ areaM2: 600 });
   const [crop, at] = [farm.crop({ species: 'Red cabbage' }), daysAgo(2)];
   farm.log(crop, {

@@ -81,12 +81,12 @@ export function AddBedsScreen({ navigation, route: { params } }: ScreenProps<'Ad
       </Labelled>
       <AreaField label={t('beds.area')} {...form.input('areaM2')} />
       <BlockField {...form.input('block')} />
-      <PlotTypeField {...form.field('type')} />
       <PositionField
         {...form.input('centre')}
         start={roughView(profile)}
         hint={positionHint(form.values.centre, beside, t)}
       />
+      <PlotTypeField {...form.field('type')} />
     </Screen>
   );
 }

@@ -56,16 +56,16 @@ export function BedTile({ plot, crops, onPress }: Props): ReactElement {
   const names = crops.map((crop) => speciesName(crop.species, t));
   const label = `${plot.name}, ${firstNames(names, t) || t('plots.free')}`;
   return (
-    <Card onPress={onPress} label={label} className="flex-1 gap-1 !p-2">
+    <Card onPress={onPress} label={label} className="flex-1 !px-2 !py-1.5">
       <Text variant="label" className="font-semibold">
         {plot.name}
       </Text>
-      <View className="min-h-7 flex-row items-center gap-1">
+      <View className="min-h-9 flex-row items-center gap-1">
         {crops.slice(0, PICTURES_SHOWN).map((crop) => (
           <SpeciesPicture key={crop.id} species={crop.species} size={26} />
         ))}
         {crops.length <= 1 && (
-          <Text variant="caption" numberOfLines={1} testID="excerpt" className="flex-1">
+          <Text variant="caption" numberOfLines={2} testID="excerpt" className="flex-1">
             {names[0] ?? t('plots.free')}
           </Text>
         )}
