@@ -24,6 +24,12 @@ export const BEDS: readonly PlotPlan[] = Array.from({ length: 9 }, (_, index) =>
   eastM: -36 + index * 1.3,
 }));
 
+/** By plot. Drip is counted in minutes. */
+export const WATERING: Record<string, { measure: MeasureKey; litresEach: number }> = {
+  Polytunnel: { measure: 'drip', litresEach: 8 },
+  'Kitchen bed': { measure: 'can', litresEach: 10 },
+};
+
 type Treatment = Pick<Intervention, 'product' | 'authorisationNumber' | 'target' | 'waitDays'> & {
   measure: 'g' | 'ml';
   perM2: number;

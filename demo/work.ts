@@ -1,7 +1,7 @@
 import type { InterventionType } from '@farm/domain/logbook/interventionTypes';
 import type { Intervention } from '@farm/domain/logbook/records';
 import { isPlanted } from '@farm/domain/logbook/room';
-import { TREATMENTS, type Planting } from './cropPlan';
+import { TREATMENTS, WATERING, type Planting } from './cropPlan';
 
 export const WEEK = 7;
 
@@ -25,6 +25,12 @@ function picked(kg: number, [eur, measure, kgEach = 1]: Planting['price']): Fiel
     valueEur: rounded(count * eur, 2),
     ...(measure && { count, measure }),
   };
+}
+
+function watered(litres: number, { plots: [plot = ''] }: Planting): Fields {
+  const { measure, litresEach = 1 } = WATERING[plot] ?? {};
+  const count = Math.round(litres / litresEach);
+  return { quantity: count * litresEach, ...(measure && { count, measure }) };
 }
 
 function sprayed(treatment: keyof typeof TREATMENTS, areaM2: number): Fields {
@@ -54,11 +60,13 @@ export function workOn(planting: Planting, appetite: number): Work[] {
       costEur: amount(0.6, day, 2),
     })),
     ...each(weekly(outOn + 2, lastDay), 'watering', 15, (day) => ({
-      quantity: amount(8, day, 0),
+      ...watered(amount(8, day, 0), planting),
       costEur: amount(0.032, day, 2),
     })),
     ...each(weekly(outOn + 12, lastDay, 6), 'fertilising', 40, (day) => ({
-      quantity: amount(0.2, day, 1),
+      ...(feed === 'Nettle feed'
+        ? { count: amount(0.2, day, 0), measure: 'l' }
+        : { quantity: amount(0.2, day, 1) }),
       costEur: amount(0.15, day, 2),
       product: feed,
     })),

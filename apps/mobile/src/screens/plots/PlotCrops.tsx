@@ -32,19 +32,22 @@ function CurrentCrop({
   const { t, formats, area, kg } = useWording();
   const navigation = useNavigation();
   const family = familyOf(crop.species);
-  const detail = dotted(
-    family && t(`families.${family}`),
-    area(cropAreaM2(crop, plot)),
+  const sown =
     crop.sownOn &&
-      t(isPlanted(crop.species) ? 'crops.plantedOnDate' : 'crops.sownOnDate', {
-        date: formats.date(crop.sownOn),
-      }),
-    !!harvestKg && t('rotation.thisSeason', { amount: kg(harvestKg) }),
-  );
+    t(isPlanted(crop.species) ? 'crops.plantedOnDate' : 'crops.sownOnDate', {
+      date: formats.date(crop.sownOn),
+    });
+  const lines = [
+    dotted(area(cropAreaM2(crop, plot)), sown),
+    dotted(
+      family && t(`families.${family}`),
+      !!harvestKg && t('rotation.thisSeason', { amount: kg(harvestKg) }),
+    ),
+  ];
   return (
     <CropRow
       crop={crop}
-      detail={detail}
+      detail={lines.filter(Boolean).join('\n')}
       onPress={() => navigation.navigate('CropDetail', { cropId: crop.id })}
     />
   );
