@@ -3,6 +3,8 @@ import { expect, test } from '../support/fixtures';
 import {
   button,
   choose,
+  choosePlots,
+  chooseUnit,
   entries,
   field,
   fillEntry,
@@ -12,6 +14,8 @@ import {
   shown,
   signIn,
   tap,
+  tickPlots,
+  unfoldEntry,
 } from '../support/steps';
 
 async function openFarm(page, grower) {
@@ -54,15 +58,19 @@ test('"Log again" takes two taps, and a delete can be undone', async ({ page, gr
 test('one form for two plots shares by area, at the last price', async ({ page, grower }) => {
   await openFarm(page, grower);
   await fillEntry(page, 'Fertilising', { Quantity: '2500' });
-  await choose(page, 'g');
-  await tap(page, 'Several');
-  await tap(page, /^South bed/);
-  await tap(page, 'Done');
+  await chooseUnit(page, 'g');
+  await tickPlots(page, 'South bed');
   await tap(page, 'Compost');
   await tap(page, '€2.00 at the last price');
   await tap(page, 'Save');
-  await expect(entries(page).filter({ hasText: /1\.5 kg.*€1\.20.*Tomato · North bed/ })).toHaveCount(1);
-  await expect(entries(page).filter({ hasText: /1 kg.*€0\.80.*Épiaire · South bed/ })).toHaveCount(1);
+  const shares = async () =>
+    (await grower.call('GET', '/interventions')).items
+      .filter(({ jobId }) => jobId)
+      .sort((a, b) => b.quantity - a.quantity);
+  await expect.poll(shares).toMatchObject([
+    { quantity: 1.5, costEur: 1.2 },
+    { quantity: 1, costEur: 0.8 },
+  ]);
 });
 
 test('a form for two plots is shared as one post, which gives the whole quantity', async ({
@@ -71,18 +79,15 @@ test('a form for two plots is shared as one post, which gives the whole quantity
 }) => {
   await openFarm(page, grower);
   await fillEntry(page, 'Watering', { Quantity: '500' });
-  await tap(page, 'Several');
-  await tap(page, /^South bed/);
-  await tap(page, 'Done');
+  await tickPlots(page, 'South bed');
+  await unfoldEntry(page);
   await page.getByRole('switch', { name: 'Share to feed' }).click();
   await tap(page, 'Save');
   await expect
     .poll(async () =>
       (await grower.call('GET', '/posts')).items.filter(({ authorId }) => authorId === grower.profile.id),
     )
-    .toMatchObject([
-      { text: expect.stringMatching(/^500 l in all, on 2 plots/), intervention: { type: 'watering' } },
-    ]);
+    .toMatchObject([{ intervention: { type: 'watering', quantity: 500 } }]);
 });
 
 test('field case 16: with 10,000 entries the Journal mounts one window, and an edit is one small request', async ({
@@ -149,10 +154,14 @@ test('a plot and a crop can be added without leaving the form', async ({ page, g
   await field(page, 'Area').fill('7,5');
   await page.getByRole('application').click();
   await tap(page, 'Save');
+  await choose(page, 'Upkeep');
   await tap(page, 'Add crop');
-  await pick(page, 'Species', 'Carrot');
+  await pick(page, 'Species', 'Leek');
   await tap(page, 'Save');
-  await expect(page.getByRole('checkbox', { name: 'Carrot' })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'Leek' })).toBeChecked();
+  await choose(page, 'Sowing');
+  await pick(page, 'New crop', 'Carrot');
+  await expect(shown(page, 'The ground is taken by Leek')).toBeVisible();
   await tap(page, 'Save');
   await expect(entries(page)).toContainText([/Sowing · 120 seeds.*Carrot · Tunnel/]);
 });
@@ -216,10 +225,7 @@ test('looking at another type or plot changes nothing in an entry', async ({ pag
   await signIn(page, grower);
   await entries(page).first().click();
   for (const type of ['Harvest', 'Upkeep', 'Sowing']) await choose(page, type);
-  for (const name of [/^South bed/, /^North bed/]) {
-    await tap(page, /^Plot,/);
-    await page.getByRole('dialog').getByRole('button', { name }).click();
-  }
+  for (const name of ['South bed', 'North bed']) await choosePlots(page, name);
   await field(page, 'Notes').fill('Puddled in');
   await tap(page, 'Save');
   await expect

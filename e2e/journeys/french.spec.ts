@@ -29,6 +29,7 @@ test('French, chosen in settings, reaches numbers, species, advice and the expor
   await tap(page, 'Enregistrer');
   await expect(shown(page, 'Une récolte demande son poids en kg.')).toBeVisible();
   await field(page, 'Quantité').fill('1 250,5');
+  await tap(page, /^Plus de détails/);
   await field(page, 'Coût').fill('3,5');
   await tap(page, 'Enregistrer');
   await expect(entries(page)).toContainText('Récolte · 1 250,5 kg3,50 €Tomate · Potager');

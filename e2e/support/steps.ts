@@ -18,7 +18,7 @@ export async function openTile(page, name) {
 /** Picks from a long list, such as regions or species. */
 export async function pick(page, label, search, option = search) {
   await tap(page, new RegExp(`^${label},`));
-  await field(page, 'Search').fill(search);
+  await page.getByRole('dialog').getByRole('textbox').fill(search);
   await page.getByRole('dialog').getByRole('button', { name: option }).first().click();
 }
 
@@ -38,11 +38,36 @@ export async function signIn(page, { url, email }) {
 
 export const entries = (page) => page.getByTestId('entry').filter({ visible: true });
 
+/** A new entry's form shows only its type's own fields until this. */
+export const unfoldEntry = (page, words = 'More details') => tap(page, new RegExp(`^${words}`));
+
+/** One plot, a block or "All plots", in the entry form. */
+export async function choosePlots(page, name) {
+  await tap(page, /^Plot,/);
+  await button(page.getByRole('dialog'), new RegExp(`^${name} `)).click();
+}
+
+/** Adds plots to the entry form's choice, or drops them from it. */
+export async function tickPlots(page, ...names) {
+  await tap(page, /^Plot,/);
+  for (const name of names)
+    await page.getByRole('dialog').getByRole('checkbox', { name, exact: true }).click();
+  await tap(page, 'Done');
+}
+
+export async function chooseUnit(page, name) {
+  await tap(page, /^Unit,/);
+  await button(page.getByRole('dialog'), name).click();
+}
+
 /** Fills the entry form from the Journal; `fields` are by label. */
 export async function fillEntry(page, type, fields = {}) {
   await tap(page, 'Log intervention');
   await choose(page, type);
-  for (const [label, text] of Object.entries(fields)) await field(page, label).fill(text);
+  for (const [label, text] of Object.entries(fields)) {
+    if (await field(page, label).isHidden()) await unfoldEntry(page);
+    await field(page, label).fill(text);
+  }
 }
 
 export async function logEntry(page, type, fields) {

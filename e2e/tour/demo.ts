@@ -1,6 +1,7 @@
 import { DEMO_EMAIL } from '../../demo/generate';
 import { challenges } from './challenges';
 import { community, moderation, profile } from './community';
+import { entry } from './entry';
 import { insights } from './insights';
 import { journal } from './journal';
 import { map } from './map';
@@ -15,6 +16,7 @@ export async function tourTheDemo(tour) {
   await enterCode(tour, DEMO_EMAIL);
   for (const part of [
     journal,
+    entry,
     recentlyDeleted,
     plots,
     weather,

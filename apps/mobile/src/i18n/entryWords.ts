@@ -1,18 +1,14 @@
-import { measureName, metricSize } from '@farm/domain/logbook/measures';
+import { countOf, measureName, metricSize, type Measured } from '@farm/domain/logbook/measures';
 import type { Intervention } from '@farm/domain/logbook/records';
 import { speciesName } from '@farm/domain/species';
 import type { LogbookView } from '@farm/sync';
 import type { TFunction } from 'i18next';
 import type { Formats } from './formats';
 
-type Amount = Pick<Intervention, 'quantity' | 'unit'> & Partial<Pick<Intervention, 'count' | 'measure'>>;
-
 /** As it was typed: "12 kg", "750 g", "40 bunches · 12 kg". Empty when there is no amount. */
-export function amountWords(
-  { quantity, unit, count, measure }: Amount,
-  t: TFunction,
-  formats: Formats,
-): string {
+export function amountWords(amount: Measured, t: TFunction, formats: Formats): string {
+  const { quantity, unit, measure } = amount;
+  const count = countOf(amount);
   const stored = quantity !== null && unit ? formats.quantity(quantity, unit) : '';
   if (!count || !measure) return stored;
   const counted = t('units.quantity', {
@@ -23,7 +19,7 @@ export function amountWords(
 }
 
 export function entryTitle(
-  entry: Amount & Pick<Intervention, 'type'>,
+  entry: Measured & Pick<Intervention, 'type'>,
   t: TFunction,
   formats: Formats,
 ): string {

@@ -6,13 +6,14 @@ import { aFarm } from '../../test/growerRecords';
 import { cropTotals } from '../costs/ledger';
 import { costPerKg } from '../costs/totals';
 import { DAY_MS } from '../durations';
-import { entryFormSchema, repeatedCropIds, typedEntry } from './entryForm';
+import { repeatedCropIds } from './entryCrops';
+import { entryFormSchema, typedEntry, upgradedEntryDraft } from './entryForm';
 
 const blank = () =>
   typedEntry({ id: randomUUID(), type: 'harvest', at: new Date(NOW).toISOString() }, false, '.');
 
 const read = (farm, fields, edited?) =>
-  submit(entryFormSchema(context, farm.records(), edited), {
+  submit(entryFormSchema(context, farm.records(), edited && [edited]), {
     ...blank(),
     plotIds: [farm.plot.id],
     quantity: '1',
@@ -24,11 +25,27 @@ test.each([
   ['harvest', '750 G', 'kg', 0.75, 'kg'],
   ['harvest', '1,25kg', 'g', 1.25, 'kg'],
   ['watering', '500 ml', 'l', 0.5, 'l'],
-  ['watering', '750', 'g', 750, 'l'],
   ['sowing', '', 'plants', null, 'plants'],
 ])('%s typed as "%s" with %s chosen is %s %s', (type, typed, chosen, quantity, unit) => {
   expect(read(aFarm(), { type, quantity: typed, unit: chosen })).toMatchObject([{ quantity, unit }]);
 });
+
+test.each([
+  ['watering', 'g', 'l'],
+  ['sowing', 'kg', 'seeds'],
+  ['harvest', 'plants', 'kg'],
+  ['harvest', 'g', 'g'],
+  ['sowing', 'plants', 'plants'],
+])(
+  'a draft of a %s kept with %s before there were measures opens in %s, as it was shown',
+  (type, unit, shown) => {
+    expect(upgradedEntryDraft({ type, unit, quantity: '750' })).toEqual({
+      type,
+      unit: shown,
+      quantity: '750',
+    });
+  },
+);
 
 test('field case 3: harvests typed as 750 g and 1.25 kg, for €10, cost €5.00 a kg', () => {
   const farm = aFarm();
@@ -90,7 +107,7 @@ test.each(['.', ',', null])('an entry opened and saved with the decimal mark %s 
   const farm = aFarm();
   const entry = farm.harvest(farm.crop(), 1.234, { costEur: 1234.5, labourMin: 20, lineage: 'k3f9x1' });
   expect(
-    submit(entryFormSchema({ ...context, mark }, farm.records(), entry), typedEntry(entry, true, mark)),
+    submit(entryFormSchema({ ...context, mark }, farm.records(), [entry]), typedEntry(entry, true, mark)),
   ).toEqual([{ ...entry, updatedAt: expect.any(String) }]);
 });
 

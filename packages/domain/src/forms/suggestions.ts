@@ -1,33 +1,42 @@
 import { fold } from '../input/fold';
-import type { InterventionType, Unit } from '../logbook/interventionTypes';
+import { TYPE_RULES, type InterventionType } from '../logbook/interventionTypes';
+import { jobOf, wholeOf } from '../logbook/jobs';
+import { withProduct } from '../logbook/measures';
 import type { Intervention } from '../logbook/records';
 
-// Habits show in the latest entries, and the form opens as fast after ten seasons as after one.
-const RECENT_ENTRIES = 1000;
 const MAX_PRODUCTS = 4;
 
-const recent = (entries: readonly Intervention[], type: InterventionType): Intervention[] =>
-  entries.slice(0, RECENT_ENTRIES).filter((entry) => entry.type === type);
-
 export function recentProducts(entries: readonly Intervention[], type: InterventionType): string[] {
+  const spellings = new Set<string>();
+  for (const entry of entries) if (entry.product && entry.type === type) spellings.add(entry.product);
   const products = new Map<string, string>();
-  for (const { product } of recent(entries, type)) {
-    if (product && !products.has(fold(product))) products.set(fold(product), product);
+  for (const product of spellings) {
+    if (!products.has(fold(product))) products.set(fold(product), product);
     if (products.size === MAX_PRODUCTS) break;
   }
   return [...products.values()];
 }
 
-/** What one unit cost the last time that this product, or none, was used for this type of work. */
+/** The type's units, then the measures that the grower has used, latest first, then the other usual ones. */
+export function measuresFor(entries: readonly Intervention[], type: InterventionType): string[] {
+  const { units, measures } = TYPE_RULES[type];
+  const used = entries.flatMap((entry) => (entry.type === type && entry.measure) || []);
+  return [...new Set([...units, ...used, ...measures])];
+}
+
+/** What one of a unit or measure cost the last time that this product, or none, was used for this type of work. */
 export function lastUnitPrice(
   entries: readonly Intervention[],
   type: InterventionType,
   product: string,
-  unit: Unit,
+  per: string,
 ): number | undefined {
-  const wanted = fold(product);
-  const last = recent(entries, type).find(
-    (entry) => entry.costEur && entry.quantity && entry.unit === unit && fold(entry.product ?? '') === wanted,
+  const amountOf = ({ unit, quantity, measure, count }: Intervention): number =>
+    (unit === per && quantity) || (measure === per && count) || 0;
+  const hasProduct = withProduct(product);
+  const last = entries.find(
+    (entry) => entry.type === type && entry.costEur && amountOf(entry) && hasProduct(entry),
   );
-  return last?.costEur && last.quantity ? last.costEur / last.quantity : undefined;
+  const whole = last && wholeOf(jobOf(last, entries));
+  return whole && (whole.costEur ?? 0) / amountOf(whole);
 }

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import { fold } from '../input/fold';
+import { tidy } from '../input/typedNumber';
 import { speciesKey } from '../species';
 import { translations } from '../texts/translations';
 import type { InterventionType, Unit } from './interventionTypes';
@@ -71,13 +72,23 @@ export function findMeasure(word: string): Metric | MeasureKey | undefined {
 
 /** A grower's own word stays as it was typed. */
 export function measureName(measure: string, count: number, t: TFunction): string {
-  if (isMetric(measure)) return t(`units.${measure}`);
+  if (isMetric(measure) || measure === 'seeds' || measure === 'plants') return t(`units.${measure}`);
   return isKey(measure) ? t(`measures.${measure}`, { count }) : measure;
 }
 
 /** How much of `unit` a metric measure is. Litres are no number of kg, and grams none of seeds. */
 export function metricSize(measure: string, unit: Unit | null): number | undefined {
   return isMetric(measure) && METRIC[measure].unit === unit ? METRIC[measure].size : undefined;
+}
+
+export type Measured = Pick<Intervention, 'quantity' | 'unit'> &
+  Partial<Pick<Intervention, 'count' | 'measure'>>;
+
+/** Grams are worked out from the kg, which an edit that knows no measures may have changed alone. */
+export function countOf({ quantity, unit, count, measure }: Measured): number | null {
+  if (!count || !measure) return null;
+  const size = metricSize(measure, unit);
+  return size && quantity !== null ? tidy(quantity / size) : count;
 }
 
 /** Tells the entries that name only crops of these species, however each was typed. */
@@ -91,6 +102,15 @@ export function ofSpecies(
   );
   const ids = new Set(crops.filter((crop) => spelled.includes(crop.species)).map((crop) => crop.id));
   return ({ cropIds }) => (cropIds.length === 0 ? keys.size === 0 : cropIds.every((id) => ids.has(id)));
+}
+
+/** Tells the entries of a product, however it was typed. Each spelling is folded once. */
+export function withProduct(name: string): (entry: Pick<Intervention, 'product'>) => boolean {
+  const matches = new Map<string | null, boolean>();
+  return ({ product }) => {
+    if (!matches.has(product)) matches.set(product, fold(product ?? '') === fold(name));
+    return matches.get(product)!;
+  };
 }
 
 /** What habits are remembered by. */
@@ -113,8 +133,8 @@ export function likeWork(
     const isOfSpecies = ofSpecies(crops, species);
     return (entry) => entry.type === type && isOfSpecies(entry);
   }
-  const wanted = fold(product);
-  return (entry) => entry.type === type && fold(entry.product ?? '') === wanted;
+  const hasProduct = withProduct(product);
+  return (entry) => entry.type === type && hasProduct(entry);
 }
 
 /** How much one of a measure was the last time, in the type's unit: 0.3 for a bunch of 300 g. */

@@ -1,6 +1,6 @@
 import { toEuros } from '../costs/money';
 import { tidy } from '../input/typedNumber';
-import { jobOf, wholeOf } from './jobs';
+import { groupJobs, jobOf, wholeOf } from './jobs';
 import { isMetric, likeWork, type History } from './measures';
 import type { Intervention } from './records';
 
@@ -62,4 +62,21 @@ export function lastPrice(
   const alike = priced.find((entry) => soldBy(entry) === per);
   if (alike) return priceOf(wholeOf(jobOf(alike, interventions)));
   return priced[0] && priceOf(wholeOf(jobOf(priced[0], interventions)), ['kg']);
+}
+
+/** When these entries give a species its first price: an entry of each of its other harvests, which could take it too. */
+export function unpricedBeforeFirstPrice(
+  { crops, interventions }: History,
+  entries: readonly Intervention[],
+): Intervention[] {
+  const ids = new Set(entries.flatMap((entry) => (entry.valueEur ? entry.cropIds : [])));
+  const species = crops.filter(({ id }) => ids.has(id)).map((crop) => crop.species);
+  const isLike = likeWork(crops, { type: 'harvest', species: species.slice(0, 1) });
+  if (species.length === 0 || !entries.every(isLike)) return [];
+  const harvests = interventions.filter(isLike);
+  if (harvests.some(({ valueEur }) => valueEur)) return [];
+  const others = harvests.filter(
+    ({ id, valueEur }) => valueEur === null && !entries.some((own) => own.id === id),
+  );
+  return groupJobs(others).map(([first]) => first);
 }

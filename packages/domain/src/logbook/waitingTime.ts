@@ -1,5 +1,6 @@
 import { tz } from '@date-fns/tz';
-import { addDays, format } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
 import { DAY_MS } from '../durations';
 import type { Intervention } from './records';
 

@@ -19,6 +19,7 @@ const pickers = {
 test("a day from the platform's picker reaches the form", async () => {
   await openApp({ records: { plots: [aPlot()] } });
   await press('Log intervention');
+  await press(/^More details/);
   await press(/^Date,/);
   await pickers[Platform.OS](new Date(2026, 2, 29, 12));
   expect(screen.getByRole('button', { name: 'Date, 29 Mar 2026' })).toBeOnTheScreen();

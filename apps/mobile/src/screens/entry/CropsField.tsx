@@ -1,32 +1,38 @@
-import type { Crop, Plot } from '@farm/domain/logbook/records';
-import { useNavigation } from '@react-navigation/native';
+import type { Crop } from '@farm/domain/logbook/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { MultiChoice } from '@/components/form/Choice';
+import { MultiChoice, toggled } from '@/components/form/Choice';
 import type { FieldProps } from '@/components/form/Labelled';
-import { cropName } from '@/i18n/names';
+import { PickerSheet } from '@/components/form/PickerSheet';
+import { useFormats } from '@/i18n/formats';
+import { cropOptions } from './cropOptions';
 
-type Props = FieldProps<string[]> & { plot: Plot; crops: readonly Crop[] };
+const MAX_CHIPS = 8;
 
-/** One plot's crops. `value` may hold other plots' crops too, and keeps them. */
-export function CropsField({ plot, crops, ...field }: Props): ReactElement {
+type Props = FieldProps<string[]> & { crops: readonly Crop[]; onAdd?(): void };
+
+const startOf = (crop: Crop): string => crop.sownOn ?? crop.createdAt ?? '';
+const oldestFirst = (crops: readonly Crop[]): Crop[] =>
+  [...crops].sort((a, b) => Number(startOf(a) > startOf(b)) - Number(startOf(a) < startOf(b)));
+
+/** One plot's crops: the likely ones as chips, and all in a list. `value` may hold other plots' crops, and keeps them. */
+export function CropsField({ crops, onAdd, ...field }: Props): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [withFinished, setWithFinished] = useState(false);
-  const own = crops.filter((crop) => crop.plotId === plot.id);
-  const listed = own.filter(
-    (crop) => withFinished || crop.status !== 'finished' || field.value.includes(crop.id),
-  );
-  const unchosen = listed
-    .filter((crop) => crop.status !== 'finished' && !field.value.includes(crop.id))
-    .map((crop) => crop.id);
-  const nameOf = (crop: Crop): string =>
-    crop.status === 'finished'
-      ? `${cropName(crop, t)} · ${crop.sownOn?.slice(0, 4) ?? t('cropStatuses.finished')}`
-      : cropName(crop, t);
+  const formats = useFormats();
+  const [list, setList] = useState<ReturnType<typeof cropOptions>>();
+  const [firstChosen] = useState(field.value);
+  const chosen = new Set(field.value);
+  const unfinished = oldestFirst(crops.filter(({ status }) => status !== 'finished'));
+  // A finished crop that is unticked keeps its chip, so that it can be ticked again.
+  const kept = crops.filter(({ id }) => chosen.has(id) || firstChosen.includes(id));
+  const chips = oldestFirst([...new Set([...kept.slice(0, MAX_CHIPS), ...unfinished.slice(-MAX_CHIPS)])]);
+  const fits = unfinished.length <= MAX_CHIPS;
+  const unchosen = unfinished.filter(({ id }) => !chosen.has(id)).map(({ id }) => id);
+  const close = (): void => setList(undefined);
   return (
-    <MultiChoice {...field} options={listed.map((crop) => ({ value: crop.id, label: nameOf(crop) }))}>
+    <MultiChoice {...field} options={cropOptions(chips, t, formats)}>
       {unchosen.length > 1 && (
         <Chip
           icon="check-all"
@@ -34,14 +40,26 @@ export function CropsField({ plot, crops, ...field }: Props): ReactElement {
           onPress={() => field.onChange([...field.value, ...unchosen])}
         />
       )}
-      {listed.length < own.length && (
-        <Chip icon="history" label={t('entry.finishedCrops')} onPress={() => setWithFinished(true)} />
+      {chips.length < crops.length && (
+        <Chip
+          icon={fits ? 'history' : 'magnify'}
+          label={
+            fits ? t('entry.finishedCrops') : t('entry.moreCrops', { count: crops.length - chips.length })
+          }
+          onPress={() => setList(cropOptions(oldestFirst(crops), t, formats).reverse())}
+        />
       )}
-      <Chip
-        icon="plus"
-        label={t('crops.add')}
-        onPress={() => navigation.navigate('CropForm', { plotId: plot.id, forEntry: true })}
-      />
+      {onAdd && <Chip icon="plus" label={t('crops.add')} onPress={onAdd} />}
+      {list && (
+        <PickerSheet
+          title={field.label}
+          options={list}
+          selected={field.value}
+          onPick={(id) => field.onChange(toggled(field.value, id))}
+          onClose={close}
+          footer={<Button label={t('common.done')} onPress={close} />}
+        />
+      )}
     </MultiChoice>
   );
 }

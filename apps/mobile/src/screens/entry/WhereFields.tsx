@@ -1,35 +1,32 @@
-import { unfinishedCrops } from '@farm/domain/forms/cropForm';
-import type { TypedEntry } from '@farm/domain/forms/entryForm';
-import type { Intervention } from '@farm/domain/logbook/records';
-import type { LogbookView } from '@farm/sync';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { groupBy } from '@farm/domain/costs/sums';
+import { cropsToChooseFrom, plotOfCrop, sowsNewCrop } from '@farm/domain/forms/entryCrops';
+import { speciesName } from '@farm/domain/species';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TypedForm } from '@/hooks/useTypedForm';
+import { Labelled, PillButton } from '@/components/form/Labelled';
 import { byName } from '@/i18n/names';
 import { CropsField } from './CropsField';
+import { NewCropFields } from './NewCropFields';
 import { PlotsField } from './PlotsField';
-import { obviousCropIds } from './startEntry';
+import type { EntryProps } from './useEntryForm';
+import { useEverShown } from './useEverShown';
 
-interface Props {
-  form: TypedForm<TypedEntry, Intervention[]>;
-  view: LogbookView;
+/** Beyond this many plots their crops are one line, but for the plots that still need a choice. */
+const MAX_LISTED_PLOTS = 2;
+
+interface Props extends EntryProps {
   /** Just made from inside the form, and so chosen. */
   added: { addedPlotId?: string; addedCropId?: string } | undefined;
 }
 
-export function WhereFields({ form, view, added: { addedPlotId, addedCropId } = {} }: Props): ReactElement {
+export function WhereFields({ entry, added: { addedPlotId, addedCropId } = {} }: Props): ReactElement {
   const { t } = useTranslation();
-  const plotsField = form.field('plotIds');
+  const navigation = useNavigation();
+  const { form, shown, view, stored, choosePlots } = entry;
   const cropsField = form.field('cropIds');
-  const plots = byName(plotsField.value.flatMap((id) => view.plotsById.get(id) ?? []));
+  const [listsAll, setListsAll] = useState(false);
 
-  const hasCrop = (plotId: string): boolean =>
-    cropsField.value.some((id) => view.cropsById.get(id)?.plotId === plotId);
-  const choosePlots = (plotIds: string[]): void => {
-    const joined = plotIds.filter((id) => !plotsField.value.includes(id) && !hasCrop(id));
-    cropsField.onChange([...cropsField.value, ...joined.flatMap((id) => obviousCropIds(view.crops, id))]);
-    plotsField.onChange(plotIds);
-  };
   const takePlot = useEffectEvent((id: string) => choosePlots([id]));
   const takeCrop = useEffectEvent((id: string) =>
     cropsField.onChange([...new Set([...cropsField.value, id])]),
@@ -37,26 +34,46 @@ export function WhereFields({ form, view, added: { addedPlotId, addedCropId } = 
   useEffect(() => void (addedPlotId && takePlot(addedPlotId)), [addedPlotId]);
   useEffect(() => void (addedCropId && takeCrop(addedCropId)), [addedCropId]);
 
-  const wrongPlot =
-    plots.find(({ id }) => !hasCrop(id) && unfinishedCrops(view.crops, id).length > 0) ?? plots[0];
+  const plots = byName(shown.plotIds.flatMap((id) => view.plotsById.get(id) ?? []));
+  const plotOf = plotOfCrop(shown, view.crops, stored);
+  const cropsOn = groupBy(view.crops, ({ id }) => plotOf(id));
+  const undecided = cropsToChooseFrom(shown, view.crops, stored);
+  const asked = useEverShown([...undecided.keys()], shown.type + plots.length);
+  const isSowing = shown.type === 'sowing';
+  const withChoice = plots.filter(
+    ({ id }) => !sowsNewCrop(shown) && (cropsOn.has(id) || (!isSowing && plots.length === 1)),
+  );
+  const listed = withChoice.filter(
+    ({ id }) => listsAll || plots.length <= MAX_LISTED_PLOTS || asked.includes(id),
+  );
+  const chosen = shown.cropIds.filter(plotOf).flatMap((id) => view.cropsById.get(id) ?? []);
+  const names = [...new Set(chosen.map((crop) => crop.species))].map((species) => speciesName(species, t));
+
   return (
     <>
-      <PlotsField
-        {...plotsField}
-        onChange={choosePlots}
-        plots={view.plots}
-        allowSeveral={!form.values.keepsId}
-      />
-      {plots.map((plot) => (
+      <PlotsField {...form.field('plotIds')} onChange={choosePlots} plots={view.plots} chosen={plots} />
+      {listed.length < withChoice.length && (
+        <Labelled label={t('entry.crops')}>
+          <PillButton
+            label={t('entry.crops')}
+            text={names.join(', ') || undefined}
+            placeholder={t('common.choose')}
+            icon="chevron-down"
+            onPress={() => setListsAll(true)}
+          />
+        </Labelled>
+      )}
+      {listed.map(({ id, name }, index) => (
         <CropsField
-          key={plot.id}
+          key={id}
           {...cropsField}
-          label={plots.length > 1 ? t('entry.cropsOn', { plot: plot.name }) : t('entry.crops')}
-          error={plot === wrongPlot ? cropsField.error : undefined}
-          plot={plot}
-          crops={view.crops}
+          label={plots.length > 1 ? t('entry.cropsOn', { plot: name }) : t('entry.crops')}
+          error={(undecided.size > 0 ? undecided.has(id) : index === 0) ? cropsField.error : undefined}
+          crops={cropsOn.get(id) ?? []}
+          onAdd={isSowing ? undefined : () => navigation.navigate('CropForm', { plotId: id, forEntry: true })}
         />
       ))}
+      {isSowing && plots.length > 0 && <NewCropFields entry={entry} plots={plots} />}
     </>
   );
 }

@@ -12,10 +12,12 @@ test('a harvest typed in grams is saved with no signal, and shows as pending', a
   expect(await screen.findByText('A harvest needs its weight in kg.')).toBeOnTheScreen();
 
   await type('Quantity', '750');
-  await press('g', 'radio');
+  await press('Unit, kg');
+  await press('g');
+  await press(/^More details/);
   await type('Cost', '1.234,50');
   await press('Save');
-  expect(await screen.findByText('Harvest · 0.75 kg')).toBeOnTheScreen();
+  expect(await screen.findByText('Harvest · 750 g')).toBeOnTheScreen();
   expect(screen.getByText('Pending')).toBeOnTheScreen();
   expect(logbook.view().interventions).toMatchObject([
     { quantity: 0.75, costEur: 1234.5, cropIds: [crop.id] },

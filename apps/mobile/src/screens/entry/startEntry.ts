@@ -1,7 +1,8 @@
-import { unfinishedCrops } from '@farm/domain/forms/cropForm';
-import type { FormContext } from '@farm/domain/forms/formContext';
-import { repeatedCropIds, typedEntry, type TypedEntry } from '@farm/domain/forms/entryForm';
-import type { Crop } from '@farm/domain/logbook/records';
+import type { TypedEntry } from '@farm/domain/forms/entryForm';
+import { editedJob, newEntry, repeatedJob } from '@farm/domain/forms/workForm';
+import type { DecimalMark } from '@farm/domain/input/typedNumber';
+import { plotsInUse } from '@farm/domain/logbook/blocks';
+import { jobOf } from '@farm/domain/logbook/jobs';
 import { entryIdOf, nextEntryId, statusOf } from '@farm/domain/logbook/taskEntries';
 import type { Logbook } from '@farm/sync';
 import type { ScreenParams } from '@/navigation/routes';
@@ -9,12 +10,6 @@ import { newId } from '@/services/ids';
 import { entryStates } from '@/services/taskEntries';
 
 type Opening = NonNullable<ScreenParams['EntryForm']>;
-
-/** A plot's only unfinished crop needs no tap. */
-export function obviousCropIds(crops: readonly Crop[], plotId: string | undefined): string[] {
-  const unfinished = unfinishedCrops(crops, plotId ?? '');
-  return unfinished.length === 1 ? unfinished.map((crop) => crop.id) : [];
-}
 
 export function draftNameOf({ entryId = '', repeatId = '', taskId = '', plotId, cropId }: Opening): string {
   return `entry:${entryId}:${repeatId}:${taskId}:${cropId ?? plotId ?? ''}`;
@@ -33,33 +28,31 @@ export function startEntry(
   { repeatId = '', taskId = '', plotId: givenPlotId, cropId }: Opening,
   ownId: string | undefined,
   logbook: Logbook,
-  { mark, now }: FormContext,
+  { mark, at }: { mark: DecimalMark; at: string },
 ): TypedEntry {
+  const view = logbook.view();
+  const { interventions, plots, plotsById, crops, cropsById } = view;
   const edited = logbook.find('interventions', ownId ?? '');
-  if (edited) return typedEntry(edited, true, mark);
+  if (edited) return editedJob(jobOf(edited, interventions), crops, mark);
 
-  const { interventions, plots, plotsById, crops, cropsById } = logbook.view();
-  const fresh = { id: ownId ?? newId(), at: new Date(now()).toISOString() };
+  const fresh = { id: ownId ?? newId(), at };
   const repeated = logbook.find('interventions', repeatId);
-  if (repeated) {
-    const cropIds = repeatedCropIds(repeated, crops);
-    return typedEntry({ ...repeated, ...fresh, cropIds, photoKeys: [], notes: null }, false, mark);
-  }
+  if (repeated) return repeatedJob(jobOf(repeated, interventions), fresh, view, mark);
 
   const task = logbook.find('tasks', taskId);
   const crop = cropsById.get(cropId ?? task?.cropId ?? '');
   const last = interventions[0];
+  const inUse = plotsInUse(plots);
   const plotId =
-    [crop?.plotId, givenPlotId, task?.plotId, last?.plotId, plots[0]?.id].find(
-      (id) => id && plotsById.has(id),
-    ) ?? undefined;
+    [crop?.plotId, givenPlotId, task?.plotId].find((id) => id && plotsById.has(id)) ??
+    (inUse.find(({ id }) => id === last?.plotId) ?? inUse[0])?.id;
   const entry = {
     ...fresh,
     type: task?.type ?? last?.type ?? 'sowing',
     plotId,
-    cropIds: crop ? [crop.id] : obviousCropIds(crops, plotId),
+    cropIds: crop ? [crop.id] : [],
     labourMin: task?.plannedMin,
     notes: task?.title,
   };
-  return typedEntry(entry, Boolean(ownId), mark);
+  return newEntry(entry, Boolean(ownId), crops, mark);
 }
