@@ -72,7 +72,9 @@ const places = read('index.json').files.flatMap(({ file }) =>
   [read(file)].flat().map((recording) => ({ file, recording })),
 );
 const source = await serveForecasts((latitude: number) => places[latitude].recording);
-const server = await startTestServer({ env: { WEATHER_URL: source.url, LOG_LEVEL: 'warn' } });
+// The recordings are of various models and lengths. As ICON's, a short one would rightly pass for an old run.
+const env = { WEATHER_URL: source.url, WEATHER_MODEL: 'best_match', LOG_LEVEL: 'error' };
+const server = await startTestServer({ env });
 try {
   const address = await server.listen();
   const headers = { authorization: `Bearer ${(await server.signIn()).token}` };
@@ -80,7 +82,8 @@ try {
     const counts = [];
     for (const readAt of READ_AT) {
       server.clock.set(localMidnight(recording.timezone) * 1000 + readAt * HOUR_MS);
-      const reply = await fetch(`${address}/weather?lat=${latitude}&lon=0`, { headers });
+      // A place of its own each time, or the unchanging figures would show a source that has stopped.
+      const reply = await fetch(`${address}/weather?lat=${latitude}&lon=${readAt}`, { headers });
       assert.equal(reply.status, 200, `the answer for ${file}`);
       const weather = await reply.json();
       counts.push(CHECKS.map((each) => check(weather, recording, readAt, each)));

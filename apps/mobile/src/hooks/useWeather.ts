@@ -1,3 +1,4 @@
+import { isInUse } from '@farm/domain/logbook/blocks';
 import type { Plot } from '@farm/domain/logbook/records';
 import type { Weather } from '@farm/domain/weather/forecast';
 import { weatherFormats, type WeatherFormats } from '@farm/domain/weather/formats';
@@ -19,8 +20,10 @@ export function useWeatherFormats(): WeatherFormats {
   return weatherFormats(currentLanguage());
 }
 
+/** An archived plot has no weather. */
 export function usePlots(): readonly Plot[] {
-  return useLogbookPart((logbook) => logbook.view().plots);
+  const plots = useLogbookPart((logbook) => logbook.view().plots);
+  return useMemo(() => plots.filter(isInUse), [plots]);
 }
 
 function useForecasts(pauseMs: number): Record<string, Weather> {

@@ -115,14 +115,14 @@ test('advice, groups, challenges and badges follow a change of language', async 
   expect(await read()).toMatchObject({
     advice: {
       id: advice.id,
-      text: fr('advice.cover_crops.outdoors', { plots: 'Potager' }),
+      text: fr('advice.cover_crops.harmless'),
       reason: expect.stringContaining(fr('advice.sample')),
-      task: { title: fr('advice.cover_crops.task', { plots: 'Potager' }) },
+      task: { title: fr('advice.cover_crops.taskHarmless') },
     },
     group: 'Poireau',
     challenge: title,
     badge: title,
     me: fr('challenges.anonymous'),
   });
-  expect(advice.text).toBe('Cover crops in Potager.');
+  expect(advice.text).toMatch(/^Frost: nothing you have logged/);
 });

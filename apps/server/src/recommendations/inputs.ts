@@ -2,6 +2,7 @@ import { IN_GROUND } from '@farm/domain/advice/plotState';
 import type { Reads, RuleRecords } from '@farm/domain/advice/reads';
 import { groupBy, sumOf } from '@farm/domain/costs/sums';
 import { DAY_MS } from '@farm/domain/durations';
+import { isInUse } from '@farm/domain/logbook/blocks';
 import { and, eq, gte, inArray, sql, type SQL } from 'drizzle-orm';
 import { isAmong, isoAt } from '../database/columns';
 import type { Db } from '../database/database';
@@ -34,8 +35,9 @@ function readLive<R extends 'plots' | 'crops' | 'tasks'>(
   });
 }
 
+/** Archived plots get no forecast, advice or mail. */
 export async function readPlots(db: Db, ownerIds: readonly string[]): Promise<Map<string, Owned<'plots'>[]>> {
-  return byOwner(await readLive(db, 'plots', ownerIds));
+  return byOwner((await readLive(db, 'plots', ownerIds)).filter(isInUse));
 }
 
 /** Newest first, and small whatever the entries hold. */

@@ -300,7 +300,7 @@ describe('cost', () => {
       farm.log(crop, { type: 'fertilising', costEur, product });
       farm.harvest(crop, kg);
     }
-    const { costPerKg } = ownFigures(farm.ledger()).get('tomato');
+    const { costPerKg } = ownFigures(farm.ledger(), { now: NOW }).get('tomato');
     const cheapest = cheapestPractices(farm.ledger()).get('tomato') ?? null;
     return costAdvice([{ species: 'tomato', costPerKg, medianCostPerKg: median, cheapest }], formats);
   }
@@ -320,7 +320,7 @@ describe('cost', () => {
   });
 
   test('names no practice that is no cheaper than the rest', () => {
-    const alike = twoCrops.map(([costEur, kg]) => [costEur, kg, 'NPK']);
+    const alike = twoCrops.map(([, kg, product]) => [5 * kg, kg, product]);
     expect(costs(alike, 4)).toMatchObject([
       {
         text: 'Look at what your tomato costs to grow.',

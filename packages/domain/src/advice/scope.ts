@@ -8,6 +8,9 @@ const RETURNS_AFTER_FALL_C = 2;
 /** Rain that stays this close to the hours that the grower saw is the same rain, on whichever side of midnight. */
 const SAME_RAIN_WITHIN_MS = 6 * HOUR_MS;
 
+/** As many as a logbook may hold. */
+const MAX_PLOTS = 10_000;
+
 const lowC = z.number().nullable();
 
 /** What a piece of advice or an alert tells the grower. Dismissals, tasks and mails each keep the one that was seen. */
@@ -19,7 +22,7 @@ export const scopeSchema = z.object({
   hours: z.object({ startsAt: instant, endsAt: instant }).nullable(),
   /** Only for cold. */
   lowC,
-  plots: z.array(z.object({ id, lowC })),
+  plots: z.array(z.object({ id, lowC })).max(MAX_PLOTS),
 });
 export type Scope = z.infer<typeof scopeSchema>;
 

@@ -1,5 +1,6 @@
 import { approximate, type Coordinates } from '@farm/domain/coordinates';
 import { groupBy } from '@farm/domain/costs/sums';
+import { isInUse } from '@farm/domain/logbook/blocks';
 import type { Plot } from '@farm/domain/logbook/records';
 import type { PlaceWeather } from '@farm/domain/weather/events';
 import { centreOf, FRESH_MS, placeKey, type Weather } from '@farm/domain/weather/forecast';
@@ -15,7 +16,7 @@ const fewAtOnce = pLimit(4);
 export type PlotsPlace = PlaceWeather & { key: string };
 
 export function placesOf(plots: readonly Plot[], forecasts: Record<string, Weather>): PlotsPlace[] {
-  const byPlace = groupBy(plots, (plot) => placeKey(centreOf(plot)));
+  const byPlace = groupBy(plots.filter(isInUse), (plot) => placeKey(centreOf(plot)));
   return [...byPlace].map(([key, here]) => ({ key, plots: here, weather: forecasts[key] }));
 }
 
@@ -30,6 +31,11 @@ export async function refreshForecast(at: Coordinates, { force = false } = {}): 
 }
 
 export async function refreshPlotForecasts(plots: readonly Plot[]): Promise<void> {
-  const places = new Map(plots.map(centreOf).map((place) => [placeKey(place), place]));
+  const places = new Map(
+    plots
+      .filter(isInUse)
+      .map(centreOf)
+      .map((place) => [placeKey(place), place]),
+  );
   await Promise.all([...places.values()].map((place) => fewAtOnce(() => refreshForecast(place))));
 }

@@ -62,6 +62,7 @@ test('one mail at 17:00 has the checklist, and neither a second server nor a res
   await grower.plant({ name: 'Tunnel', type: 'greenhouse' }, 'Ulluco', 'tomato');
   await grower.plant({ name: 'Hill', centerLat: 45 }, 'tomato');
   await grower.plant({ name: 'Leeks' }, 'leek');
+  await grower.plant({ name: 'Archived', centerLat: 45, archivedOn: '2026-01-01' }, 'tomato');
   await runAt(16.95);
   expect(grower.mails()).toEqual([]);
   await runAt(17);
