@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { createGrower } from '../support/growers';
 import { button, openTile, pick, shown, signIn, tap } from '../support/steps';
 
 test('check 9: with location denied, Map asks for a region and then shows its places', async ({
@@ -7,7 +8,8 @@ test('check 9: with location denied, Map asks for a region and then shows its pl
   grower,
 }) => {
   const place = { kind: 'market', openingNotes: 'Saturdays, 8 to 1' };
-  await grower.call('POST', '/places', {
+  const contributor = await createGrower(grower.url);
+  await contributor.call('POST', '/places', {
     ...place,
     name: 'Innsbruck market',
     lat: 47.27,

@@ -9,7 +9,7 @@ function clippedTexts() {
   while (texts.nextNode()) {
     const { data, parentElement: element } = texts.currentNode;
     const isShown = data.trim() && element.checkVisibility({ visibilityProperty: true });
-    if (!isShown || element.closest('[aria-hidden=true], .leaflet-container, svg')) continue;
+    if (!isShown || element.closest('[aria-hidden=true], svg')) continue;
     const { left, right } = element.getBoundingClientRect();
     const isCut =
       getComputedStyle(element).overflow !== 'visible' &&

@@ -13,5 +13,10 @@ export async function map({ page, t, look }) {
   await goBack(page, t);
   await tap(page, t('places.add'));
   await look('place form', t('places.positionHint'));
+  await goBack(page, t);
+  await tap(page, t('map.showMap'));
+  const together = t('map.together', { count: 2 }).replace('2', '\\d+');
+  await tapStart(page, together);
+  await look('overlapping pins', new RegExp(together));
   await goBack(page, t, 2);
 }

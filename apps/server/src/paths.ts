@@ -4,3 +4,4 @@ import { fileURLToPath } from 'node:url';
 export const MIGRATIONS_FOLDER = fileURLToPath(new URL('../migrations', import.meta.url));
 export const WEB_FOLDER = fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 export const PICTURE_CONVERTER = fileURLToPath(new URL('./convertPicture.mjs', import.meta.url));
+export const GROUND_FILE = fileURLToPath(new URL('../ground.br', import.meta.url));

@@ -50,6 +50,37 @@ test('a place does not name its contributor, and goes with their account', async
   expect((await other.get(`/places/${body.id}`)).status).toBe(404);
 });
 
+test('only its contributor edits and deletes a place, and an edit brings back none that is hidden', async () => {
+  const [grower, other] = [await server.signIn(), await server.signIn()];
+  const { id } = (await grower.post('/places', aPlace({ region: 'AT-4', openingNotes: 'Mondays' }))).body;
+  const url = `/places/${id}`;
+  expect((await other.get(url)).body.isMine).toBe(false);
+  expect([(await other.put(url, aPlace())).status, (await other.delete(url)).status]).toEqual([404, 404]);
+  await grower.put(url, aPlace({ lat: 48.3 }));
+  expect((await grower.get(url)).body).toMatchObject({
+    lat: 48.3,
+    region: 'AT-4',
+    openingNotes: null,
+    isMine: true,
+  });
+
+  await server.db.update(places).set({ hidden: true }).where(eq(places.id, id));
+  expect((await grower.put(url, aPlace())).status).toBe(404);
+  expect((await grower.delete(url)).status).toBe(204);
+  expect(await server.db.$count(places, eq(places.id, id))).toBe(0);
+});
+
+test("a place sent again with its id is one place, uses no allowance, and is nobody else's to send", async () => {
+  const grower = await server.signIn({ region: 'AT-5' });
+  const id = crypto.randomUUID();
+  const atOnce = await Promise.all([1, 2].map(() => grower.post('/places', aPlace({ id }))));
+  expect(atOnce.map(({ status }) => status)).toEqual([200, 200]);
+  for (let again = 1; again <= MAX_PLACES_PER_DAY; again++)
+    await grower.post('/places', aPlace({ id, name: `Try ${again}` }));
+  expect((await (await server.signIn()).post('/places', aPlace({ id }))).status).toBe(409);
+  expect(await namesAt(grower, '/places')).toEqual([`Try ${MAX_PLACES_PER_DAY}`]);
+});
+
 test('a hidden place is for moderators', async () => {
   const grower = await server.signIn({ region: 'AT-3' });
   const { id } = (await grower.post('/places', aPlace())).body;

@@ -9,7 +9,7 @@ export const RADII_KM = [5, 20, 50] as const;
 export type RadiusKm = (typeof RADII_KM)[number];
 
 /** With no `region`, a place belongs to its contributor's. */
-export const newPlaceSchema = z.object({
+export const placeFieldsSchema = z.object({
   kind: z.enum(PLACE_KINDS),
   name: text(2, 80),
   lat: latitude,
@@ -17,13 +17,17 @@ export const newPlaceSchema = z.object({
   region: regionCode.optional(),
   openingNotes: optionalText(500),
 });
+
+/** Sent again with the same `id`, it makes no second place. */
+export const newPlaceSchema = placeFieldsSchema.extend({ id: id.optional() });
 export type NewPlace = z.infer<typeof newPlaceSchema>;
 
-/** It does not say who added it: a grower's own garden would give away where they live. */
-export const placeSchema = newPlaceSchema.extend({
+/** Only its contributor learns who added it: a grower's own garden would give away where they live. */
+export const placeSchema = placeFieldsSchema.extend({
   id,
   region: z.string(),
   hidden: z.boolean(),
+  isMine: z.boolean(),
   createdAt: instant,
 });
 export type Place = z.infer<typeof placeSchema>;

@@ -1,11 +1,16 @@
 import { z } from 'zod';
 import { readAs } from '../forms/readAs';
 import { report } from '../input/problems';
-import { readCoordinates } from '../input/typedCoordinates';
-import { newPlaceSchema, type NewPlace } from './place';
+import { readCoordinates, writeCoordinates } from '../input/typedCoordinates';
+import { newPlaceSchema, type NewPlace, type Place } from './place';
 
 export type TypedPlace = Pick<NewPlace, 'kind' | 'name'> &
-  Record<'position' | 'region' | 'openingNotes', string>;
+  Record<'id' | 'position' | 'region' | 'openingNotes', string>;
+
+export function typedPlace(place: Place): TypedPlace {
+  const { id, kind, name, region, openingNotes } = place;
+  return { id, kind, name, region, position: writeCoordinates(place), openingNotes: openingNotes ?? '' };
+}
 
 export const placeFormSchema: z.ZodType<NewPlace, TypedPlace> = z
   .custom<TypedPlace>()

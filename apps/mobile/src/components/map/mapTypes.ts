@@ -1,10 +1,16 @@
 import type { Coordinates } from '@farm/domain/coordinates';
+import type { Look } from '@/theme/looks';
 
 export interface MapPin {
   id: string;
   at: Coordinates;
   label: string;
   color: string;
+  /** For its row in the list of pins that overlap. The icon shows on the pin too. */
+  look?: Look;
+  detail?: string;
+  /** A ring still shows when another pin is on the same spot. */
+  isRing?: boolean;
   onPress?(): void;
   /** Makes the pin draggable. */
   onMove?(to: Coordinates): void;

@@ -25,7 +25,7 @@ type Props = Omit<MapCanvasProps, 'label'> & { tall?: boolean; buttons?: ReactNo
 export function PlotMap({ tall, buttons, ...map }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className={`overflow-hidden rounded-xl border border-hairline ${tall ? 'h-80' : 'h-52'}`}>
+    <View className={`overflow-hidden rounded-xl border border-hairline ${tall ? 'h-80' : 'h-72'}`}>
       <MapCanvas label={t('plots.mapLabel')} satellite {...map} />
       <View className="absolute right-2 top-2 gap-2">{buttons}</View>
     </View>

@@ -9,16 +9,15 @@ import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { IconDisc } from '@/components/Icon';
 import { List } from '@/components/List';
-import { MapCanvas } from '@/components/map/MapCanvas';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useFormats } from '@/i18n/formats';
 import { ListSkeleton } from '@/skeletons/ListSkeleton';
 import { useOnline } from '@/store/store';
-import { LAYER_COLORS, LAYERS } from './looks';
-import { useMapItems, type Area, type MapItem } from './useMapItems';
+import { AreaMap, type Centred } from './AreaMap';
+import { useMapItems, type MapItem } from './useMapItems';
 
-function ItemCard({ item, showDistance }: { item: MapItem; showDistance: boolean }): ReactElement {
+function ItemCard({ item }: { item: MapItem }): ReactElement {
   const { t } = useTranslation();
   const formats = useFormats();
   return (
@@ -30,48 +29,22 @@ function ItemCard({ item, showDistance }: { item: MapItem; showDistance: boolean
           {item.detail}
         </Text>
       </View>
-      {showDistance && (
-        <Text variant="caption">{t('map.radius', { km: formats.number(Math.max(1, item.km), 0) })}</Text>
-      )}
+      <Text variant="caption">{t('map.radius', { km: formats.number(Math.max(1, item.km), 0) })}</Text>
     </Card>
   );
 }
 
-function AreaMap({ area, items }: { area: Area; items: MapItem[] }): ReactElement {
-  const { t } = useTranslation();
-  const radiusM = area.radiusKm * 1000;
-  return (
-    <View className="flex-1 gap-2 px-4">
-      <View className="flex-1 overflow-hidden rounded-xl border border-hairline">
-        <MapCanvas
-          label={t('map.label')}
-          focus={area.region ? [area, ...items.map(({ at }) => at)] : [area]}
-          spanM={radiusM * 2.1}
-          circle={area.region ? undefined : { centre: area, radiusM }}
-          pins={items}
-        />
-      </View>
-      <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4">
-        {LAYERS.map((layer) => (
-          <View key={layer} className="flex-row items-center gap-1.5">
-            <View className="h-3 w-3 rounded-full" style={{ backgroundColor: LAYER_COLORS[layer] }} />
-            <Text variant="caption">{t(`map.layers.${layer}`)}</Text>
-          </View>
-        ))}
-      </View>
-    </View>
-  );
-}
-
-interface Props {
-  area: Area;
+interface Props extends Centred {
   emptyMessage: string;
+  /** The one that was chosen, which a new place is offered. */
+  region?: string;
   /** The controls that choose the area. */
   children: ReactNode;
 }
 
 /** What an area holds, as a map or as a list. */
-export function AreaScreen({ area, emptyMessage, children }: Props): ReactElement {
+export function AreaScreen({ emptyMessage, region, children, ...centred }: Props): ReactElement {
+  const { area } = centred;
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
   const online = useOnline();
@@ -79,7 +52,7 @@ export function AreaScreen({ area, emptyMessage, children }: Props): ReactElemen
   const [listed, setListed] = useState(false);
   const isEmpty = items.length === 0 && !loading && !failure;
   const addPlace = (): void =>
-    navigation.navigate('PlaceForm', { near: { lat: area.lat, lon: area.lon }, region: area.region });
+    navigation.navigate('PlaceForm', { near: { lat: area.lat, lon: area.lon }, region });
 
   return (
     <Screen
@@ -107,21 +80,21 @@ export function AreaScreen({ area, emptyMessage, children }: Props): ReactElemen
         )}
         {(hasMore || (isEmpty && !listed)) && (
           <Text variant="caption" className="text-center">
-            {hasMore ? t('map.onlyNewest') : emptyMessage}
+            {hasMore ? t('map.notAll') : emptyMessage}
           </Text>
         )}
       </View>
-      {loading && (
+      {loading && listed && (
         <View className="px-4">
           <ListSkeleton />
         </View>
       )}
-      {!loading && !listed && <AreaMap area={area} items={items} />}
+      {!listed && <AreaMap {...centred} items={items} />}
       {!loading && listed && (
         <List
           items={items}
           keyOf={({ id }) => id}
-          renderItem={(item) => <ItemCard item={item} showDistance={!area.region} />}
+          renderItem={(item) => <ItemCard item={item} />}
           empty={isEmpty ? <EmptyState message={emptyMessage} /> : undefined}
           onRefresh={refetch}
         />

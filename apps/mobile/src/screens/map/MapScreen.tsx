@@ -1,27 +1,31 @@
-import { approximate } from '@farm/domain/coordinates';
+import { approximate, type Coordinates } from '@farm/domain/coordinates';
+import { isFarOff } from '@farm/domain/places/farOff';
 import { RADII_KM, type RadiusKm } from '@farm/domain/places/place';
 import { findRegion } from '@farm/domain/regions';
+import { centreOf } from '@farm/domain/weather/forecast';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Button, IconButton } from '@/components/Button';
+import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { EmptyState } from '@/components/EmptyState';
 import { RegionField } from '@/components/form/RegionField';
 import { Screen } from '@/components/Screen';
 import { showToast } from '@/services/toast';
-import { useLogbookPart } from '@/hooks/useLogbook';
+import { usePlots } from '@/hooks/useWeather';
 import { ListSkeleton } from '@/skeletons/ListSkeleton';
 import { useAccount } from '@/store/store';
 import { AreaScreen } from './AreaScreen';
 import { useWhereabouts } from './useWhereabouts';
 
+const USUAL_RADIUS_KM = 20;
+
 export function MapScreen(): ReactElement {
   const { t } = useTranslation();
   const home = findRegion(useAccount().profile.region);
   const { position, region, chooseRegion, locate } = useWhereabouts();
-  const plot = useLogbookPart((logbook) => logbook.view().plots[0]);
-  const [radiusKm, setRadiusKm] = useState<RadiusKm>(20);
+  const plots = usePlots();
+  const [chosen, setChosen] = useState<{ centre?: Coordinates; radiusKm?: RadiusKm }>({});
 
   if (position === undefined)
     return (
@@ -30,35 +34,24 @@ export function MapScreen(): ReactElement {
       </Screen>
     );
 
-  if (position)
-    return (
-      <AreaScreen area={{ ...position, radiusKm }} emptyMessage={t('map.emptyNearby', { km: radiusKm })}>
-        <View
-          role="radiogroup"
-          aria-label={t('map.radiusLabel')}
-          className="flex-row flex-wrap justify-center gap-x-2"
-        >
-          {RADII_KM.map((km) => (
-            <Chip
-              key={km}
-              role="radio"
-              label={t('map.radius', { km })}
-              selected={km === radiusKm}
-              onPress={() => setRadiusKm(km)}
-            />
-          ))}
-        </View>
-      </AreaScreen>
-    );
-
   const tryLocating = async (): Promise<void> => {
-    if (!(await locate())) showToast(t('common.noLocation'), { failed: true });
+    if (await locate()) setChosen(({ radiusKm }) => ({ radiusKm }));
+    else showToast(t('common.noLocation'), { failed: true });
   };
   const regionField = (
-    <RegionField label={t('onboarding.region')} value={region?.code ?? null} onChange={chooseRegion} />
+    <RegionField
+      label={t('onboarding.region')}
+      value={region?.code ?? null}
+      onChange={(code) => {
+        chooseRegion(code);
+        setChosen({});
+      }}
+    />
   );
 
-  if (!region)
+  const ownPlot = home && region === home ? plots.map(centreOf).find((at) => !isFarOff(at, home)) : undefined;
+  const centre = chosen.centre ?? position ?? ownPlot ?? region;
+  if (!centre)
     return (
       <Screen title={t('map.title')}>
         <EmptyState icon="map-marker-off-outline" message={t('map.chooseRegion')} />
@@ -73,16 +66,41 @@ export function MapScreen(): ReactElement {
       </Screen>
     );
 
-  // A region is wider than any radius, so in the grower's own, "nearby" means near their plot.
-  const centre = approximate(region === home && plot ? { lat: plot.centerLat, lon: plot.centerLon } : region);
+  const whole = chosen.radiusKm ? undefined : region;
+  const radiusKm = chosen.radiusKm ?? USUAL_RADIUS_KM;
   return (
     <AreaScreen
-      area={{ ...centre, radiusKm: Math.max(...RADII_KM), region: region.code }}
-      emptyMessage={t('map.emptyRegion', { region: region.name })}
+      area={{ ...approximate(centre), ...(whole ? { region: whole.code } : { radiusKm }) }}
+      region={region?.code}
+      emptyMessage={
+        whole ? t('map.emptyRegion', { region: whole.name }) : t('map.emptyNearby', { km: radiusKm })
+      }
+      onCentre={(at) => setChosen({ centre: at, radiusKm })}
+      onLocate={tryLocating}
     >
-      <View className="flex-row items-end gap-2">
-        <View className="flex-1">{regionField}</View>
-        <IconButton icon="crosshairs-gps" label={t('map.useLocation')} onPress={tryLocating} />
+      {region && regionField}
+      <View
+        role="radiogroup"
+        aria-label={t('map.radiusLabel')}
+        className="flex-row flex-wrap justify-center gap-x-1"
+      >
+        {RADII_KM.map((km) => (
+          <Chip
+            key={km}
+            role="radio"
+            label={t('map.radius', { km })}
+            selected={!whole && km === radiusKm}
+            onPress={() => setChosen({ ...chosen, radiusKm: km })}
+          />
+        ))}
+        {region && (
+          <Chip
+            role="radio"
+            label={t('map.wholeRegion')}
+            selected={Boolean(whole)}
+            onPress={() => setChosen({ centre: chosen.centre })}
+          />
+        )}
       </View>
     </AreaScreen>
   );

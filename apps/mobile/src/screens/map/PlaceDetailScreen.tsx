@@ -12,15 +12,19 @@ import { SectionTitle } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { ReportSheet } from '@/components/community/ReportSheet';
+import { useConfirm } from '@/hooks/useConfirm';
+import { showToast } from '@/services/toast';
 import type { ApiFailure } from '@/store/http';
-import { usePlaceQuery } from '@/store/placesApi';
+import { useDeletePlaceMutation, usePlaceQuery } from '@/store/placesApi';
 import { useOnline } from '@/store/store';
 import { LAYER_COLORS, PLACE_LOOKS } from './looks';
 
-export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>): ReactElement {
+export function PlaceDetailScreen({ navigation, route }: ScreenProps<'PlaceDetail'>): ReactElement {
   const { placeId, known } = route.params;
   const { t } = useTranslation();
   const online = useOnline();
+  const confirm = useConfirm();
+  const [deletePlace, deletion] = useDeletePlaceMutation();
   const [reporting, setReporting] = useState(false);
   const { currentData: place = known, error, refetch } = usePlaceQuery(placeId);
   const failure = error as ApiFailure | undefined;
@@ -32,7 +36,23 @@ export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>): ReactE
       </Screen>
     );
 
-  const pin = { id: place.id, at: place, label: place.name, color: LAYER_COLORS.place };
+  const remove = async (): Promise<void> => {
+    const title = t('places.deleteTitle', { name: place.name });
+    if (!(await confirm({ title, message: t('places.deleteMessage'), confirmLabel: t('common.delete') })))
+      return;
+    const { error: refusal } = await deletePlace(place.id);
+    if (refusal) return showToast((refusal as ApiFailure).message, { failed: true });
+    showToast(t('places.deleted'));
+    navigation.goBack();
+  };
+
+  const pin = {
+    id: place.id,
+    at: place,
+    label: place.name,
+    color: LAYER_COLORS.place,
+    look: PLACE_LOOKS[place.kind],
+  };
   return (
     <Screen title={t(`places.kinds.${place.kind}`)}>
       <View className="flex-row items-center gap-3">
@@ -42,8 +62,8 @@ export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>): ReactE
           <Text color="muted">{findRegion(place.region)?.name}</Text>
         </View>
       </View>
-      <View className="h-52 overflow-hidden rounded-xl border border-hairline">
-        <MapCanvas label={t('places.mapLabel')} focus={[place]} spanM={1000} pins={[pin]} />
+      <View className="h-64 overflow-hidden rounded-xl border border-hairline">
+        <MapCanvas label={t('places.mapLabel')} focus={[place]} spanM={8000} pins={[pin]} />
       </View>
       <SectionTitle title={t('places.position')} />
       <Text selectable>{writeCoordinates(place)}</Text>
@@ -53,13 +73,32 @@ export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>): ReactE
           <Text selectable>{place.openingNotes}</Text>
         </>
       )}
-      <Button
-        kind="secondary"
-        icon="flag-outline"
-        label={t('reports.action.place')}
-        disabled={!online}
-        onPress={() => setReporting(true)}
-      />
+      {place.isMine ? (
+        <>
+          <Button
+            kind="secondary"
+            icon="pencil-outline"
+            label={t('places.edit')}
+            disabled={!online}
+            onPress={() => navigation.navigate('PlaceForm', { near: place, edited: place })}
+          />
+          <Button
+            kind="danger"
+            label={t('places.delete')}
+            disabled={!online}
+            busy={deletion.isLoading}
+            onPress={remove}
+          />
+        </>
+      ) : (
+        <Button
+          kind="secondary"
+          icon="flag-outline"
+          label={t('reports.action.place')}
+          disabled={!online}
+          onPress={() => setReporting(true)}
+        />
+      )}
       {reporting && (
         <ReportSheet targetType="place" targetId={place.id} onClose={() => setReporting(false)} />
       )}

@@ -1,7 +1,10 @@
 import type { Coordinates } from '@farm/domain/coordinates';
-import { readCoordinates, writeCoordinates } from '@farm/domain/input/typedCoordinates';
-import { MAX_PLACES_PER_DAY, PLACE_KINDS } from '@farm/domain/places/place';
-import { placeFormSchema, type TypedPlace } from '@farm/domain/places/placeForm';
+import { writeCoordinates } from '@farm/domain/input/typedCoordinates';
+import { distanceKm } from '@farm/domain/places/distance';
+import { isFarOff, likelyRegion } from '@farm/domain/places/farOff';
+import { MAX_PLACES_PER_DAY, PLACE_KINDS, type NewPlace } from '@farm/domain/places/place';
+import { placeFormSchema, typedPlace, type TypedPlace } from '@farm/domain/places/placeForm';
+import { findRegion } from '@farm/domain/regions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -14,29 +17,38 @@ import { OnlineSaveButton } from '@/components/form/OnlineSaveButton';
 import { RestoredDraftBanner } from '@/components/form/RestoredDraftBanner';
 import { TextField } from '@/components/form/TextField';
 import { MapCanvas } from '@/components/map/MapCanvas';
+import { pinOf } from '@/components/plots/PositionField';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { showToast } from '@/services/toast';
+import { useConfirm } from '@/hooks/useConfirm';
 import { useDraftForm } from '@/hooks/useDraftForm';
+import { useFormats } from '@/i18n/formats';
+import { newId } from '@/services/ids';
 import { currentPosition } from '@/services/location';
-import { useAddPlaceMutation } from '@/store/placesApi';
+import { useAddPlaceMutation, useEditPlaceMutation } from '@/store/placesApi';
 import { useAccount } from '@/store/store';
 import { LAYER_COLORS, PLACE_LOOKS } from './looks';
 
 export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>): ReactElement {
   const { t } = useTranslation();
   const { profile } = useAccount();
-  const { near, region = profile.region ?? '' } = route.params;
+  const { near, edited, region = likelyRegion(near, findRegion(profile.region)).code } = route.params;
+  const formats = useFormats();
+  const confirm = useConfirm();
   const [addPlace] = useAddPlaceMutation();
+  const [editPlace] = useEditPlaceMutation();
   const form = useDraftForm({
-    name: 'place',
+    name: edited ? `place ${edited.id}` : 'place',
     schema: placeFormSchema,
     // The position starts blank: a default would publish where the grower is standing.
-    start: (): TypedPlace => ({ name: '', kind: 'farm', position: '', region, openingNotes: '' }),
+    start: (): TypedPlace =>
+      edited
+        ? typedPlace(edited)
+        : { id: newId(), name: '', kind: 'farm', position: '', region, openingNotes: '' },
   });
-  const typed = readCoordinates(form.values.position);
-  const spot = typed && Math.abs(typed.lat) <= 85 && Math.abs(typed.lon) <= 180 ? typed : undefined;
-  const [view, setView] = useState({ focus: [spot ?? near], spanM: route.params.region ? 100_000 : 5000 });
+  const spot = pinOf(form.values.position);
+  const [view, setView] = useState({ focus: [spot ?? near], spanM: route.params.region ? 50_000 : 5000 });
 
   const setSpot = (at: Coordinates): void => form.field('position').onChange(writeCoordinates(at));
   const locate = async (): Promise<void> => {
@@ -45,22 +57,37 @@ export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>)
     setSpot(here);
     setView({ focus: [here], spanM: 500 });
   };
-  const submit = form.handleSubmit((place) =>
-    addPlace(place)
+  const isMeant = async (place: NewPlace): Promise<boolean> => {
+    const centre = findRegion(place.region);
+    if (!centre || !isFarOff(place, centre)) return true;
+    const isSwapped = !isFarOff({ lat: place.lon, lon: place.lat }, centre);
+    return confirm({
+      title: t('places.farOff.title', {
+        km: formats.number(distanceKm(place, centre), 0),
+        region: centre.name,
+      }),
+      message: t(isSwapped ? 'places.farOff.swapped' : 'places.farOff.check'),
+      confirmLabel: t('places.farOff.save'),
+      cancelLabel: t('places.farOff.correct'),
+    });
+  };
+  const submit = form.handleSubmit(async (place) => {
+    if (!(await isMeant(place))) return;
+    await (edited ? editPlace : addPlace)(place)
       .unwrap()
-      .then((added) => {
+      .then((saved) => {
         form.close();
-        showToast(t('places.added'));
-        navigation.replace('PlaceDetail', { placeId: added.id, known: added });
-      }, form.showFailure),
-  );
+        showToast(t(edited ? 'common.saved' : 'places.added'));
+        navigation.popTo('PlaceDetail', { placeId: saved.id, known: saved });
+      }, form.showFailure);
+  });
 
   const pins = spot && [
     { id: 'spot', at: spot, label: t('places.title'), color: LAYER_COLORS.place, onMove: setSpot },
   ];
   return (
     <Screen
-      title={t('places.add')}
+      title={t(edited ? 'places.edit' : 'places.add')}
       offline={{ detail: t('places.needsConnection') }}
       footer={<OnlineSaveButton busy={form.formState.isSubmitting} onPress={submit} />}
     >
@@ -76,7 +103,7 @@ export function PlaceFormScreen({ navigation, route }: ScreenProps<'PlaceForm'>)
         }))}
       />
       <Labelled hint={t('places.positionHint')}>
-        <View className="h-52 overflow-hidden rounded-xl border border-hairline">
+        <View className="h-72 overflow-hidden rounded-xl border border-hairline">
           <MapCanvas label={t('places.mapLabel')} {...view} pins={pins} onPress={setSpot} />
           <View className="absolute right-2 top-2">
             <IconButton icon="crosshairs-gps" label={t('map.useLocation')} onPress={locate} />

@@ -10,7 +10,7 @@ declare module '@/navigation/routes' {
     Map: undefined;
     /** `known` shows until the server answers, and offline. */
     PlaceDetail: { placeId: string; known?: Place };
-    PlaceForm: { near: Coordinates; region?: string };
+    PlaceForm: { near: Coordinates; region?: string; edited?: Place };
   }
 }
 

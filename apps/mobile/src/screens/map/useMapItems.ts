@@ -1,19 +1,18 @@
 import type { Coordinates } from '@farm/domain/coordinates';
 import { distanceKm } from '@farm/domain/places/distance';
+import { isFarOff } from '@farm/domain/places/farOff';
+import { findRegion } from '@farm/domain/regions';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AppNavigation } from '@/navigation/routes';
 import type { MapPin } from '@/components/map/mapTypes';
-import { useLogbookPart } from '@/hooks/useLogbook';
+import { usePlots } from '@/hooks/useWeather';
 import { readOf } from '@/store/api';
 import type { ApiFailure } from '@/store/http';
-import { useNearbyActivityQuery, usePlacesQuery, type Circle } from '@/store/placesApi';
+import { useNearbyActivityQuery, usePlacesQuery, type Area } from '@/store/placesApi';
 import { PLOT_LOOKS, type Look } from '@/theme/looks';
 import { ACTIVITY_LOOK, LAYER_COLORS, PLACE_LOOKS } from './looks';
-
-/** With a `region`, all its places are shown, and the circle limits only plots and activity. */
-export type Area = Circle & { region?: string };
 
 export interface MapItem extends MapPin {
   detail: string;
@@ -31,12 +30,14 @@ export interface MapItems {
   refetch(): unknown;
 }
 
-export function useMapItems({ lat, lon, radiusKm, region }: Area): MapItems {
+export function useMapItems(area: Area): MapItems {
+  const { lat, lon, radiusKm = Infinity } = area;
+  const region = findRegion(area.region);
   const { t } = useTranslation();
   const navigation = useNavigation<AppNavigation>();
-  const plots = useLogbookPart((logbook) => logbook.view().plots);
-  const places = readOf(usePlacesQuery(region ? { region } : { lat, lon, radiusKm }));
-  const posts = readOf(useNearbyActivityQuery({ lat, lon, radiusKm }));
+  const plots = usePlots();
+  const places = readOf(usePlacesQuery(area));
+  const posts = readOf(useNearbyActivityQuery(area));
 
   const items = useMemo(() => {
     const located = (at: Coordinates): Pick<MapItem, 'at' | 'km'> => ({
@@ -71,8 +72,8 @@ export function useMapItems({ lat, lon, radiusKm, region }: Area): MapItems {
       look: ACTIVITY_LOOK,
       onPress: () => navigation.navigate('Post', { postId: post.id, known: post }),
     }));
-    const shownPlaces = region ? publicPlaces : publicPlaces.filter(isNear);
-    return [...shownPlaces, ...[...ownPlots, ...activity].filter(isNear)].sort((a, b) => a.km - b.km);
+    const plotsHere = ownPlots.filter(({ at }) => !region || !isFarOff(at, region));
+    return [...publicPlaces, ...plotsHere, ...activity].filter(isNear).sort((a, b) => a.km - b.km);
   }, [plots, places.data, posts.data, lat, lon, radiusKm, region, navigation, t]);
 
   return {

@@ -36,7 +36,7 @@ export function useWhereabouts(): Whereabouts {
 
   return {
     position,
-    region: findRegion(code),
+    region: position ? undefined : findRegion(code),
     chooseRegion: (chosen) => {
       setCode(chosen);
       keptShelf(email)
