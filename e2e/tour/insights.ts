@@ -7,6 +7,9 @@ export async function insights({ page, t, look }) {
   await tapStart(page, t('insights.saved.cost'));
   await look('breakdown', t('breakdown.atBaseline'));
   await goBack(page, t);
+  await tap(page, new RegExp(t('prices.open')));
+  await look('missing costs', t('prices.costEur.intro'));
+  await goBack(page, t);
   await tapStart(page, t('baselines.title'));
   await look('baselines', t('baselines.intro'));
   await tap(page, t('baselines.add'));

@@ -7,10 +7,12 @@ import { results } from './tables';
 const RUN_MS = 50_000;
 
 export const keepResults: Subject = (app, services) => {
+  const outdateEveryone = async (): Promise<void> =>
+    void (await services.db.update(results).set({ edition: -1 }));
   // A new release may have other formulas, or know as a species what was free text.
-  app.addHook('onReady', async () => {
-    await services.db.update(results).set({ edition: -1 });
-  });
+  app.addHook('onReady', outdateEveryone);
+  // Perennials' last year joins the medians. By noon UTC it has ended in every region.
+  services.jobs.add({ name: 'new year', schedule: '0 12 1 1 *', run: outdateEveryone });
 
   services.jobs.add({
     name: 'results',

@@ -47,7 +47,7 @@ export function figuresOf(crops: readonly CropTotals[]): Figures {
 }
 
 /** What a grower contributes to the medians and is compared on, from their past seasons. */
-export function ownFigures(ledger: Ledger, clock: Clock = { now: Date.now() }): FiguresBySpecies {
+export function ownFigures(ledger: Ledger, clock: Clock): FiguresBySpecies {
   const bySpecies = groupBy(pastSeasons(ledger, clock), (crop) => crop.planting.species);
   return new Map([...bySpecies].map(([species, crops]) => [species, figuresOf(crops)]));
 }

@@ -4,6 +4,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon, IconDisc } from '@/components/Icon';
+import { ImportRow } from '@/components/imports/ImportRow';
 import { RegisterRow } from '@/components/plots/RegisterRow';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -76,6 +77,9 @@ export function ExportScreen(): ReactElement {
       ))}
       <Card className="!py-2">
         <RegisterRow />
+      </Card>
+      <Card className="!py-2">
+        <ImportRow />
       </Card>
     </Screen>
   );

@@ -93,7 +93,8 @@ test('against neighbours who use none, the score is 50 and says why', async () =
   };
   await openInsights({ routes: { 'GET /comparison/species': { items: [tomato], next: null } } });
   await press('Compare', 'tab');
-  await press(/^50.*out of 100/);
+  await sees('50');
+  await press(/out of 100/);
   await sees(/^Most growers near you use no fertiliser\. .* the lowest score: 50/);
 });
 

@@ -12,7 +12,7 @@ const PATTERNS = { month: { short: 'MMM', long: 'MMMM yyyy' }, year: { short: 'y
 export function CostOverTimeCard({ figures, explain }: Insights): ReactElement | null {
   const { t, formats, cents } = useWording();
   const { step, steps } = useMemo(() => costOverTime(figures), [figures]);
-  if (steps.length < 2 || figures.totals.costCents === 0) return null;
+  if (steps.length < 2 || !figures.totals.costCents) return null;
   const columns = steps.map(({ from, cents: values }) => ({
     caption: formats.date(from, PATTERNS[step].short),
     name: formats.date(from, PATTERNS[step].long),
