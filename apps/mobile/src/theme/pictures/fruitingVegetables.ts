@@ -1,0 +1,118 @@
+import type { SpeciesKey } from '@farm/domain/species';
+import { GROUNDS, INKS } from './palette';
+import { discs, fan, leaf, oval, type Picture } from './shapes';
+
+const {
+  pine,
+  green,
+  grass,
+  lime,
+  pale,
+  red,
+  ruby,
+  orange,
+  rust,
+  peach,
+  yellow,
+  gold,
+  purple,
+  brown,
+  shine,
+  shade,
+} = INKS;
+
+export const FRUITING_VEGETABLES = {
+  tomato: [
+    GROUNDS.red,
+    [red, oval(6, 27, 42, 27, 30)],
+    [shine, 'M11 27q0-5 4-8', 2.5],
+    [green, fan(leaf, 24, 14, 11, 4.5, [-80, -130, 180, 130, 80])],
+    [pine, 'M24 14q0-5 3-7', 2.5],
+  ],
+  cucumber: [
+    GROUNDS.green,
+    [green, 'M10 35Q15 17 34 10', 11],
+    [lime, discs(0.9, 10, 32, 15, 28, 15, 22, 21, 19, 24, 13, 31, 12)],
+    [pine, discs(10, 32, 32)],
+    [pale, discs(8.3, 32, 32)],
+    [grass, fan(leaf, 32, 32, 5.5, 2.2, [0, 60, 120, 180, 240, 300])],
+  ],
+  courgette: [
+    GROUNDS.yellow,
+    [yellow, fan(leaf, 32, 17, 15, 7, [10, 45, 80])],
+    [orange, leaf(32, 17, 40, 9, 4)],
+    [grass, 'M10 38l-4 4', 4.5],
+    [pine, 'M13 35L29 20', 12],
+    [grass, 'M11 33l15-14M16 36l14-13', 1.2],
+  ],
+  pepper: [
+    GROUNDS.yellow,
+    [ruby, 'M15 19l3 17M33 19l-3 17', 12],
+    [red, 'M24 20v17', 13],
+    [shine, 'M21 27v-7', 2.2],
+    [green, oval(17, 13, 31, 13, 5)],
+    [green, 'M24 12q0-6 5-6', 3],
+  ],
+  chilli: [
+    GROUNDS.red,
+    [red, 'M28 13q8-3 11 4C39 33 22 44 6 39C20 36 27 27 28 13z'],
+    [shine, 'M34 21q-1 5-4 8', 2],
+    [green, oval(27, 12, 40, 17, 6)],
+    [green, 'M34 13q0-6 6-7', 2.5],
+  ],
+  aubergine: [
+    GROUNDS.purple,
+    [purple, 'M28 11q9-1 10 8C37 31 28 43 17 42C6 41 4 28 14 24q10-4 14-13z'],
+    [shine, 'M12 33q0-4 5-5', 2.2],
+    [grass, fan(leaf, 35, 11, 12, 5.5, [170, 215, 260])],
+    [green, 'M35 11l4-5', 3],
+  ],
+  pumpkin: [
+    GROUNDS.orange,
+    [pine, 'M24 15q-1-6 4-8', 3.5],
+    [rust, oval(15, 41, 15, 14, 21) + oval(33, 41, 33, 14, 21)],
+    [orange, oval(24, 42, 24, 13, 25)],
+    [rust, 'M22 15q-6 13 0 25M26 15q6 13 0 25', 1.2],
+    [grass, leaf(23, 12, 11, 7, 6)],
+  ],
+  'winter squash': [
+    GROUNDS.orange,
+    [green, 'M24 10q0-4 3-5', 3],
+    [peach, 'M17 15a7 7 0 0 1 14 0q0 7 3 11C41 37 32 44 24 44S7 37 14 26q3-4 3-11z'],
+    [shade, 'M27 13q0 10 3 16t-1 11M21 13q0 10-3 16t1 11', 1.2],
+  ],
+  'green bean': [
+    GROUNDS.green,
+    [grass, 'M21 9C9 18 16 30 7 38', 4.5],
+    [green, 'M24 9C19 20 29 30 21 42', 4.5],
+    [pine, 'M27 9C38 16 31 30 41 37', 4.5],
+    [lime, 'M21 9l3-4l3 4M24 9V5', 2],
+  ],
+  'dry bean': [
+    GROUNDS.soil,
+    [ruby, 'M11 22q0-9 9-11M18 37q8 3 13-3', 9],
+    [brown, 'M32 12q7 4 6 12', 9],
+    [shine, 'M10 18q1-5 5-7M20 39q4 1 7-1M36 13q3 2 4 6', 1.4],
+  ],
+  pea: [
+    GROUNDS.green,
+    [grass, leaf(5, 41, 40, 10, 21)],
+    [pine, leaf(8, 38, 38, 12, 12)],
+    [lime, discs(3.8, 16.5, 30.7, 22.7, 25.3, 29, 19.8)],
+    [green, 'M39 11q4-6-2-6t-7 2', 1.8],
+    [green, fan(leaf, 39, 11, 8, 3.5, [170, 270])],
+  ],
+  'broad bean': [
+    GROUNDS.green,
+    [green, leaf(5, 36, 37, 6, 12) + discs(6, 13.5, 28, 21, 21, 28.5, 14)],
+    [shine, 'M11 26l2-2M18 19l2-2M26 12l2-2', 1.6],
+    [lime, oval(20, 39, 31, 36, 8) + oval(33, 33, 41, 25, 8)],
+  ],
+  'sweet corn': [
+    GROUNDS.yellow,
+    [yellow, oval(24, 41, 24, 4, 16)],
+    [gold, 'M22 7q-2 13 0 28M26 7q2 13 0 28M19 12h10M17 17h14M17 22h14M17 27h14', 1],
+    [green, leaf(23, 43, 40, 17, 11)],
+    [grass, leaf(26, 43, 8, 19, 12)],
+  ],
+} satisfies Partial<Record<SpeciesKey, Picture>>;
