@@ -38,6 +38,8 @@ interface Props extends Partial<HeaderProps> {
   header?: ReactNode;
   /** Pinned above the keyboard: the screen's main button. */
   footer?: ReactNode;
+  /** The "+" over a list. A toast then stands beside it. */
+  floating?: ReactNode;
   /** False when the child is a list or map that scrolls by itself. */
   scroll?: boolean;
   onRefresh?(): unknown;
@@ -53,6 +55,7 @@ export function Screen({
   action,
   header,
   footer,
+  floating,
   scroll = true,
   onRefresh,
   offline,
@@ -63,6 +66,8 @@ export function Screen({
   const { bottom } = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
   const goBack = onBack ?? (navigator === 'stack' ? navigation?.goBack : undefined);
+  // The current tab's disc rises above its bar.
+  const toastRoom = floating ? 'mb-8 mr-24' : navigator === 'tab' && !footer ? 'mb-6 mr-4' : 'mb-1 mr-4';
   return (
     // The keyboard covers the home bar, so the room kept for that is given back.
     <KeyboardAvoidingView
@@ -89,7 +94,8 @@ export function Screen({
           ) : (
             <View className="flex-1">{children}</View>
           )}
-          <ToastHost aboveTabs={navigator === 'tab' && !footer} />
+          <ToastHost className={toastRoom} />
+          {floating}
           {footer ? <View className="gap-2 px-4 pb-3 pt-2">{footer}</View> : null}
         </View>
       </SafeAreaView>

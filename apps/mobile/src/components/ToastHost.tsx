@@ -19,7 +19,7 @@ function useToast(): Toast | undefined {
 }
 
 /** The toast takes room of its own at the foot of the screen in front, so it covers nothing. */
-export function ToastHost({ aboveTabs }: { aboveTabs: boolean }): ReactElement | null {
+export function ToastHost({ className }: { className: string }): ReactElement | null {
   const toast = useToast();
   if (!toast) return null;
   const { message, failed, action, hide } = toast;
@@ -31,7 +31,7 @@ export function ToastHost({ aboveTabs }: { aboveTabs: boolean }): ReactElement |
     <View
       role="alert"
       testID="toast"
-      className={`mx-4 mt-2 min-h-12 flex-row items-center gap-2 rounded-xl px-3 ${failed ? 'bg-danger-tint' : 'bg-accent-tint'} ${aboveTabs ? 'mb-6' : 'mb-1'}`}
+      className={`ml-4 mt-2 min-h-12 flex-row items-center gap-2 rounded-xl px-3 ${failed ? 'bg-danger-tint' : 'bg-accent-tint'} ${className}`}
     >
       <Icon
         name={failed ? 'alert-circle' : 'check-circle'}

@@ -29,7 +29,7 @@ export function TextField({
 }: Props): ReactElement {
   return (
     <Labelled label={bare ? undefined : label} error={error} hint={hint}>
-      <View className={`${pillClasses(error)} web:focus-within:border-accent`}>
+      <View className={`${pillClasses(error)} ${error ? '' : 'web:focus-within:border-accent'}`}>
         {icon && <Icon name={icon} color={colors.muted} />}
         <TextInput
           aria-label={label}
