@@ -18,6 +18,8 @@ export const TYPE_LOOKS: Record<InterventionType, Look> = {
   upkeep: { icon: 'shovel', color: '#007A6D', tint: '#DFF7F3' },
 };
 
+export const NOTE_LOOK: Look = { icon: 'camera', color: '#4A4958', tint: '#EEEDF3' };
+
 export const PLOT_LOOKS: Record<Plot['type'], Look> = {
   field: { icon: 'barley', color: '#8A6500', tint: '#FFF5D1' },
   greenhouse: { icon: 'greenhouse', color: '#007A6D', tint: '#DFF7F3' },

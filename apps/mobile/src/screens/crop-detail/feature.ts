@@ -1,4 +1,13 @@
 import type { Feature } from '@/navigation/routes';
 import { CropDetailScreen } from './CropDetailScreen';
+import { PhotoNoteScreen } from './PhotoNoteScreen';
 
-export const cropDetailFeature: Feature = { screens: { CropDetail: CropDetailScreen } };
+declare module '@/navigation/routes' {
+  interface ScreenParams {
+    PhotoNote: { plotId: string; cropId: string };
+  }
+}
+
+export const cropDetailFeature: Feature = {
+  screens: { CropDetail: CropDetailScreen, PhotoNote: PhotoNoteScreen },
+};
