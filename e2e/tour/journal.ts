@@ -4,6 +4,9 @@ import { goBack } from './steps';
 
 export async function journal({ page, t, look }) {
   await look('journal', t('sync.activities.idle'));
+  await tap(page, t('journal.openSearch'));
+  await look('journal search', t('journal.filters.plotId'));
+  await tap(page, t('journal.closeSearch'));
   await tap(page, t('entry.log'));
   await choose(page, t('types.harvest'));
   await tap(page, t('common.save'));
@@ -15,7 +18,7 @@ export async function journal({ page, t, look }) {
     await chooser
   ).setFiles({ name: 'a.jpg', mimeType: 'image/jpeg', buffer: await picture.jpeg().toBuffer() });
   await tap(page, t('photos.numbered', { number: 1, total: 1 }));
-  await look('photo', t('photos.remove'));
+  await look('photo', t('photos.numbered', { number: 1, total: 1 }));
   await goBack(page, t, 2);
   await look('leaving a form', t('drafts.leaveTitle'));
   await tap(page, t('drafts.discard'));

@@ -36,8 +36,8 @@ export function List<Item>({
   const extend = (): void => {
     // A covered list has no height on the web, so it is always at its end.
     if (navigation?.isFocused() === false) return;
-    if (shown < items.length) setShown(shown * 2);
-    else onEnd?.();
+    if (shown <= items.length) setShown(shown * 2);
+    if (shown >= items.length) onEnd?.();
   };
   return (
     <RecyclingList

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
@@ -7,26 +7,28 @@ import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { useLogbookPart } from '@/hooks/useLogbook';
+import { useWaitingShares } from '@/hooks/useShareOf';
 import { syncSummary } from '@/components/sync/syncSummary';
 import { useAccount, useOnline } from '@/store/store';
 
-export function HomeHeader(): ReactElement {
+export function HomeHeader({ action }: { action: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useOnline();
   const name = useAccount().profile.displayName ?? '';
-  const summary = useLogbookPart((logbook) => syncSummary(logbook.status(), online, t));
+  const waitingShares = useWaitingShares();
+  const summary = useLogbookPart((logbook) => syncSummary(logbook.status(), online, t, waitingShares));
   return (
-    <View className="flex-row items-center gap-3 px-4 py-3">
-      <Touch onPress={() => navigation.navigate('Sync')} className="flex-1 flex-row items-center gap-3">
+    <View className="flex-row items-center gap-2 px-4 py-2">
+      <Touch onPress={() => navigation.navigate('Sync')} className="flex-1 flex-row items-center gap-2.5">
         <View>
-          <Avatar name={name} size={52} />
+          <Avatar name={name} size={44} />
           <View
-            className={`absolute bottom-0 right-0 h-4 w-4 rounded-full border-2 border-page ${online ? 'bg-accent' : 'bg-muted'}`}
+            className={`absolute bottom-0 right-0 h-3.5 w-3.5 rounded-full border-2 border-page ${online ? 'bg-accent' : 'bg-muted'}`}
           />
         </View>
         <View className="flex-1">
-          <Text variant="title" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={2} className="!font-bold !leading-5">
             {t('journal.greeting', { name })}
           </Text>
           <Text variant="caption" numberOfLines={2}>
@@ -34,6 +36,7 @@ export function HomeHeader(): ReactElement {
           </Text>
         </View>
       </Touch>
+      {action}
       <IconButton
         icon="forum-outline"
         label={t('journal.community')}

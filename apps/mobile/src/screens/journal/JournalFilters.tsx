@@ -9,16 +9,19 @@ import { Chip } from '@/components/Chip';
 import type { Option } from '@/components/form/Choice';
 import { PickerSheet } from '@/components/form/PickerSheet';
 import { TextField } from '@/components/form/TextField';
+import { PlotChooser } from '@/components/plots/PlotChooser';
+import { SpeciesPicture } from '@/components/SpeciesPicture';
 import { useLogbook } from '@/hooks/useLogbook';
-import { byName, cropName } from '@/i18n/names';
+import { cropName } from '@/i18n/names';
+import { plotsLabel } from '@/i18n/plotWords';
 import { TYPE_LOOKS } from '@/theme/looks';
 
 const FACETS = ['type', 'plotId', 'cropId'] as const;
 type Facet = (typeof FACETS)[number];
 
 function optionsOf(
-  facet: Facet,
-  { plotId }: JournalFilter,
+  facet: Exclude<Facet, 'plotId'>,
+  { plotIds }: JournalFilter,
   view: LogbookView,
   t: TFunction,
 ): Option<string>[] {
@@ -28,9 +31,11 @@ function optionsOf(
       label: t(`types.${value}`),
       icon: TYPE_LOOKS[value].icon,
     }));
-  if (facet === 'plotId') return byName(view.plots).map(({ id, name }) => ({ value: id, label: name }));
   return view.crops
-    .filter((crop) => !plotId || crop.plotId === plotId)
+    .filter(
+      (crop) =>
+        !plotIds || [crop, ...(crop.earlierPlaces ?? [])].some(({ plotId }) => plotIds.includes(plotId)),
+    )
     .map((crop) => ({
       value: crop.id,
       label: cropName(crop, t),
@@ -57,17 +62,24 @@ export function JournalFilters({
   const crop = view.cropsById.get(filter.cropId ?? '');
   const chosen = {
     type: filter.type && t(`types.${filter.type}`),
-    plotId: view.plotsById.get(filter.plotId ?? '')?.name,
+    plotId: filter.plotIds && plotsLabel(filter.plotIds, view.plots, t),
     cropId: crop && cropName(crop, t),
   };
   const pick = (facet: Facet, value: string): void => {
     setPicking(undefined);
     onChange({ ...filter, [facet]: value || undefined });
   };
+  const pickPlots = (plotIds: string[]): void =>
+    onChange({ ...filter, plotIds: plotIds.length > 0 ? plotIds : undefined });
+  const pictureOf = (cropId: string): ReactElement | undefined => {
+    const species = view.cropsById.get(cropId)?.species;
+    return species ? <SpeciesPicture species={species} size={40} /> : undefined;
+  };
   return (
     <View className="gap-1">
       <TextField
         bare
+        autoFocus
         icon="magnify"
         label={t('journal.search')}
         value={filter.search}
@@ -88,12 +100,22 @@ export function JournalFilters({
             key={facet}
             icon="chevron-down"
             label={chosen[facet] ?? t(`journal.filters.${facet}`)}
-            selected={Boolean(filter[facet])}
+            selected={Boolean(chosen[facet])}
             onPress={() => setPicking(facet)}
           />
         ))}
       </ScrollView>
-      {picking && (
+      {picking === 'plotId' && (
+        <PlotChooser
+          several
+          withArchived
+          title={t('journal.filters.plotId')}
+          selected={filter.plotIds ?? []}
+          onChange={pickPlots}
+          onClose={() => setPicking(undefined)}
+        />
+      )}
+      {picking && picking !== 'plotId' && (
         <PickerSheet
           title={t(`journal.filters.${picking}`)}
           options={[

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { CommonActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
@@ -24,7 +24,10 @@ function DraftBanner(): ReactElement | null {
       tone="accent"
       icon="history"
       title={t('drafts.waiting')}
-      action={{ label: t('drafts.continue'), onPress: () => navigation.navigate(route as never) }}
+      action={{
+        label: t('drafts.continue'),
+        onPress: () => navigation.dispatch(CommonActions.navigate(route.name, route.params)),
+      }}
     />
   );
 }

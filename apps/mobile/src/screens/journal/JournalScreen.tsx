@@ -1,32 +1,44 @@
-import { filterJournal, isFiltering, type JournalFilter } from '@farm/domain/logbook/journal';
-import type { Intervention } from '@farm/domain/logbook/records';
+import { filterJournal, isFiltering, withoutDeleted, type JournalFilter } from '@farm/domain/logbook/journal';
+import { journalRows, type JournalRow } from '@farm/domain/logbook/journalRows';
 import { useNavigation } from '@react-navigation/native';
-import { isSameDay } from 'date-fns';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { AddButton, Button } from '@/components/Button';
+import { AddButton, Button, IconButton } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { List } from '@/components/List';
-import { SectionTitle } from '@/components/Row';
+import { DiaryViewer } from '@/components/photos/DiaryViewer';
 import { Screen } from '@/components/Screen';
 import { RecentlyDeletedRow } from '@/components/sync/RecentlyDeletedRow';
 import { Text } from '@/components/Text';
 import { useLogbook, useLogbookPart, useLogbookView } from '@/hooks/useLogbook';
+import { dotted } from '@/i18n/figureWords';
 import { useFormats } from '@/i18n/formats';
 import { PlotWarnings } from '@/components/weather/PlotWarnings';
 import { ListSkeleton } from '@/skeletons/ListSkeleton';
+import { DayHeading } from './DayHeading';
 import { EntryCard } from './EntryCard';
+import { FirstSteps } from './FirstSteps';
 import { HomeHeader } from './HomeHeader';
 import { JournalFilters } from './JournalFilters';
 import { JournalNotices } from './JournalNotices';
 
 const NO_FILTER: JournalFilter = { search: '' };
+const FIRST_ROWS = 40;
+
+const dayStart = (at: string): string => startOfDay(at).toISOString();
 
 function NoEntries({ complete }: { complete: boolean }): ReactElement {
   const { t } = useTranslation();
   const syncing = useLogbookPart((logbook) => logbook.status().activity === 'syncing');
-  if (complete) return <EmptyState message={t('journal.empty')} />;
+  if (complete)
+    return (
+      <>
+        <EmptyState message={t('journal.empty')} />
+        <FirstSteps />
+      </>
+    );
   return syncing ? (
     <ListSkeleton />
   ) : (
@@ -41,33 +53,45 @@ export function JournalScreen(): ReactElement {
   const logbook = useLogbook();
   const view = useLogbookView();
   const [typedFilter, setFilter] = useState(NO_FILTER);
+  const [isSearching, setSearching] = useState(false);
+  const [least, setLeast] = useState(FIRST_ROWS);
+  const [openedPhoto, openPhoto] = useState<string>();
+  const liveFilter = withoutDeleted(typedFilter, view.plotsById, view.cropsById);
+  if (liveFilter !== typedFilter) setFilter(liveFilter);
   const filter = useDeferredValue(typedFilter);
   const found = useMemo(
     () => (isFiltering(filter) ? filterJournal(view, filter, t) : undefined),
     [view, filter, t],
   );
   const entries = found?.entries ?? view.interventions;
+  const rows = useMemo(
+    () => journalRows(entries, { least, dayStart, counted: found?.counted }),
+    [entries, least, found],
+  );
 
-  const renderEntry = (entry: Intervention, index: number): ReactElement => {
-    const above = entries[index - 1];
-    return (
-      <View className="gap-2">
-        {!(above && isSameDay(above.at, entry.at)) && <SectionTitle title={formats.day(entry.at)} />}
-        <EntryCard entry={entry} />
-      </View>
-    );
+  const toggleSearch = (): void => {
+    setSearching(!isSearching);
+    setFilter(NO_FILTER);
   };
+  const renderRow = ({ job, day }: JournalRow): ReactElement => (
+    <View className="gap-2">
+      {day && <DayHeading at={job[0].at} {...day} />}
+      <EntryCard job={job} isFiltered={Boolean(found)} onOpenPhoto={openPhoto} />
+    </View>
+  );
 
   const header = (
     <>
-      <PlotWarnings />
+      {isSearching ? <JournalFilters filter={typedFilter} onChange={setFilter} /> : <PlotWarnings />}
       <JournalNotices />
-      {view.interventions.length > 0 && <JournalFilters filter={typedFilter} onChange={setFilter} />}
       {found && (
         <View className="-my-2 flex-row items-center justify-between">
           <View className="shrink">
             <Text variant="heading">
-              {t('journal.found', { count: found.entries.length, cost: formats.money(found.costEur) })}
+              {dotted(
+                t('journal.found', { count: found.count }),
+                found.costEur > 0 && formats.money(found.costEur),
+              )}
             </Text>
             {!view.complete && <Text variant="caption">{t('journal.stillLoading')}</Text>}
           </View>
@@ -77,12 +101,28 @@ export function JournalScreen(): ReactElement {
     </>
   );
 
+  const search = (isSearching || view.interventions.length > 0) && (
+    <IconButton
+      icon={isSearching ? 'close' : 'magnify'}
+      label={t(isSearching ? 'journal.closeSearch' : 'journal.openSearch')}
+      onPress={toggleSearch}
+    />
+  );
+
   return (
-    <Screen header={<HomeHeader />} scroll={false} offline={{ detail: t('journal.offline') }}>
+    <Screen
+      header={<HomeHeader action={search} />}
+      floating={<AddButton label={t('entry.log')} onPress={() => navigation.navigate('EntryForm')} />}
+      scroll={false}
+      offline={{ detail: t('journal.offline') }}
+    >
       <List
-        items={entries}
-        keyOf={(entry) => entry.id}
-        renderItem={renderEntry}
+        // A new list starts at its top, where the search unfolds.
+        key={String(isSearching)}
+        items={rows}
+        keyOf={({ job }) => job[0].id}
+        renderItem={renderRow}
+        onEnd={() => setLeast(Math.max(least, 2 * rows.length))}
         header={header}
         empty={
           found ? (
@@ -94,7 +134,9 @@ export function JournalScreen(): ReactElement {
         footer={<RecentlyDeletedRow />}
         onRefresh={() => logbook.sync()}
       />
-      <AddButton label={t('entry.log')} onPress={() => navigation.navigate('EntryForm')} />
+      {openedPhoto && (
+        <DiaryViewer entries={entries} photoKey={openedPhoto} onClose={() => openPhoto(undefined)} />
+      )}
     </Screen>
   );
 }
