@@ -17,6 +17,6 @@ test('check 8: −2 °C tomorrow at a plot shows a frost warning and a “cover 
   await expect(warning).toContainText('Down to −2 °C');
   await expect(warning).toContainText('North bed');
   const advice = page.getByTestId('recommendation').first();
-  await expect(advice).toContainText('Cover your crops against frost: tomato in North bed.');
+  await expect(advice).toContainText('Remember to cover crops against frost: tomato in North bed.');
   await expect(advice).toContainText('down to −2 °C');
 });

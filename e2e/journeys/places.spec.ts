@@ -91,6 +91,7 @@ test('swapped coordinates are queried, a lost reply makes no copy, and the place
   await openTile(page, 'Map');
   await tap(page, 'Add place');
   await field(page, 'Name').fill('Vannes markt');
+  await pick(page, 'Region', 'Bretagne');
   await field(page, 'Coordinates').fill('-2.76, 47.66');
   await tap(page, 'Save');
   await expect(page.getByRole('alertdialog')).toContainText(

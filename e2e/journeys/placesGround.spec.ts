@@ -32,17 +32,14 @@ test('a grower finds her village, places a plot there to the kilometre, and sees
   page,
   grower,
 }) => {
-  async function findVillage() {
-    await openTab(page, 'Plots');
-    await tap(page, 'Add plot');
-    await page.getByRole('application').scrollIntoViewIfNeeded();
-    const { x, y } = await middleOf(shown(page, 'Pontivy'));
-    await page.mouse.move(x, y + 12);
-    await page.mouse.wheel(0, -600);
-    await expect(shown(page, 'Noyal-Pontivy')).toBeVisible();
-  }
   await signIn(page, grower);
-  await findVillage();
+  await openTab(page, 'Plots');
+  await tap(page, 'Add plot');
+  await page.getByRole('application').scrollIntoViewIfNeeded();
+  const { x, y } = await middleOf(shown(page, 'Pontivy'));
+  await page.mouse.move(x, y + 12);
+  await page.mouse.wheel(0, -600);
+  await expect(shown(page, 'Noyal-Pontivy')).toBeVisible();
   await expect(shown(page, /Natural Earth · GeoNames/)).toBeVisible();
   const { x, y } = await middleOf(shown(page, 'Noyal-Pontivy'));
   await page.touchscreen.tap(x, y + 12);
@@ -51,6 +48,7 @@ test('a grower finds her village, places a plot there to the kilometre, and sees
   expect(distanceKm({ lat, lon }, { lat: 48.067, lon: -2.882 })).toBeLessThan(1);
 
   await reopenOffline(page);
+  await tap(page, 'Continue');
   await expect(shown(page, 'Noyal-Pontivy')).toBeVisible();
 });
 

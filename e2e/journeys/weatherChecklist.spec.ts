@@ -35,9 +35,7 @@ test('offline, the checklist lists the crops at risk, keeps its ticks, and logs 
   const salads = forecasts.plotWith(frost(-2), { name: 'Salads' });
   await plant(grower, [coast, 'Zorblax', 'zucchini', 'Mâche'], [hill, 'haricots verts'], [salads, 'Mâche']);
   await signIn(page, grower);
-  await expect(page.getByTestId('strip-frost')).toContainText(
-    '−7 °C at Hill, −2 °C at Coast and −2 °C at Salads',
-  );
+  await expect(page.getByTestId('strip-frost')).toContainText('−7 °C at Hill and −2 °C at Coast, Salads');
   await reopenOffline(page);
 
   await openChecklist(page);

@@ -61,7 +61,7 @@ describe('cover crops', () => {
     expect(advise(aFarm(), FROST)).toMatchObject([
       {
         rule: 'cover_crops',
-        text: 'Frost: nothing you have logged should be harmed. Cover any other crops.',
+        text: 'Frost: nothing you have logged should be harmed. Remember to cover crops that you have not logged.',
         plotIds: [],
         reason: 'Frost is forecast Thu 04:00 to 06:00, down to −2 °C.',
         expiresAt: hour(30),
@@ -80,7 +80,7 @@ describe('cover crops', () => {
     expect(others).toEqual([]);
     expect(advice.plotIds).toEqual([farm.plot.id, tunnel.id]);
     expect(advice.text).toBe(
-      'Cover your crops against frost: tomato, lettuce and 1 more in North bed and Tunnel.',
+      'Remember to cover crops against frost: tomato, lettuce and 1 more in North bed and Tunnel.',
     );
     expect(advice.reason).toMatch(
       /At risk: tomato \(from 0 °C\), lettuce.* and Ulluco \(not known: may be tender\)\. Close Tunnel too\.$/,
@@ -92,7 +92,7 @@ describe('cover crops', () => {
     const farm = growing({ species: 'zucchini' }, { name: 'West bed' });
     for (let nth = 0; nth < 30; nth++) farm.add('plots', aPlot({ name: `Bed ${nth}` }));
     expect(advise(farm, FROST)).toMatchObject([
-      { text: 'Cover your crops against frost: zucchini in West bed.', plotIds: [farm.plot.id] },
+      { text: 'Remember to cover crops against frost: zucchini in West bed.', plotIds: [farm.plot.id] },
     ]);
   });
 
@@ -138,7 +138,7 @@ describe('cover crops', () => {
     const name = '{{low}} $t(advice.sample) <b>';
     const [advice] = advise(growing({}, { name }), sampleForecast({ lat: 48.11, lon: -1.68 }, NOW));
     expect(advice).toMatchObject({
-      text: `Cover your crops against frost: tomato in ${name}.`,
+      text: `Remember to cover crops against frost: tomato in ${name}.`,
       reason: expect.stringMatching(/^Sample forecast/),
     });
   });

@@ -1,3 +1,4 @@
+import { groupBy } from '@farm/domain/costs/sums';
 import { farmEvents, nextOfEachKind, type NextEvent } from '@farm/domain/weather/events';
 import { headline, laterLine, oldNote, peakOf } from '@farm/domain/weather/wording';
 import { useMemo, type ReactElement } from 'react';
@@ -6,21 +7,27 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touch } from '@/components/Touch';
 import { useNow } from '@/hooks/useNow';
-import { usePlotWeather, useWeatherFormats } from '@/hooks/useWeather';
+import { usePlots, usePlotWeather, useWeatherFormats } from '@/hooks/useWeather';
 import { useOpenWarning } from '@/hooks/useWeatherPlace';
+import { plotsLabel } from '@/i18n/plotWords';
 import { colors, TONES } from '@/theme/theme';
 import { WARNING_LOOKS } from '@/theme/weatherLooks';
 
 function Segment({ event, now, isAlone }: { event: NextEvent; now: number; isAlone: boolean }): ReactElement {
   const formats = useWeatherFormats();
   const open = useOpenWarning();
+  const plots = usePlots();
   const { icon, tone } = WARNING_LOOKS[event.kind];
   const { text, ground } = TONES[tone];
   // What casts doubt on the figures comes first, and each figure before its plot, so that neither is cut off.
   const doubt = event.isSample ? formats.t('advice.sample') : oldNote(event, now, formats);
-  const peaks = formats.list(event.plots, (at) =>
-    formats.t('weather.peakAt', { peak: peakOf(at, formats), plot: at.plot.name }),
-  );
+  const peaks = formats.list([...groupBy(event.plots, ({ peak }) => peak)], ([peak, alike]) => {
+    const ids = alike.map(({ plot }) => plot.id);
+    return formats.t('weather.peakAt', {
+      peak: peakOf({ ...event, peak }, formats),
+      plot: plotsLabel(ids, plots, formats.t),
+    });
+  });
   const details = [peaks, laterLine(event.later, formats)];
   return (
     <Touch

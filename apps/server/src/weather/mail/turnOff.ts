@@ -23,7 +23,7 @@ export function turnOffUrl(publicUrl: string, { alertsToken }: Pick<Grower, 'ale
   return `${publicUrl}${PATH}?token=${alertsToken}`;
 }
 
-/** The page holds our own texts and nothing of the grower's. */
+/** The page holds our own texts and nothing of the grower's. It is never an error, since those are JSON. */
 function sendPage(
   reply: FastifyReply,
   language: Language,
@@ -33,7 +33,6 @@ function sendPage(
   const [title, words] = [t('alertMail.page.title'), t(`alertMail.page.${step}`)];
   const form = `<form method="post"><button style="font: inherit; padding: 0.75em">${words}</button></form>`;
   return reply
-    .code(step === 'unknown' ? 404 : 200)
     .type('text/html; charset=utf-8')
     .headers({ 'content-security-policy': POLICY, 'cache-control': 'no-store' }).send(`<!doctype html>
 <html lang="${language}">
