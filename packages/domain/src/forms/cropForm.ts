@@ -11,8 +11,6 @@ import { numberIn, type FormContext } from './formContext';
 import { laidOver, readAs } from './readAs';
 import type { Linked } from './rebase';
 
-export { unfinishedCrops } from '../logbook/room';
-
 export type TypedCrop = Pick<Crop, 'id' | 'plotId' | 'species' | 'sownOn' | 'status' | 'finishedOn'> &
   Record<'variety' | 'expectedYieldKg' | 'eppoCode', string> &
   TypedGround;

@@ -19,6 +19,7 @@ export function PlotsMap({
     at: { lat: plot.centerLat, lon: plot.centerLon },
     label: plot.name,
     color: PLOT_LOOKS[plot.type].color,
+    look: PLOT_LOOKS[plot.type],
     onPress: onOpen && (() => onOpen(plot)),
   }));
   const focus = [...pins.map((pin) => pin.at), ...shapes.flatMap((shape) => shape.corners)];

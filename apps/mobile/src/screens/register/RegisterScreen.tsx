@@ -52,8 +52,7 @@ export function RegisterScreen(): ReactElement {
     setBusy(undefined);
   }
 
-  // A register with entries left out would pass for a whole one.
-  const disabled = !view.complete || days[1] < days[0];
+  const disabled = days[1] < days[0];
   const footer = (
     <View className="flex-row gap-3">
       <Button
