@@ -3,7 +3,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -26,21 +25,19 @@ export function App(): ReactElement {
   useEffect(() => webApp.install(), []);
   useEffect(watchConnection, []);
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <Provider store={store}>
-          <I18nextProvider i18n={i18n}>
-            <PaperProvider theme={paperTheme}>
-              <ConfirmProvider>
-                <StatusBar style="dark" />
-                <AppBoundary>
-                  <Stage />
-                </AppBoundary>
-              </ConfirmProvider>
-            </PaperProvider>
-          </I18nextProvider>
-        </Provider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <Provider store={store}>
+        <I18nextProvider i18n={i18n}>
+          <PaperProvider theme={paperTheme}>
+            <ConfirmProvider>
+              <StatusBar style="dark" />
+              <AppBoundary>
+                <Stage />
+              </AppBoundary>
+            </ConfirmProvider>
+          </PaperProvider>
+        </I18nextProvider>
+      </Provider>
+    </SafeAreaProvider>
   );
 }
