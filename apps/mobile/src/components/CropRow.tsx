@@ -22,7 +22,7 @@ const STAGE_ICONS: Record<Crop['status'], IconName> = {
 };
 
 /** A crop's status, in a ring that closes by a third at each stage of its life. */
-export function StageRing({ status }: Pick<Crop, 'status'>): ReactElement {
+function StageRing({ status }: Pick<Crop, 'status'>): ReactElement {
   const { t } = useTranslation();
   const done = CROP_STATUSES.indexOf(status) / (CROP_STATUSES.length - 1);
   return (

@@ -43,6 +43,8 @@ export function PickerSheet<Value extends string>({
   const found = options.filter(({ label, detail = '', keywords = '' }) =>
     foldName(`${label} ${detail} ${keywords}`).includes(wanted),
   );
+  const leads = ({ label }: Option<Value>): number => Number(foldName(label).startsWith(wanted));
+  if (wanted) found.sort((a, b) => leads(b) - leads(a));
   if (freeText && wanted && !found.some(({ label }) => foldName(label) === wanted))
     found.push(freeText(search.trim()));
   return (

@@ -8,7 +8,7 @@ import { SpeciesPicture } from '../SpeciesPicture';
 import type { FieldProps } from './Labelled';
 import { PickerField } from './PickerField';
 
-/** The bundled species, what the grower has typed before, or new free text. */
+/** What the grower has grown before, then the other bundled species, or new free text. */
 export function SpeciesField({ onChange, ...field }: FieldProps<string>): ReactElement {
   const { t } = useTranslation();
   const crops = useLogbookPart((logbook) => logbook.view().crops);
@@ -22,7 +22,10 @@ export function SpeciesField({ onChange, ...field }: FieldProps<string>): ReactE
       name: t(`species.${known.key}`),
       keywords: namesOf(known).join(', '),
     }));
-    return byName([...bundled, ...own]).map(({ name, ...option }) => ({ ...option, label: name }));
+    const grown = new Set(crops.map(({ species }) => species));
+    return byName([...bundled, ...own])
+      .sort((a, b) => Number(grown.has(b.value)) - Number(grown.has(a.value)))
+      .map(({ name, ...option }) => ({ ...option, label: name }));
   }, [crops, t]);
   return (
     <PickerField
