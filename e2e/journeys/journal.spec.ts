@@ -3,7 +3,7 @@ import { aCrop, anEntry, aPlot } from '../../packages/domain/test/builders';
 import { comeBack } from '../support/devices';
 import { expect, test } from '../support/fixtures';
 import { test as withForecasts } from '../support/forecasts';
-import { button, entries, field, fillEntry, pick, shown, signIn, tap } from '../support/steps';
+import { button, entries, field, fillEntry, pick, shown, signIn, tap, unfoldEntry } from '../support/steps';
 
 const topOf = async (locator) => (await locator.boundingBox()).y;
 const bottomOf = (locator) => locator.boundingBox().then(({ y, height }) => y + height);
@@ -75,6 +75,7 @@ test('an empty logbook leads to a first entry, past toasts that cover nothing', 
   await expect(toast).toContainText('Check the fields');
   expect(await bottomOf(toast)).toBeLessThanOrEqual(await topOf(button(page, 'Save')));
   await field(page, 'Quantity').fill('4');
+  await unfoldEntry(page);
   await page.getByLabel('Date', { exact: true }).fill('2026-04-12');
   await expect(shown(page, '12 Apr 2026')).toBeVisible();
   expect(await toast.count()).toBe(0);
