@@ -36,8 +36,9 @@ test('a grower finds her village, places a plot there to the kilometre, and sees
   await openTab(page, 'Plots');
   await tap(page, 'Add plot');
   await page.getByRole('application').scrollIntoViewIfNeeded();
-  const { x, y } = await middleOf(shown(page, 'Pontivy'));
-  await page.mouse.move(x, y + 12);
+  // A town's dot is 12 points under its name.
+  const town = await middleOf(shown(page, 'Pontivy'));
+  await page.mouse.move(town.x, town.y + 12);
   await page.mouse.wheel(0, -600);
   await expect(shown(page, 'Noyal-Pontivy')).toBeVisible();
   await expect(shown(page, /Natural Earth · GeoNames/)).toBeVisible();
