@@ -11,7 +11,7 @@ const forbidImports = (files, group, message) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
 });
 const apps = ['@farm/mobile*', '@farm/server*', '**/apps/**'];
-const platforms = ['node:*', 'react', 'react-*', 'expo*'];
+const platforms = ['node:*', 'react', 'react-*', 'expo', 'expo-*'];
 
 /** The app's folders, lowest first. Each may import only from those before it. */
 const APP_LAYERS = [
