@@ -64,7 +64,9 @@ export function readPlotRow({ reader, dayIn, plots }: RowContext): Plot | undefi
 export function readCropRow({ reader, dayIn, plots, destination }: RowContext, id: string): Crop | undefined {
   const { field } = reader;
   const species = reader.text(field.species);
-  const plotId = plots.plotOf(reader, reader.text(field.plot))?.id;
+  const plot = plots.plotOf(reader, reader.text(field.plot));
+  const plotId = plot?.id;
+  const areaM2 = areaIn(reader);
   const places = jsonIn<Crop['earlierPlaces']>(reader, field.earlierPlaces);
   const crop = {
     id,
@@ -74,7 +76,8 @@ export function readCropRow({ reader, dayIn, plots, destination }: RowContext, i
     status: statusNamed(reader.text(field.status)) ?? reader.text(field.status),
     sownOn: dayIn(field.sownOn)?.day,
     finishedOn: dayIn(field.finishedOn)?.day,
-    areaM2: areaIn(reader),
+    // The export gives a crop that fills its plot the plot's area.
+    areaM2: areaM2 === plot?.areaM2 ? null : areaM2,
     expectedYieldKg: reader.number(field.expectedYield),
     eppoCode: reader.text(field.eppoCode),
     // As in the figures, the present plot stands in for one that is gone.
