@@ -19,9 +19,11 @@ const sees = async (page, ...texts) => {
   for (const text of texts) await expect(shown(page, text).first()).toBeVisible();
 };
 
-async function onServer(grower, resource) {
-  const { changes } = await grower.call('POST', '/sync', { ops: [] });
-  return changes[resource].filter(({ deleted }) => !deleted);
+async function onServer(grower, resource, from = '') {
+  const { items, next } = await grower.call('GET', `/${resource}?limit=500${from}`);
+  return next
+    ? [...items, ...(await onServer(grower, resource, `&cursor=${encodeURIComponent(next)}`))]
+    : items;
 }
 
 async function importWithNewPlots(page, grower, count) {

@@ -22,7 +22,7 @@ export async function imports({ page, t, look }) {
   await look('import problems', t('imports.leftOut.problemsHint'));
   await goBack(page, t);
   await tap(page, t('imports.placement.next'));
-  await look('import placement', t('imports.placement.type'));
+  await look('import placement', t('imports.placement.areasDiffer'));
   await goBack(page, t);
   await page.getByRole('dialog').waitFor({ state: 'hidden' });
   await goBack(page, t);

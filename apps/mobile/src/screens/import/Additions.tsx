@@ -3,7 +3,7 @@ import type { Plan } from '@farm/domain/import/plan';
 import type { Summary } from '@farm/domain/import/summary';
 import { INTERVENTION_TYPES } from '@farm/domain/logbook/interventionTypes';
 import { speciesName } from '@farm/domain/species';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner } from '@/components/Banner';
@@ -12,8 +12,10 @@ import { Icon } from '@/components/Icon';
 import { Row, SectionTitle } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useFormats } from '@/i18n/formats';
+import { firstNames } from '@/i18n/plotWords';
+import type { IconName } from '@/theme/icons';
 import { TYPE_LOOKS } from '@/theme/looks';
-import { countsOf, daysSpanned, someOf } from './importWords';
+import { countsOf, daysSpanned } from './importWords';
 
 function Totals({ byType, costCents, valueCents, minutes }: Summary): ReactElement {
   const { t } = useTranslation();
@@ -57,6 +59,17 @@ function Totals({ byType, costCents, valueCents, minutes }: Summary): ReactEleme
   );
 }
 
+/** Unfolds to all its names, among which a misspelt one shows. */
+function NamesRow({ names, ...row }: { names: string[]; icon: IconName; title: string }): ReactElement {
+  const { t } = useTranslation();
+  const [isUnfolded, setUnfolded] = useState(false);
+  const [some, all] = [firstNames(names, t), names.join(', ')];
+  if (isUnfolded || some === all) return <Row {...row} detail={all} />;
+  return (
+    <Row {...row} detail={some} right={<Icon name="chevron-down" />} onPress={() => setUnfolded(true)} />
+  );
+}
+
 /** The counts and totals to hold against the sheet. */
 export function Additions({ plan, summary }: { plan: Plan; summary: Summary }): ReactElement {
   const { t } = useTranslation();
@@ -65,7 +78,7 @@ export function Additions({ plan, summary }: { plan: Plan; summary: Summary }): 
   const { first, last } = summary;
   const [headline] = countsOf(plan, t);
   const why = plan.waitingRows > 0 ? 'nothingYet' : plan.alreadyThere > 0 ? 'nothingNew' : 'nothing';
-  const species = [...new Set(crops.slice(0, 100).map((crop) => crop.species))];
+  const species = [...new Set(crops.map((crop) => crop.species))];
   return (
     <>
       <SectionTitle title={t('imports.summary.title')} />
@@ -74,17 +87,17 @@ export function Additions({ plan, summary }: { plan: Plan; summary: Summary }): 
           <View>
             <Totals {...summary} />
             {plots.length > 0 && (
-              <Row
+              <NamesRow
                 icon="view-grid-outline"
                 title={t('imports.summary.newPlots', { count: plots.length })}
-                detail={someOf(plots.map(({ name }) => name))}
+                names={plots.map(({ name }) => name)}
               />
             )}
             {crops.length > 0 && (
-              <Row
+              <NamesRow
                 icon="sprout-outline"
                 title={t('imports.summary.newCrops', { count: crops.length })}
-                detail={someOf(species.map((name) => speciesName(name, t)))}
+                names={species.map((name) => speciesName(name, t))}
               />
             )}
           </View>

@@ -11,33 +11,23 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useLogbookPart } from '@/hooks/useLogbook';
 import { chooseFiles } from '@/services/import/chooseFiles';
-import { paced } from './pacing';
+import { nextTurn, paced } from './pacing';
 import { PastImports } from './PastImports';
 import { Progress, type ShowProgress } from './Progress';
 import { Review } from './Review';
 
-function Intro(): ReactElement {
+function Sources(): ReactElement {
   const { t } = useTranslation();
   return (
-    <>
-      <View className="gap-1">
-        <Text variant="title">{t('imports.headline')}</Text>
-        <Text color="muted">{t('imports.intro')}</Text>
-      </View>
-      <Card className="!py-2">
-        <Row
-          icon="table"
-          title={t('imports.sources.sheets')}
-          detail={t('imports.sources.sheetsDetail', { megabytes: MAX_FILE_MB, rows: MAX_ROWS })}
-        />
-        <Row
-          icon="notebook-outline"
-          title={t('imports.sources.own')}
-          detail={t('imports.sources.ownDetail')}
-        />
-        <Row icon="apps" title={t('imports.sources.apps')} detail={t('imports.sources.appsDetail')} />
-      </Card>
-    </>
+    <Card className="!py-2">
+      <Row
+        icon="table"
+        title={t('imports.sources.sheets')}
+        detail={t('imports.sources.sheetsDetail', { megabytes: MAX_FILE_MB, rows: MAX_ROWS })}
+      />
+      <Row icon="notebook-outline" title={t('imports.sources.own')} detail={t('imports.sources.ownDetail')} />
+      <Row icon="apps" title={t('imports.sources.apps')} detail={t('imports.sources.appsDetail')} />
+    </Card>
   );
 }
 
@@ -56,6 +46,8 @@ function Start({ onRead }: { onRead(sheets: Sheet[]): void }): ReactElement {
       const work = new AbortController();
       setRefusal(undefined);
       setReading(work);
+      // A workbook is opened in one step, so the spinner must be there before it.
+      await nextTurn();
       onRead(
         await openSheets(
           files,
@@ -69,30 +61,7 @@ function Start({ onRead }: { onRead(sheets: Sheet[]): void }): ReactElement {
   }
 
   return (
-    <Screen
-      title={t('imports.title')}
-      offline={{ show: false }}
-      footer={
-        <>
-          {refusal && (
-            <Banner
-              tone="danger"
-              icon="alert-circle-outline"
-              title={t('imports.refused')}
-              detail={refusal.explain(t)}
-            />
-          )}
-          {reading && <Progress ref={progress} label={t('imports.reading')} />}
-          <Button
-            icon="folder-open-outline"
-            label={t('imports.choose')}
-            busy={Boolean(reading)}
-            disabled={!complete}
-            onPress={choose}
-          />
-        </>
-      }
-    >
+    <Screen title={t('imports.title')} offline={{ show: false }}>
       {!complete && (
         <Banner
           tone="caution"
@@ -101,7 +70,28 @@ function Start({ onRead }: { onRead(sheets: Sheet[]): void }): ReactElement {
           detail={t('imports.waitForLogbookDetail')}
         />
       )}
-      <Intro />
+      {refusal ? (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title={t('imports.refused')}
+          detail={refusal.explain(t)}
+        />
+      ) : (
+        <View className="gap-1">
+          <Text variant="title">{t('imports.headline')}</Text>
+          <Text color="muted">{t('imports.intro')}</Text>
+        </View>
+      )}
+      <Button
+        icon="folder-open-outline"
+        label={t('imports.choose')}
+        busy={Boolean(reading)}
+        disabled={!complete}
+        onPress={choose}
+      />
+      {reading && <Progress ref={progress} label={t('imports.reading')} />}
+      <Sources />
       {complete && <PastImports />}
     </Screen>
   );

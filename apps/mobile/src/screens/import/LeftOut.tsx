@@ -44,11 +44,7 @@ export function LeftOut({ plan, namesSheets }: { plan: Plan; namesSheets: boolea
         />
       )}
       {open && (
-        <Sheet
-          title={t(`imports.leftOut.${open}`, { count: plan[open].length })}
-          scroll={false}
-          onClose={() => setOpen(undefined)}
-        >
+        <Sheet title={t('imports.leftOut.title')} scroll={false} onClose={() => setOpen(undefined)}>
           <List
             items={plan[open]}
             keyOf={({ sheet, line }) => `${sheet} ${line}`}

@@ -2,20 +2,21 @@ import { latestPlacedPlot, positionOf } from '@farm/domain/forms/plotPosition';
 import { areaField, placementFormSchema, type TypedPlacement } from '@farm/domain/import/placement';
 import type { Plan } from '@farm/domain/import/plan';
 import { writeCoordinates } from '@farm/domain/input/typedCoordinates';
-import { PLOT_TYPES, type Plot } from '@farm/domain/logbook/records';
+import type { Plot } from '@farm/domain/logbook/records';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { FirstRows } from '@/components/figures/parts';
-import { Choice } from '@/components/form/Choice';
-import { TextField } from '@/components/form/TextField';
+import { AreaField } from '@/components/plots/AreaField';
+import { positionHint } from '@/components/plots/PlacementFields';
+import { PlotTypeField } from '@/components/plots/PlotTypeField';
 import { PositionField, roughView } from '@/components/plots/PositionField';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useTypedForm } from '@/hooks/useTypedForm';
 import { useFormats } from '@/i18n/formats';
+import { firstNames } from '@/i18n/plotWords';
 import { useAccount } from '@/store/store';
-import { someOf } from './importWords';
 
 interface Props {
   /** It stays mounted while closed, so that what was typed outlasts a look back at the preview. */
@@ -46,20 +47,20 @@ export function PlacementSheet({
   if (!isOpen) return null;
 
   const count = unplaced.length;
+  const names = unplaced.map(({ plot }) => plot.name);
   const unmeasured = unplaced.flatMap(({ plot, hasArea }) => (hasArea ? [] : plot));
   const areaInput = (
     name: 'areaM2' | ReturnType<typeof areaField>,
     title: string,
-    hint?: string,
+    hint: string,
   ): ReactElement => (
-    <TextField
+    <AreaField
       key={name}
       label={title}
       hint={hint}
       {...form.input(name)}
       value={form.values[name] ?? ''}
       placeholder={form.values.areaM2}
-      suffix={t('units.m2')}
     />
   );
   return (
@@ -68,12 +69,8 @@ export function PlacementSheet({
       onClose={onClose}
       footer={<Button label={label} onPress={form.handleSubmit(onPlaced)} />}
     >
-      <Text color="muted">{someOf(unplaced.map(({ plot }) => plot.name))}</Text>
-      <Choice
-        label={t('imports.placement.type')}
-        {...form.field('type')}
-        options={PLOT_TYPES.map((value) => ({ value, label: t(`plotTypes.${value}`) }))}
-      />
+      <Text color="muted">{t('imports.placement.intro', { count, names: firstNames(names, t) })}</Text>
+      <PlotTypeField {...form.field('type')} />
       {unmeasured.length > 0 &&
         areaInput(
           'areaM2',
@@ -84,16 +81,12 @@ export function PlacementSheet({
         <Button kind="link" label={t('imports.placement.areasDiffer')} onPress={() => setAreasDiffer(true)} />
       )}
       {areasDiffer && (
-        <FirstRows items={unmeasured} render={(plot) => areaInput(areaField(plot), plot.name)} />
+        <FirstRows items={unmeasured} render={(plot) => areaInput(areaField(plot), plot.name, '')} />
       )}
       <PositionField
         {...form.input('centre')}
         start={roughView(profile)}
-        hint={
-          beside && form.values.centre === centre
-            ? t('plots.samePosition', { name: beside.name })
-            : t('imports.placement.positionHint', { count })
-        }
+        hint={positionHint(form.values.centre, beside, t)}
       />
     </Sheet>
   );

@@ -6,6 +6,8 @@ import type { Plot } from '@farm/domain/logbook/records';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FirstRows } from '@/components/figures/parts';
 import { Screen } from '@/components/Screen';
 import { useConfirm } from '@/hooks/useConfirm';
 import { useLeaveQuestion } from '@/hooks/useLeaveQuestion';
@@ -18,7 +20,7 @@ import { LeftOut } from './LeftOut';
 import { PlacementSheet } from './PlacementSheet';
 import { Progress, type ShowProgress } from './Progress';
 import { Questions } from './Questions';
-import { SheetCard } from './SheetCard';
+import { SheetRow } from './SheetRow';
 import { usePreview, type Choices } from './usePreview';
 
 /** What was understood of the chosen files, their questions, and the button that imports them. */
@@ -77,16 +79,21 @@ export function Review({ read, onClose }: { read: Sheet[]; onClose(): void }): R
         </>
       }
     >
-      {sheets.map((sheet) => (
-        <SheetCard
-          key={sheet.name}
-          sheet={sheet}
-          isOneOfSeveral={sheets.length > 1}
-          onChange={(changed) =>
-            setChoices({ answers, sheets: sheets.map((other) => (other === sheet ? changed : other)) })
-          }
+      <Card className="!py-2">
+        <FirstRows
+          items={sheets}
+          render={(sheet) => (
+            <SheetRow
+              key={sheet.name}
+              sheet={sheet}
+              isOneOfSeveral={sheets.length > 1}
+              onChange={(changed) =>
+                setChoices({ answers, sheets: sheets.map((other) => (other === sheet ? changed : other)) })
+              }
+            />
+          )}
         />
-      ))}
+      </Card>
       {!preview && <ListSkeleton />}
       {preview && (
         <>

@@ -27,10 +27,8 @@ export function keyFinder<Key extends string>(
 ): (text: string) => Key | undefined {
   const keys = new Map(
     Object.values(translations).flatMap(({ translation }) =>
-      Object.entries<string>(wordsIn(translation)).map(
-        ([key, word]) => [phraseOf(word), key as Key] as const,
-      ),
+      Object.entries<string>(wordsIn(translation)).map(([key, word]) => [nameKey(word), key as Key] as const),
     ),
   );
-  return (text) => keys.get(phraseOf(text));
+  return (text) => keys.get(nameKey(text));
 }

@@ -6,14 +6,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { PickerField } from '@/components/form/PickerField';
 import { IconDisc } from '@/components/Icon';
 import { Row, SwitchRow } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
+import { firstNames } from '@/i18n/plotWords';
 import { colors } from '@/theme/theme';
-import { someOf } from './importWords';
 
 interface Props {
   sheet: ReadSheet;
@@ -89,31 +88,31 @@ function stateOf(sheet: ReadSheet, t: TFunction): string {
     column.role || column.samples.length === 0 ? [] : nameOf(column, index, t),
   );
   return unread.length > 0
-    ? t('imports.columns.unread', { names: someOf(unread) })
+    ? t('imports.columns.unread', { names: firstNames(unread, t) })
     : t('imports.columns.allRead');
 }
 
 /** A file or a workbook's sheet, leading to its columns. */
-export function SheetCard(props: Props): ReactElement {
+export function SheetRow(props: Props): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const { sheet } = props;
   return (
     <>
-      <Card className="!py-2" onPress={() => setOpen(true)}>
-        <Row
-          left={
-            <IconDisc look={{ icon: 'table', color: colors['accent-text'], tint: colors['accent-tint'] }} />
-          }
-          title={sheet.name}
-          detail={`${t('imports.counts.rows', { count: sheet.rows.length })} · ${stateOf(sheet, t)}`}
-          right={
-            <Text variant="label" color="accent-text">
-              {t('imports.columns.title')}
-            </Text>
-          }
-        />
-      </Card>
+      <Row
+        onPress={() => setOpen(true)}
+        left={
+          <IconDisc look={{ icon: 'table', color: colors['accent-text'], tint: colors['accent-tint'] }} />
+        }
+        title={sheet.name}
+        detail={`${t('imports.counts.rows', { count: sheet.rows.length })} · ${stateOf(sheet, t)}`}
+        right={
+          <Text variant="label" color="accent-text">
+            {t('imports.columns.title')}
+          </Text>
+        }
+      />
+
       {isOpen && <ColumnsSheet {...props} onClose={() => setOpen(false)} />}
     </>
   );
