@@ -95,6 +95,7 @@ describe('columns', () => {
   test.each([
     ['2024-07-01;Planche 3;Courgette;Récolte;2,5 kg', 'date plot species type quantity'],
     ['Datum,Was,Menge\n2024-07-01,Tomato,2 kg', 'date species quantity'],
+    ['Date,Amount\n2024-07-01,€4.20', 'date money'],
     ['Date,Time,Travail\n2024-07-01,14:30,binage', 'date time type'],
     ['Date,Produit,Travail\n2024-07-01,Radis,45', 'date species labour'],
     ['Sown,Harvest,Yield,Seed cost\n1 May 2024,3 July 2024,4,2', 'sownOn harvestedOn harvest cost'],

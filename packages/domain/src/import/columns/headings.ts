@@ -50,8 +50,6 @@ const BY_PHRASE = groupBy(
 export function unitOfHeading(heading: string): string | undefined {
   const words = wordsOf(heading);
   if (words.join(' ') === 'si weight') return 'kg';
-  const bracketed = /[([]([^)\]]+)/.exec(heading)?.[1]?.trim().toLowerCase();
-  if (bracketed) return findUnit(bracketed.replace(/^(in|en) /, '')) ?? bracketed;
   return words.map(findUnit).findLast(Boolean);
 }
 

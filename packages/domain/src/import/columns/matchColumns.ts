@@ -30,6 +30,7 @@ const isNumeric: Test = (cell) => /^[-\d\s.,]*$/.test(cell) && !/\d([-.])\d+\1\d
 const isFullDate: Test = (cell) => !isNumeric(cell) && readDate(cell)?.year;
 const isAmount: Test = (cell) =>
   /^(?:[-€$£~]|eur)?\s*[.,]?\d/i.test(cell) && (isNumeric(cell) || !readDate(cell));
+const isMoney: Test = (cell) => isAmount(cell) && /[€$£]/.test(cell);
 const unitIn = (cell: string): string => findUnit(splitAmount(cell).word) ?? '';
 
 const FITS: Record<Contents, Test> = {
@@ -48,7 +49,7 @@ const TOLD_BY_CONTENTS: [CommonRole, Test][] = [
   ['unit', findUnit],
   ['labour', (cell) => sizeIn('min', unitIn(cell))],
   ['quantity', unitIn],
-  ['money', (cell) => isAmount(cell) && cell.includes('€')],
+  ['money', isMoney],
   ['plot', (cell) => /^(bed|planche|plot|parcelle|field|tunnel|serre)\b/i.test(cell) && cell.length < 30],
 ];
 
@@ -91,6 +92,7 @@ export function matchColumns(unmatched: readonly Omit<Column, 'role'>[]): Column
     const isLoose =
       role === 'product' || role === 'variety' || (role === 'type' && !mostly(column, findWorkType));
     if (namesNoCrop && isLoose && mostly(column, findSpecies)) offer(column, 'species');
+    if (role === 'quantity' && mostly(column, isMoney)) offer(column, 'money');
     if (fits(column, role)) offer(column, role);
   }
   // Cells that do not fit a known heading are then listed one by one, with their cause.

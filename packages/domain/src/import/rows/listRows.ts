@@ -7,6 +7,13 @@ import type { PlotBook } from '../plotBook';
 import type { DayReader } from './days';
 import type { Field, SheetReader } from './sheetReader';
 
+const M2_BY_HEADING = [
+  [/\b(ha|hectare)\b/, 10_000],
+  [/\bacre\b/, 4046.8564224],
+  [/\bare\b/, 100],
+  [/ft|feet/, 0.09290304],
+] as const;
+
 const plotTypeNamed = keyFinder((texts) => texts.plotTypes);
 const statusNamed = keyFinder((texts) => texts.cropStatuses);
 
@@ -31,11 +38,7 @@ export function areaIn(reader: SheetReader): number | null {
   const text = reader.text(area);
   if (!area || !text) return null;
   const isBare = !/[a-z]/i.test(text);
-  const size = /(\b|_)(ha|hectares?)\b/i.test(area.name)
-    ? 10_000
-    : /ft|feet/i.test(area.name)
-      ? 0.09290304
-      : 1;
+  const size = M2_BY_HEADING.find(([unit]) => unit.test(area.key))?.[1] ?? 1;
   const areaM2 = reader.number(area, text, readArea);
   return areaM2 && isBare && size !== 1 ? Math.round(areaM2 * size * 100) / 100 : areaM2;
 }
