@@ -12,6 +12,13 @@ const sees = async (text) => expect((await screen.findAllByText(text))[0]).toBeO
 
 async function openImport(records?) {
   const logbook = await openApp({ records });
+  // No server answers here, and importing waits for the end of the first pull.
+  const view = logbook.view.bind(logbook);
+  const pulled = new WeakMap();
+  jest.spyOn(logbook, 'view').mockImplementation(() => {
+    if (!pulled.has(view())) pulled.set(view(), { ...view(), complete: true });
+    return pulled.get(view());
+  });
   await press('More', 'tab');
   await press('Import');
   return logbook;
