@@ -67,7 +67,7 @@ test('a notebook is imported once, reaches another device, and is undone there',
   await grower.save('interventions', own);
   const other = await newPhone();
   await openTotals(other, grower);
-  await sees(other, /5\.55 kg/, '€5.40');
+  await sees(other, '€1.13/kg', '€5.40');
   await openTile(other, 'Import');
   await tap(other, 'Undo this import');
   await sees(other, /deletes 4 entries, 1 crop, 1 plot.*2 plots and crops stay/);
@@ -100,7 +100,7 @@ const SAMPLES = [
     answer: (page) => field(page, '1 bunch').fill('300'),
     count: 7,
     previewed: ['23 kg', '500 kg', '€67.30', '380 min', '3 new plots', /31\/04\/2025/],
-    totals: [/23 kg/, '€67.30'],
+    totals: ['€0.32/kg', /1,200 l/, '€67.30'],
   },
   {
     file: 'either-date-order.csv',
