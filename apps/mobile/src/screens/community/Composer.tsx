@@ -65,7 +65,7 @@ export function Composer({ name, label, maxLength, disabled, onSend }: Props): R
             submit();
           }}
           multiline
-          className="max-h-36 web:[field-sizing:content]"
+          className="max-h-36 leading-6 web:[field-sizing:content]"
           style={{ minHeight: 48 }}
         />
       </View>
