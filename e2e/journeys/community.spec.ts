@@ -134,7 +134,7 @@ test('a long message has room, comes into view when sent, and outlasts the end o
   await expect(messages(page)).toHaveCount(7);
 });
 
-test('an entry shared offline is posted once, with its photo, across a restart and a lost reply', async ({
+test('an entry shared offline is posted once across a restart and a lost reply, and is withdrawn offline', async ({
   page,
   server,
 }) => {
@@ -146,11 +146,12 @@ test('an entry shared offline is posted once, with its photo, across a restart a
   await signIn(page, grower);
   await expect(shown(page, 'Everything is synced')).toBeVisible();
 
-  const noSignal = /\/(health|sync|interventions|media|posts)\b/;
+  const noSignal = /\/(health|sync|interventions|media|posts|groups|shares)\b/;
   await page.route(noSignal, (route) => route.abort());
   await fillEntry(page, 'Harvest', { Quantity: '5', Cost: '987.65', Notes: 'Secret note' });
   await attachPhotos(page, 1);
-  await page.getByRole('switch', { name: 'Share to feed' }).click();
+  const theSwitch = page.getByRole('switch', { name: 'Share to feed' });
+  await theSwitch.click();
   await choose(page, 'Potato');
   await tap(page, 'Save');
   await expect(entries(page)).toContainText(['Pending']);
@@ -171,4 +172,15 @@ test('an entry shared offline is posted once, with its photo, across a restart a
   await openTile(page, 'Feed');
   await expect(posts(page).filter({ hasText: 'Harvest · 5 kg' })).toHaveCount(1);
   expect((await reader.call('GET', '/posts')).items).toHaveLength(1);
+
+  await page.route(noSignal, (route) => route.abort());
+  await page.reload();
+  await entries(page).getByText(/5 kg/).click();
+  await expect(theSwitch).toBeChecked();
+  await theSwitch.click();
+  await tap(page, 'Save');
+  await expect(shown(page, /^1 change/)).toBeVisible();
+  await page.unroute(noSignal);
+  await page.reload();
+  await expect.poll(async () => (await reader.call('GET', '/posts')).items).toEqual([]);
 });

@@ -59,7 +59,9 @@ test('what its author deleted stays deleted, and what was merely lost comes back
   const author = await server.signIn();
   const [deleted, lost] = [await post(author), await post(author)];
   const comment = (await author.post(`/posts/${lost}/comments`, { text: 'My number is…' })).body.id;
+  const place = (await author.post('/places', { kind: 'garden', name: 'Home', lat: 48, lon: -1 })).body.id;
   const restore = await backUp();
+  await author.delete(`/places/${place}`);
   await author.delete(`/posts/${deleted}`);
   await author.delete(`/comments/${comment}`);
   await server.db.execute(sql`delete from posts`);
@@ -67,6 +69,7 @@ test('what its author deleted stays deleted, and what was merely lost comes back
   await restore();
   const reader = await again(author);
   expect((await reader.get(`/posts/${deleted}`)).status).toBe(404);
+  expect((await reader.get(`/places/${place}`)).status).toBe(404);
   expect((await reader.get(`/posts/${lost}/comments`)).body.items).toEqual([]);
 });
 
