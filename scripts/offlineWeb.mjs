@@ -14,7 +14,7 @@ const { warnings } = await generateSW({
   // These come from the browser's own cache, so a first visit downloads nothing twice.
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\b/,
   ignoreURLParametersMatching: [/./],
-  // The app is one bundle, so an open page needs nothing more of the release that it came from.
+  // An open page that then misses a script of its own release offers to reload (see `FaultScreen`).
   skipWaiting: true,
   clientsClaim: true,
   inlineWorkboxRuntime: true,

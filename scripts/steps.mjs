@@ -65,8 +65,13 @@ export function buildWeb() {
   if (changedAt(stamp) > newestSourceChange()) return;
   console.log('Building the web app…');
   const startedAt = new Date();
-  run('expo', ['export', '--platform', 'web', '--output-dir', 'dist'], { cwd: MOBILE, env: EXPO_ENV });
+  run('node', ['scripts/iconSubset.mjs']);
+  run('expo', ['export', '--platform', 'web', '--output-dir', 'dist'], {
+    cwd: MOBILE,
+    env: { ...EXPO_ENV, ICON_SUBSET: '1' },
+  });
   run('node', ['scripts/offlineWeb.mjs']);
+  run('node', ['scripts/compressWeb.mjs']);
   writeFileSync(stamp, '');
   utimesSync(stamp, startedAt, startedAt);
 }

@@ -1,8 +1,9 @@
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
+const withLeanWeb = require('./plugins/withLeanWeb');
 const withServerAddress = require('./plugins/withServerAddress');
 
-const config = withServerAddress(getDefaultConfig(__dirname));
+const config = withLeanWeb(withServerAddress(getDefaultConfig(__dirname)));
 
 module.exports = withNativeWind(config, {
   input: './src/theme/tailwind.css',

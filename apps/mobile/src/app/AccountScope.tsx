@@ -3,7 +3,6 @@ import { NewerStoreError, type Logbook } from '@farm/sync';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
-import { Screen } from '@/components/Screen';
 import { FreshCopyButton, FreshCopyContext } from '@/components/sync/FreshCopyButton';
 import { LedgerProvider } from '@/hooks/useLedger';
 import { LogbookContext, useLogbook, useLogbookPart } from '@/hooks/useLogbook';
@@ -13,11 +12,11 @@ import { logbookOf, shrinkLogbook } from '@/services/logbook';
 import { recoverPhotos } from '@/services/photos/interruptedPhotos';
 import { forgetAccount, rememberProfile } from '@/services/session';
 import { webApp } from '@/services/webApp';
-import { ListSkeleton } from '@/skeletons/ListSkeleton';
 import { useProfileQuery } from '@/store/accountApi';
 import { tokenRefused } from '@/store/session';
 import { store, useAccount, useOnline, useToken } from '@/store/store';
 import { FaultScreen } from './FaultScreen';
+import { OpeningScreen } from './OpeningScreen';
 
 /** Syncs at start, on reconnect, after a new sign-in, on foreground and every minute. */
 function SyncTriggers(): null {
@@ -75,12 +74,7 @@ export function AccountScope({ children }: { children: ReactNode }): ReactElemen
     if (state === 'opening') openAccount(email).then(setState, fail);
   }, [email, state]);
 
-  if (typeof state === 'string')
-    return (
-      <Screen>
-        <ListSkeleton />
-      </Screen>
-    );
+  if (typeof state === 'string') return <OpeningScreen />;
   return (
     <FreshCopyContext value={startAfresh}>
       {'error' in state ? (

@@ -1,16 +1,13 @@
-import { NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import { createElement, useEffect, type ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { AppState } from 'react-native';
-import { OnboardingScreen } from '@/screens/account/OnboardingScreen';
 import { SignInScreen } from '@/screens/account/SignInScreen';
 import { restoreSession } from '@/services/session';
 import { isNewcomer } from '@/store/session';
 import { useAppSelector } from '@/store/store';
-import { navigationTheme } from '@/theme/theme';
-import { AccountScope } from './AccountScope';
-import { Navigator } from './Navigator';
+import { OpeningScreen } from './OpeningScreen';
+import { useSignedInScreens } from './useSignedInScreens';
 
 /** Also at each return, since the app may have been started in the background of a locked phone. */
 function useRestoredSession(): void {
@@ -27,17 +24,9 @@ function useRestoredSession(): void {
 export function Stage(): ReactElement | null {
   useRestoredSession();
   const { restored, account, token } = useAppSelector((state) => state.session);
+  const isSignedIn = !!account && (!!token || !isNewcomer(account.profile));
+  const SignedIn = useSignedInScreens(isSignedIn);
   if (!restored) return null;
-  if (!account || (isNewcomer(account.profile) && !token)) return <SignInScreen />;
-  return (
-    <AccountScope key={account.email}>
-      {isNewcomer(account.profile) || account.onboarding ? (
-        <OnboardingScreen />
-      ) : (
-        <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-          <Navigator />
-        </NavigationContainer>
-      )}
-    </AccountScope>
-  );
+  if (!isSignedIn) return <SignInScreen />;
+  return SignedIn ? createElement(SignedIn, { key: account.email }) : <OpeningScreen />;
 }

@@ -12,5 +12,5 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
     if (reply.statusCode === 200 && HASHED_NAME.test(request.url))
       reply.header('cache-control', 'public, max-age=31536000, immutable');
   });
-  await app.register(fastifyStatic, { root: WEB_FOLDER });
+  await app.register(fastifyStatic, { root: WEB_FOLDER, preCompressed: true });
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { WaitingSharesRow } from '@/components/community/WaitingSharesRow';
 import { EmptyState } from '@/components/EmptyState';
 import { IconDisc } from '@/components/Icon';
 import { List } from '@/components/List';
@@ -10,6 +11,7 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { now } from '@/config/clock';
 import { useLogbook, useSyncStatus } from '@/hooks/useLogbook';
+import { useWaitingShares } from '@/hooks/useShareOf';
 import { useFormats } from '@/i18n/formats';
 import { useOnline } from '@/store/store';
 import { colors } from '@/theme/theme';
@@ -40,6 +42,7 @@ export function SyncScreen(): ReactElement {
   const logbook = useLogbook();
   const status = useSyncStatus();
   const online = useOnline();
+  const waitingShares = useWaitingShares();
   const { activity, lastSyncedAt, unreadable = 0 } = status;
   const unsent = [...status.pending.values(), ...status.photos];
   const items = [
@@ -64,13 +67,14 @@ export function SyncScreen(): ReactElement {
             look={{ icon: 'cloud-sync-outline', color: colors['accent-text'], tint: colors['accent-tint'] }}
           />
         }
-        title={syncSummary(status, online, t)}
+        title={syncSummary(status, online, t, waitingShares)}
         detail={
           lastSyncedAt
             ? t('sync.last', { ago: formats.ago(Math.min(lastSyncedAt, now() - 1)) })
             : t('sync.never')
         }
       />
+      <WaitingSharesRow />
     </>
   );
   return (

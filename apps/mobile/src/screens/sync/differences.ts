@@ -1,3 +1,4 @@
+import { measureName } from '@farm/domain/logbook/measures';
 import type { Crop, Intervention, Plot } from '@farm/domain/logbook/records';
 import type { RecordOf, Resource } from '@farm/domain/logbook/resources';
 import { speciesName } from '@farm/domain/species';
@@ -119,7 +120,10 @@ const FIELD_WORDS: FieldWords = {
       'versions.counted',
       (it, { formats }) => unlessBlank(it.count, (count) => formats.number(count, 3)),
     ],
-    measure: ['versions.measure', (it) => it.measure],
+    measure: [
+      'versions.measure',
+      (it, { t }) => unlessBlank(it.measure, (measure) => measureName(measure, 1, t)),
+    ],
     valueEur: ['versions.value', (it, { formats }) => unlessBlank(it.valueEur, formats.money)],
     jobId: ['versions.job', (it, { t }) => unlessBlank(it.jobId, () => t('versions.linked'))],
     authorisationNumber: ['versions.authorisationNumber', (it) => it.authorisationNumber],
