@@ -82,7 +82,7 @@ export interface SyncStatus {
   photos: readonly PendingPhoto[];
   /** How many records are kept out of the view, because they hold a value that only a later release knows. */
   needsUpdate: number;
-  /** How many queued changes storage has damaged. They are left where they are. */
+  /** How many of the queue's stored parts are damaged. They are left where they are. */
   unreadable?: number;
 }
 
@@ -90,7 +90,7 @@ export interface SyncStatus {
 export interface LogbookView extends Records {
   plotsById: ReadonlyMap<string, Plot>;
   cropsById: ReadonlyMap<string, Crop>;
-  /** The plots, crops and entries that can be restored, latest deletion first. None lies on a plot that would stay deleted. */
+  /** The plots, crops and entries that a restore would bring back into view, latest deletion first. */
   deleted: readonly Deletion[];
   /** False while older entries are still being read from storage or pulled for the first time. */
   complete: boolean;
@@ -125,7 +125,7 @@ export interface Logbook {
   discard(id: string): Promise<void>;
   /** Accepts the other device's version of a replaced edit. */
   dismissReplaced(id: string): Promise<void>;
-  /** Puts the work stranded on one plot on another. It loses its links to the crops that stay behind. */
+  /** Puts the work stranded on one plot on another. It loses its links to crops that were never there. */
   moveStranded(id: string, toPlotId: string): Promise<void>;
   /** Lets stranded work go with its plot, or stay without its crop. */
   dismissStranded(id: string): Promise<void>;

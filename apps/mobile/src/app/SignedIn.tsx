@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { OnboardingScreen } from '@/screens/account/OnboardingScreen';
 import { isNewcomer } from '@/store/session';
 import { useAccount } from '@/store/store';
@@ -14,9 +15,11 @@ export function SignedIn(): ReactElement {
       {isNewcomer(profile) || onboarding ? (
         <OnboardingScreen />
       ) : (
-        <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
-          <Navigator />
-        </NavigationContainer>
+        <GestureHandlerRootView>
+          <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+            <Navigator />
+          </NavigationContainer>
+        </GestureHandlerRootView>
       )}
     </AccountScope>
   );
