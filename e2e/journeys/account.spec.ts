@@ -100,7 +100,7 @@ test('a tap that throws is told, and the form keeps what was typed', async ({ pa
       capture: true,
     });
   });
-  await field(page, 'Notes').click();
+  await field(page, 'Cost').click();
   await expect(shown(page, 'That did not work. Cause: Out of string')).toBeVisible();
   await expect(field(page, 'Quantity')).toHaveValue('10');
   expect(faults.splice(0)).toEqual([expect.stringContaining('Out of string')]);

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '@/app/App';
+import { store } from '@/store/store';
 import values from '../../../../packages/sync/test/releasedStore.json';
 import { answer, EMAIL, press } from '../../test/openApp';
 import { logbookOf } from './logbook';
@@ -30,7 +31,7 @@ test('what release 91917e5 stored opens whole: the session, a draft, changes, a 
 
   const [[entryId, share]] = Object.entries(kept('shares'));
   const [adviceId] = kept('recommendation-dismissals');
-  const [post, dismissal] = [jest.fn(() => ({})), jest.fn(() => ({}))];
+  const [post, dismissal] = [jest.fn(({ data }) => JSON.parse(data)), jest.fn(() => ({}))];
   const puts = [...logbook.status().pending.values()].map(({ resource, record }) => [
     `PUT /${resource}/${record.id}`,
     ({ data }) => data,
@@ -41,10 +42,13 @@ test('what release 91917e5 stored opens whole: the session, a draft, changes, a 
     'POST /sync': ({ data }) =>
       JSON.stringify({ ...upToDate, epoch: JSON.parse(data).epoch, serverTime: new Date().toISOString() }),
     'POST /posts': post,
+    'GET /shares': { items: [], next: null },
+    'GET /recommendations': { items: [], next: null },
     [`PUT /recommendations/${adviceId}/dismissal`]: dismissal,
   });
   await act(() => logbook.sync());
-  await waitFor(() => expect([post, dismissal].map(({ mock }) => mock.calls.length)).toEqual([1, 1]));
+  await waitFor(() => expect(store.getState().outbox).toEqual([]));
+  expect([post, dismissal].map(({ mock }) => mock.calls.length)).toEqual([1, 1]);
   expect(JSON.parse(post.mock.calls[0][0].data)).toMatchObject({ interventionId: entryId, ...share });
   expect(logbook.status().pending.size).toBe(0);
 });

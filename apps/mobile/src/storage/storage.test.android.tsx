@@ -11,6 +11,7 @@ const stored = async () => Object.fromEntries(await AsyncStorage.multiGet(await 
 test('after Android has deleted its database, the next start has the account and all that was not sent', async () => {
   const logbook = await openApp({ records: { plots: [aPlot()] } });
   await press('Log intervention');
+  await press(/^More details/);
   await type('Quantity', '12');
   await press('Library');
   await screen.findByRole('button', { name: 'Photo 1 of 1' });
@@ -18,6 +19,7 @@ test('after Android has deleted its database, the next start has the account and
   await press('Save');
   await screen.findByText('Pending');
   await press('Log intervention');
+  await press(/^More details/);
   await type('Notes', 'Half a thought');
   const { interventions } = logbook.view();
   await cleanupAsync();

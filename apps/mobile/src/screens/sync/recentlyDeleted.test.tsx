@@ -34,5 +34,5 @@ test('a deleted job and an undone import are one card each, and come back whole'
     await act(async () => fireEvent.press(within(card).getByRole('button', { name: 'Restore' })));
     await waitFor(() => expect(logbook.view().interventions).toHaveLength(entries));
   }
-  await screen.findByText('Nothing was deleted in the last 30 days.');
+  await waitFor(() => expect(screen.queryAllByTestId('deleted').length).toBe(0));
 });
