@@ -83,7 +83,8 @@ test('signing out leaves on the device only what the server lacks', async ({ pag
 
   await page.unrouteAll();
   await enterCode(page, grower.email);
-  await expect(entries(page)).toContainText([/Pending note.*Synced.*1 photo/, /Synced note/]);
+  await expect(entries(page)).toContainText([/Pending note.*Synced/, /Synced note/]);
+  await expect(button(entries(page).first(), 'Photo 1 of 1')).toBeVisible();
   await expect(shown(page, 'Everything is synced')).toBeVisible();
   await tap(page, 'Continue');
   await expect(field(page, 'Notes')).toHaveValue('Draft note');

@@ -93,14 +93,14 @@ test('discarding a photo that the server refused leaves its entry with none', as
   await fillEntry(page, 'Harvest', { Quantity: '2' });
   await attachPhoto(page);
   await tap(page, 'Save');
-  await expect(entries(page).first()).toContainText('1 photo');
+  await expect(button(entries(page).first(), 'Photo 1 of 1')).toBeVisible();
   await tap(page, 'Review');
   await tap(page, 'Discard');
   await button(page.getByRole('alertdialog'), 'Discard').click();
   await expect(shown(page, 'Everything is synced')).toBeVisible();
   await tap(page, 'Back');
   await expect(entries(page).first()).toContainText('Harvest');
-  await expect(entries(page).first()).not.toContainText('photo');
+  await expect(button(entries(page).first(), 'Photo 1 of 1')).toBeHidden();
   expect((await grower.call('GET', '/interventions')).items[0].photoKeys).toEqual([]);
 });
 

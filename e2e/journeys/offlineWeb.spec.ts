@@ -84,6 +84,7 @@ test('Sign-in needs none of the other screens, and a failed download of them can
   await page.route('**/SignedIn-*.js', (route) => route.abort());
   const font = page.waitForResponse(/\.ttf/);
   await page.goto(grower.url);
+  await expect(page.locator('script[src*=__common]')).toHaveCount(0);
   expect((await font).headers()['content-encoding']).toBe('br');
   expect((await (await font).body()).length).toBeLessThan(150_000);
   await enterCode(page, grower.email);

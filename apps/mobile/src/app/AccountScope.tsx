@@ -40,7 +40,7 @@ function SyncTriggers(): null {
   }, [logbook, online, token]);
 
   useEffect(() => {
-    if (activity === 'offline') recheckConnection();
+    if (activity === 'offline' || activity === 'waiting') recheckConnection();
     if (activity === 'needs_sign_in') store.dispatch(tokenRefused(store.getState().session.token));
     if (activity === 'account_deleted') void forgetAccount(email);
   }, [activity, email]);
