@@ -37,10 +37,10 @@ test('after Android has deleted its database, the next start has the account and
   jest.doMock('expo-sqlite/kv-store', () => SqliteStore);
   jest.doMock('expo-secure-store', () => SecureStore);
   await jest.isolateModulesAsync(async () => {
-    await require('@/services/session').restoreSession();
-    const { session } = require('@/store/store').store.getState();
+    await jest.requireActual('@/services/session').restoreSession();
+    const { session } = jest.requireActual('@/store/store').store.getState();
     expect(session).toMatchObject({ account: { email: EMAIL }, token: 'token' });
-    const reopened = await require('@/services/logbook').logbookOf(EMAIL);
+    const reopened = await jest.requireActual('@/services/logbook').logbookOf(EMAIL);
     expect(reopened.view().interventions).toEqual(interventions);
     expect(reopened.status().photos).toMatchObject([{ key: interventions[0].photoKeys[0] }]);
     await reopened.close();
