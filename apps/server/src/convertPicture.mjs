@@ -37,7 +37,8 @@ async function cutOut(picture, { width, height, bytes }) {
   const { data, info } = await picture.resize(width, height).raw().toBuffer({ resolveWithObject: true });
   let jpeg;
   for (const quality of CUT_QUALITIES) {
-    jpeg = await sharp(data, { raw: info }).jpeg({ quality, mozjpeg: true }).toBuffer();
+    // Of mozjpeg's savings only its table is taken: the rest triples the time for a seventh of the bytes.
+    jpeg = await sharp(data, { raw: info }).jpeg({ quality, quantisationTable: 3 }).toBuffer();
     if (jpeg.length <= bytes) break;
   }
   return jpeg;
