@@ -54,6 +54,7 @@ test('thumbnails open a viewer that swipes, show offline, and go at sign-out', a
   expect(await storedText(page)).toContain('.thumbnail');
   await openTile(page, 'Profile');
   await tap(page, /^Sign out/);
+  await tap(page.getByRole('alertdialog'), 'Sign out');
   await field(page, 'E-mail').waitFor();
   await expect.poll(() => storedText(page)).not.toContain('.thumbnail');
 });

@@ -6,6 +6,7 @@ import { fold } from '../input/fold';
 import { findSpecies } from '../species';
 import { translations } from '../texts/translations';
 import { INTERVENTION_TYPES, type InterventionType } from './interventionTypes';
+import { workIdOf } from './workId';
 import { countWhole, type Counted } from './journalRows';
 import { measureName } from './measures';
 import type { Intervention } from './records';
@@ -122,7 +123,7 @@ export function filterJournal(
   const counted = cropId ? countShare(records, cropId) : countWhole;
   return {
     entries,
-    count: new Set(entries.map(({ id, jobId }) => jobId ?? id)).size,
+    count: new Set(entries.map(workIdOf)).size,
     counted,
     costEur: toEuros(sumOf(entries, (entry) => counted(entry).costCents ?? 0)),
   };

@@ -13,7 +13,7 @@ async function addPhoto(cameraResult) {
   const logbook = await openApp({ records: { plots: [plot], crops: [crop] } });
   await press('Plots', 'tab');
   await press(/^North bed/);
-  await press(/^Tomato.*Growing/);
+  await press('Growing');
   imagePicker.launchCameraAsync.mockClear().mockReturnValueOnce(cameraResult);
   await press('Add photo');
   return logbook;

@@ -122,6 +122,7 @@ export function JournalFilters({
             { value: '', label: t(`journal.all.${picking}`) },
             ...optionsOf(picking, filter, view, t),
           ]}
+          pictureOf={pictureOf}
           selected={[filter[picking] ?? '']}
           onPick={(value) => pick(picking, value)}
           onClose={() => setPicking(undefined)}
