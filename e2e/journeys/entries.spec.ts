@@ -137,6 +137,7 @@ test('field case 16: with 10,000 entries the Journal mounts one window, and an e
 
 test('search and filters show the cost of what they find', async ({ page, grower }) => {
   await openFarm(page, grower);
+  await tap(page, 'Search and filter');
   await field(page, 'Search entries').fill('EPIAIRE');
   await expect(shown(page, '1 entry · €3.00')).toBeVisible();
   await tap(page, 'Clear');

@@ -13,14 +13,14 @@ test('French, chosen in settings, reaches numbers, species, advice and the expor
   await upload(grower, farm.records());
   await signIn(page, grower);
   await openTab(page, 'Weather');
-  await expect(shown(page, /^Cover crops in Potager/)).toBeVisible();
+  await expect(shown(page, /^Remember to cover crops against frost: tomato in Potager/)).toBeVisible();
 
   await openTile(page, 'Profile');
   await tap(page, /^Language/);
   await tap(page, 'Français');
   await tap(page, 'Retour');
   await openTab(page, 'Météo');
-  await expect(shown(page, /^Couvrez les cultures\s: Potager\. En priorité\s: tomate\./)).toBeVisible();
+  await expect(shown(page, /^Protégez vos cultures du gel\s: tomate \(Potager\)/)).toBeVisible();
 
   await page.reload();
   await tap(page, 'Noter une intervention');

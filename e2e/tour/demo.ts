@@ -2,6 +2,7 @@ import { DEMO_EMAIL } from '../../demo/generate';
 import { challenges } from './challenges';
 import { community, moderation, profile } from './community';
 import { entry } from './entry';
+import { imports } from './imports';
 import { insights } from './insights';
 import { journal } from './journal';
 import { map } from './map';
@@ -22,6 +23,7 @@ export async function tourTheDemo(tour) {
     weather,
     insights,
     planner,
+    imports,
     community,
     map,
     challenges,

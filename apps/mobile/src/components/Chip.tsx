@@ -29,7 +29,7 @@ export function Chip({ label, onPress, selected = false, icon, role = 'button' }
         className={`min-h-10 flex-row items-center justify-center gap-1.5 rounded-full border px-3.5 ${selected ? 'border-accent bg-accent-tint' : 'border-field bg-field'}`}
       >
         {shownIcon && <Icon name={shownIcon} size={18} color={colors[color]} />}
-        <Text variant="label" color={color} numberOfLines={1} className="shrink">
+        <Text variant="label" color={color} numberOfLines={2} className="shrink py-1">
           {label}
         </Text>
       </View>

@@ -1,9 +1,8 @@
 import { countOf, measureName, metricSize, type Measured } from '@farm/domain/logbook/measures';
 import type { Intervention } from '@farm/domain/logbook/records';
-import { speciesName } from '@farm/domain/species';
-import type { LogbookView } from '@farm/sync';
 import type { TFunction } from 'i18next';
 import type { Formats } from './formats';
+import { jobPlace } from './jobWords';
 
 /** As it was typed: "12 kg", "750 g", "40 bunches · 12 kg". Empty when there is no amount. */
 export function amountWords(amount: Measured, t: TFunction, formats: Formats): string {
@@ -26,13 +25,6 @@ export function entryTitle(
   return [t(`types.${entry.type}`), amountWords(entry, t, formats)].filter(Boolean).join(' · ');
 }
 
-export function entryPlace(
-  entry: Intervention,
-  { plotsById, cropsById }: Pick<LogbookView, 'plotsById' | 'cropsById'>,
-  t: TFunction,
-): string {
-  const crops = entry.cropIds
-    .flatMap((id) => cropsById.get(id) ?? [])
-    .map((crop) => speciesName(crop.species, t));
-  return [crops.join(', '), plotsById.get(entry.plotId)?.name].filter(Boolean).join(' · ');
+export function entryPlace(entry: Intervention, view: Parameters<typeof jobPlace>[1], t: TFunction): string {
+  return jobPlace([entry], view, t);
 }

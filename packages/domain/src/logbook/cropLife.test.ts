@@ -47,6 +47,17 @@ describe('a last pick that is then', () => {
     expect(book.cropNow(crop)).toMatchObject(expected);
   });
 
+  test.each([
+    [0, 'finished'],
+    [1, 'harvesting'],
+  ])('one of two on its day, of which number %s is deleted, leaves the crop %s', (index, status) => {
+    const book = aLogbook();
+    const crop = book.addCrop();
+    const later = new Date('2026-05-20T18:00').toISOString();
+    book.remove([pick(book, '05-20'), pick(book, '05-20', { ...LAST, at: later })][index]);
+    expect(book.cropNow(crop).status).toBe(status);
+  });
+
   test('put on the right crop', () => {
     const book = aLogbook();
     const [wrong, right] = [book.addCrop(), book.addCrop()];

@@ -58,7 +58,7 @@ function afterHarvest(crop: Crop, { was, is, others }: Step, lastPick: { was: bo
   // A pick that is logged late says nothing of the crop today.
   if (is) return picks.some(({ at }) => at > is.at) ? crop : { ...crop, status: 'harvesting' };
   const isUndone = hadEnded
-    ? !picks.some((pick) => endedWith(crop, pick))
+    ? !picks.some((pick) => pick.at > was.at && endedWith(crop, pick))
     : was && crop.status === 'harvesting';
   return isUndone ? { ...crop, status: picks.length > 0 ? 'harvesting' : 'growing', finishedOn: null } : crop;
 }

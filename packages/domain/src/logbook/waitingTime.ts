@@ -1,7 +1,6 @@
-import { tz } from '@date-fns/tz';
-import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
 import { DAY_MS } from '../durations';
+import { addDays } from '../weather/localTime';
+import { dayOf } from './cropLife';
 import type { Intervention } from './records';
 
 export interface Wait {
@@ -25,8 +24,6 @@ export function runningWait(
   at: string,
   timeZone: string,
 ): Wait | undefined {
-  const dayAfter = (instant: string, days: number): string =>
-    format(addDays(instant, days, { in: tz(timeZone) }), 'yyyy-MM-dd');
   const time = Date.parse(at);
   let longest: Wait | undefined;
   for (const treatment of entries) {
@@ -34,8 +31,8 @@ export function runningWait(
     if (!waitDays || treatment.type !== 'treatment' || treatment.at > at) continue;
     // Time zones are slow to work out, so waits that ended long ago are passed over first.
     if (Date.parse(treatment.at) + (waitDays + 1) * DAY_MS < time || !reaches(treatment, ground)) continue;
-    const clearOn = dayAfter(treatment.at, waitDays);
-    if (clearOn > (longest?.clearOn ?? dayAfter(at, 0))) longest = { treatment, clearOn };
+    const clearOn = addDays(dayOf(treatment.at, timeZone), waitDays);
+    if (clearOn > (longest?.clearOn ?? dayOf(at, timeZone))) longest = { treatment, clearOn };
   }
   return longest;
 }

@@ -53,13 +53,13 @@ export function ProductField({ entry: { form, shown, view, set } }: EntryProps):
   );
 }
 
-/** A number pad has no letters, so the field has the "h" of "1h30" as a key of its own. */
+/** A number pad has no letters, so a button types the "h" of "1h30". */
 export function LabourField({ entry: { form } }: EntryProps): ReactElement {
   const { t } = useTranslation();
   const input = useRef<TextInput>(null);
   const field = form.input('labourMin');
   const typeHours = (): void => {
-    field.onChange(`${field.value.trim() || 1}h`);
+    field.onChange(`${field.value}h`);
     input.current?.focus();
   };
   return (
@@ -68,11 +68,12 @@ export function LabourField({ entry: { form } }: EntryProps): ReactElement {
       {...field}
       ref={(element) => field.ref((input.current = element))}
       inputMode="numeric"
+      placeholder={t('entry.labourExample')}
       suffix={
-        !/[a-z:]/i.test(field.value) && (
+        /^[\d.,]+$/.test(field.value) && (
           <>
             <Text color="muted">{t('units.min')}</Text>
-            <UnitButton label={t('entry.inHours')} text={t('units.h')} onPress={typeHours} />
+            <UnitButton label={t('entry.inHours')} text={t('entry.inHours')} onPress={typeHours} />
           </>
         )
       }

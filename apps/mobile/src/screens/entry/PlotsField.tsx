@@ -1,4 +1,4 @@
-import { isInUse, wholeBlock } from '@farm/domain/logbook/blocks';
+import { isInUse } from '@farm/domain/logbook/blocks';
 import type { Plot } from '@farm/domain/logbook/records';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Labelled, PillButton, type FieldProps } from '@/components/form/Labelled';
 import { PlotChooser } from '@/components/plots/PlotChooser';
+import { plotsLabel } from '@/i18n/plotWords';
 
 type Props = Omit<FieldProps<string[]>, 'label'> & { plots: readonly Plot[]; chosen: readonly Plot[] };
 
@@ -18,23 +19,16 @@ export function PlotsField({ plots, chosen, value, onChange, error }: Props): Re
     navigation.navigate('PlotEditor', { forEntry: true });
   };
   const addButton = <Button kind="secondary" icon="plus" label={t('plots.add')} onPress={addPlot} />;
-  const inUse = plots.filter(isInUse);
-  const names = chosen.map((plot) => plot.name).join(', ');
-  const isSeveral = chosen.length > 1;
-  const severalWords = (): string => {
-    const isAll = inUse.every((plot) => chosen.includes(plot));
-    const which = isAll ? t('plots.all') : (wholeBlock(chosen, plots) ?? names);
-    return `${t('plots.count', { count: chosen.length })} · ${which}`;
-  };
+  const hint = chosen.length > 1 ? t('entry.severalHint') : undefined;
 
   return (
-    <Labelled label={t('entry.plot')} error={error} hint={isSeveral ? t('entry.severalHint') : undefined}>
-      {inUse.length + chosen.length === 0 ? (
+    <Labelled label={t('entry.plot')} error={error} hint={hint}>
+      {chosen.length === 0 && !plots.some(isInUse) ? (
         addButton
       ) : (
         <PillButton
           label={t('entry.plot')}
-          text={isSeveral ? severalWords() : names || undefined}
+          text={plotsLabel(value, plots, t) || undefined}
           placeholder={t('common.choose')}
           icon="chevron-down"
           error={error}

@@ -1,6 +1,5 @@
 import { groupBy } from '@farm/domain/costs/sums';
 import { cropsToChooseFrom, plotOfCrop, sowsNewCrop } from '@farm/domain/forms/entryCrops';
-import { speciesName } from '@farm/domain/species';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -46,8 +45,6 @@ export function WhereFields({ entry, added: { addedPlotId, addedCropId } = {} }:
   const listed = withChoice.filter(
     ({ id }) => listsAll || plots.length <= MAX_LISTED_PLOTS || asked.includes(id),
   );
-  const chosen = shown.cropIds.filter(plotOf).flatMap((id) => view.cropsById.get(id) ?? []);
-  const names = [...new Set(chosen.map((crop) => crop.species))].map((species) => speciesName(species, t));
 
   return (
     <>
@@ -56,7 +53,7 @@ export function WhereFields({ entry, added: { addedPlotId, addedCropId } = {} }:
         <Labelled label={t('entry.crops')}>
           <PillButton
             label={t('entry.crops')}
-            text={names.join(', ') || undefined}
+            text={t('entry.cropCount', { count: shown.cropIds.filter(plotOf).length })}
             placeholder={t('common.choose')}
             icon="chevron-down"
             onPress={() => setListsAll(true)}
