@@ -24,6 +24,8 @@ interface Props {
   unplaced: Plan['unplaced'];
   heldPlots: readonly Plot[];
   label: string;
+  /** The progress of the save, while there is one. */
+  saving: ReactElement | false;
   onPlaced(plots: Plot[]): Promise<void>;
   onClose(): void;
 }
@@ -34,6 +36,7 @@ export function PlacementSheet({
   unplaced,
   heldPlots,
   label,
+  saving,
   onPlaced,
   onClose,
 }: Props): ReactElement | null {
@@ -67,7 +70,12 @@ export function PlacementSheet({
     <Sheet
       title={t('imports.summary.newPlots', { count })}
       onClose={onClose}
-      footer={<Button label={label} onPress={form.handleSubmit(onPlaced)} />}
+      footer={
+        <>
+          {saving}
+          <Button label={label} busy={Boolean(saving)} onPress={form.handleSubmit(onPlaced)} />
+        </>
+      }
     >
       <Text color="muted">{t('imports.placement.intro', { count, names: firstNames(names, t) })}</Text>
       <PlotTypeField {...form.field('type')} />

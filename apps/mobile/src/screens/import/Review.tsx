@@ -32,20 +32,21 @@ export function Review({ read, onClose }: { read: Sheet[]; onClose(): void }): R
   // Taken once, or each sync would start a long preview again.
   const [held] = useState(() => logbook.view());
   const [choices, setChoices] = useState<Choices>({ sheets: read, answers: {} });
-  const [step, setStep] = useState<'reviewing' | 'placing' | 'saving'>('reviewing');
+  const [isPlacing, setPlacing] = useState(false);
+  const [isSaving, setSaving] = useState(false);
   const progress = useRef<ShowProgress>(null);
   const preview = usePreview(choices, held, progress);
   const { sheets, answers } = choices;
   const isChecking = preview?.choices !== choices;
   const [what] = preview ? countsOf(preview.plan, t) : [];
-  const hasChoices = (): boolean => step !== 'saving' && (sheets !== read || Object.keys(answers).length > 0);
+  const hasChoices = (): boolean => !isSaving && (sheets !== read || Object.keys(answers).length > 0);
   useLeaveQuestion(hasChoices, onClose);
 
   async function save(plan: Plan, placed: Plot[]): Promise<void> {
-    setStep('saving');
+    setSaving(true);
     const changes = changesOf(placedRecords(plan, placed, held.plots));
     const show = (done: number): void => progress.current?.(done / changes.length);
-    if (!(await write(() => logbook.saveAll(changes, show)))) return setStep('reviewing');
+    if (!(await write(() => logbook.saveAll(changes, show)))) return setSaving(false);
     showToast(t('imports.imported', { what }));
     onClose();
   }
@@ -57,10 +58,11 @@ export function Review({ read, onClose }: { read: Sheet[]; onClose(): void }): R
       confirmLabel: t('imports.leftOut.goOn'),
     };
     if (plan.waitingRows > 0 && !(await confirm(question))) return;
-    if (plan.unplaced.length > 0) setStep('placing');
+    if (plan.unplaced.length > 0) setPlacing(true);
     else await save(plan, []);
   }
 
+  const saving = isSaving && <Progress ref={progress} label={t('imports.saving')} />;
   const importLabel = what ? t('imports.import', { what }) : t('imports.title');
   return (
     <Screen
@@ -69,10 +71,10 @@ export function Review({ read, onClose }: { read: Sheet[]; onClose(): void }): R
       footer={
         <>
           {isChecking && <Progress ref={progress} label={t('imports.checking')} />}
-          {step === 'saving' && <Progress ref={progress} label={t('imports.saving')} />}
+          {!isPlacing && saving}
           <Button
             label={preview?.plan.unplaced.length ? t('imports.placement.next') : importLabel}
-            busy={step === 'saving'}
+            busy={isSaving}
             disabled={isChecking || !what}
             onPress={() => preview && goOn(preview.plan)}
           />
@@ -108,16 +110,17 @@ export function Review({ read, onClose }: { read: Sheet[]; onClose(): void }): R
           <Additions {...preview} />
           <LeftOut plan={preview.plan} namesSheets={sheets.length > 1} />
           <PlacementSheet
-            isOpen={step === 'placing'}
+            isOpen={isPlacing}
+            saving={saving}
             unplaced={preview.plan.unplaced}
             heldPlots={held.plots}
             label={importLabel}
             onPlaced={(placed) => save(preview.plan, placed)}
-            onClose={() => setStep('reviewing')}
+            onClose={() => setPlacing(false)}
           />
         </>
       )}
-      <Button kind="link" label={t('imports.chooseAnother')} disabled={step === 'saving'} onPress={onClose} />
+      <Button kind="link" label={t('imports.chooseAnother')} disabled={isSaving} onPress={onClose} />
     </Screen>
   );
 }
