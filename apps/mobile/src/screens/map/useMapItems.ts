@@ -22,7 +22,7 @@ export interface MapItem extends MapPin {
 }
 
 export interface MapItems {
-  /** Nearest first. */
+  /** Nearest first, but the grower's own plots last: thirty beds would bury the rest. */
   items: MapItem[];
   loading: boolean;
   failure: ApiFailure | undefined;
@@ -73,7 +73,9 @@ export function useMapItems(area: Area): MapItems {
       onPress: () => navigation.navigate('Post', { postId: post.id, known: post }),
     }));
     const plotsHere = ownPlots.filter(({ at }) => !region || !isFarOff(at, region));
-    return [...publicPlaces, ...plotsHere, ...activity].filter(isNear).sort((a, b) => a.km - b.km);
+    return [[...publicPlaces, ...activity], plotsHere].flatMap((some) =>
+      some.filter(isNear).sort((a, b) => a.km - b.km),
+    );
   }, [plots, places.data, posts.data, lat, lon, radiusKm, region, navigation, t]);
 
   return {
