@@ -4,6 +4,7 @@ import { aFarm } from '../../packages/domain/test/growerRecords';
 import { daysAgo, tomatoGrower, upload } from '../support/farms';
 import { expect, test } from '../support/fixtures';
 import { createGrower } from '../support/growers';
+import { screenFaults } from '../support/layout';
 import { button, choose, field, openTab, pick, shown, signIn, tap } from '../support/steps';
 
 /** Signs in, waits for the whole logbook, and then cuts the network. */
@@ -185,6 +186,7 @@ test('blank prices and costs are filled offline, and the table says which crop p
 
   await tap(page, /1 harvest has no price/);
   await expect(field(page, 'Radish, Price per bunch')).toHaveValue('1.8');
+  expect(await screenFaults(page)).toEqual([]);
   await tap(page, 'Apply these prices');
   await tap(page, /1 entry has no cost/);
   await tap(page, 'Apply these prices');

@@ -84,10 +84,10 @@ test.for([1, 2, 3])("after any edits, the stored figures are the whole logbook's
   expect(seen.size).toBeGreaterThan(10);
 });
 
-async function growerWithHarvest(species: string) {
+async function growerWithHarvest(species: string, status = 'finished') {
   const grower = await server.signIn();
   const plot = await grower.save('plots', aPlot());
-  const crop = await grower.save('crops', aCrop({ plotId: plot.id, species, status: 'finished' }));
+  const crop = await grower.save('crops', aCrop({ plotId: plot.id, species, status }));
   await grower.save('interventions', anEntry({ plotId: plot.id, cropIds: [crop.id], type: 'harvest' }));
   return { ...grower, plot, crop };
 }
@@ -100,6 +100,18 @@ test('results that an earlier release worked out are replaced after the next sta
   expect(Object.keys(await figuresAfterJob(grower))).toEqual(['poireaux']);
   await (await startTestServer({ database: server.database })).close();
   expect(await figuresAfterJob(grower)).toEqual({ leek });
+});
+
+test('a perennial’s year joins the results once it has ended, with no new entry', async ({
+  onTestFinished,
+}) => {
+  const grower = await growerWithHarvest('apple', 'harvesting');
+  onTestFinished(() => server.clock.set(undefined));
+  server.clock.set('2026-12-31T12:00:00Z');
+  expect(await figuresAfterJob(grower)).toEqual({});
+  server.clock.set('2027-01-01T12:00:00Z');
+  await server.services.jobs.run('new year');
+  expect(await figuresAfterJob(grower)).toMatchObject({ apple: { yieldKgPerM2: 2 } });
 });
 
 test('nobody but its owner waits for a large logbook', async () => {

@@ -14,6 +14,7 @@ import { lastPrice } from '../logbook/prices';
 import type { Intervention } from '../logbook/records';
 import type { Records } from '../logbook/resources';
 import { numberIn } from './formContext';
+import { lastUnitPrice } from './suggestions';
 
 /** What a price is for: one of the entry's measure, one of its unit, or the job itself when it has no amount. */
 type Basis = 'count' | 'quantity' | 'job';
@@ -60,14 +61,17 @@ function lastValue(group: Unpriced, records: Records): number | null {
   return price.per === per ? price.eur : fromUnitPrice(price.eur, group);
 }
 
+/** `costed` holds the entries of the group's product or species. */
 function lastCost(group: Unpriced, costed: readonly Intervention[]): number | null {
-  const { sample, basis } = group;
-  const alike = costed.find((entry) => countedAs(entry) === countedAs(sample));
-  const last = alike ?? costed.find(({ quantity, unit }) => quantity && unit === sample.unit);
-  if (!last) return null;
-  const job = jobOf(last, costed);
-  const eur = wholeOf(job).costEur ?? 0;
-  return alike ? eur / amountOf(job, basis) : fromUnitPrice(eur / amountOf(job, 'quantity'), group);
+  const { type, product, unit } = group.sample;
+  const per = countedAs(group.sample);
+  if (!per) {
+    const last = costed.find((entry) => basisOf(entry) === 'job');
+    return last ? wholeOf(jobOf(last, costed)).costEur : null;
+  }
+  const priceFor = (one: string): number | undefined => lastUnitPrice(costed, type, product ?? '', one);
+  const unitPrice = unit && priceFor(unit);
+  return priceFor(per) ?? (unitPrice ? fromUnitPrice(unitPrice, group) : null);
 }
 
 /** With the fewest decimals that still give the whole amount its cost to the cent. */
