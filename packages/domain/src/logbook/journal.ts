@@ -78,7 +78,7 @@ function wordTests(search: string, { plots, crops }: Records, t: TFunction): Tes
       named.has(entry.type) ||
       named.has(entry.plotId) ||
       entry.cropIds.some((id) => named.has(id)) ||
-      (entry.measure !== null && namesMeasure(entry.measure)) ||
+      (entry.measure ? namesMeasure(entry.measure) : false) ||
       ownText(entry).includes(word);
   });
 }
