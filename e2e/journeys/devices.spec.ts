@@ -1,3 +1,4 @@
+import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { anEntry, aPlot } from '../../packages/domain/test/builders';
 import { attach, attachPhoto } from '../support/devices';
@@ -189,7 +190,11 @@ test('a photo attached offline shows at once, then upright and without its locat
   await fillEntry(page, 'Harvest', { Quantity: '2' });
   await attach(page, 'notes.jpg', 'image/jpeg', Buffer.from('not a picture'));
   await expect(shown(page, /That file is not a picture/)).toBeVisible();
-  await attach(page, 'huge.jpg', 'image/jpeg', Buffer.alloc(41e6));
+  // From disk: Playwright takes many seconds to pass so large a buffer into the page.
+  const huge = test.info().outputPath('huge.jpg');
+  await writeFile(huge, Buffer.alloc(41e6));
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Library')]);
+  await chooser.setFiles(huge);
   await expect(shown(page, /over 40 MB/)).toBeVisible();
   const sideways = sharp({ create: { width: 3200, height: 2000, channels: 3, background: 'tomato' } })
     .withExif({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '48/1 6/1 0/1' } })
