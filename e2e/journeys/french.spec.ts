@@ -32,7 +32,7 @@ test('French, chosen in settings, reaches numbers, species, advice and the expor
   await tap(page, /^Plus de détails/);
   await field(page, 'Coût').fill('3,5');
   await tap(page, 'Enregistrer');
-  await expect(entries(page)).toContainText(/Récolte · 1\s250,5 kg.*Tomate · Potager.*3,50\s€/);
+  await expect(entries(page)).toContainText(/Récolte · 1\s250,5\skg.*Tomate · Potager.*3,50\s€/);
   await expect(shown(page, 'Aujourd’hui')).toBeVisible();
 
   await openTab(page, 'Bilan');
