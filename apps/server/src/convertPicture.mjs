@@ -4,7 +4,7 @@ import sharp from 'sharp';
 
 const MAX_PIXELS = Number(process.argv[2]);
 const LONGEST_SIDE = 2048;
-const MAX_BYTES_TO_OPEN = 105e6;
+const MAX_BYTES_TO_OPEN = 80e6;
 // As measured while libvips shrinks a picture that it can read row by row.
 const ROWS_HELD = 1600;
 const CUT_QUALITIES = [72, 58, 45, 35, 25];
