@@ -29,7 +29,7 @@ test('check 2: 200 l on 100 m² tops the Journal and shows as 2 l/m²', async ({
   await tap(page, 'Save');
   await logEntry(page, 'Upkeep', { Labour: '20' });
   await logEntry(page, 'Watering', { Quantity: '200', Cost: '3 €' });
-  await expect(entries(page).first()).toContainText(/Watering · 200 l.*€3\.00.*North bed/);
+  await expect(entries(page).first()).toContainText(/Watering · 200 l.*North bed.*€3\.00/);
   await openTab(page, 'Insights');
   await expect(shown(page, '2 l/m²').first()).toBeVisible();
 });

@@ -45,7 +45,7 @@ test('"Log again" takes two taps, and a delete can be undone', async ({ page, gr
   await openFarm(page, grower);
   await button(page, 'Log again').last().click();
   await tap(page, 'Save');
-  await expect(entries(page).first()).toContainText(/Watering · 200 l.*€3\.00.*Épiaire · South bed/);
+  await expect(entries(page).first()).toContainText(/Watering · 200 l.*Épiaire · South bed.*€3\.00/);
   await expect(shown(page, 'Today')).toBeVisible();
 
   await entries(page).first().click();

@@ -50,15 +50,17 @@ const FORMS = {
   },
 };
 
-async function twoPhones(page, grower, newPhone) {
+async function twoPhones(page, grower, newPhone, resource?) {
   const plot = aPlot();
   const crop = aCrop({ plotId: plot.id });
   await grower.save('plots', plot);
   await grower.save('crops', crop);
-  await grower.save(
-    'interventions',
-    anEntry({ plotId: plot.id, cropIds: [crop.id], costEur: 3, at: new Date().toISOString() }),
-  );
+  // With an entry on it, a plot's new area would ask since when it holds.
+  if (resource !== 'plots')
+    await grower.save(
+      'interventions',
+      anEntry({ plotId: plot.id, cropIds: [crop.id], costEur: 3, at: new Date().toISOString() }),
+    );
   await grower.save('tasks', aTask());
   await grower.save('baselines', aBaseline());
   const other = await newPhone();
@@ -89,7 +91,7 @@ for (const [resource, { open, mine, theirs }] of Object.entries(FORMS)) {
     grower,
     newPhone,
   }) => {
-    const other = await twoPhones(page, grower, newPhone);
+    const other = await twoPhones(page, grower, newPhone, resource);
     await open(page);
     await fill(page, mine);
     await edit(other, grower, resource, theirs);
@@ -107,7 +109,7 @@ for (const [resource, { open, mine, theirs }] of Object.entries(FORMS)) {
     grower,
     newPhone,
   }) => {
-    const other = await twoPhones(page, grower, newPhone);
+    const other = await twoPhones(page, grower, newPhone, resource);
     await open(page);
     await fill(page, theirs.with(2, 250));
     await open(other);

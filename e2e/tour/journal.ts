@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { button, choose, tap } from '../support/steps';
-import { goBack } from './steps';
+import { goBack, tapStart } from './steps';
 
 export async function journal({ page, t, look }) {
   await look('journal', t('sync.activities.idle'));
@@ -24,7 +24,10 @@ export async function journal({ page, t, look }) {
   await tap(page, t('drafts.discard'));
 
   await page.context().setOffline(true);
-  await button(page, t('journal.logAgain')).first().click();
+  await tap(page, t('entry.log'));
+  await choose(page, t('types.upkeep'));
+  await tapStart(page, `${t('entry.plot')},`);
+  await tapStart(page, t('plots.all'));
   await tap(page, t('common.save'));
   await look('journal offline', t('sync.states.local'));
   await button(page, /Demo grower/).click();
