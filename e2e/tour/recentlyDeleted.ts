@@ -4,7 +4,7 @@ import { goBack } from './steps';
 export async function recentlyDeleted({ page, t, look }) {
   await openTab(page, t('tabs.Journal'));
   await page.getByTestId('entry').first().click();
-  await tap(page, t('entry.delete'));
+  await tap(page, t('entry.deleteJob'));
   await openTab(page, t('tabs.More'));
   await tap(page, t('deleted.title'));
   await look('recently deleted', t('deleted.restore'));

@@ -134,12 +134,13 @@ test('what throws outside any screen leaves signing out as a way on, with pendin
 
 test('an exception in the engine is shown, and a fresh copy keeps pending work', async () => {
   const logbook = await openApp({ records });
-  const failing = jest.spyOn(storage, 'getAllKeys').mockRejectedValue(new Error('disk asleep'));
+  const { getAllKeys } = storage;
+  storage.getAllKeys = () => Promise.reject(new Error('disk asleep'));
   await act(() => logbook.sync());
   expect(screen.getByText('Syncing has stopped on an error')).toBeTruthy();
   await press('Review');
   expect(screen.getByText(/Cause: .*disk asleep/)).toBeTruthy();
-  failing.mockRestore();
+  storage.getAllKeys = getAllKeys;
   await press('Download the logbook again');
   await press('Download');
   await screen.findByRole('button', { name: 'Log intervention' });
