@@ -3,9 +3,9 @@ import { currentFormats } from './formats';
 import { i18n } from './i18n';
 
 test.each([
-  ['40 bunches · 12 kg', 12, 'kg', 40, 'bunch'],
-  ['2 trugs · 8 kg', 8, 'kg', 2, 'trugs'],
-  ['45 min of drip · 180 l', 180, 'l', 45, 'drip'],
+  ['40 bunches · 12\u00a0kg', 12, 'kg', 40, 'bunch'],
+  ['2 trugs · 8\u00a0kg', 8, 'kg', 2, 'trugs'],
+  ['45 min of drip · 180\u00a0l', 180, 'l', 45, 'drip'],
   ['1 packet', null, 'seeds', 1, 'packet'],
   ['5 l', null, 'kg', 5, 'l'],
   ['3 t', 3000, 'kg', 3, 't'],

@@ -14,7 +14,8 @@ export function amountWords(amount: Measured, t: TFunction, formats: Formats): s
     value: formats.number(count, 3),
     unit: measureName(measure, count, t),
   });
-  return stored && !metricSize(measure, unit) ? `${counted} · ${stored}` : counted;
+  // Two amounts may need two lines, and the unit must not stand alone on the second.
+  return stored && !metricSize(measure, unit) ? `${counted} · ${stored.replace(' ', '\u00a0')}` : counted;
 }
 
 export function entryTitle(
