@@ -18,3 +18,13 @@ export async function step<Result>(work: () => Result): Promise<Result> {
   await rest(began);
   return result;
 }
+
+const RESTS_PER_WORK = 5;
+const LONGEST_REST_MS = 500;
+
+/** One piece of a job that nobody is waiting for. Jobs that never paused would take the thread from a busy server. */
+export async function unhurried(work: () => Promise<unknown>): Promise<void> {
+  const began = performance.now();
+  await work();
+  await setTimeout(Math.min(LONGEST_REST_MS, RESTS_PER_WORK * (performance.now() - began)));
+}

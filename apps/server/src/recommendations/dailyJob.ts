@@ -3,11 +3,12 @@ import { gt, lt } from 'drizzle-orm';
 import { profiles } from '../account/tables';
 import { isoAt } from '../database/columns';
 import type { Job } from '../jobs/jobs';
+import { unhurried } from '../jobs/pace';
 import type { Services } from '../services';
 import { review, type Round } from './review';
 import { recommendations } from './tables';
 
-const GROWERS_AT_ONCE = 25;
+const GROWERS_AT_ONCE = 10;
 /** Leaves most of the calls to the source for growers who are waiting. */
 const PLACES_AT_ONCE = 8;
 /** Longer than a forecast reaches. */
@@ -33,7 +34,7 @@ export function dailyAdvice({ db, now }: Services, readers: Pick<Round, 'readFor
           .where(after ? gt(profiles.id, after) : undefined)
           .orderBy(profiles.id)
           .limit(GROWERS_AT_ONCE);
-        await review(round, growers);
+        await unhurried(() => review(round, growers));
         after = growers[GROWERS_AT_ONCE - 1]?.id;
       } while (after && !stopping.aborted);
       await db

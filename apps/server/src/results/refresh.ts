@@ -4,6 +4,7 @@ import { profiles } from '../account/tables';
 import { addMonthlyChallenges, edition } from '../challenges/calendar';
 import { isoAt } from '../database/columns';
 import type { Db } from '../database/database';
+import { unhurried } from '../jobs/pace';
 import type { Services } from '../services';
 import { recompute, type Basis } from './recompute';
 import { results } from './tables';
@@ -75,7 +76,7 @@ export async function refreshEveryone(
   const until = performance.now() + forMs;
   for (const id of await listGrowers(context, isOutdated(context.now()))) {
     if (stopping?.aborted || performance.now() > until) return;
-    await refreshGrower(context, id);
+    await unhurried(() => refreshGrower(context, id));
   }
 }
 
