@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/Button';
 import { RestoredDraftBanner } from '@/components/form/RestoredDraftBanner';
@@ -10,17 +9,10 @@ import { useLogbookPart } from '@/hooks/useLogbook';
 import type { ScreenProps } from '@/navigation/routes';
 import { colors } from '@/theme/theme';
 import { useDeleteJob } from './useDeleteJob';
-import { useEntryForm, type EntryProps } from './useEntryForm';
+import { useEntryForm } from './useEntryForm';
 import { useSaveWork } from './useSaveWork';
 import { WhereFields } from './WhereFields';
 import { WorkFields } from './WorkFields';
-
-/** It alone follows the save, so that the whole form is not drawn again before the write. */
-function SaveButton({ entry: { form, photos }, onPress }: EntryProps & { onPress(): void }): ReactElement {
-  const { t } = useTranslation();
-  const { isSubmitting } = useFormState({ control: form.control });
-  return <Button label={t('common.save')} busy={photos.isAwaited || isSubmitting} onPress={onPress} />;
-}
 
 export function EntryFormScreen({ navigation, route: { params } }: ScreenProps<'EntryForm'>): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +45,13 @@ export function EntryFormScreen({ navigation, route: { params } }: ScreenProps<'
           />
         )
       }
-      footer={<SaveButton entry={entry} onPress={submit} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          busy={photos.isAwaited || form.formState.isSubmitting}
+          onPress={submit}
+        />
+      }
     >
       <RestoredDraftBanner onDiscard={form.discardRestored} />
       <SyncProblemBanner id={troubledId} />
