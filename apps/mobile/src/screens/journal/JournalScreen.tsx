@@ -82,8 +82,9 @@ export function JournalScreen(): ReactElement {
 
   const header = (
     <>
-      {isSearching ? <JournalFilters filter={typedFilter} onChange={setFilter} /> : <PlotWarnings />}
+      {/* First, so that a forecast which arrives late moves none of their buttons. */}
       <JournalNotices />
+      {isSearching ? <JournalFilters filter={typedFilter} onChange={setFilter} /> : <PlotWarnings />}
       {found && (
         <View className="-my-2 flex-row items-center justify-between">
           <View className="shrink">
