@@ -30,10 +30,15 @@ export async function enterCode(page, email) {
 }
 
 export async function signIn(page, { url, email }) {
+  let asksForWeather = false;
+  page.on('request', (request) => (asksForWeather ||= request.url().includes('/weather?')));
   await page.goto(url);
   await enterCode(page, email);
   await page.getByRole('tablist').first().waitFor();
   await expect(shown(page, 'Syncing…')).toBeHidden();
+  // A warning moves the entries down, and so from under a tap. Not every forecast has one.
+  const warning = page.getByTestId(/^strip-/).first();
+  if (asksForWeather) await warning.waitFor({ timeout: 2000 }).catch(() => {});
 }
 
 export const entries = (page) => page.getByTestId('entry').filter({ visible: true });
