@@ -1,4 +1,4 @@
-import { isInUse } from '@farm/domain/logbook/blocks';
+import { isInUse, plotsInUse } from '@farm/domain/logbook/blocks';
 import type { Plot } from '@farm/domain/logbook/records';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
@@ -44,7 +44,7 @@ export function PlotsScreen(): ReactElement {
         />
       </View>
       {view === 'map' && plots.some(isInUse) ? (
-        <PlotsMap plots={plots.filter(isInUse)} onOpen={open} />
+        <PlotsMap plots={plotsInUse(plots)} onOpen={open} />
       ) : (
         <PlotList plots={plots} onOpen={open} />
       )}
