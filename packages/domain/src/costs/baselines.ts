@@ -5,7 +5,6 @@ import type { Item } from './items';
 import type { Ledger } from './ledger';
 import { toEuros } from './money';
 import { daysFrom, itemsIn, type Clock, type Period } from './periods';
-import { sumOf } from './sums';
 
 export const BASELINE_DAYS = 30;
 
@@ -72,6 +71,20 @@ function byLastEdit(a: Baseline, b: Baseline): number {
   return b.updatedAt + b.id > a.updatedAt + a.id ? 1 : -1;
 }
 
+function measured(sample: readonly Item[], measure: Measure): Omit<AutomaticRate, 'days' | 'applies'> {
+  const { usedBy } = MEASURES[measure];
+  const items: Item[] = [];
+  let [used, areaM2] = [0, 0];
+  for (const item of sample) {
+    const amount = usedBy(item);
+    if (amount === null) continue;
+    items.push(item);
+    used += amount;
+    areaM2 += item.areaM2;
+  }
+  return { perM2: used / areaM2, used, areaM2, items };
+}
+
 function automaticRates({ items, bySpecies }: Ledger, measure: Measure, clock: Clock): ByPair<Rate> {
   const rates: ByPair<Rate> = new Map();
   const earliest = items[items.length - 1];
@@ -85,12 +98,8 @@ function automaticRates({ items, bySpecies }: Ledger, measure: Measure, clock: C
       const at = isMeasured(type, measure) && ofPair.findLast(tells)?.entry.at;
       if (!at) continue;
       const days = at < firstDays.to ? firstDays : daysFrom(at, BASELINE_DAYS, clock.timeZone);
-      const sample = itemsIn(ofPair, days).filter(tells);
-      const used = sumOf(sample, (item) => usedBy(item) ?? 0);
-      const areaM2 = sumOf(sample, (item) => item.areaM2);
-      const applies = days.to <= now;
-      const automatic = { perM2: used / areaM2, used, areaM2, days, applies, items: sample };
-      const perM2 = applies ? automatic.perM2 : null;
+      const automatic = { ...measured(itemsIn(ofPair, days), measure), days, applies: days.to <= now };
+      const perM2 = automatic.applies ? automatic.perM2 : null;
       ofSpecies(rates, species)[type] = { species, type, automatic, manualPerM2: null, perM2 };
     }
   return rates;

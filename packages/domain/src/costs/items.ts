@@ -9,7 +9,19 @@ import { splitWhole } from './split';
 import { sumOf } from './sums';
 
 /** What no figure reads of an entry. The server leaves it in the database. */
-export const UNREAD_FIELDS = ['createdAt', 'updatedAt', 'deleted', 'lineage', 'photoKeys', 'notes'] as const;
+export const UNREAD_FIELDS = [
+  'createdAt',
+  'updatedAt',
+  'deleted',
+  'lineage',
+  'photoKeys',
+  'notes',
+  'authorisationNumber',
+  'target',
+  'waitDays',
+  'growthStage',
+  'importId',
+] as const;
 export type Work = Omit<Intervention, (typeof UNREAD_FIELDS)[number]>;
 
 /** A crop with what every formula needs to know about it. */

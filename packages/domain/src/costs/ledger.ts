@@ -75,8 +75,8 @@ function grownOnM2(planting: Planting, items: readonly Item[]): number {
   return pickedM2 || cropAreaAt(planting, latest.entry.at);
 }
 
-export function cropTotalsOf(planting: Planting, items: readonly Item[]): CropTotals {
-  return { planting, areaM2: grownOnM2(planting, items), ...totalsOf(items) };
+export function cropTotalsOf(planting: Planting, items: readonly Item[], older?: Totals): CropTotals {
+  return { planting, areaM2: grownOnM2(planting, items), ...totalsOf(items, older) };
 }
 
 function emptyLedger(records: CostRecords): Ledger {
@@ -106,7 +106,12 @@ export function ledgerOf(records: CostRecords, earlier?: Ledger): Ledger {
       start.crops,
       change,
       (item) => item.planting?.id,
-      (crop, own) => cropTotalsOf((crop as CropTotals).planting, changed(crop?.items, own)),
+      (crop, own) =>
+        cropTotalsOf(
+          (crop as CropTotals).planting,
+          changed(crop?.items, own),
+          own.gone.length > 0 ? undefined : crop,
+        ),
     ),
     bySpecies: regrouped(
       start.bySpecies,

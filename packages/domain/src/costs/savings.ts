@@ -41,11 +41,11 @@ export function savingsOver(ledger: Ledger, measure: Measure, period: Period, cl
   const rates = baselineRates(ledger, measure, clock);
   const rateOf = ({ planting, type }: Item): number | null =>
     (planting && rates.get(planting.species)?.[type]?.perM2) ?? null;
-  const measured: Item[] = [];
+  const items = itemsIn(ledger.items, period);
   const withoutBaseline: Item[] = [];
   let expected = 0;
   let used = 0;
-  for (const item of itemsIn(ledger.items, period)) {
+  for (const item of items) {
     const amount = usedBy(item);
     if (amount === null) continue;
     const baselinePerM2 = rateOf(item);
@@ -53,7 +53,6 @@ export function savingsOver(ledger: Ledger, measure: Measure, period: Period, cl
       withoutBaseline.push(item);
       continue;
     }
-    measured.push(item);
     expected += baselinePerM2 * item.areaM2;
     used += amount;
   }
@@ -64,9 +63,10 @@ export function savingsOver(ledger: Ledger, measure: Measure, period: Period, cl
   // Adding 0 turns the -0 of a rounded-away loss into 0.
   const saved = pairs.length > awaited.length ? Math.round((expected - used) * 100) / 100 + 0 : null;
   const lines = (): SavingLine[] =>
-    measured.map((item) => {
-      const baselinePerM2 = rateOf(item) ?? 0;
-      return { item, baselinePerM2, expected: baselinePerM2 * item.areaM2, used: usedBy(item) ?? 0 };
+    items.flatMap((item) => {
+      const [baselinePerM2, used] = [rateOf(item), usedBy(item)];
+      if (baselinePerM2 === null || used === null) return [];
+      return { item, baselinePerM2, expected: baselinePerM2 * item.areaM2, used };
     });
   const nextBaselineAt = awaited.sort()[0] ?? null;
   const missing = saved !== null ? null : nextBaselineAt ? 'days' : whatIsMissing(ledger, measure, clock);

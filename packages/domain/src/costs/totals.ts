@@ -17,15 +17,22 @@ export interface Totals {
   treatments: number;
 }
 
-export function totalsOf(items: readonly Item[]): Totals {
-  let costCents: number | null = null;
-  let valueCents: number | null = null;
-  let labourMin = 0;
-  let harvestKg = 0;
-  let waterL = 0;
-  let fertiliserKg: number | null = 0;
-  let treatments = 0;
-  for (const item of items) {
+const NOTHING: Totals = {
+  items: [],
+  costCents: null,
+  valueCents: null,
+  labourMin: 0,
+  harvestKg: 0,
+  waterL: 0,
+  fertiliserKg: 0,
+  treatments: 0,
+};
+
+/** Adds from the oldest item on, so that starting from the totals of the `older` ones changes no digit. */
+export function totalsOf(items: readonly Item[], older = NOTHING): Totals {
+  let { costCents, valueCents, labourMin, harvestKg, waterL, fertiliserKg, treatments } = older;
+  for (let at = items.length - older.items.length - 1; at >= 0; at--) {
+    const item = items[at] as Item;
     if (item.costCents !== null) costCents = (costCents ?? 0) + item.costCents;
     if (item.valueCents !== null) valueCents = (valueCents ?? 0) + item.valueCents;
     labourMin += item.labourMin;
