@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS } from '@farm/domain/durations';
 import { eq } from 'drizzle-orm';
 import { isoAt } from '../database/columns';
+import { prepared, type Slots } from '../database/prepared';
 import { accountDeleted, ApiError } from '../http/errors';
 import type { Services } from '../services';
 import { profiles, sessions, type Grower } from './tables';
@@ -40,15 +41,19 @@ export async function startSession(
   return { token, profile };
 }
 
+const findSession = prepared((db, { sessionId }: Slots<'sessionId'>) =>
+  db
+    .select({ expiresAt: sessions.expiresAt, grower: profiles })
+    .from(sessions)
+    .leftJoin(profiles, eq(profiles.id, sessions.profileId))
+    .where(eq(sessions.id, sessionId)),
+);
+
 /** Throws the 401 for anything but a live token. */
 export async function authenticate({ db, now, settings }: Store, token: unknown): Promise<Session> {
   if (typeof token !== 'string' || (settings.mail && token.startsWith(STAND_IN_MARK))) throw notSignedIn();
   const sessionId = hashOf(token);
-  const [found] = await db
-    .select({ expiresAt: sessions.expiresAt, grower: profiles })
-    .from(sessions)
-    .leftJoin(profiles, eq(profiles.id, sessions.profileId))
-    .where(eq(sessions.id, sessionId));
+  const [found] = await findSession(db, { sessionId });
   if (!found) throw notSignedIn();
   const { expiresAt, grower } = found;
   if (!grower) throw accountDeleted();

@@ -12,9 +12,10 @@ import { profiles } from '../account/tables';
 import { isoAt } from '../database/columns';
 import { notFound } from '../http/errors';
 import {
+  growersWhere,
   hasChanged,
-  isOutdated,
   isQuickToCatchUp,
+  oneIfOutdated,
   refreshEveryone,
   refreshResults,
 } from '../results/refresh';
@@ -27,10 +28,11 @@ import { challenges } from './tables';
 /** A moderator's save waits this long for everyone to be scored again. The job does whoever is left. */
 const RESCORING_MS = 100;
 
+const allChanged = growersWhere(() => hasChanged);
+
 export const challengeRoutes: Subject = (app, services) => {
   const { db, now } = services;
-  const refreshOwn = (id: string): Promise<void> =>
-    refreshResults(services, and(eq(profiles.id, id), isOutdated(now())));
+  const refreshOwn = (id: string): Promise<void> => refreshResults(services, oneIfOutdated, { id });
 
   app.get(
     '/challenges',
@@ -65,7 +67,7 @@ export const challengeRoutes: Subject = (app, services) => {
     { config: { moderator: true }, schema: { params: idParamsSchema } },
     async ({ params }, reply) => {
       // Whoever has just completed it gets their badge first.
-      await refreshResults(services, hasChanged(now()));
+      await refreshResults(services, allChanged, {});
       const found = await db
         .update(challenges)
         .set({ deleted: true })
@@ -101,7 +103,11 @@ export const challengeRoutes: Subject = (app, services) => {
     async ({ grower, query }) => {
       const among = query.scope === 'region' ? eq(profiles.region, grower.region ?? '') : undefined;
       await refreshOwn(grower.id);
-      await refreshResults(services, and(among, isQuickToCatchUp(now())));
+      await refreshResults(
+        services,
+        growersWhere(() => and(among, isQuickToCatchUp)),
+        {},
+      );
       return readLeaderboard(db, grower, { ...query, among, month: todayOf(grower, now()).slice(0, 7) });
     },
   );

@@ -5,7 +5,8 @@ import { and, eq } from 'drizzle-orm';
 import { profiles } from '../account/tables';
 import { isAmong } from '../database/columns';
 import type { Db } from '../database/database';
-import { isQuickToCatchUp, refreshResults } from '../results/refresh';
+import { prepared, type Slots } from '../database/prepared';
+import { growersWhere, isQuickToCatchUp, refreshResults } from '../results/refresh';
 import { results } from '../results/tables';
 import { catchUpOn, readMedians, type Peers } from './medians';
 
@@ -14,6 +15,23 @@ export type ReadCosts = (ownerIds: readonly string[]) => Promise<CostAgainstRegi
 
 // Among this many growers somebody has always just written, and one entry hardly moves a median.
 export const CROWD = 50;
+
+const changedAmong = growersWhere(({ ownerIds }: Slots<'ownerIds'>) =>
+  and(isAmong(profiles.id, ownerIds), isQuickToCatchUp),
+);
+
+const readFigures = prepared((db, { ownerIds }: Slots<'ownerIds'>) =>
+  db
+    .select({
+      ownerId: profiles.id,
+      region: profiles.region,
+      level: profiles.level,
+      figures: results.figures,
+    })
+    .from(profiles)
+    .innerJoin(results, eq(results.profileId, profiles.id))
+    .where(isAmong(profiles.id, ownerIds)),
+);
 
 /** Reads growers' costs per kg beside their peers' medians. A crowd's median may be two minutes old. */
 export function costReader(db: Db, now: () => number): ReadCosts {
@@ -30,18 +48,8 @@ export function costReader(db: Db, now: () => number): ReadCosts {
   }
 
   return async (ownerIds) => {
-    const isTheirs = isAmong(profiles.id, ownerIds);
-    await refreshResults({ db, now }, and(isTheirs, isQuickToCatchUp(now())));
-    const growers = await db
-      .select({
-        ownerId: profiles.id,
-        region: profiles.region,
-        level: profiles.level,
-        figures: results.figures,
-      })
-      .from(profiles)
-      .innerJoin(results, eq(results.profileId, profiles.id))
-      .where(isTheirs);
+    await refreshResults({ db, now }, changedAmong, { ownerIds });
+    const growers = await readFigures(db, { ownerIds });
     const byPeers = new Map<string, FiguresBySpecies>();
     const costs: CostAgainstRegion[] = [];
     for (const { ownerId, figures, ...peers } of growers)

@@ -1,6 +1,8 @@
-import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { PgTable } from 'drizzle-orm/pg-core';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Db } from './database';
+import type { Preparable } from './prepared';
 
 export function columnNames(table: PgTable): string[] {
   return Object.values(getTableColumns(table)).map(
@@ -18,4 +20,33 @@ export function insertMany(table: PgTable, rows: readonly object[]): SQL {
   );
   return sql`insert into ${table} (${sql.raw(columnNames(table).join())})
     select * from json_to_recordset(${JSON.stringify(rows)}::text::json) as given(${sql.raw(shape.join())})`;
+}
+
+/** A column as Drizzle would read it. Only an instant is spelt another way in PostgreSQL's JSON. */
+function asJsonField([field, column]: [string, PgColumn]): [string, SQL.Aliased] {
+  const isInstant = column.getSQLType().startsWith('timestamp');
+  return [
+    field,
+    (isInstant ? sql`to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')` : sql`${column}`).as(field),
+  ];
+}
+
+export interface Selection {
+  where: SQL | undefined;
+  orderBy?: SQLWrapper;
+  limit?: Placeholder;
+}
+
+/** The same the other way: one row, whose `rows` are read in a third of the time that a value each would take. */
+export function selectMany(
+  db: Db,
+  table: PgTable,
+  columns: Record<string, PgColumn>,
+  { where, orderBy, limit }: Selection,
+): Preparable<{ rows: unknown[] | null }[]> {
+  const fields = Object.fromEntries(Object.entries(columns).map(asJsonField));
+  const found = db.select(fields).from(table).where(where).$dynamic();
+  if (orderBy) found.orderBy(orderBy.getSQL());
+  if (limit) found.limit(limit);
+  return db.select({ rows: sql<unknown[] | null>`json_agg(found)` }).from(found.as('found'));
 }

@@ -1,4 +1,4 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { Placeholder, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { customType } from 'drizzle-orm/pg-core';
 
 /** From `2027-03-01 08:00:00.5+00`: every connection is in UTC, so no date needs parsing. */
@@ -17,6 +17,6 @@ export function isoAt(milliseconds: number): string {
 }
 
 /** Like `inArray` for UUIDs, with one parameter however many there are. */
-export function isAmong(column: SQLWrapper, ids: Iterable<string>): SQL {
-  return sql`${column} = any(${sql.param([...ids])}::uuid[])`;
+export function isAmong(column: SQLWrapper, ids: Iterable<string> | Placeholder): SQL {
+  return sql`${column} = any(${ids instanceof Placeholder ? ids : sql.param([...ids])}::uuid[])`;
 }

@@ -1,9 +1,12 @@
 import { sql } from 'drizzle-orm';
 import type { Db } from './database';
+import { prepared } from './prepared';
 import { epochs } from './tables';
 
+const selectEpoch = prepared((db) => db.select().from(epochs));
+
 export async function readEpoch(db: Db): Promise<string> {
-  const [row] = await db.select().from(epochs);
+  const [row] = await selectEpoch(db, {});
   if (!row) throw new Error('The database has no epoch.');
   return row.epoch;
 }

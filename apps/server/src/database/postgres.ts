@@ -14,7 +14,8 @@ function transactionsOn(pool: pg.Pool): NodePgDatabase['transaction'] {
     const client = await pool.connect();
     const db = wrapped.get(client) ?? drizzle(client, { casing: 'snake_case' });
     wrapped.set(client, db);
-    return db.transaction(work, config).finally(() => client.release());
+    // The connection's own `db` stands for the transaction, so that its prepared queries outlive it.
+    return db.transaction(() => work(db as never), config).finally(() => client.release());
   };
 }
 

@@ -1,10 +1,10 @@
 import { MAX_BODY_BYTES } from '@farm/domain/api';
 import { MINUTE_MS, SECOND_MS } from '@farm/domain/durations';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import fastify from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { z } from 'zod';
 import type { App } from '../services';
 import type { Settings } from '../settings';
@@ -13,6 +13,23 @@ import { ApiError, checkInput, notFound, tooOften } from './errors';
 import { loggerOptions, RequestLog } from './logging';
 
 const REQUESTS_PER_ADDRESS_A_MINUTE = 30_000;
+/** For a smaller reply, setting up a stream costs more than the gzip. */
+const GZIPPED_AT_ONCE_BYTES = 65_536;
+
+const setSafetyHeaders = helmet({
+  // TLS ends at the operator's proxy, which decides on HSTS.
+  strictTransportSecurity: false,
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'self'", 'data:', 'blob:'],
+      scriptSrc: ["'self'"],
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      objectSrc: ["'none'"],
+      frameAncestors: ["'none'"],
+    },
+  },
+});
 
 /** A Fastify with no routes yet: schemas, errors, logs, compression, headers and the overall limits. */
 export async function createFastify(settings: Settings): Promise<App> {
@@ -46,25 +63,16 @@ export async function createFastify(settings: Settings): Promise<App> {
     body ? parseJson(request, body, done) : done(null, undefined),
   );
 
-  await app.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip'] });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    requestEncodings: ['gzip'],
+    syncThreshold: GZIPPED_AT_ONCE_BYTES,
+  });
   await app.register(rateLimit, {
     max: REQUESTS_PER_ADDRESS_A_MINUTE,
     timeWindow: MINUTE_MS,
     errorResponseBuilder: (_request, { ttl }) => tooOften(Math.ceil(ttl / SECOND_MS)),
   });
-  await app.register(helmet, {
-    // TLS ends at the operator's proxy, which decides on HSTS.
-    strictTransportSecurity: false,
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'", 'data:', 'blob:'],
-        scriptSrc: ["'self'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        objectSrc: ["'none'"],
-        frameAncestors: ["'none'"],
-      },
-    },
-  });
+  app.addHook('onRequest', (request, reply, done) => setSafetyHeaders(request.raw, reply.raw, () => done()));
   return app;
 }

@@ -2,8 +2,9 @@ import type { Purged } from '@farm/domain/logbook/records';
 import { RESOURCES, type LogbookRecord, type Resource } from '@farm/domain/logbook/resources';
 import { isAmong } from '../database/columns';
 import type { Db } from '../database/database';
-import { asPurged, perResource, readOwned } from './rows';
-import { TABLES, tombstones } from './tables';
+import { prepared, type Slots } from '../database/prepared';
+import { asPurged, ownedReader, perResource } from './rows';
+import { tombstones } from './tables';
 
 export type Stored = LogbookRecord | Purged;
 export type Reference = readonly [Resource, string];
@@ -19,19 +20,23 @@ export function parentsOf(record: LogbookRecord): Reference[] {
   return [...plotIds.map((id): Reference => ['plots', id]), ...cropIds.map((id): Reference => ['crops', id])];
 }
 
+const readRecords = ownedReader((table, { ids }: Slots<'ids'>) => ({ where: isAmong(table.id, ids) }));
+const readTombstones = prepared((db, { ids }: Slots<'ids'>) =>
+  db.select().from(tombstones).where(isAmong(tombstones.id, ids)),
+);
+
 export async function loadKnown(db: Db, growerId: string, references: readonly Reference[]): Promise<Known> {
   const known: Known = perResource(() => new Map());
   const absent: string[] = [];
   for (const resource of RESOURCES) {
     const ids = [...new Set(references.filter(([name]) => name === resource).map(([, id]) => id))];
     if (ids.length === 0) continue;
-    const where = isAmong(TABLES[resource].id, ids);
-    for (const { ownerId, ...record } of await readOwned(db, resource, { where }))
+    for (const { ownerId, ...record } of await readRecords(db, resource, { ids }))
       known[resource].set(record.id, ownerId === growerId ? record : SOMEBODY_ELSES);
     for (const id of ids) if (!known[resource].has(id)) absent.push(id);
   }
   if (absent.length > 0)
-    for (const row of await db.select().from(tombstones).where(isAmong(tombstones.id, absent)))
+    for (const row of await readTombstones(db, { ids: absent }))
       known[row.resource].set(row.id, row.ownerId === growerId ? asPurged(row) : SOMEBODY_ELSES);
   return known;
 }

@@ -3,9 +3,10 @@ import { RESOURCES, type Resource } from '@farm/domain/logbook/resources';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { isAmong } from '../database/columns';
 import type { Db } from '../database/database';
+import { prepared, type Slots, type Values } from '../database/prepared';
 import { photos } from '../media/tables';
 import { photoKeysOf } from './decide';
-import { asPurged, perResource, readOwned, type Table } from './rows';
+import { asPurged, ownedReader, perResource, type Table } from './rows';
 import { TABLES, tombstones } from './tables';
 
 type Span = { ownerId: string; after: number; upTo: number; limit: number };
@@ -13,25 +14,35 @@ type Source = Resource | 'tombstones';
 
 export const noChanges = (): Changes => perResource(() => []);
 
-const inSpan = (table: Table | typeof tombstones, { ownerId, after, upTo }: Span): SQL =>
+const inSpan = (table: Table | typeof tombstones, { ownerId, after, upTo }: Values<keyof Span>): SQL =>
   sql`${table.ownerId} = ${ownerId} and ${table.revision} > ${after} and ${table.revision} <= ${upTo}`;
 
 type Survey = { sources: Source[] | null; fullAt: number | null };
 
-/** The tables that the next page draws on, and where it ends. Edits leave gaps among revisions, so rows are counted. */
-async function surveyPage(db: Db, span: Span): Promise<Survey | undefined> {
-  if (span.after >= span.upTo) return undefined;
+const survey = prepared((db, span: Slots<keyof Span>) => {
   const { limit } = span;
   const revisions = Object.entries({ ...TABLES, tombstones }).map(
     ([source, table]) => sql`(select ${source}::text as source, revision from ${table}
       where ${inSpan(table, span)} order by revision limit ${limit})`,
   );
-  const { rows } = await db.execute<Survey>(sql`
-    select json_agg(distinct source) as sources,
-      case when count(*) = ${limit} then max(revision)::float8 end as "fullAt"
-    from (${sql.join(revisions, sql` union all `)} order by revision limit ${limit}) as page`);
-  return rows[0];
+  return db
+    .select({
+      sources: sql<Survey['sources']>`json_agg(distinct source)`,
+      fullAt: sql<Survey['fullAt']>`case when count(*) = ${limit} then max(revision)::float8 end`,
+    })
+    .from(sql`(${sql.join(revisions, sql` union all `)} order by revision limit ${limit}) as page`);
+});
+
+/** The tables that the next page draws on, and where it ends. Edits leave gaps among revisions, so rows are counted. */
+async function surveyPage(db: Db, span: Span): Promise<Survey | undefined> {
+  return span.after < span.upTo ? (await survey(db, span))[0] : undefined;
 }
+
+const readSpan = ownedReader((table, span: Slots<keyof Span>) => ({
+  where: inSpan(table, span),
+  // Records of one type are alike, and compress better side by side.
+  orderBy: 'type' in table ? sql`${table.type}, ${table.revision}` : table.revision,
+}));
 
 /** Nothing, unless the page is full. */
 export async function endOfPage(db: Db, span: Span): Promise<number | undefined> {
@@ -53,10 +64,7 @@ export async function pull(db: Db, span: Span): Promise<PulledPage> {
   const { sources, fullAt } = (await surveyPage(db, span)) ?? {};
   const page = { ...span, upTo: fullAt ?? span.upTo };
   for (const resource of RESOURCES.filter((name) => sources?.includes(name))) {
-    const table = TABLES[resource];
-    // Records of one type are alike, and compress better side by side.
-    const orderBy = 'type' in table ? sql`${table.type}, ${table.revision}` : table.revision;
-    const rows = await readOwned(db, resource, { where: inSpan(table, page), orderBy });
+    const rows = await readSpan(db, resource, page);
     Object.assign(changes, { [resource]: rows.map(({ ownerId, ...record }) => record) });
   }
   if (sources?.includes('tombstones')) {

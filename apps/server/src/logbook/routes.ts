@@ -4,25 +4,33 @@ import { id } from '@farm/domain/input/fields';
 import { purgedSchema } from '@farm/domain/logbook/records';
 import { RECORD_SCHEMAS, RESOURCES, type Resource } from '@farm/domain/logbook/resources';
 import { syncReplySchema, syncRequestSchema } from '@farm/domain/logbook/syncMessages';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { newestFirst } from '../database/paging';
+import { following, newestFirst } from '../database/paging';
+import type { Slots } from '../database/prepared';
 import { ApiError, notFound, parseInput } from '../http/errors';
 import type { App, Services, Subject } from '../services';
 import { isLive } from './liveRecords';
 import { createPush, type Outcome, type Push } from './push';
-import { listedBy, readOwned } from './rows';
+import { listedBy, ownedReader } from './rows';
 import { sync } from './sync';
 import { interventions, TABLES } from './tables';
 
 // `push` checks the record itself, as it does for a batch.
 const putBodySchema = z.looseObject({ id: id.optional() });
 
+const readOne = ownedReader((table, slots: Slots<'ownerId' | 'id'>) => ({
+  where: and(eq(table.ownerId, slots.ownerId), isLive(table), eq(table.id, slots.id)),
+}));
+
+const readPage = ownedReader((table, slots: Slots<'ownerId' | 'instant' | 'id' | 'limit'>) => {
+  const { where, orderBy } = following(listedBy(table), table.id, slots);
+  return { where: and(eq(table.ownerId, slots.ownerId), isLive(table), where), orderBy, limit: slots.limit };
+});
+
 function resourceRoutes(app: App, { db }: Services, push: Push, resource: Resource): void {
   const table = TABLES[resource];
   const recordSchema: z.ZodType = RECORD_SCHEMAS[resource];
-  const liveOf = (ownerId: string, narrowed: SQL | undefined): SQL | undefined =>
-    and(eq(table.ownerId, ownerId), isLive(table), narrowed);
 
   app.put(
     `/${resource}/:id`,
@@ -47,7 +55,7 @@ function resourceRoutes(app: App, { db }: Services, push: Push, resource: Resour
     `/${resource}/:id`,
     { schema: { params: idParamsSchema, response: { 200: recordSchema } } },
     async ({ grower, params }) => {
-      const [record] = await readOwned(db, resource, { where: liveOf(grower.id, eq(table.id, params.id)) });
+      const [record] = await readOne(db, resource, { ownerId: grower.id, id: params.id });
       if (!record) throw notFound();
       return record;
     },
@@ -57,9 +65,9 @@ function resourceRoutes(app: App, { db }: Services, push: Push, resource: Resour
     `/${resource}`,
     { schema: { querystring: pageQuerySchema, response: { 200: pageOf(recordSchema) } } },
     async ({ grower, query }) => {
-      const keyset = newestFirst(listedBy(table), table.id, query);
-      const rows = await readOwned(db, resource, { ...keyset, where: liveOf(grower.id, keyset.where) });
-      return keyset.page(rows, (row) => ['at' in row ? row.at : String(row.createdAt), row.id]);
+      const { position, limit, page } = newestFirst(listedBy(table), table.id, query);
+      const rows = await readPage(db, resource, { ownerId: grower.id, ...position, limit });
+      return page(rows, (row) => ['at' in row ? row.at : String(row.createdAt), row.id]);
     },
   );
 }

@@ -1,8 +1,10 @@
 import type { Purged } from '@farm/domain/logbook/records';
 import { RESOURCES, type RecordOf, type Resource } from '@farm/domain/logbook/resources';
-import { getTableColumns, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { getTableColumns } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { selectMany, type Selection } from '../database/bulk';
 import type { Db } from '../database/database';
+import { prepared, type Slots, type Values } from '../database/prepared';
 import { TABLES } from './tables';
 
 export type Table = (typeof TABLES)[Resource];
@@ -23,23 +25,24 @@ export function ownedColumns(table: PgTable): Record<string, PgColumn> {
 
 export type Owned<R extends Resource = Resource> = RecordOf[R] & { ownerId: string };
 
-interface Selection {
-  where: SQL | undefined;
-  orderBy?: SQLWrapper;
-  limit?: number;
-}
-
-/** Rows as the domain's records, each with its owner. */
-export async function readOwned<R extends Resource>(
+export type OwnedReader<Name extends string> = <R extends Resource>(
   db: Db,
   resource: R,
-  { where, orderBy, limit }: Selection,
-): Promise<Owned<R>[]> {
-  const table: Table = TABLES[resource];
-  const query = db.select(ownedColumns(table)).from(table).where(where).$dynamic();
-  if (orderBy) query.orderBy(orderBy.getSQL());
-  if (limit) query.limit(limit);
-  return (await query) as unknown as Owned<R>[];
+  values: Values<Name>,
+) => Promise<Owned<R>[]>;
+
+/** Reads any resource's rows as the domain's records, each with its owner. */
+export function ownedReader<Name extends string>(
+  select: (table: Table, slots: Slots<Name>) => Selection,
+  columnsOf: (table: Table) => Record<string, PgColumn> = ownedColumns,
+): OwnedReader<Name> {
+  const queries = perResource((table) =>
+    prepared((db, slots: Slots<Name>) => selectMany(db, table, columnsOf(table), select(table, slots))),
+  );
+  return async (db, resource, values) => {
+    const [found] = await queries[resource](db, values);
+    return (found?.rows ?? []) as never[];
+  };
 }
 
 /** The instant by which a resource's lists are ordered. */

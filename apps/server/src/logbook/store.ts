@@ -5,6 +5,7 @@ import { profiles } from '../account/tables';
 import { columnNames, insertMany } from '../database/bulk';
 import { isAmong } from '../database/columns';
 import type { Db } from '../database/database';
+import { prepared, type Slots } from '../database/prepared';
 import { accountDeleted, conflict } from '../http/errors';
 import type { Stored } from './known';
 import { TABLES, tombstones } from './tables';
@@ -15,16 +16,20 @@ export interface Write {
   revision: number;
 }
 
+const addRevisions = prepared((db, { ownerId, count }: Slots<'ownerId' | 'count'>) =>
+  db
+    .update(profiles)
+    .set({ revision: sql`${profiles.revision} + ${count}` })
+    .where(eq(profiles.id, ownerId))
+    .returning({ revision: profiles.revision }),
+);
+
 /**
  * Takes the next `count` revisions and returns the one before them. It comes first in a write's transaction: the
  * row lock makes one grower's writes commit in the order of their revisions, so a pull never skips a late commit.
  */
 export async function takeRevisions(tx: Db, ownerId: string, count: number): Promise<number> {
-  const [profile] = await tx
-    .update(profiles)
-    .set({ revision: sql`${profiles.revision} + ${count}` })
-    .where(eq(profiles.id, ownerId))
-    .returning({ revision: profiles.revision });
+  const [profile] = await addRevisions(tx, { ownerId, count });
   if (!profile) throw accountDeleted();
   return profile.revision - count;
 }

@@ -6,10 +6,11 @@ import { isInUse } from '@farm/domain/logbook/blocks';
 import { and, eq, gte, inArray, sql, type SQL } from 'drizzle-orm';
 import { isAmong, isoAt } from '../database/columns';
 import type { Db } from '../database/database';
+import type { Slots } from '../database/prepared';
 import { rest } from '../jobs/pace';
 import { isLive } from '../logbook/liveRecords';
-import { ownedColumns, readOwned, type Owned } from '../logbook/rows';
-import { crops, interventions, TABLES, tasks } from '../logbook/tables';
+import { ownedColumns, ownedReader, type Owned, type OwnedReader } from '../logbook/rows';
+import { crops, interventions, tasks } from '../logbook/tables';
 
 /** How many times one grower's entries may name a crop, for one rule. Past it the rule has no input, and is silent. */
 export const MAX_CROP_MENTIONS = 50_000;
@@ -22,22 +23,27 @@ type Listed = { id: string; ownerId: string; mentions: number };
 const byOwner = <Row extends { ownerId: string }>(rows: Row[]): Map<string, Row[]> =>
   groupBy(rows, ({ ownerId }) => ownerId);
 
-function readLive<R extends 'plots' | 'crops' | 'tasks'>(
-  db: Db,
-  resource: R,
-  ownerIds: readonly string[],
-  where?: SQL,
-): Promise<Owned<R>[]> {
-  const table = TABLES[resource];
-  return readOwned(db, resource, {
-    where: and(isAmong(table.ownerId, ownerIds), isLive(table), where),
+function liveReader<Name extends string = never>(
+  where: (slots: Slots<Name>) => SQL | undefined,
+): OwnedReader<Name | 'ownerIds'> {
+  return ownedReader((table, slots: Slots<Name | 'ownerIds'>) => ({
+    where: and(isAmong(table.ownerId, slots.ownerIds), isLive(table), where(slots)),
     orderBy: table.id,
-  });
+  }));
 }
+
+const readAll = liveReader(() => undefined);
+const readCrops = liveReader(
+  ({ inGround, named }: Slots<'inGround' | 'named'>) =>
+    sql`(${inGround} and ${inArray(crops.status, IN_GROUND)} or ${isAmong(crops.id, named)})`,
+);
+const readOpenTasks = liveReader(({ from, types }: Slots<'from' | 'types'>) =>
+  and(eq(tasks.status, 'open'), gte(tasks.dueOn, from), sql`${tasks.type} = any(${types}::text[])`),
+);
 
 /** Archived plots get no forecast, advice or mail. */
 export async function readPlots(db: Db, ownerIds: readonly string[]): Promise<Map<string, Owned<'plots'>[]>> {
-  return byOwner((await readLive(db, 'plots', ownerIds)).filter(isInUse));
+  return byOwner((await readAll(db, 'plots', { ownerIds })).filter(isInUse));
 }
 
 /** Newest first, and small whatever the entries hold. */
@@ -92,15 +98,19 @@ export async function readForRule(
   const wanted = owners.flatMap((id) => listed.get(id) ?? []);
   const entries = reads.entries ? await readEntries(db, wanted, reads.entries) : [];
 
-  const named = new Set(entries.flatMap(({ cropIds }) => cropIds));
-  const isRead = sql`(${reads.crops ? inArray(crops.status, IN_GROUND) : sql`false`} or ${isAmong(crops.id, named)})`;
-  const isAhead = and(eq(tasks.status, 'open'), gte(tasks.dueOn, isoAt(now - DAY_MS).slice(0, 10)));
+  const named = [...new Set(entries.flatMap(({ cropIds }) => cropIds))];
+  const inGround = Boolean(reads.crops);
+  const values = {
+    ownerIds: owners,
+    inGround,
+    named,
+    from: isoAt(now - DAY_MS).slice(0, 10),
+    types: reads.tasks,
+  };
   const found = {
     interventions: byOwner(entries),
-    crops: byOwner(reads.crops || named.size > 0 ? await readLive(db, 'crops', owners, isRead) : []),
-    tasks: byOwner(
-      reads.tasks ? await readLive(db, 'tasks', owners, and(isAhead, inArray(tasks.type, reads.tasks))) : [],
-    ),
+    crops: byOwner(inGround || named.length > 0 ? await readCrops(db, 'crops', values) : []),
+    tasks: byOwner(reads.tasks ? await readOpenTasks(db, 'tasks', values) : []),
   };
   return new Map(
     owners.map((id) => [

@@ -3,6 +3,7 @@ import { covers, isSameEvent, widest, type Scope } from '@farm/domain/advice/sco
 import { and, eq, isNotNull, or } from 'drizzle-orm';
 import { isAmong } from '../database/columns';
 import type { Db } from '../database/database';
+import { prepared, type Slots } from '../database/prepared';
 import { notFound } from '../http/errors';
 import { recommendations } from './tables';
 
@@ -11,13 +12,13 @@ type Marks = Pick<Row, 'id' | 'dismissal' | 'plan'>;
 type Key = Pick<Row, 'id' | 'ownerId'>;
 
 /** Those of withdrawn advice too: rain that moves past midnight gets another id, and is the same rain. */
-export function readMarks(db: Db, ownerId: string): Promise<Marks[]> {
+export const readMarks = prepared((db, { ownerId }: Slots<'ownerId'>) => {
   const { id, dismissal, plan } = recommendations;
   return db
     .select({ id, dismissal, plan })
     .from(recommendations)
     .where(and(eq(recommendations.ownerId, ownerId), or(isNotNull(dismissal), isNotNull(plan))));
-}
+});
 
 /** What the grower has already done about advice of this scope. */
 export function markedAs(
@@ -57,7 +58,7 @@ export function dismiss(db: Db, key: Key, scope?: Scope | null): Promise<void> {
 export function undoDismissal(db: Db, key: Key): Promise<void> {
   return db.transaction(async (tx) => {
     const scope = scopeOf((await lock(tx, key)).advice);
-    const marks = await readMarks(tx, key.ownerId);
+    const marks = await readMarks(tx, key);
     const ids = marks
       .filter(({ dismissal }) => dismissal && isSameEvent(dismissal, scope))
       .map(({ id }) => id);

@@ -19,6 +19,7 @@ import type { ReadCosts } from '../comparison/costs';
 import { insertMany } from '../database/bulk';
 import { isAmong, isoAt } from '../database/columns';
 import type { Db } from '../database/database';
+import { prepared, type Slots } from '../database/prepared';
 import { rest } from '../jobs/pace';
 import type { ReadForecast } from '../weather/forecasts';
 import { readForRule, readPlots } from './inputs';
@@ -52,6 +53,13 @@ async function readOutlooks(
     }),
   );
 }
+
+const readStored = prepared((db, { ids }: Slots<'ids'>) =>
+  db
+    .select()
+    .from(recommendations)
+    .where(and(isAmong(recommendations.ownerId, ids), isNull(recommendations.withdrawnAt))),
+);
 
 /** Writes only what changed, and leaves dismissals alone. */
 async function store(
@@ -88,10 +96,7 @@ export async function review(round: Round, growers: readonly Reviewed[]): Promis
       return byOwner;
     }),
     round.readCosts(ids),
-    db
-      .select()
-      .from(recommendations)
-      .where(and(isAmong(recommendations.ownerId, ids), isNull(recommendations.withdrawnAt))),
+    readStored(db, { ids }),
   ]);
   const costsByOwner = groupBy(costs, ({ ownerId }) => ownerId);
   const rowsByOwner = groupBy(rows, ({ ownerId }) => ownerId);

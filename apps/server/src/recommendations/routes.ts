@@ -4,7 +4,8 @@ import { idParamsSchema, pageOf, pageQuerySchema } from '@farm/domain/api';
 import { and, eq, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 import { costReader } from '../comparison/costs';
-import { newestFirst } from '../database/paging';
+import { following, newestFirst } from '../database/paging';
+import { prepared, type Slots } from '../database/prepared';
 import type { Subject } from '../services';
 import { forecastReader } from '../weather/forecasts';
 import { dailyAdvice } from './dailyJob';
@@ -14,6 +15,15 @@ import { recommendations } from './tables';
 
 /** `dismissed=true` lists the dismissed advice too. */
 const listSchema = pageQuerySchema.extend({ dismissed: z.stringbool().default(false) });
+
+const readStanding = prepared((db, slots: Slots<'ownerId' | 'instant' | 'id'>) => {
+  const { where, orderBy } = following(recommendations.createdAt, recommendations.id, slots);
+  return db
+    .select()
+    .from(recommendations)
+    .where(and(eq(recommendations.ownerId, slots.ownerId), isNull(recommendations.withdrawnAt), where))
+    .orderBy(orderBy);
+});
 
 export const recommendationRoutes: Subject = (app, services) => {
   const { db, now } = services;
@@ -39,14 +49,8 @@ export const recommendationRoutes: Subject = (app, services) => {
         [grower],
       );
       const [rows, marks] = await Promise.all([
-        db
-          .select()
-          .from(recommendations)
-          .where(
-            and(eq(recommendations.ownerId, grower.id), isNull(recommendations.withdrawnAt), keyset.where),
-          )
-          .orderBy(keyset.orderBy),
-        readMarks(db, grower.id),
+        readStanding(db, { ownerId: grower.id, ...keyset.position }),
+        readMarks(db, { ownerId: grower.id }),
       ]);
       const items = rows
         .map(({ advice, ...row }) => {

@@ -32,7 +32,7 @@ const OVERWRITE = sql.raw(
 export async function recompute(db: Db, basis: Basis, now: number): Promise<void> {
   const { profileId, level } = basis;
   const [ledger, challenges, earlier] = await Promise.all([
-    readLedger(db, profileId),
+    readLedger(db, profileId, basis.revision),
     readScoredChallenges(db, now),
     db.select().from(completions).where(eq(completions.profileId, profileId)),
   ]);

@@ -7,8 +7,11 @@ import { aCrop, anEntry, aPlot } from '../../../../packages/domain/test/builders
 import { seededRandom } from '../../../../packages/sync/test/random';
 import { startTestServer } from '../../test/server';
 import { profiles } from '../account/tables';
+import { renewEpoch } from '../database/epoch';
 import { rest, step } from '../jobs/pace';
-import { MAX_READ, readLedger } from './readLedger';
+import { interventions } from '../logbook/tables';
+import { readLedger } from './readLedger';
+import { COPIED, forgetCopy, MAX_READ } from './readRecords';
 import { SMALL_LOGBOOK } from './refresh';
 import { results } from './tables';
 
@@ -34,7 +37,14 @@ async function listedLedger(grower) {
   return ledgerOf(Object.fromEntries(await Promise.all(lists)));
 }
 
+function copyFrom(items) {
+  const { fromItems } = COPIED;
+  onTestFinished(() => void (COPIED.fromItems = fromItems));
+  COPIED.fromItems = items;
+}
+
 test.for([1, 2, 3])("after any edits, the stored figures are the whole logbook's (seed %i)", async (seed) => {
+  if (seed > 1) copyFrom(1);
   const { pick, chance, below, uuid } = seededRandom(seed);
   const grower = await server.signIn();
   const plots = [aPlot({ id: uuid() }), aPlot({ id: uuid() })];
@@ -92,6 +102,29 @@ async function growerWithHarvest(species: string, status = 'finished') {
   return { ...grower, plot, crop };
 }
 
+test('a kept copy of a logbook loses what is deleted for good, and is not trusted after a restore', async () => {
+  copyFrom(1);
+  const grower = await growerWithHarvest('leek');
+  const yieldNow = async () => (await figuresAfterJob(grower)).leek.yieldKgPerM2;
+  const pick = () => anEntry({ plotId: grower.plot.id, cropIds: [grower.crop.id], type: 'harvest' });
+  const { id } = await grower.save('interventions', pick());
+  expect(await yieldNow()).toBe(4);
+  await grower.save('interventions', {
+    id,
+    updatedAt: new Date().toISOString(),
+    deleted: true,
+    purged: true,
+  });
+  expect(await yieldNow()).toBe(2);
+
+  await db.update(interventions).set({ quantity: 0 }).where(eq(interventions.ownerId, grower.id));
+  await grower.save('interventions', pick());
+  expect(await yieldNow(), 'only the new entry is read').toBe(4);
+  await renewEpoch(db);
+  await server.services.jobs.run('new year');
+  expect(await yieldNow()).toBe(2);
+});
+
 test('results that an earlier release worked out are replaced after the next start', async () => {
   const grower = await growerWithHarvest('Poireaux');
   const { leek } = await figuresAfterJob(grower);
@@ -147,8 +180,9 @@ const edited = (entry, fields) => ({
 
 test('entries that are edited between two pages count once each', async () => {
   const edits = [heavy.entries[0], heavy.entries[599]].map((entry) => edited(entry, { costEur: 2 }));
+  forgetCopy(heavy.id);
   vi.mocked(rest).mockImplementationOnce(() => heavy.save('interventions', ...edits));
-  const { crops } = await readLedger(db, heavy.id);
+  const { crops } = await readLedger(db, heavy.id, 0);
   expect(new Set([...crops.values()].map(({ costCents }) => costCents))).toEqual(new Set([602]));
 });
 
@@ -167,5 +201,6 @@ test('a logbook past the limit is not read to its end', async () => {
   const { items } = MAX_READ;
   onTestFinished(() => void (MAX_READ.items = items));
   MAX_READ.items = 1000;
-  expect((await readLedger(db, heavy.id)).items).toEqual([]);
+  forgetCopy(heavy.id);
+  expect((await readLedger(db, heavy.id, 0)).items).toEqual([]);
 });

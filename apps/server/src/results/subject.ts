@@ -1,5 +1,6 @@
 import { EACH_MINUTE } from '../jobs/jobs';
 import type { Subject } from '../services';
+import { forgetCopy } from './readRecords';
 import { refreshEveryone } from './refresh';
 import { results } from './tables';
 
@@ -14,6 +15,7 @@ export const keepResults: Subject = (app, services) => {
   // Perennials' last year joins the medians. By noon UTC it has ended in every region.
   services.jobs.add({ name: 'new year', schedule: '0 12 1 1 *', run: outdateEveryone });
 
+  services.events.on('sessionEnded', ({ profileId }) => forgetCopy(profileId));
   services.jobs.add({
     name: 'results',
     schedule: EACH_MINUTE,

@@ -8,6 +8,7 @@ import { eq, lt } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import { isoAt } from '../database/columns';
 import type { Db } from '../database/database';
+import { prepared, type Slots } from '../database/prepared';
 import { ApiError } from '../http/errors';
 import { spend, type RateLimit } from '../limits/rateLimits';
 import type { Services } from '../services';
@@ -23,11 +24,15 @@ export const UNCACHED_FORECASTS: RateLimit = { name: 'forecasts', max: 3000, win
  */
 export type ReadForecast = (place: Coordinates, growerId?: string) => Promise<Forecast | undefined>;
 
+const findKept = prepared((db, { key }: Slots<'key'>) =>
+  db.select().from(weatherCache).where(eq(weatherCache.key, key)),
+);
+
 export async function readKept(
   db: Db,
   key: string,
 ): Promise<(KeptForecast & { checkedAt: string }) | undefined> {
-  const [row] = await db.select().from(weatherCache).where(eq(weatherCache.key, key));
+  const [row] = await findKept(db, { key });
   if (!row) return undefined;
   const { payload, fetchedAt, firstSeenAt, checkedAt } = row;
   return {
