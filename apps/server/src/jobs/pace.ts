@@ -8,7 +8,12 @@ const LONG_STEP_MS = 25;
  */
 export function rest(since: number): Promise<void> {
   const took = performance.now() - since;
-  return took > LONG_STEP_MS ? setTimeout(took) : setImmediate();
+  return took >= LONG_STEP_MS ? setTimeout(took) : setImmediate();
+}
+
+/** The same after a query of bounded size, most of whose time may have gone in waiting for somebody else's step. */
+export function restAfterQuery(since: number): Promise<void> {
+  return rest(Math.max(since, performance.now() - LONG_STEP_MS));
 }
 
 /** Does one step of long work, and then rests. */
@@ -19,12 +24,16 @@ export async function step<Result>(work: () => Result): Promise<Result> {
   return result;
 }
 
-const RESTS_PER_WORK = 5;
+const REST_PER_REQUEST_MS = 25;
 const LONGEST_REST_MS = 500;
+let requests = 0;
 
-/** One piece of a job that nobody is waiting for. Jobs that never paused would take the thread from a busy server. */
+export const countRequest = (): void => void requests++;
+
+/** One piece of a job that nobody is waiting for. The more requests came meanwhile, the longer it then rests. */
 export async function unhurried(work: () => Promise<unknown>): Promise<void> {
-  const began = performance.now();
+  const before = requests;
   await work();
-  await setTimeout(Math.min(LONGEST_REST_MS, RESTS_PER_WORK * (performance.now() - began)));
+  if (requests > before)
+    await setTimeout(Math.min(LONGEST_REST_MS, (requests - before) * REST_PER_REQUEST_MS));
 }

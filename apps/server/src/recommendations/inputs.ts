@@ -7,7 +7,7 @@ import { and, eq, gte, inArray, sql, type SQL } from 'drizzle-orm';
 import { isAmong, isoAt } from '../database/columns';
 import type { Db } from '../database/database';
 import type { Slots } from '../database/prepared';
-import { rest } from '../jobs/pace';
+import { restAfterQuery } from '../jobs/pace';
 import { isLive } from '../logbook/liveRecords';
 import { ownedColumns, ownedReader, type Owned, type OwnedReader } from '../logbook/rows';
 import { crops, interventions, tasks } from '../logbook/tables';
@@ -79,7 +79,7 @@ async function readEntries(db: Db, listed: readonly Listed[], { withCrops }: Ent
       .where(isAmong(interventions.id, ids))
       .orderBy(sql`at desc, id desc`);
     entries.push(...(rows as unknown as Entry[]));
-    if (from > 0) await rest(started);
+    if (from > 0) await restAfterQuery(started);
   }
   return entries;
 }

@@ -8,7 +8,7 @@ import { LRUCache } from 'lru-cache';
 import type { Db } from '../database/database';
 import { readEpoch } from '../database/epoch';
 import type { Slots } from '../database/prepared';
-import { rest } from '../jobs/pace';
+import { restAfterQuery } from '../jobs/pace';
 import { ownedColumns, ownedReader, type Table } from '../logbook/rows';
 import { tombstones } from '../logbook/tables';
 
@@ -81,7 +81,7 @@ async function catchUp(db: Db, ownerId: string, { revision, rows }: Copy): Promi
       if (held.size > MAX_READ.rows || items > MAX_READ.items) return false;
       after = last.revision;
       limit = Math.min(PAGE.maxRows, Math.ceil((limit * PAGE.items) / itemsRead));
-      await rest(began);
+      await restAfterQuery(began);
     }
   }
   if (revision === 0) return true;

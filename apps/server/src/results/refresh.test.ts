@@ -8,7 +8,7 @@ import { seededRandom } from '../../../../packages/sync/test/random';
 import { startTestServer } from '../../test/server';
 import { profiles } from '../account/tables';
 import { renewEpoch } from '../database/epoch';
-import { rest, step } from '../jobs/pace';
+import { restAfterQuery, step } from '../jobs/pace';
 import { interventions } from '../logbook/tables';
 import { readLedger } from './readLedger';
 import { COPIED, forgetCopy, MAX_READ } from './readRecords';
@@ -181,7 +181,7 @@ const edited = (entry, fields) => ({
 test('entries that are edited between two pages count once each', async () => {
   const edits = [heavy.entries[0], heavy.entries[599]].map((entry) => edited(entry, { costEur: 2 }));
   forgetCopy(heavy.id);
-  vi.mocked(rest).mockImplementationOnce(() => heavy.save('interventions', ...edits));
+  vi.mocked(restAfterQuery).mockImplementationOnce(() => heavy.save('interventions', ...edits));
   const { crops } = await readLedger(db, heavy.id, 0);
   expect(new Set([...crops.values()].map(({ costCents }) => costCents))).toEqual(new Set([602]));
 });

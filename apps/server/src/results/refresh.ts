@@ -79,7 +79,7 @@ export async function refreshResults<Name extends string>(
   await Promise.all(ids.map((id) => inTurn(refreshGrower, context, id)));
 }
 
-/** The same for everyone, one at a time and for no longer than `forMs`. A job, which can be stopped, takes its time. */
+/** The same for everyone, one at a time and for no longer than `forMs`. */
 export async function refreshEveryone(
   context: Context,
   forMs: number,
@@ -88,7 +88,7 @@ export async function refreshEveryone(
   const until = performance.now() + forMs;
   for (const id of await lineUp(context, await allOutdated(context, {}))) {
     if (stopping?.aborted || performance.now() > until) return;
-    await (stopping ? unhurried(() => refreshGrower(context, id)) : refreshGrower(context, id));
+    await unhurried(() => refreshGrower(context, id));
   }
 }
 
