@@ -1,5 +1,5 @@
 import { NavigationRouteContext } from '@react-navigation/native';
-import { Suspense, use, type ReactElement, type ReactNode } from 'react';
+import { use, type ReactElement, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -8,7 +8,6 @@ import { useSignOut } from '@/hooks/useSignOut';
 import { keepDraft } from '@/services/drafts';
 import { useAccount, useAppSelector } from '@/store/store';
 import { FaultScreen } from './FaultScreen';
-import { OpeningScreen } from './OpeningScreen';
 
 /** A form that cannot draw its draft would otherwise never open again. */
 function DiscardDraftButton({ onDiscarded }: { onDiscarded(): void }): ReactElement | null {
@@ -46,11 +45,7 @@ function ScreenFault({ error, resetErrorBoundary }: FallbackProps): ReactElement
 
 /** Around each screen, so that Back, the tabs and syncing go on when it throws. */
 export function ScreenBoundary({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ErrorBoundary FallbackComponent={ScreenFault}>
-      <Suspense fallback={<OpeningScreen />}>{children}</Suspense>
-    </ErrorBoundary>
-  );
+  return <ErrorBoundary FallbackComponent={ScreenFault}>{children}</ErrorBoundary>;
 }
 
 function SignOutButton(): ReactElement {

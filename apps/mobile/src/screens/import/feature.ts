@@ -1,5 +1,5 @@
-import { lazy } from 'react';
 import type { Feature } from '@/navigation/routes';
+import { ImportScreen } from './ImportScreen';
 
 declare module '@/navigation/routes' {
   interface ScreenParams {
@@ -8,7 +8,6 @@ declare module '@/navigation/routes' {
 }
 
 export const importFeature: Feature = {
-  // Its readers are large and seldom needed, so they stay out of the first load.
-  screens: { Import: lazy(async () => ({ default: (await import('./ImportScreen')).ImportScreen })) },
+  screens: { Import: ImportScreen },
   tiles: [{ screen: 'Import', label: 'imports.title', icon: 'table-arrow-down', color: '#80DEEA' }],
 };
