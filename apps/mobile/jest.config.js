@@ -9,6 +9,7 @@ const COMPILED = [
   'immer',
   'nativewind',
   'lottie-react-native',
+  'saxen',
   'uuid',
 ];
 

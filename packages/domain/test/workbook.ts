@@ -1,10 +1,13 @@
 import { strToU8, zipSync } from 'fflate';
 
 const RELATIONS = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
+const SHARED_PARTS = ['styles', 'sharedStrings']
+  .map((part) => `<Relationship Id="${part}" Type="${RELATIONS}/${part}" Target="/xl/${part}.xml"/>`)
+  .join('');
 const STYLES = { date: 1, duration: 2 };
 
 /** Cells are texts, numbers, `{ date: serial }`, `{ duration: days }` or `{ error: '#REF!' }`. */
-export function workbook(sheets) {
+export function workbook(sheets, otherParts = {}) {
   const strings = new Map();
   function cell(value, address) {
     if (value === null) return '';
@@ -29,10 +32,11 @@ export function workbook(sheets) {
       ]),
     ),
     'xl/workbook.xml': `<workbook xmlns:r="${RELATIONS}"><sheets>${each((name, at) => `<sheet name="${name}" sheetId="${at + 1}" r:id="r${at}"/>`)}</sheets></workbook>`,
-    'xl/_rels/workbook.xml.rels': `<Relationships>${each((_, at) => `<Relationship Id="r${at}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${at}.xml"/>`)}</Relationships>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${each((_, at) => `<Relationship Id="r${at}" Type="${RELATIONS}/worksheet" Target="worksheets/sheet${at}.xml"/>`)}${SHARED_PARTS}</Relationships>`,
     'xl/styles.xml':
       '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/><xf numFmtId="46"/></cellXfs></styleSheet>',
     'xl/sharedStrings.xml': `<sst>${[...strings.keys()].map((text) => `<si><t>${text}</t></si>`).join('')}</sst>`,
+    ...otherParts,
   };
   return zipSync(Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)])));
 }

@@ -5,6 +5,7 @@ import { workbook } from '../../test/workbook';
 import { translatorFor } from '../texts/translations';
 import { withColumn } from './columns/matchColumns';
 import { hasGaps, openSheets } from './columns/sheet';
+import { readFiles } from './file/readFiles';
 import { MAX_INFLATED_MB, MEGABYTE } from './file/table';
 
 const CLEAN = `Date,Bed,Crop,Type,Quantity,Unit,Cost,Labour (min)
@@ -38,6 +39,7 @@ describe('a file as people save it', () => {
   test.each(
     Object.entries({
       'tabs and old Mac line ends': CLEAN.replaceAll(',', '\t').replaceAll('\n', '\r'),
+      'a name in wide letters': CLEAN.replace(/sud(?=,Tomato,Harvest)/, 'ｓｕｄ'),
       'Excel’s sep= line': `sep=;\n${CLEAN.replaceAll(',', ';')}`,
       'French, with a title, blanks and totals': `\uFEFFMon potager, saison 2025;;;;;;;\r\n\r
         Jour;Planche;Légume;Opération;Qté;Unité;Coût;Temps\r
@@ -63,7 +65,7 @@ describe('a file as people save it', () => {
         Empty: [],
         July: [
           ['Date', 'Bed', 'Crop', 'Harvest (kg)', 'Cost', 'Minutes', 'Notes'],
-          [{ date: 45841 }, 'Côté sud', 'Tomato', 3.5, 4.199999999999999, 20, { error: '#REF!' }],
+          [{ date: 45841 }, 'Côté sud', 'Tomato', 3.5, 4.199999999999999, 20, { error: '#N/A' }],
         ],
       }),
     }),
@@ -86,6 +88,74 @@ describe('a file as people save it', () => {
     expect(plan.causes).toEqual([[6002, 'Date “never”: There is no such date.']]);
     expect(new Set(steps).size).toBeGreaterThan(8);
     expect(steps).toEqual([...steps].sort((a, b) => a - b));
+  });
+});
+
+const withSheet = (rows, parts = {}) =>
+  workbook(
+    { A: [] },
+    { 'xl/worksheets/sheet0.xml': `<worksheet><sheetData>${rows}</sheetData></worksheet>`, ...parts },
+  );
+
+describe('a workbook', () => {
+  const rowsOf = async (file) => (await readFiles([fileOf(file)], unpaced))[0].rows;
+
+  test('gives each kind of cell as a CSV file would', async () => {
+    const rows = `<x:row r="3">
+        <x:c r="B3" t="inlineStr"><x:is><x:r><x:t>Ail &amp; </x:t></x:r><x:r><x:t>&#127813;</x:t></x:r></x:is></x:c>
+        <x:c t="s"><x:v>0</x:v></x:c>
+        <x:c r="E3"><x:f>1+0.5</x:f><x:v>1.5</x:v></x:c>
+        <x:c r="XFD3" s="1"/>
+      </x:row>
+      <row><c t="d"><v>2025-07-03T08:30:00Z</v></c><c t="b"><v>1</v></c><c t="str"><v>a_x000A_b</v></c></row>`;
+    const texts = '<sst><si><t>畑</t><rPh><t>はたけ</t></rPh></si></sst>';
+    expect(await rowsOf(withSheet(rows, { 'xl/sharedStrings.xml': texts }))).toEqual([
+      { line: 3, cells: ['', 'Ail & 🍅', '畑', '', '1.5'] },
+      { line: 4, cells: ['2025-07-03 08:30', 'true', 'a\nb'] },
+    ]);
+  });
+
+  test.each([
+    ['dd/mm/yyyy', 45841, '2025-07-03'],
+    ['[$-40C]d\\ mmmm;@', 45841.75, '2025-07-03 18:00'],
+    ['[h]', 1.5, '36:00'],
+    ['[Red]0.0 &quot;days&quot;', 45841, '45841'],
+    ['#,##0.00\\ [$€-40C];General', 4.2, '4.2'],
+  ])('reads a number in the format %s', async (code, stored, read) => {
+    const styles = `<styleSheet><numFmts><numFmt numFmtId="164" formatCode="${code}"/></numFmts>
+      <cellStyleXfs><xf numFmtId="14"/></cellStyleXfs><cellXfs><xf numFmtId="164"/></cellXfs></styleSheet>`;
+    const file = withSheet(`<row><c><v>${stored}</v></c></row>`, { 'xl/styles.xml': styles });
+    expect((await rowsOf(file))[0].cells).toEqual([read]);
+  });
+
+  test('from an old Mac counts its days from 1904', async () => {
+    const book = '<workbook><workbookPr date1904="1"/><sheet name="A" r:id="r0"/></workbook>';
+    const file = withSheet('<row><c s="1"><v>44379</v></c></row>', { 'xl/workbook.xml': book });
+    expect((await rowsOf(file))[0].cells).toEqual(['2025-07-03']);
+  });
+
+  test('lists a row whose cost is a broken formula', async () => {
+    const plan = await preview(
+      workbook({
+        A: [
+          ['Date', 'Bed', 'Water (l)', 'Cost'],
+          [{ date: 45841 }, 'A', 10, { error: '#REF!' }],
+        ],
+      }),
+    );
+    expect(plan.causes).toEqual([[2, expect.stringContaining('Cost “#REF!”')]]);
+  });
+
+  test('is read in many steps, and can be stopped at any of them', async () => {
+    const notes = Array.from({ length: 6000 }, (_, nth) => [`mûr 🍅 ${nth}`]);
+    const files = [fileOf(workbook({ A: notes }))];
+    const steps = [];
+    const [{ rows }] = await readFiles(files, (fraction) => void steps.push(fraction));
+    expect(rows.map(({ cells }) => cells)).toEqual(notes);
+    expect(new Set(steps).size).toBeGreaterThan(8);
+    expect(steps).toEqual([...steps].sort((a, b) => a - b));
+    const stopping = readFiles(files, (fraction) => (fraction > 0.5 ? Promise.reject('stopped') : undefined));
+    await expect(stopping).rejects.toBe('stopped');
   });
 });
 
@@ -126,8 +196,13 @@ describe('a file is refused with what to do', () => {
     ['half a workbook', workbook({ A: [['Date']] }).slice(0, 300), /damaged/],
     [
       'a stray cell far away',
-      zipSync({ 's.xml': Buffer.from('<dimension ref="A1:XFD9000"/>') }),
-      /once unpacked/,
+      withSheet('<row r="9000"><c r="XFD9000"><v>1</v></c></row>'),
+      /Line 9000 has more than 200 columns/,
+    ],
+    [
+      'a sheet that is cut short',
+      workbook({ A: [] }, { 'xl/worksheets/sheet0.xml': '<worksheet><sheetData><row><c><v>1</v></c></row>' }),
+      /damaged/,
     ],
     ['nothing', '\n,,\n', /no rows/],
     ['an open quote', 'Date,Notes\n2025-07-03,ok\n2025-07-04,"big\n2025-07-05,ok', /line 3/],

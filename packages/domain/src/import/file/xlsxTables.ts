@@ -1,70 +1,82 @@
-import { strFromU8, unzipSync, zipSync } from 'fflate';
-import readWorkbook from 'read-excel-file/universal';
-import { MINUTE_MS } from '../../durations';
+import { sumOf } from '../../costs/sums';
+import { DAY_MS, MINUTE_MS } from '../../durations';
 import { writeNumber } from '../../input/typedNumber';
-import { inSteps, partOf, type Pace } from '../pace';
-import { addRow, MAX_INFLATED_MB, MEGABYTE, Refusal, type Row, type Table } from './table';
+import { oncePerText, type Pace } from '../pace';
+import { addRow, MAX_COLUMNS, Refusal, refuseIfTooLong, type Row, type Table } from './table';
+import { readBook, textGatherer, type Book } from './xlsxBook';
+import { openZippedXml, type XmlListener } from './zippedXml';
 
-/** A time or a duration is stored as a date counted from one of these. */
-const EPOCHS = [Date.UTC(1904, 0, 1), Date.UTC(1899, 11, 30)];
+/** A smaller count of days is a time or a duration. */
+const FIRST_DATE = 366;
 
-const MAX_SPANNED_CELLS = 20_000_000;
-
-/** The reader fills in every cell up to a sheet's last, which may be a stray one far from the rest. */
-function cellsSpanned(part: Uint8Array): number {
-  const [, letters = '', rows = 0] =
-    /dimension ref="\w+:([A-Z]+)(\d+)"/.exec(strFromU8(part.subarray(0, 4000), true)) ?? [];
-  return [...letters].reduce((columns, letter) => columns * 26 + parseInt(letter, 36) - 9, 0) * Number(rows);
+function dateText(days: number, { countsFrom1904 }: Book): string {
+  const minutes = Math.round((days * DAY_MS) / MINUTE_MS);
+  if (days >= 0 && days < FIRST_DATE)
+    return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
+  const dayZero = countsFrom1904 ? Date.UTC(1904, 0, 1) : Date.UTC(1899, 11, 30);
+  // A spreadsheet shows hashes too, for a number that is no date.
+  return withoutMidnight(new Date(dayZero + minutes * MINUTE_MS).toJSON() ?? '###');
 }
 
-/** The reader would inflate any size, and in a Worker, which Hermes lacks. So it gets the parts ready inflated. */
-function inflated(bytes: Uint8Array): Uint8Array {
-  const tooFar = new Refusal('inflatesTooFar', { maximum: MAX_INFLATED_MB });
-  let size = 0;
-  const parts = unzipSync(bytes, {
-    filter: ({ name, originalSize }) => {
-      if (!/\.xml(\.rels)?$/.test(name)) return false;
-      size += originalSize;
-      if (size > MAX_INFLATED_MB * MEGABYTE) throw tooFar;
-      return true;
+const withoutMidnight = (iso: string): string => iso.slice(0, 16).replace('T00:00', '').replace('T', ' ');
+
+/** Writes a cell as it would stand in a CSV file, so an error such as `#REF!` stays one. */
+function cellWriter(book: Book): (stored: string, type?: string, style?: string) => string {
+  const asDate = oncePerText((stored) => dateText(Number(stored), book));
+  const asNumber = oncePerText((stored) => writeNumber(Number(stored), null));
+  return (stored, type = 'n', style = '0') => {
+    if (type === 'n') return book.showsDate[Number(style)] ? asDate(stored) : asNumber(stored);
+    if (type === 'd') return withoutMidnight(stored);
+    if (type === 'b') return String(stored === '1');
+    const text = type === 's' ? book.texts[Number(stored)] : stored;
+    if (text === undefined) throw new Refusal('notAWorkbook');
+    return text;
+  };
+}
+
+/** 1 for `A7`, and 27 for `AA7`. */
+function columnOf(address: string): number {
+  let column = 0;
+  for (let at = 0; address.charAt(at) >= 'A'; at++)
+    column = column * 26 + parseInt(address.charAt(at), 36) - 9;
+  return column;
+}
+
+/** A row or cell with no address follows the one before. */
+function rowCollector(rows: Row[], book: Book): XmlListener {
+  const [gatherer, write] = [textGatherer(), cellWriter(book)];
+  let [line, column] = [0, 0];
+  let cells: string[] = [];
+  let cell: Partial<Record<string, string>> = {};
+  return {
+    text: gatherer.text,
+    open(tag, attributes) {
+      if (tag === 'c') {
+        cell = attributes();
+        column = cell.r ? columnOf(cell.r) : column + 1;
+      } else if (tag === 'row') [line, column, cells] = [Number(attributes().r ?? line + 1), 0, []];
+      else gatherer.open(tag, attributes);
     },
-  });
-  if (Object.values(parts).some((part) => cellsSpanned(part) > MAX_SPANNED_CELLS)) throw tooFar;
-  return zipSync(parts, { level: 0 });
-}
-
-function dateText(date: Date): string {
-  const time = Math.round(date.getTime() / MINUTE_MS) * MINUTE_MS;
-  const epoch = date.getUTCFullYear() < 1905 && EPOCHS.find((start) => start <= time);
-  if (!epoch) return new Date(time).toISOString().slice(0, 16).replace('T00:00', '').replace('T', ' ');
-  const minutes = (time - epoch) / MINUTE_MS;
-  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
-}
-
-function textOf(cell: unknown): string {
-  if (cell instanceof Date) return Number.isNaN(cell.getTime()) ? '#' : dateText(cell);
-  return typeof cell === 'number' ? writeNumber(cell, null) : String(cell ?? '');
-}
-
-async function sheetsOf(bytes: Uint8Array): Promise<{ sheet: string; data: unknown[][] }[]> {
-  try {
-    return await readWorkbook(inflated(bytes).buffer as ArrayBuffer);
-  } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal('notAWorkbook');
-  }
+    close(tag) {
+      if (tag === 'row') return addRow(rows, line, cells);
+      if (tag !== 'c') return gatherer.close(tag);
+      const stored = gatherer.take();
+      if (!stored) return;
+      while (cells.length < Math.min(column - 1, MAX_COLUMNS)) cells.push('');
+      cells.push(write(stored, cell.t, cell.s));
+    },
+  };
 }
 
 export async function xlsxTables(fileName: string, bytes: Uint8Array, pace: Pace): Promise<Table[]> {
-  await pace(0);
-  const sheets = await sheetsOf(bytes);
+  const zip = await openZippedXml(bytes, pace);
+  const book = await readBook(zip);
   const tables: Table[] = [];
-  for (const [index, { sheet, data }] of sheets.entries()) {
+  for (const { name, path } of book.sheets) {
     const rows: Row[] = [];
-    let line = 0;
-    await inSteps(data, partOf(pace, index / sheets.length, (index + 1) / sheets.length), (cells) =>
-      addRow(rows, ++line, cells.map(textOf)),
-    );
-    tables.push({ name: sheets.length > 1 ? sheet : fileName, rows, isWorkbook: true });
+    await zip.read(path, rowCollector(rows, book));
+    tables.push({ name: book.sheets.length > 1 ? name : fileName, rows, isWorkbook: true });
+    refuseIfTooLong(sumOf(tables, (table) => table.rows.length));
   }
   return tables;
 }
