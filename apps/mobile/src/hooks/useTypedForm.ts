@@ -9,6 +9,7 @@ import {
   type Path,
   type PathValue,
   type UseFormReturn,
+  type UseFormSubscribe,
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { hideToast, showToast } from '@/services/toast';
@@ -27,12 +28,30 @@ export interface Bound<Value> {
 
 export interface TypedForm<Typed extends FieldValues, Read> extends UseFormReturn<Typed, unknown, Read> {
   values: Typed;
+  errors: FieldErrors<Typed>;
   /** The props of one field: `<TextField label="Name" {...form.field('name')} />`. */
   field<Name extends keyof Typed & string>(name: Name): Bound<Typed[Name]>;
   /** The same for a text input, which then takes the focus, and so scrolls into view, when it is wrong. */
   input<Name extends keyof Typed & string>(name: Name): Bound<Typed[Name]> & { ref(input: unknown): void };
   /** Puts the server's refusal under its fields, or in a toast. */
   showFailure(failure: unknown): void;
+}
+
+const hasAny = (errors: object): boolean => Object.keys(errors).length > 0;
+
+/** `formState.errors` would draw the whole form again at each save, to say that there are still none. */
+function useErrors<Typed extends FieldValues>(subscribe: UseFormSubscribe<Typed>): FieldErrors<Typed> {
+  const [shown, show] = useState<FieldErrors<Typed>>({});
+  useEffect(
+    () =>
+      subscribe({
+        formState: { errors: true },
+        callback: ({ errors = {} }) =>
+          show((last) => (hasAny(last) || hasAny(errors) ? { ...errors } : last)),
+      }),
+    [subscribe],
+  );
+  return shown;
 }
 
 /** A form that holds what was typed, and reads it with a schema made of the domain's rules. */
@@ -45,10 +64,11 @@ export function useTypedForm<Typed extends FieldValues, Read>(
     defaultValues: initial as DefaultValues<Typed>,
   });
   const values = useWatch({ control: form.control }) as Typed;
-  const { errors, isSubmitted } = form.formState;
+  const errors = useErrors(form.subscribe);
+  const { isSubmitted } = form.formState;
   const [inputs] = useState(() => new Map<string, Focusable | null>());
   const submitting = useRef<Promise<unknown>>(undefined);
-  const hasProblems = Object.keys(errors).length > 0;
+  const hasProblems = hasAny(errors);
   useEffect(() => (hasProblems ? () => hideToast(i18n.t('common.checkFields')) : undefined), [hasProblems]);
 
   const field = <Name extends keyof Typed & string>(name: Name): Bound<Typed[Name]> => ({
@@ -73,6 +93,7 @@ export function useTypedForm<Typed extends FieldValues, Read>(
   return {
     ...form,
     values,
+    errors,
     field,
     input: (name) => ({ ...field(name), ref: (input) => void inputs.set(name, input as Focusable | null) }),
     // A second tap can come before the button is drawn as busy.

@@ -2,7 +2,7 @@ import { groupBy } from '@farm/domain/costs/sums';
 import { farmEvents, nextOfEachKind, type NextEvent } from '@farm/domain/weather/events';
 import type { WeatherFormats } from '@farm/domain/weather/formats';
 import { headline, laterLine, oldNote, peakOf, severity } from '@farm/domain/weather/wording';
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -73,7 +73,13 @@ function Segment({ event, now, isAlone }: { event: NextEvent; now: number; isAlo
 }
 
 /** The next frost and the next heavy rain at any plot, side by side. `except` is a place that is on screen already. */
-export function PlotWarnings({ except, title }: { except?: string; title?: string }): ReactElement | null {
+export const PlotWarnings = memo(function PlotWarnings({
+  except,
+  title,
+}: {
+  except?: string;
+  title?: string;
+}): ReactElement | null {
   const now = useNow();
   const places = usePlotWeather();
   const events = useMemo(() => {
@@ -91,4 +97,4 @@ export function PlotWarnings({ except, title }: { except?: string; title?: strin
       </View>
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/Button';
 import { RestoredDraftBanner } from '@/components/form/RestoredDraftBanner';
@@ -9,10 +10,16 @@ import { useLogbookPart } from '@/hooks/useLogbook';
 import type { ScreenProps } from '@/navigation/routes';
 import { colors } from '@/theme/theme';
 import { useDeleteJob } from './useDeleteJob';
-import { useEntryForm } from './useEntryForm';
+import { useEntryForm, type EntryProps } from './useEntryForm';
 import { useSaveWork } from './useSaveWork';
 import { WhereFields } from './WhereFields';
 import { WorkFields } from './WorkFields';
+
+function SaveButton({ entry: { form, photos }, onPress }: EntryProps & { onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  const { isSubmitting } = useFormState({ control: form.control });
+  return <Button label={t('common.save')} busy={photos.isAwaited || isSubmitting} onPress={onPress} />;
+}
 
 export function EntryFormScreen({ navigation, route: { params } }: ScreenProps<'EntryForm'>): ReactElement {
   const { t } = useTranslation();
@@ -45,13 +52,7 @@ export function EntryFormScreen({ navigation, route: { params } }: ScreenProps<'
           />
         )
       }
-      footer={
-        <Button
-          label={t('common.save')}
-          busy={photos.isAwaited || form.formState.isSubmitting}
-          onPress={submit}
-        />
-      }
+      footer={<SaveButton entry={entry} onPress={submit} />}
     >
       <RestoredDraftBanner onDiscard={form.discardRestored} />
       <SyncProblemBanner id={troubledId} />

@@ -26,7 +26,7 @@ export function WorkFields({ entry }: EntryProps): ReactElement {
   const reasons = {
     isPro: useAccount().profile.level === 'pro',
     last: view.interventions.find(({ type }) => type === shown.type),
-    errors: form.formState.errors,
+    errors: form.errors,
     openedAt,
     isAddingPhotos: Boolean(photos.source ?? photos.refusal),
   };

@@ -1,9 +1,10 @@
 import type { DayTotals } from '@farm/domain/logbook/journalRows';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
+import { useNow } from '@/hooks/useNow';
 import { useFormats } from '@/i18n/formats';
 import { TYPE_LOOKS, type Look } from '@/theme/looks';
 
@@ -25,8 +26,15 @@ function Total({
   );
 }
 
-export function DayHeading({ at, harvestKg, waterL, costEur }: DayTotals & { at: string }): ReactElement {
+export const DayHeading = memo(function DayHeading({
+  at,
+  harvestKg,
+  waterL,
+  costEur,
+}: DayTotals & { at: string }): ReactElement {
   const formats = useFormats();
+  // At midnight "Today" becomes "Yesterday".
+  useNow();
   return (
     <View
       testID="day"
@@ -48,4 +56,4 @@ export function DayHeading({ at, harvestKg, waterL, costEur }: DayTotals & { at:
       {costEur > 0 && <Text variant="caption">{formats.money(costEur)}</Text>}
     </View>
   );
-}
+});
