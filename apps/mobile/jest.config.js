@@ -29,4 +29,10 @@ const project = (platform) => {
   };
 };
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: 2 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 120_000,
+  maxWorkers: 2,
+  // A worker keeps each test file's modules, and Jest gives it only half a second to free them and exit.
+  workerIdleMemoryLimit: '800MB',
+};
