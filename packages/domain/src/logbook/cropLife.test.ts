@@ -129,6 +129,23 @@ describe('a sowing of a new crop', () => {
     ]);
   });
 
+  test.each([
+    ['the crop that it replaced grows again', 0, { status: 'harvesting', finishedOn: null }],
+    ['a crop that was finished by hand that day stays so', -60_000, { status: 'finished' }],
+  ])('is deleted, and %s', (_, finishedAfterMs, expected) => {
+    const book = aLogbook();
+    const tomato = book.addCrop();
+    pick(book, '03-30');
+    const [sowing] = sow(book, { replacesCrops: true });
+    const sown = book.cropNow({ id: sowing.cropIds[0] });
+    // The store's stamps.
+    const updatedAt = new Date(Date.parse(sown.updatedAt) + finishedAfterMs).toISOString();
+    book.put('crops', { ...sown, createdAt: sown.updatedAt });
+    book.put('crops', { ...book.cropNow(tomato), updatedAt });
+    book.remove(sowing);
+    expect(book.records().crops).toMatchObject([expected]);
+  });
+
   test('takes its crop along to the right bed', () => {
     const book = aLogbook();
     const right = book.addPlot();

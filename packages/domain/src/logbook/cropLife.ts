@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { v5 } from 'uuid';
 import { localDate } from '../costs/periods';
+import { SECOND_MS } from '../durations';
 import type { Crop, Intervention } from './records';
 import type { Records } from './resources';
 import { isPlanted } from './room';
@@ -64,22 +65,37 @@ function afterHarvest(crop: Crop, { was, is, others }: Step, lastPick: { was: bo
 }
 
 /** A crop that gave up ground to a sowing takes it back. */
-function withGroundBack(crop: Crop, sowing: Intervention): Crop {
+function withGroundBack(crop: Crop, sowing: Intervention): Crop | undefined {
   const places = crop.earlierPlaces ?? [];
   const last = places.at(-1);
   if (last?.until !== sowing.at || last.plotId !== sowing.plotId || crop.plotId !== sowing.plotId)
-    return crop;
+    return undefined;
   return { ...crop, areaM2: last.areaM2, earlierPlaces: places.length > 1 ? places.slice(0, -1) : null };
+}
+
+/** The save that made the sown crop also finished this one, and nobody has changed it since. */
+function wasReplacedBy(sown: Crop, crop: Crop): boolean {
+  const apartMs = Math.abs(Date.parse(crop.updatedAt) - Date.parse(sown.createdAt ?? ''));
+  return crop !== sown && crop.plotId === sown.plotId && crop.status === 'finished' && apartMs < SECOND_MS;
+}
+
+/** The crops that made room for a sown one, as they were before. */
+function withoutSown(sown: Crop, sowing: Intervention, { crops, interventions }: Records): Crop[] {
+  return crops.flatMap((crop): Crop | never[] => {
+    if (!wasReplacedBy(sown, crop)) return withGroundBack(crop, sowing) ?? [];
+    const isPicked = interventions.some(
+      ({ type, cropIds }) => type === 'harvest' && cropIds.includes(crop.id),
+    );
+    return { ...crop, status: isPicked ? 'harvesting' : 'growing', finishedOn: null };
+  });
 }
 
 /**
  * The crops that a change moves on, or moves back because the entry that moved them is gone. A crop that a sowing
  * started is deleted with it, unless other work names it.
  */
-export function cropsMovedBy(
-  { before, after, isLastPick = false }: WorkChange,
-  { crops, interventions, tasks }: Records,
-): Crop[] {
+export function cropsMovedBy({ before, after, isLastPick = false }: WorkChange, records: Records): Crop[] {
+  const { crops, interventions, tasks } = records;
   const job = [...before, ...after];
   const entryIds = new Set(job.map(({ id }) => id));
   const cropIds = new Set(
@@ -99,10 +115,7 @@ export function cropsMovedBy(
       const origin = before.find((entry) => sownCropId(entry, crop.species) === crop.id);
       const isUsed =
         others.length > 0 || after.some(namesIt) || tasks.some(({ cropId }) => cropId === crop.id);
-      if (origin && !isUsed) {
-        const widened = crops.map((other) => withGroundBack(other, origin));
-        return [...widened.filter((other, at) => other !== crops[at]), { ...crop, deleted: true }];
-      }
+      if (origin && !isUsed) return [...withoutSown(crop, origin, records), { ...crop, deleted: true }];
       const moved = afterHarvest(afterSowing(crop, step('sowing')), step('harvest'), lastPick);
       // The later save of a crop wins whole, so a needless one could undo what another phone did to it.
       return (['status', 'sownOn', 'finishedOn'] as const).some((field) => moved[field] !== crop[field])
