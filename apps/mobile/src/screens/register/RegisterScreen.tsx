@@ -52,7 +52,8 @@ export function RegisterScreen(): ReactElement {
     setBusy(undefined);
   }
 
-  const disabled = days[1] < days[0];
+  // On paper, a register that lacks rows would look whole.
+  const disabled = days[1] < days[0] || !view.complete;
   const footer = (
     <View className="flex-row gap-3">
       <Button
