@@ -47,7 +47,7 @@ function useErrors<Typed extends FieldValues>(subscribe: UseFormSubscribe<Typed>
       subscribe({
         formState: { errors: true },
         callback: ({ errors = {} }) =>
-          show((last) => (hasAny(last) || hasAny(errors) ? { ...errors } : last)),
+          show((last) => (hasAny(last) || hasAny(errors) ? ({ ...errors } as FieldErrors<Typed>) : last)),
       }),
     [subscribe],
   );

@@ -3,7 +3,6 @@ import pLimit from 'p-limit';
 import { profiles } from '../account/tables';
 import { addMonthlyChallenges, edition } from '../challenges/calendar';
 import { isoAt } from '../database/columns';
-import type { Db } from '../database/database';
 import { prepared, type Slots, type Values } from '../database/prepared';
 import { unhurried } from '../jobs/pace';
 import type { Services } from '../services';
