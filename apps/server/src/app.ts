@@ -8,7 +8,7 @@ import { createFastify } from './http/plumbing';
 import { serveWebApp } from './http/web';
 import { scheduleHousekeeping } from './jobs/housekeeping';
 import { createJobs } from './jobs/jobs';
-import { countRequest } from './jobs/pace';
+import { noteRequest } from './jobs/pace';
 import { PhotoFiles } from './media/photoFiles';
 import type { App, Services } from './services';
 import type { Settings } from './settings';
@@ -36,7 +36,7 @@ export async function buildServer(settings: Settings, database: Database, now = 
     photoHolders: [],
     health: {},
   };
-  app.server.on('request', countRequest);
+  app.server.on('request', noteRequest);
   scheduleHousekeeping(services);
   app.addHook('onClose', () => jobs.stop().finally(() => photoFiles.close()));
 

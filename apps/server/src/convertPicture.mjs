@@ -60,4 +60,7 @@ async function convert({ path, cut }) {
     .toBuffer();
 }
 
-process.on('message', async (order) => process.send(await convert(order).catch(() => 'notAPicture')));
+// So little JavaScript runs here that finished pictures would pile up uncollected.
+process.on('message', async (order) =>
+  process.send(await convert(order).catch(() => 'notAPicture'), () => order.cut ?? globalThis.gc()),
+);

@@ -5,6 +5,7 @@ import { DAY_MS } from '@farm/domain/durations';
 import { findRegion } from '@farm/domain/regions';
 import { and, gte, not, sql } from 'drizzle-orm';
 import type { Grower } from '../account/tables';
+import { insertMany } from '../database/bulk';
 import { isoAt } from '../database/columns';
 import type { Db } from '../database/database';
 import { challenges } from './tables';
@@ -32,10 +33,8 @@ export function monthsAround(now: number): string[] {
 
 export async function addMonthlyChallenges(db: Db, now: number): Promise<void> {
   const wanted = monthsAround(now).flatMap(monthlyChallenges);
-  await db
-    .insert(challenges)
-    .values(wanted.map((challenge) => ({ ...challenge, createdAt: isoAt(now) })))
-    .onConflictDoNothing();
+  const rows = wanted.map((challenge) => ({ ...challenge, deleted: false, edits: 0, createdAt: isoAt(now) }));
+  await db.execute(sql`${insertMany(challenges, rows)} on conflict do nothing`);
 }
 
 export function readScoredChallenges(db: Db, now: number): Promise<ChallengeTerms[]> {

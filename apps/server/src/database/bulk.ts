@@ -2,7 +2,6 @@ import { getTableColumns, sql, type Placeholder, type SQL, type SQLWrapper } fro
 import { toSnakeCase } from 'drizzle-orm/casing';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type { Db } from './database';
-import type { Preparable } from './prepared';
 
 export function columnNames(table: PgTable): string[] {
   return Object.values(getTableColumns(table)).map(
@@ -37,16 +36,19 @@ export interface Selection {
   limit?: Placeholder;
 }
 
-/** The same the other way: one row, whose `rows` are read in a third of the time that a value each would take. */
+/** The same the other way: a subquery whose rows travel as one JSON value, which is far quicker to read. */
 export function selectMany(
   db: Db,
   table: PgTable,
   columns: Record<string, PgColumn>,
   { where, orderBy, limit }: Selection,
-): Preparable<{ rows: unknown[] | null }[]> {
+): SQL<never[]> {
   const fields = Object.fromEntries(Object.entries(columns).map(asJsonField));
   const found = db.select(fields).from(table).where(where).$dynamic();
   if (orderBy) found.orderBy(orderBy.getSQL());
   if (limit) found.limit(limit);
-  return db.select({ rows: sql<unknown[] | null>`json_agg(found)` }).from(found.as('found'));
+  return sql<never[]>`(select coalesce(json_agg(found), '[]') from ${found} as found)`;
 }
+
+/** Drizzle's `select` needs a `from`, even for subqueries alone. */
+export const ONE_ROW = sql`(select) as one_row`;

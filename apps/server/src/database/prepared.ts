@@ -10,15 +10,11 @@ interface Statement<Result> {
   execute(values: Values<string>): Promise<Result>;
 }
 
-export interface Preparable<Result> {
-  prepare(name: string): Statement<Result>;
-}
-
 const SLOTS = new Proxy({}, { get: (_target, name: string) => sql.placeholder(name) });
 
 /** For the queries of the commonest requests. Drizzle takes longer to write one's SQL than PostgreSQL to run it. */
 export function prepared<Result, Name extends string = never>(
-  build: (db: Db, slots: Slots<Name>) => Preparable<Result>,
+  build: (db: Db, slots: Slots<Name>) => { prepare(name: string): Statement<Result> },
 ): Prepared<Name, Result> {
   const statements = new WeakMap<Db, Statement<Result>>();
   return (db, values) => {

@@ -1,7 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'drizzle-orm';
 import { afterAll, expect, test, vi } from 'vitest';
 import { openTestDatabase } from '../../test/database';
 import { createJobs, EACH_MINUTE } from './jobs';
+import { vacuum } from './vacuum';
 
 const database = await openTestDatabase();
 afterAll(database.close);
@@ -59,4 +61,10 @@ test('a long job neither holds up the others nor overlaps itself', async () => {
   finish();
   await nextRound;
   expect(long).toHaveBeenCalledOnce();
+});
+
+test('the vacuum gives the planner figures for a table that has rows', async () => {
+  await vacuum(database.db, new AbortController().signal);
+  const { rows } = await database.db.execute(sql`select attname from pg_stats where tablename = 'epochs'`);
+  expect(rows).toEqual([{ attname: 'epoch' }]);
 });

@@ -1,19 +1,20 @@
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { setImmediate, setTimeout } from 'node:timers/promises';
 
 const LONG_STEP_MS = 25;
 
 /**
  * Call it between the steps of long work, with the `performance.now()` at which the last began. A request needs many
- * turns, one for each query, so after a long step the thread is left to others for as long again.
+ * turns, one for each query, so the longer the step, the longer the thread is then left to others.
  */
 export function rest(since: number): Promise<void> {
-  const took = performance.now() - since;
-  return took >= LONG_STEP_MS ? setTimeout(took) : setImmediate();
+  const overrunMs = performance.now() - since - LONG_STEP_MS;
+  return overrunMs > 0 ? setTimeout(2 * overrunMs) : setImmediate();
 }
 
 /** The same after a query of bounded size, most of whose time may have gone in waiting for somebody else's step. */
 export function restAfterQuery(since: number): Promise<void> {
-  return rest(Math.max(since, performance.now() - LONG_STEP_MS));
+  return performance.now() - since > LONG_STEP_MS ? setTimeout(LONG_STEP_MS) : setImmediate();
 }
 
 /** Does one step of long work, and then rests. */
@@ -24,16 +25,24 @@ export async function step<Result>(work: () => Result): Promise<Result> {
   return result;
 }
 
-const REST_PER_REQUEST_MS = 25;
-const LONGEST_REST_MS = 500;
-let requests = 0;
+const RESTS_PER_WORK = 8;
+const LONGEST_REST_MS = 1000;
+const requests = { underWay: 0, lastEndedAt: 0 };
 
-export const countRequest = (): void => void requests++;
+export function noteRequest(_request: IncomingMessage, response: ServerResponse): void {
+  requests.underWay++;
+  response.once('close', () => {
+    requests.underWay--;
+    requests.lastEndedAt = performance.now();
+  });
+}
 
-/** One piece of a job that nobody is waiting for. The more requests came meanwhile, the longer it then rests. */
+/** One piece of a job that nobody is waiting for. If it shared the thread with a request, a long rest follows. */
 export async function unhurried(work: () => Promise<unknown>): Promise<void> {
-  const before = requests;
+  const began = performance.now();
   await work();
-  if (requests > before)
-    await setTimeout(Math.min(LONGEST_REST_MS, (requests - before) * REST_PER_REQUEST_MS));
+  // Lets in the requests that came meanwhile.
+  await setImmediate();
+  if (requests.underWay > 0 || requests.lastEndedAt > began)
+    await setTimeout(Math.min(LONGEST_REST_MS, RESTS_PER_WORK * (performance.now() - began)));
 }

@@ -2,7 +2,7 @@ import type { Purged } from '@farm/domain/logbook/records';
 import { RESOURCES, type RecordOf, type Resource } from '@farm/domain/logbook/resources';
 import { getTableColumns } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { selectMany, type Selection } from '../database/bulk';
+import { ONE_ROW, selectMany, type Selection } from '../database/bulk';
 import type { Db } from '../database/database';
 import { prepared, type Slots, type Values } from '../database/prepared';
 import { TABLES } from './tables';
@@ -37,11 +37,13 @@ export function ownedReader<Name extends string>(
   columnsOf: (table: Table) => Record<string, PgColumn> = ownedColumns,
 ): OwnedReader<Name> {
   const queries = perResource((table) =>
-    prepared((db, slots: Slots<Name>) => selectMany(db, table, columnsOf(table), select(table, slots))),
+    prepared((db, slots: Slots<Name>) =>
+      db.select({ rows: selectMany(db, table, columnsOf(table), select(table, slots)) }).from(ONE_ROW),
+    ),
   );
   return async (db, resource, values) => {
     const [found] = await queries[resource](db, values);
-    return (found?.rows ?? []) as never[];
+    return found?.rows ?? [];
   };
 }
 

@@ -48,7 +48,7 @@ export class PictureConverter {
     if (!this.child?.connected)
       this.child = fork(PICTURE_CONVERTER, [String(MAX_PHOTO_PIXELS)], {
         env: { ...process.env, ...FRUGAL },
-        execArgv: [],
+        execArgv: ['--expose-gc'],
         serialization: 'advanced',
       });
     const child = this.child

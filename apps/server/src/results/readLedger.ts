@@ -4,7 +4,7 @@ import type { Db } from '../database/database';
 import { step } from '../jobs/pace';
 import { itemsIn, readRecords } from './readRecords';
 
-const ITEMS_PER_STEP = 50_000;
+const ITEMS_PER_STEP = 25_000;
 
 /** A grower's whole ledger, made in short steps from the oldest entry on. */
 export async function readLedger(db: Db, ownerId: string, revision: number): Promise<Ledger> {

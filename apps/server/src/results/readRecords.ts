@@ -16,8 +16,8 @@ import { tombstones } from '../logbook/tables';
 const PAGE = { firstRows: 200, maxRows: 1000, items: 20_000 };
 /** Each is a few hundred megabytes. */
 export const MAX_READ = { rows: 300_000, items: 2_000_000 };
-/** A smaller logbook is read in a moment. All the copies together take up to about 100 MB. */
-export const COPIED = { fromItems: 2000, maxItems: 200_000 };
+/** A smaller logbook is read in one page. All the copies together take up to about 100 MB. */
+export const COPIED = { fromItems: PAGE.firstRows, maxItems: 200_000 };
 
 // Entries come first, so that every crop that they name is found.
 const READ = ['interventions', 'crops', 'plots', 'baselines'] as const;

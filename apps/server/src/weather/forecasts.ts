@@ -1,7 +1,7 @@
 import type { Coordinates } from '@farm/domain/coordinates';
 import { HOUR_MS } from '@farm/domain/durations';
 import { FRESH_MS, placeKey, USELESS_AFTER_MS, type Forecast } from '@farm/domain/weather/forecast';
-import { parseForecast } from '@farm/domain/weather/openMeteo';
+import { readCheckedReply } from '@farm/domain/weather/openMeteo';
 import type { KeptForecast } from '@farm/domain/weather/replyAge';
 import { sampleForecast } from '@farm/domain/weather/sample';
 import { eq, lt } from 'drizzle-orm';
@@ -36,7 +36,7 @@ export async function readKept(
   if (!row) return undefined;
   const { payload, fetchedAt, firstSeenAt, checkedAt } = row;
   return {
-    forecast: parseForecast(payload, fetchedAt),
+    forecast: readCheckedReply(payload, fetchedAt),
     firstSeenAt: firstSeenAt ?? fetchedAt,
     checkedAt: checkedAt ?? fetchedAt,
   };

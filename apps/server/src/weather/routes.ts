@@ -27,7 +27,11 @@ export const weatherRoutes: Subject = (app, services) => {
 
   app.get(
     '/weather',
-    { schema: { querystring: placeSchema, response: { 200: weatherSchema } } },
+    {
+      schema: { querystring: placeSchema, response: { 200: weatherSchema } },
+      // A forecast holds nothing private for its schema to drop.
+      serializerCompiler: () => JSON.stringify,
+    },
     async (request) => {
       const forecast = await readForecast(approximate(request.query), request.grower.id);
       if (!forecast) throw new ApiError(503, 'weather_unavailable', 'weather.sourceDown');

@@ -93,7 +93,12 @@ function instantsOf(times: readonly number[]): string[] {
 export function parseForecast(body: unknown, fetchedAt: string): Forecast {
   const reply = replySchema.parse(body);
   check(reply);
-  const { hourly, current, timezone } = reply;
+  return readCheckedReply(reply, fetchedAt);
+}
+
+/** The same for a reply that `parseForecast` has accepted before. */
+export function readCheckedReply(reply: unknown, fetchedAt: string): Forecast {
+  const { hourly, current, timezone, elevation } = reply as Reply;
 
   const instants = instantsOf(hourly.time);
   const hours = instants.map((at, index) => {
@@ -133,7 +138,7 @@ export function parseForecast(body: unknown, fetchedAt: string): Forecast {
   return {
     source: 'forecast',
     fetchedAt,
-    elevationM: measured(reply.elevation),
+    elevationM: measured(elevation),
     timeZone: timezone,
     utcOffsets: utcOffsetsOver(timezone, instants),
     current: {
