@@ -17,11 +17,14 @@ export function restAfterQuery(since: number): Promise<void> {
   return performance.now() - since > LONG_STEP_MS ? setTimeout(LONG_STEP_MS) : setImmediate();
 }
 
-/** Does one step of long work, and then rests. */
-export async function step<Result>(work: () => Result): Promise<Result> {
+/** About as many of a ledger's items as take `LONG_STEP_MS`. */
+export const ITEMS_PER_STEP = 25_000;
+
+/** One step of the work on so many items. Little work never rests, since each rest would put it behind a large one. */
+export async function step<Result>(items: number, work: () => Result): Promise<Result> {
   const began = performance.now();
   const result = work();
-  await rest(began);
+  if (items >= ITEMS_PER_STEP) await rest(began);
   return result;
 }
 

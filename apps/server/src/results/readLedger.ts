@@ -1,10 +1,8 @@
 import type { Work } from '@farm/domain/costs/items';
 import { ledgerOf, type Ledger } from '@farm/domain/costs/ledger';
 import type { Db } from '../database/database';
-import { step } from '../jobs/pace';
+import { ITEMS_PER_STEP, step } from '../jobs/pace';
 import { itemsIn, readRecords } from './readRecords';
-
-const ITEMS_PER_STEP = 25_000;
 
 /** A grower's whole ledger, made in short steps from the oldest entry on. */
 export async function readLedger(db: Db, ownerId: string, revision: number): Promise<Ledger> {
@@ -14,10 +12,10 @@ export async function readLedger(db: Db, ownerId: string, revision: number): Pro
   for (let from = records.interventions.length - 1; from > 0; from--) {
     items += itemsIn(records.interventions[from] as Work);
     if (items < ITEMS_PER_STEP) continue;
-    ledger = await step(() =>
+    ledger = await step(items, () =>
       ledgerOf({ ...records, interventions: records.interventions.slice(from) }, ledger),
     );
     items = 0;
   }
-  return step(() => ledgerOf(records, ledger));
+  return step(items + (ledger?.items.length ?? 0), () => ledgerOf(records, ledger));
 }

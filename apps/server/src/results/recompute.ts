@@ -37,21 +37,23 @@ export async function recompute(db: Db, basis: Basis, now: number): Promise<void
     db.select().from(completions).where(eq(completions.profileId, profileId)),
   ]);
   const clock = { now, timeZone: timeZoneOf(basis) };
-  const cheapest = await step(() => cheapestPractices(ledger));
-  const figures = [...(await step(() => ownFigures(ledger, clock)))].map(([species, own]) => ({
+  const size = ledger.items.length;
+  const cheapest = await step(size, () => cheapestPractices(ledger));
+  const figures = [...(await step(size, () => ownFigures(ledger, clock)))].map(([species, own]) => ({
     species,
     ...own,
     cheapest: cheapest.get(species) ?? null,
   }));
   const attempts: Attempt[] = [];
   for (const challenge of challenges)
-    if (isOpenTo(challenge, level)) attempts.push(await step(() => attemptAt(challenge, ledger, clock)));
+    if (isOpenTo(challenge, level))
+      attempts.push(await step(size, () => attemptAt(challenge, ledger, clock)));
   const completed: Completion[] = [];
   const lost = new Set<string>();
   for (const completion of earlier) {
     // The badge of a deleted challenge is final.
     const isScored = challenges.some(({ id }) => id === completion.challengeId);
-    if (isScored && (await step(() => isLost(completion, { ledger, level }, clock))))
+    if (isScored && (await step(size, () => isLost(completion, { ledger, level }, clock))))
       lost.add(completion.challengeId);
     else completed.push(completion);
   }

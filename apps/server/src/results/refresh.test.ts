@@ -189,7 +189,7 @@ test('entries that are edited between two pages count once each', async () => {
 test("another grower is answered in the middle of one's recomputation, and an account can be deleted then", async () => {
   const [busy, other] = [await growerWithHarvest('tomato'), await growerWithHarvest('leek')];
   const meanwhile = [];
-  vi.mocked(step).mockImplementationOnce(async (work) => {
+  vi.mocked(step).mockImplementationOnce(async (_items, work) => {
     meanwhile.push((await other.get('/progress')).status, (await busy.delete('/me')).status);
     return work();
   });

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { and, desc, eq, gt, lt, lte, or, sql, type SQL } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { profiles } from '../account/tables';
@@ -60,6 +61,8 @@ async function refreshGrower(context: Context, id: string): Promise<void> {
   const turn = turns.get(id) ?? takeTurn().finally(() => turns.delete(id));
   turns.set(id, turn);
   await turn;
+  // The embedded database answers without giving requests a turn.
+  await setImmediate();
 }
 
 const GROWERS_AT_ONCE = 4;
