@@ -33,7 +33,7 @@ const readFigures = prepared((db, { ownerIds }: Slots<'ownerIds'>) =>
     .where(isAmong(profiles.id, ownerIds)),
 );
 
-/** Reads growers' costs per kg beside their peers' medians. A crowd's median may be two minutes old. */
+/** Reads growers' costs per kg beside their peers' medians. A crowd's median is left to the job. */
 export function costReader(db: Db, now: () => number): ReadCosts {
   const crowds = new Map<string, { medians: FiguresBySpecies; until: number }>();
 

@@ -106,7 +106,8 @@ export async function readRecords(db: Db, ownerId: string, revision: number): Pr
   const epoch = await readEpoch(db);
   const kept = copies.get(ownerId);
   const rows = { interventions: new Map(), crops: new Map(), plots: new Map(), baselines: new Map() };
-  const copy: Copy = kept?.epoch === epoch ? kept : { epoch, revision: 0, rows };
+  // As for a phone, another epoch or a revision that went back means that writes were lost.
+  const copy: Copy = kept?.epoch === epoch && kept.revision <= revision ? kept : { epoch, revision: 0, rows };
   if (!(await catchUp(db, ownerId, copy))) {
     forgetCopy(ownerId);
     return { interventions: [], crops: [], plots: [], baselines: [] };
