@@ -24,29 +24,14 @@ export const PROFILE = {
   createdAt: '2026-01-01T00:00:00.000Z',
 };
 
-/** A reply to `POST /sync`. */
-export const nothingToPull = () =>
-  JSON.stringify({
-    results: [],
-    changes: {},
-    cursor: 1,
-    more: false,
-    epoch: 'one',
-    reset: false,
-    serverTime: new Date().toISOString(),
-  });
-
-export const saveRecords = (logbook, records) =>
-  logbook.save(
-    ...Object.entries(records).flatMap(([resource, list]) => list.map((record) => ({ resource, record }))),
-  );
-
 /** The whole app, signed in, with `records` (by resource, parents first) in its real local store. */
 export async function openApp({ records = {}, routes = {}, profile = {} } = {}) {
   answer(routes);
   await beginSession(EMAIL, { token: 'token', profile: { ...PROFILE, ...profile } });
   const logbook = await logbookOf(EMAIL);
-  await saveRecords(logbook, records);
+  await logbook.save(
+    ...Object.entries(records).flatMap(([resource, list]) => list.map((record) => ({ resource, record }))),
+  );
   render(<App />);
   await screen.findByRole('tab', { name: 'More' });
   return logbook;

@@ -13,6 +13,8 @@ export interface RegisterSettings {
   timeZone?: string;
   /** The period's first and last day. */
   days: readonly [string, string];
+  /** The device does not have the whole logbook yet. */
+  isPartial?: boolean;
 }
 
 export type Column = keyof typeof en.register.columns;

@@ -73,10 +73,11 @@ export function registerPage(
   { grower, treatments, inputs }: PageContents,
   settings: RegisterSettings,
 ): string {
-  const { t, language, days } = settings;
+  const { t, language, days, isPartial } = settings;
   const section = (title: string, uses: readonly Use[], tables: string): string => `<section>
 ${element('h1', title)}
 ${element('p', `${grower} · ${t('register.period', { from: days[0], to: days[1] })}`)}
+${isPartial ? `<p class="missing">${escaped(t('register.partial'))}</p>` : ''}
 ${uses.length > 0 ? tables : element('p', t('register.nothing'))}
 </section>`;
   return `<!doctype html>

@@ -40,7 +40,7 @@ export function RegisterScreen(): ReactElement {
   const shown = [...(onlyLacking && lacking.length > 0 ? lacking : treatments)].reverse();
 
   async function handOver(form: 'sheet' | 'page'): Promise<void> {
-    const settings = { t, language: currentLanguage(), days };
+    const settings = { t, language: currentLanguage(), days, isPartial: !view.complete };
     const inputs = withInputs ? usesIn(view, daysBetween(...days), ['fertilising', 'sowing']) : undefined;
     setBusy(form);
     try {
@@ -52,8 +52,7 @@ export function RegisterScreen(): ReactElement {
     setBusy(undefined);
   }
 
-  // On paper, a register that lacks rows would look whole.
-  const disabled = days[1] < days[0] || !view.complete;
+  const disabled = days[1] < days[0];
   const footer = (
     <View className="flex-row gap-3">
       <Button

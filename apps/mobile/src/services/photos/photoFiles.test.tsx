@@ -2,7 +2,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { aPlot } from '../../../../../packages/domain/test/builders';
-import { answer, EMAIL, nothingToPull, openApp, press, type } from '../../../test/openApp';
+import { answer, EMAIL, openApp, press, type } from '../../../test/openApp';
 import { photoFiles } from './photoFiles';
 
 const KEY = '0c6e1f4e-52d3-4d0b-8f6a-7d1f0a2b3c4d';
@@ -23,7 +23,15 @@ function moveDocuments() {
 const agreeableServer = (entryId, plotId) => ({
   [`PUT /plots/${plotId}`]: ({ data }) => data,
   [`PUT /interventions/${entryId}`]: ({ data }) => data,
-  'POST /sync': nothingToPull(),
+  'POST /sync': JSON.stringify({
+    results: [],
+    changes: {},
+    cursor: 1,
+    more: false,
+    epoch: 'one',
+    reset: false,
+    serverTime: new Date().toISOString(),
+  }),
 });
 
 afterEach(() => {
