@@ -1,7 +1,7 @@
 import { plantingsOf, type Planting, type Plantings } from '../costs/items';
 import { groupBy } from '../costs/sums';
 import type { Crop, Intervention, Plot, Task } from '../logbook/records';
-import { byName } from '../weather/events';
+import { byName } from '../input/naturalOrder';
 import type { RuleRecords } from './reads';
 
 /** The statuses of the crops that weather can reach. */

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { anEntry, aPlot } from '../../test/builders';
 import { aFarm, noonOn } from '../../test/growerRecords';
 import { daysBetween } from '../costs/periods';
 import { SPECIES } from '../species';
@@ -153,4 +154,11 @@ test('the page lists fertilisers and seed by plot only when asked, and says when
   expect(words(uses(farm, ['fertilising', 'sowing']))).toMatch(
     /North bed .* Sowing 0.025 kg .* Fertilising Compost 500 kg/,
   );
+});
+
+test('the beds of one job are listed in their natural order', () => {
+  const plots = ['Bed 4', 'Bed 10', 'Bed 5'].map((name) => aPlot({ name }));
+  const interventions = plots.map(({ id }) => anEntry({ ...COPPER, plotId: id, at: noonOn('2026-06-01') }));
+  const listed = uses({ records: () => ({ plots, crops: [], interventions }) });
+  expect(listed.map(({ plot }) => plot.name)).toEqual(['Bed 4', 'Bed 5', 'Bed 10']);
 });

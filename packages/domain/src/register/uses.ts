@@ -1,6 +1,7 @@
 import { plotAreaAt } from '../costs/ground';
 import { itemsOf, plantingsOf } from '../costs/items';
 import { partIn, type Period } from '../costs/periods';
+import { byName } from '../input/naturalOrder';
 import type { InterventionType, Unit } from '../logbook/interventionTypes';
 import { metricSize } from '../logbook/measures';
 import type { Crop, Intervention, Plot } from '../logbook/records';
@@ -37,7 +38,7 @@ function amountOf({ quantity, unit, count, measure }: Intervention, share: numbe
   return null;
 }
 
-/** A period's work of these types, oldest first, on the areas of its own day. */
+/** A period's work of these types, oldest first and then by plot, on the areas of its own day. */
 export function usesIn(records: Records, period: Period, types: readonly InterventionType[]): Use[] {
   const plots = new Map(records.plots.map((plot) => [plot.id, plot]));
   const plantings = plantingsOf(records);
@@ -45,8 +46,10 @@ export function usesIn(records: Records, period: Period, types: readonly Interve
   const entries = partIn(records.interventions, period, ({ at }) => at).filter(({ type }) =>
     types.includes(type),
   );
-  return entries.reverse().flatMap((entry) => {
-    const plot = plots.get(entry.plotId) as Plot;
+  const plotOf = ({ plotId }: Intervention): Plot => plots.get(plotId) as Plot;
+  entries.reverse().sort((a, b) => Number(a.at > b.at) - Number(a.at < b.at) || byName(plotOf(a), plotOf(b)));
+  return entries.flatMap((entry) => {
+    const plot = plotOf(entry);
     return itemsOf(entry, plantings).map(({ planting, share, areaM2 }) => {
       const crop = planting?.crop ?? null;
       return {

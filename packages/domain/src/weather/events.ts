@@ -1,4 +1,5 @@
 import { groupBy } from '../costs/sums';
+import { byName } from '../input/naturalOrder';
 import type { Plot } from '../logbook/records';
 import { oldestOf, type Dated } from './certainty';
 import { WARNING_KINDS, type Forecast, type WarningKind, type Weather } from './forecast';
@@ -32,13 +33,6 @@ export interface FarmEvent extends PlaceEvent {
   id: string;
   /** The coldest or wettest first. */
   plots: PlotEvent[];
-}
-
-const collator = new Intl.Collator(undefined, { numeric: true });
-
-/** "Bed 2" comes before "Bed 10". */
-export function byName(a: Plot, b: Plot): number {
-  return collator.compare(a.name, b.name) || collator.compare(a.id, b.id);
 }
 
 export function isOutdoors({ type }: Pick<Plot, 'type'>): boolean {
