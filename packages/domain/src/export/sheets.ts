@@ -23,6 +23,15 @@ export interface CsvFile {
   text: string;
 }
 
+/** A file made before the whole logbook has reached the device says so in its name. */
+export function markedIfIncomplete(
+  file: CsvFile,
+  { complete }: { complete: boolean },
+  t: TFunction,
+): CsvFile {
+  return complete ? file : { ...file, name: file.name.replace(/\.csv$/, `-${t('export.incomplete')}.csv`) };
+}
+
 export interface ExportSettings extends Clock {
   t: TFunction;
   language: Language;

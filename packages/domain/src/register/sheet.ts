@@ -23,12 +23,11 @@ export const TREATMENT_COLUMNS: readonly (readonly [Column, ...Column[]])[] = [
 ];
 
 export function registerSheet(treatments: readonly Use[], settings: RegisterSettings): CsvFile {
-  const { t, language, days, isPartial } = settings;
+  const { t, language, days } = settings;
   const columns = TREATMENT_COLUMNS.flat();
   const headings = columns.map((column) => t(`register.columns.${column}`));
   const rows = treatments
     .map((use) => cellsOf(use, settings))
     .map((cells) => columns.map((column) => cells[column]));
-  const name = t(isPartial ? 'register.partialFile' : 'register.file');
-  return { name: `${name}-${days.join('_')}.csv`, text: writeCsv(headings, rows, language) };
+  return { name: `${t('register.file')}-${days.join('_')}.csv`, text: writeCsv(headings, rows, language) };
 }

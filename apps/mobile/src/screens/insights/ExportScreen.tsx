@@ -1,4 +1,4 @@
-import { exportSheet, recordsIn, SHEETS, type Sheet } from '@farm/domain/export/sheets';
+import { exportSheet, markedIfIncomplete, recordsIn, SHEETS, type Sheet } from '@farm/domain/export/sheets';
 import { periodChoices, type PeriodChoice } from '@farm/domain/insights/periodChoice';
 import { useMemo, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
@@ -40,7 +40,8 @@ export function ExportScreen(): ReactElement {
     try {
       // Lets the spinner appear before a long logbook holds the thread.
       await new Promise((resolve) => setTimeout(resolve));
-      await shareCsv(exportSheet(sheet, view, { t, language: currentLanguage(), period, ...clock }));
+      const file = exportSheet(sheet, view, { t, language: currentLanguage(), period, ...clock });
+      await shareCsv(markedIfIncomplete(file, view, t));
     } catch {
       showToast(t('export.failed'), { failed: true });
     }

@@ -170,7 +170,7 @@ test('an export is written to a file for the share sheet, and a full disk is rep
   await waitFor(() => expect(shareAsync).toHaveBeenCalledTimes(1));
   const [uri, { mimeType }] = shareAsync.mock.calls[0];
   expect([uri, mimeType]).toEqual([
-    expect.stringMatching(/^file:\/\/\/cache\/export\/interventions-.*\.csv$/),
+    expect.stringMatching(/^file:\/\/\/cache\/export\/interventions-.*-incomplete\.csv$/),
     'text/csv',
   ]);
   expect(mockDisk.files.get(uri)).toMatch(

@@ -1,4 +1,5 @@
 import { daysBetween } from '@farm/domain/costs/periods';
+import { markedIfIncomplete } from '@farm/domain/export/sheets';
 import { registerPage } from '@farm/domain/register/page';
 import { registerSheet } from '@farm/domain/register/sheet';
 import { gapsOf, usesIn } from '@farm/domain/register/uses';
@@ -44,7 +45,7 @@ export function RegisterScreen(): ReactElement {
     const inputs = withInputs ? usesIn(view, daysBetween(...days), ['fertilising', 'sowing']) : undefined;
     setBusy(form);
     try {
-      if (form === 'sheet') await shareCsv(registerSheet(treatments, settings));
+      if (form === 'sheet') await shareCsv(markedIfIncomplete(registerSheet(treatments, settings), view, t));
       else await printPage(registerPage({ grower: profile.displayName ?? '', treatments, inputs }, settings));
     } catch {
       showToast(t(form === 'sheet' ? 'export.failed' : 'register.printFailed'), { failed: true });
